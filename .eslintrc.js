@@ -1,0 +1,141 @@
+const APP = ['index.js', 'App.tsx', 'src/**', 'libs/**'];
+const TESTS = ['**/*.test.ts', '__tests__/**', 'bench/**'];
+
+const zone = (target, from, message, except) => ({ target, from, message, except });
+
+// entries → navigation → screens → libs → libs/domain
+const IMPORT_DIRECTION = [
+  zone(
+    ['./index.js', './App.tsx', './src', './libs', './functions'],
+    ['./dev', './content', './scripts', './__tests__', './bench'],
+    'Nothing that ships may import this.',
+  ),
+  zone('./libs', ['./src', './functions'], 'libs/ is the lower layer.'),
+  zone('./libs/domain', './libs', 'The domain stands alone.', ['./domain']),
+  zone(
+    ['./libs/ports', './src/services', './functions'],
+    './libs',
+    'Only ports and domain are shared with adapters and functions.',
+    ['./domain', './ports'],
+  ),
+  zone(
+    './libs/components',
+    ['./libs/redux', './libs/core/store.ts', './libs/core/deviceStore.tsx'],
+    'Shared UI never reads the store.',
+  ),
+  zone('./src/screens', './src/navigation', 'Navigation imports screens, not the reverse.'),
+  zone(
+    ['./App.tsx', './src/screens', './src/navigation'],
+    './src/services',
+    'Services are handed in by the entry file.',
+  ),
+  zone(
+    './src/services',
+    ['./src/screens', './src/navigation'],
+    'Adapters know nothing of screens.',
+  ),
+  zone('./src', './functions', 'The app reaches the server through its ports.'),
+  zone('./functions', './src', 'Functions share only libs/domain and libs/ports.'),
+];
+
+const ADAPTER_LIBRARIES = {
+  group: [
+    'firebase/*',
+    '@sentry/*',
+    '@notifee/*',
+    '@invertase/*',
+    '@react-native-community/*',
+    '@react-native-async-storage/*',
+    'react-native-vision-camera',
+    'react-native-image-picker',
+    'react-native-sensors',
+    'react-native-permissions',
+    'react-native-haptic-feedback',
+    'react-native-linear-gradient',
+    'expo-*',
+    '!expo-image',
+  ],
+  message: 'Only src/services imports Firebase, Sentry or a device library.',
+};
+
+const UNSAFE_ON_PHONES = [
+  ...['dayjs/plugin/timezone', 'dayjs/plugin/timezone.js'].map(name => ({
+    name,
+    message: 'Wrong on Hermes. Use libs/domain/localDate.',
+  })),
+  { name: 'zod', message: 'zod/mini keeps the bundle small.' },
+];
+
+const missingOnHermes = (object, properties) =>
+  properties.map(property => ({ object, property, message: 'Missing or wrong on Hermes.' }));
+
+module.exports = {
+  root: true,
+  extends: ['@react-native', 'plugin:import/typescript'],
+  plugins: ['import'],
+  env: { es2022: true },
+  ignorePatterns: [
+    'build/',
+    'functions/lib/',
+    'dev/functions/lib/',
+    'dev/browser/dist/',
+    '!.eslintrc.js',
+  ],
+  settings: { 'import/ignore': ['node_modules'] },
+  rules: { 'react/react-in-jsx-scope': 'off' },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/ban-ts-comment': 'error',
+      },
+    },
+    {
+      files: [...APP, 'functions/src/**'],
+      excludedFiles: TESTS,
+      rules: {
+        'import/no-restricted-paths': ['error', { zones: IMPORT_DIRECTION }],
+        'import/no-cycle': ['error', { ignoreExternal: true }],
+      },
+    },
+    {
+      files: APP,
+      excludedFiles: TESTS,
+      rules: {
+        'no-console': 'error',
+        'no-restricted-globals': [
+          'error',
+          '__DEV__',
+          'window',
+          'document',
+          'localStorage',
+          'navigator',
+          'Buffer',
+          'crypto',
+        ],
+        'no-restricted-imports': [
+          'error',
+          { paths: UNSAFE_ON_PHONES, patterns: [ADAPTER_LIBRARIES] },
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...missingOnHermes('Intl', [
+            'RelativeTimeFormat',
+            'PluralRules',
+            'ListFormat',
+            'Segmenter',
+            'DisplayNames',
+            'Locale',
+            'supportedValuesOf',
+          ]),
+          ...missingOnHermes(undefined, ['formatToParts', 'resolvedOptions', 'tz', 'toSorted']),
+        ],
+      },
+    },
+    {
+      files: ['src/services/**'],
+      rules: { 'no-restricted-imports': ['error', { paths: UNSAFE_ON_PHONES }] },
+    },
+  ],
+};

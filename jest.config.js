@@ -1,0 +1,37 @@
+const shared = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.(m?js|tsx?)$': [
+      '@swc/jest',
+      { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
+    ],
+  },
+  // These ship only as ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!(p-timeout|d3-[a-z]+|internmap|adhan)/)'],
+  setupFiles: ['<rootDir>/__tests__/support/seed.ts'],
+};
+
+module.exports = {
+  // The emulator settles contended transactions slowly.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      roots: ['libs', 'src', 'functions/src', 'scripts'],
+      testMatch: ['**/*.test.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'emulated',
+      roots: ['__tests__'],
+      testMatch: ['**/{rules,functions,sync}/**/*.test.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'release',
+      roots: ['__tests__'],
+      testMatch: ['**/release/*.test.ts'],
+    },
+  ],
+};
