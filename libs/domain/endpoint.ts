@@ -1,0 +1,37 @@
+import type * as z from 'zod/mini';
+
+/** The name of the one callable function, which serves every endpoint. */
+export const API_FUNCTION = 'api';
+
+interface Limits {
+  /** The largest input, as UTF-8 JSON. */
+  maxBytes: number;
+  /** Calls a minute for one member, on one server instance. */
+  perMinute: number;
+}
+
+const DEFAULT_LIMITS: Limits = { maxBytes: 2_000, perMinute: 60 };
+
+/** One thing that the app can ask of the server, declared once for both sides. */
+export interface Endpoint<Schema extends z.ZodMiniType, Output> extends Limits {
+  name: string;
+  input: Schema;
+  /** Carries the answer's type; never set. */
+  output?: Output;
+}
+
+export interface ApiRequest {
+  endpoint: string;
+  /** Whose work this is. A call that outlives an account switch is turned away by it. */
+  uid: string;
+  input: unknown;
+}
+
+/** Curried so that the answer's type is given while the input's is inferred. */
+export function endpoint<Output = void>() {
+  return <Schema extends z.ZodMiniType>(
+    name: string,
+    input: Schema,
+    limits?: Partial<Limits>,
+  ): Endpoint<Schema, Output> => ({ name, input, ...DEFAULT_LIMITS, ...limits });
+}

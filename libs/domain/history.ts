@@ -1,0 +1,51 @@
+import { addDays, daysBetween, type LocalDate } from './localDate';
+import type { LogKind } from './prayerLog';
+
+/** A member's whole history at one character a day, from `start` to the latest log. */
+export interface History {
+  start: LocalDate | null;
+  days: string;
+}
+
+export const EMPTY_HISTORY: History = { start: null, days: '' };
+
+export const MARKS = { prayed: 'p', grace: 'g', none: '.' } as const;
+
+export function logOn(history: History, date: LocalDate): LogKind | null {
+  const mark = history.start && history.days[daysBetween(history.start, date)];
+  if (mark === MARKS.prayed) {
+    return 'prayed';
+  }
+  return mark === MARKS.grace ? 'grace' : null;
+}
+
+export function withLog(history: History, date: LocalDate, kind: LogKind): History {
+  const start = history.start ?? date;
+  const index = daysBetween(start, date);
+  if (index < 0) {
+    return { start: date, days: MARKS[kind].padEnd(-index, MARKS.none) + history.days };
+  }
+  const before = history.days.slice(0, index).padEnd(index, MARKS.none);
+  return { start, days: before + MARKS[kind] + history.days.slice(index + 1) };
+}
+
+export function lastDateOf({ start, days }: History): LocalDate | null {
+  return start && addDays(start, days.length - 1);
+}
+
+export type DayStatus = 'prayed' | 'graced' | 'missed' | 'open' | 'future' | 'beforeJoining';
+
+export function dayStatus(
+  history: History,
+  date: LocalDate,
+  { today, joinedOn }: { today: LocalDate; joinedOn: LocalDate },
+): DayStatus {
+  const kind = logOn(history, date);
+  if (kind) {
+    return kind === 'prayed' ? 'prayed' : 'graced';
+  }
+  if (date >= today) {
+    return date === today ? 'open' : 'future';
+  }
+  return date < joinedOn ? 'beforeJoining' : 'missed';
+}

@@ -1,0 +1,103 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+/** A calendar date, `YYYY-MM-DD`. These sort and compare as plain strings. */
+export type LocalDate = string;
+/** A calendar month, `YYYY-MM`. */
+export type Month = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+// Numeric en-US fields are the only zone-aware output that Hermes gets right.
+function formatterFor(timeZone: string) {
+  let formatter = formatters.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      hour12: false,
+    });
+    formatters.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+/** What a wall clock in the zone reads, to the minute, as a UTC-mode dayjs. */
+export function wallClockAt(instant: number, timeZone: string) {
+  const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = (
+    formatterFor(timeZone).format(instant).match(/\d+/g) ?? []
+  ).map(Number);
+  // Some engines call the hour after midnight 24.
+  return dayjs.utc(Date.UTC(year, month - 1, day, hour % 24, minute));
+}
+
+export function localDateAt(instant: number, timeZone: string): LocalDate {
+  return wallClockAt(instant, timeZone).format(DATE_FORMAT);
+}
+
+export function utcOffsetMinutesAt(instant: number, timeZone: string) {
+  const wallMinutes = wallClockAt(instant, timeZone).valueOf() / MINUTE_MS;
+  return wallMinutes - Math.floor(instant / MINUTE_MS);
+}
+
+/** The first instant at which the zone's date is `date` or later. */
+export function startOfDate(date: LocalDate, timeZone: string) {
+  const utcMidnight = dayjs.utc(date).valueOf();
+  // The offset may change that very night, so try the one on either side.
+  const candidates = [-DAY_MS, DAY_MS].map(
+    shift => utcMidnight - utcOffsetMinutesAt(utcMidnight + shift, timeZone) * MINUTE_MS,
+  );
+  return Math.min(...candidates.filter(instant => localDateAt(instant, timeZone) >= date));
+}
+
+export function isTimeZone(name: string) {
+  try {
+    formatterFor(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function addDays(date: LocalDate, days: number): LocalDate {
+  return dayjs.utc(date).add(days, 'day').format(DATE_FORMAT);
+}
+
+export function daysBetween(from: LocalDate, to: LocalDate) {
+  return dayjs.utc(to).diff(dayjs.utc(from), 'day');
+}
+
+export function monthOf(date: LocalDate): Month {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: Month, months: number): Month {
+  return dayjs.utc(month).add(months, 'month').format('YYYY-MM');
+}
+
+export function datesOfMonth(month: Month): LocalDate[] {
+  return Array.from({ length: dayjs.utc(month).daysInMonth() }, (_, index) =>
+    addDays(`${month}-01`, index),
+  );
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(date: LocalDate) {
+  return dayjs.utc(date).day();
+}
+
+/** Spells a date or month with a dayjs pattern. */
+export function formatDate(date: LocalDate | Month, pattern: string) {
+  return dayjs.utc(date).format(pattern);
+}

@@ -1,0 +1,44 @@
+import { signInSchema } from './credentials';
+import { displayNameSchema } from './member';
+import { foldText, idSchema } from './text';
+
+test.each([
+  ['ÉLODIE', 'elodie'],
+  ['İSMAİL', 'ısmail'],
+  ['Łukasz', 'lukasz'],
+  ['ΟΔΥΣΣΈΑΣ', 'οδυσσεασ'],
+  ['Ёлка', 'елка'],
+  ['مُحَمَّد', 'محمد'],
+  ['أحمد', 'احمد'],
+  ['שָׁלוֹם', 'שלום'],
+  ['Ｓａｍ', 'sam'],
+])('%s matches %s', (written, typed) => {
+  expect(foldText(written)).toBe(foldText(typed));
+});
+
+test('vowel signs that make another word are kept', () => {
+  expect(foldText('राम')).not.toBe(foldText('रम'));
+});
+
+test.each([
+  ['  Mary \n Jane ', 'Mary Jane'],
+  ['李明', '李明'],
+  ['\u202eSam', 'Sam'],
+  ['🙏'.repeat(30), '🙏'.repeat(30)],
+  ['🙏', undefined],
+  ['\u200b\u200b\u200b', undefined],
+  ['x'.repeat(31), undefined],
+])('the name %j is stored as %j', (typed, stored) => {
+  expect(displayNameSchema.safeParse(typed).data).toBe(stored);
+});
+
+test('spaces and capitals around an email do not matter, but a password is left alone', () => {
+  expect(signInSchema.parse({ email: ' Sam@Example.COM\u00a0', password: ' Secret ' })).toEqual({
+    email: 'sam@example.com',
+    password: ' Secret ',
+  });
+});
+
+test.each(['', 'a/b', '..', '__id__'])('%j is no id', id => {
+  expect(idSchema.safeParse(id).success).toBe(false);
+});

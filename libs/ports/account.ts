@@ -1,0 +1,3 @@
+export interface AccountBackend {}
+
+export interface AccountDevice {}

@@ -1,0 +1,31 @@
+import type { Credentials } from '../domain/credentials';
+import type { Stop } from './listening';
+
+export interface Account {
+  uid: string;
+  email: string | null;
+  provider: 'password' | 'apple';
+}
+
+export interface AuthService {
+  /** Answers from the phone first, so that a returning member never waits for the network. */
+  watch(listener: (account: Account | null) => void): Stop;
+  signUp(credentials: Credentials): Promise<void>;
+  signIn(credentials: Credentials): Promise<void>;
+  signInWithApple(): Promise<void>;
+  sendPasswordReset(email: string): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+export interface AppleIdentity {
+  identityToken: string;
+  /** The nonce before hashing; the token holds its SHA-256. */
+  rawNonce: string;
+  authorizationCode: string | null;
+}
+
+export interface AppleSignIn {
+  isSupported: boolean;
+  /** Refuses with `canceled` when the member closes Apple's sheet. */
+  requestIdentity(): Promise<AppleIdentity>;
+}

@@ -1,0 +1,3 @@
+export interface CommunityBackend {}
+
+export interface CommunityDevice {}

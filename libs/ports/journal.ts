@@ -1,0 +1,3 @@
+export interface JournalBackend {}
+
+export interface JournalDevice {}

@@ -1,0 +1,22 @@
+import type * as z from 'zod/mini';
+import type { Endpoint } from '../domain/endpoint';
+import type { History } from '../domain/history';
+import type { Introduction, Member, MemberChoices } from '../domain/member';
+import type { Hold } from '../domain/prayerLog';
+import type { Observer, Stop } from './listening';
+
+export type Call = <Schema extends z.ZodMiniType, Output>(
+  endpoint: Endpoint<Schema, Output>,
+  input: z.input<Schema>,
+) => Promise<Output>;
+
+/** The member's own record and daily practice. */
+export interface PracticeBackend {
+  /** Gives null for an account that has not finished onboarding. */
+  watchMember(observer: Observer<Member | null>): Stop;
+  createMember(introduction: Introduction): Promise<void>;
+  updateMember(choices: Partial<MemberChoices>): Promise<void>;
+  watchHistory(observer: Observer<History>): Stop;
+  /** Resolves once the day is logged, whether by this hold or an earlier one. */
+  sendHold(hold: Hold): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export interface PremiumBackend {}
+
+export interface PremiumDevice {}

@@ -1,0 +1,3 @@
+export interface TimesBackend {}
+
+export interface TimesDevice {}
