@@ -1,0 +1,160 @@
+rules_version = '2';
+
+// A member writes only documents that they own. Paid features, roles and counts are written by
+// Cloud Functions alone. Whatever is not allowed here is denied.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function signedIn() {
+      return request.auth != null;
+    }
+
+    function isMe(uid) {
+      return signedIn() && request.auth.uid == uid;
+    }
+
+    function userPath(uid) {
+      return /databases/$(database)/documents/users/$(uid);
+    }
+
+    // An ID token outlives a deleted account by up to an hour; its users document does not.
+    function isMember() {
+      return signedIn() && exists(userPath(request.auth.uid));
+    }
+
+    function me() {
+      return get(userPath(request.auth.uid)).data;
+    }
+
+    // Premium ends on time here, with no write needed.
+    function isPremium() {
+      return signedIn() && me().premiumUntil > request.time;
+    }
+
+    function incoming() {
+      return request.resource.data;
+    }
+
+    function isText(value, min, max) {
+      return value is string && value.size() >= min && value.size() <= max;
+    }
+
+    // True for a coordinate within ±limit that has no finer step than 1 / steps.
+    function isRounded(value, limit, steps) {
+      return value is number && math.abs(value) <= limit
+        && math.abs(value * steps - math.round(value * steps)) < 0.000000001;
+    }
+
+    match /users/{uid} {
+      function choices() {
+        return ['displayName', 'tradition', 'timeZone', 'isPrivate', 'coarseLat', 'coarseLon', 'pushToken'];
+      }
+
+      function validChoices(user) {
+        let lat = user.get('coarseLat', null);
+        let lon = user.get('coarseLon', null);
+        return user.displayName is string && user.displayName.matches('.{2,30}')
+          && user.tradition in [null, 'christianity', 'judaism', 'islam', 'hinduism', 'buddhism',
+            'sikhism', 'shinto', 'taoism', 'chinese', 'seekers']
+          && user.timeZone is string && user.timeZone.matches('[A-Za-z][A-Za-z0-9_+/-]{1,63}')
+          && user.isPrivate is bool
+          && ((lat == null && lon == null) || (isRounded(lat, 90, 10) && isRounded(lon, 180, 10)))
+          && (user.get('pushToken', null) == null || isText(user.pushToken, 1, 4096));
+      }
+
+      function profileAgrees() {
+        return getAfter(/databases/$(database)/documents/profiles/$(uid)).data.displayName
+          == incoming().displayName;
+      }
+
+      allow get: if isMe(uid);
+      allow create: if isMe(uid)
+        && incoming().keys().hasOnly(choices().concat(['createdAt']))
+        && incoming().createdAt == request.time
+        && validChoices(incoming())
+        && profileAgrees()
+        && !exists(/databases/$(database)/documents/deletions/$(uid));
+      allow update: if isMe(uid)
+        && incoming().diff(resource.data).affectedKeys().hasOnly(choices())
+        && validChoices(incoming())
+        && (incoming().displayName == resource.data.displayName || profileAgrees());
+    }
+
+    // A name is all that a stranger can read about a member.
+    match /profiles/{uid} {
+      allow get: if isMember();
+      allow list: if isMember() && request.query.limit <= 20;
+      allow create, update: if isMe(uid)
+        && incoming().keys().hasOnly(['displayName', 'nameLower'])
+        && incoming().displayName == getAfter(userPath(uid)).data.displayName
+        && isText(incoming().nameLower, 0, 600);
+    }
+
+    match /prayerLogs/{id} {
+      // There is no limit on lateness: a hold counts however long the phone was offline.
+      function validHold(log) {
+        let parts = log.localDate.split('-');
+        let date = timestamp.date(int(parts[0]), int(parts[1]), int(parts[2]));
+        return log.keys().hasOnly(['userId', 'localDate', 'kind', 'heldAt', 'utcOffsetMinutes', 'createdAt'])
+          && isMe(log.userId)
+          && log.localDate.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+          && id == log.userId + '_' + log.localDate
+          && log.kind == 'prayed'
+          && log.createdAt == request.time
+          && log.utcOffsetMinutes is int && log.utcOffsetMinutes >= -720 && log.utcOffsetMinutes <= 840
+          && (log.heldAt + duration.value(log.utcOffsetMinutes, 'm')).date() == date
+          && date <= request.time + duration.value(14, 'h')
+          && log.heldAt >= get(userPath(log.userId)).data.createdAt - duration.value(1, 'd');
+      }
+
+      // By id, so that a missing log can be read and a replay told from a refusal.
+      allow get: if signedIn() && id.split('_').size() == 2 && isMe(id.split('_')[0]);
+      allow list: if isMe(resource.data.userId);
+      allow create: if validHold(incoming());
+      allow update: if resource.data.kind == 'grace' && validHold(incoming());
+    }
+
+    match /streaks/{uid} {
+      allow get: if isMe(uid);
+    }
+
+    match /subscriptions/{uid} {
+      allow get: if isMe(uid);
+    }
+
+    // Journal
+
+    match /reflections/{id} {
+      allow read: if isMe(resource.data.userId);
+    }
+
+    // Prayer times
+
+    match /prayerSettings/{uid} {
+      allow get: if isMe(uid);
+    }
+
+    // Quotes and guides
+
+    match /quotes/{id} {
+      allow get: if signedIn() && (resource.data.premium == false || isPremium());
+    }
+
+    // People and feed
+
+    match /feedItems/{id} {
+      allow read: if isMe(resource.data.ownerId);
+    }
+
+    // Groups and leaderboard
+
+    match /groupMembers/{id} {
+      allow read: if isMe(resource.data.userId);
+    }
+
+    // Globe
+
+    match /globe/today {
+      allow get: if isMember();
+    }
+  }
+}

@@ -1,0 +1,5 @@
+export interface CommunityAdapters {}
+
+export function communityAdapters(): CommunityAdapters {
+  return {};
+}

@@ -1,0 +1,46 @@
+import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
+import { onCall } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { API_FUNCTION } from '../../libs/domain/endpoint';
+import { memberFromStored } from '../../libs/domain/member';
+import { createApi, rethrowForClient } from './core/api';
+import { createFeatures, type ServerDeps } from './features';
+
+/** Every Cloud Function, by its deployed name. */
+export function createFunctions(deps: ServerDeps) {
+  const features = createFeatures(deps);
+  const api = createApi(
+    deps,
+    features.flatMap(feature => feature.handlers ?? []),
+  );
+
+  const functions: Record<string, object> = {
+    // One callable keeps one pool of instances warm, so a rare endpoint has no cold start of its own.
+    [API_FUNCTION]: onCall<unknown>({ memory: '1GiB', maxInstances: 20 }, ({ data, auth }) =>
+      api(data, auth).catch(rethrowForClient),
+    ),
+    onMemberChange: onDocumentUpdated(
+      { document: 'users/{uid}', retry: true },
+      async ({ data, params }) => {
+        if (data) {
+          const change = {
+            uid: params.uid,
+            before: memberFromStored(data.before.data()),
+            after: memberFromStored(data.after.data()),
+          };
+          await Promise.all(features.map(feature => feature.onMemberChange?.(change)));
+        }
+      },
+    ),
+  };
+  for (const feature of features) {
+    Object.assign(functions, feature.functions);
+    for (const [name, job] of Object.entries(feature.jobs ?? {})) {
+      functions[name] = onSchedule(
+        { schedule: `every ${job.everyMinutes} minutes`, timeoutSeconds: 540 },
+        () => job.run(),
+      );
+    }
+  }
+  return functions;
+}

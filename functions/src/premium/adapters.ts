@@ -1,0 +1,5 @@
+export interface PremiumAdapters {}
+
+export function premiumAdapters(): PremiumAdapters {
+  return {};
+}
