@@ -1,0 +1,41 @@
+import { createContext, use } from 'react';
+import type { StyleSheet } from 'react-native';
+import { DEFAULT_APPEARANCE, TEXT_SCALES, type Appearance } from './appearance';
+import { typeScale, type TextVariant } from './metrics';
+import { colorsFor, type Scheme } from './palette';
+
+export function themeFor(scheme: Scheme, { accent, textSize }: Appearance) {
+  const scale = TEXT_SCALES[textSize];
+  return {
+    scheme,
+    colors: colorsFor(scheme, accent),
+    /** The one place where the member's text size is applied. */
+    font(variant: TextVariant) {
+      const font = typeScale[variant];
+      return {
+        ...font,
+        fontSize: font.fontSize * scale,
+        lineHeight: Math.round(font.lineHeight * scale),
+      };
+    },
+  };
+}
+
+export type Theme = ReturnType<typeof themeFor>;
+
+export const ThemeContext = createContext(themeFor('light', DEFAULT_APPEARANCE));
+
+export const useTheme = () => use(ThemeContext);
+
+/** Makes a hook that gives a style sheet, built once for each theme. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles,
+) {
+  const sheets = new WeakMap<Theme, Styles>();
+  return function useStyles() {
+    const theme = useTheme();
+    const sheet = sheets.get(theme) ?? build(theme);
+    sheets.set(theme, sheet);
+    return sheet;
+  };
+}

@@ -1,0 +1,33 @@
+import account from './account.json';
+import calendar from './calendar.json';
+import common from './common.json';
+import community from './community.json';
+import content from './content.json';
+import errors from './errors.json';
+import globe from './globe.json';
+import groups from './groups.json';
+import journal from './journal.json';
+import leaderboard from './leaderboard.json';
+import legal from './legal.json';
+import premium from './premium.json';
+import settings from './settings.json';
+import times from './times.json';
+import today from './today.json';
+
+export const en = {
+  account,
+  calendar,
+  common,
+  community,
+  content,
+  errors,
+  globe,
+  groups,
+  journal,
+  leaderboard,
+  legal,
+  premium,
+  settings,
+  times,
+  today,
+};

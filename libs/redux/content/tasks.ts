@@ -1,0 +1,3 @@
+import type { SessionTasks } from '../session/tasks';
+
+export const contentTasks: SessionTasks = {};

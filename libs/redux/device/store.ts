@@ -1,0 +1,17 @@
+import { configureStore } from '@reduxjs/toolkit';
+import type { KeyValueStorage } from '../../ports/device';
+import { onDevice, restore } from '../persistence';
+import { appearanceSlice } from './appearanceSlice';
+
+/** What belongs to the phone, whoever is signed in. */
+export async function openDeviceStore(storage: KeyValueStorage) {
+  const store = configureStore({
+    reducer: { appearance: onDevice(storage, appearanceSlice) },
+    middleware: defaults => defaults({ serializableCheck: false }),
+  });
+  await restore(store);
+  return store;
+}
+
+export type DeviceStore = Awaited<ReturnType<typeof openDeviceStore>>;
+export type DeviceState = ReturnType<DeviceStore['getState']>;

@@ -1,0 +1,3 @@
+import type { Persistence } from '../persistence';
+
+export const globeReducers = (_persistence: Persistence) => ({});

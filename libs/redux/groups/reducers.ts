@@ -1,0 +1,3 @@
+import type { Persistence } from '../persistence';
+
+export const groupsReducers = (_persistence: Persistence) => ({});

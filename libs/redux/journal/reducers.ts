@@ -1,0 +1,3 @@
+import type { Persistence } from '../persistence';
+
+export const journalReducers = (_persistence: Persistence) => ({});

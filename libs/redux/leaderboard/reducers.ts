@@ -1,0 +1,3 @@
+import type { Persistence } from '../persistence';
+
+export const leaderboardReducers = (_persistence: Persistence) => ({});

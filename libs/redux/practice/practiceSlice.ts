@@ -1,0 +1,61 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { EMPTY_HISTORY, logOn, type History } from '../../domain/history';
+import type { LocalDate } from '../../domain/localDate';
+import type { Member } from '../../domain/member';
+
+interface PracticeState {
+  /** Undefined until the server has answered once; null before onboarding. */
+  member: Member | null | undefined;
+  history: History | undefined;
+  /** Holds that the server has logged, but whose function has not yet updated the history. */
+  loggedDates: LocalDate[];
+  lastServerTime: number;
+  /** The phone's zone that the member chose not to switch to. */
+  declinedZone: string | null;
+}
+
+const initialState: PracticeState = {
+  member: undefined,
+  history: undefined,
+  loggedDates: [],
+  lastServerTime: 0,
+  declinedZone: null,
+};
+
+export const practiceSlice = createSlice({
+  name: 'practice',
+  initialState,
+  reducers: {
+    memberReceived(state, { payload }: PayloadAction<Member | null>) {
+      state.member = payload;
+    },
+    /** Bridges the moment between a confirmed write and its echo from the listener. */
+    memberUpdated(state, { payload }: PayloadAction<Partial<Member>>) {
+      state.member &&= { ...state.member, ...payload };
+    },
+    historyReceived(state, { payload }: PayloadAction<History>) {
+      state.history = payload;
+      state.loggedDates = state.loggedDates.filter(date => logOn(payload, date) !== 'prayed');
+    },
+    holdLogged(state, { payload: date }: PayloadAction<LocalDate>) {
+      if (logOn(state.history ?? EMPTY_HISTORY, date) !== 'prayed') {
+        state.loggedDates.push(date);
+      }
+    },
+    serverTimeSeen(state, { payload }: PayloadAction<number>) {
+      state.lastServerTime = payload;
+    },
+    zoneDeclined(state, { payload }: PayloadAction<string | null>) {
+      state.declinedZone = payload;
+    },
+  },
+});
+
+export const {
+  memberReceived,
+  memberUpdated,
+  historyReceived,
+  holdLogged,
+  serverTimeSeen,
+  zoneDeclined,
+} = practiceSlice.actions;

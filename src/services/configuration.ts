@@ -1,0 +1,18 @@
+/** The build's settings. The bundler fills in each `process.env` name from `.env`, so they are spelt out. */
+export function readConfiguration() {
+  const required = {
+    EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY?.trim(),
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID?.trim(),
+    EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID?.trim(),
+  };
+  return {
+    missing: Object.entries(required).flatMap(([name, value]) => (value ? [] : [name])),
+    firebase: {
+      apiKey: required.EXPO_PUBLIC_FIREBASE_API_KEY,
+      projectId: required.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+      appId: required.EXPO_PUBLIC_FIREBASE_APP_ID,
+    },
+  };
+}
+
+export type Configuration = ReturnType<typeof readConfiguration>;

@@ -1,0 +1,50 @@
+import { FirebaseError } from 'firebase/app';
+import { FunctionsError } from 'firebase/functions';
+import pTimeout from 'p-timeout';
+import * as z from 'zod/mini';
+import { refused, ServiceError, unreachable } from '../../../libs/ports/errors';
+
+const TIMEOUT_MS = 15_000;
+
+const serverFailureSchema = z.object({
+  failure: z.enum(['refused', 'unreachable']),
+  reason: z.string(),
+});
+
+const REFUSALS: Record<string, string> = {
+  'permission-denied': 'denied',
+  'auth/email-already-in-use': 'emailInUse',
+  'auth/account-exists-with-different-credential': 'emailInUse',
+  'auth/invalid-credential': 'wrongCredentials',
+  'auth/user-not-found': 'wrongCredentials',
+  'auth/wrong-password': 'wrongCredentials',
+  'auth/user-mismatch': 'wrongCredentials',
+  'auth/invalid-email': 'wrongCredentials',
+  'auth/weak-password': 'weakPassword',
+  'auth/password-does-not-meet-requirements': 'weakPassword',
+  'auth/user-disabled': 'accountDisabled',
+  'auth/too-many-requests': 'tooManyRequests',
+};
+
+/** Only a known, final answer is a refusal. Anything else may pass later, so no work is dropped for it. */
+export function toServiceError(error: unknown) {
+  if (error instanceof ServiceError) {
+    return error;
+  }
+  const told =
+    error instanceof FunctionsError ? serverFailureSchema.safeParse(error.details).data : undefined;
+  if (told) {
+    return new ServiceError(told.failure, told.reason, error);
+  }
+  const reason = error instanceof FirebaseError && REFUSALS[error.code];
+  return reason ? refused(reason, error) : unreachable('network', error);
+}
+
+/** Bounds a Firebase request, which offline would stay pending, and fails only with a ServiceError. */
+export function request<Result>(pending: Promise<Result>, milliseconds = TIMEOUT_MS) {
+  return pTimeout(pending, { milliseconds, message: unreachable('timeout') }).catch(
+    (error: unknown) => {
+      throw toServiceError(error);
+    },
+  );
+}

@@ -1,0 +1,41 @@
+import NetInfo from '@react-native-community/netinfo';
+import { Share } from 'react-native';
+import { trigger } from 'react-native-haptic-feedback';
+import type { Device } from '../../../libs/ports/services';
+import { accountDevice } from './account';
+import { apple } from './apple';
+import { basics } from './basics';
+import { communityDevice } from './community';
+import { journalDevice } from './journal';
+import { location } from './location';
+import { PhoneGradient } from './PhoneGradient';
+import { premiumDevice } from './premium';
+import { timesDevice } from './times';
+
+// By default NetInfo polls a Google address. Our own requests tell us all that we need.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const phoneDevice: Device = {
+  ...basics,
+  ...journalDevice,
+  ...premiumDevice,
+  ...timesDevice,
+  ...communityDevice,
+  ...accountDevice,
+  online: {
+    watch: listener =>
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  },
+  haptics: {
+    success: () => trigger('notificationSuccess', { enableVibrateFallback: true }),
+    tick: () => trigger('impactLight'),
+  },
+  share: {
+    async shareText(message) {
+      await Share.share({ message });
+    },
+  },
+  location,
+  apple,
+  Gradient: PhoneGradient,
+};
