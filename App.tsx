@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DeviceStoreProvider } from './libs/core/deviceStore';
+import { ChosenTheme } from './libs/core/ChosenTheme';
+import { ServicesContext } from './libs/core/services';
+import './libs/localization';
+import type { Services } from './libs/ports/services';
+import { AccountGate } from './src/navigation/AccountGate';
+
+export function App({ services }: { services: Services }) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <DeviceStoreProvider>
+            <ChosenTheme>
+              <AccountGate />
+            </ChosenTheme>
+          </DeviceStoreProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,79 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { radius, space } from '../../common/metrics';
+import type { Colors, Tone } from '../../common/palette';
+import { useTheme } from '../../common/theme';
+import { AppText } from '../AppText/AppText';
+import { Icon, type IconName } from '../Icon/Icon';
+import { Touchable } from '../Touchable/Touchable';
+
+const KINDS = {
+  primary: { fill: 'accent', tone: 'onAccent' },
+  secondary: { fill: 'accentTint', tone: 'accent' },
+  quiet: { fill: null, tone: 'accent' },
+  danger: { fill: 'error', tone: 'onAccent' },
+  quietDanger: { fill: null, tone: 'error' },
+  monochrome: { fill: 'text', tone: 'onAccent' },
+} as const satisfies Record<string, { fill: keyof Colors | null; tone: Tone }>;
+
+interface Props {
+  label: string;
+  /** Fuller words for a screen reader, where the label needs its surroundings. */
+  spokenLabel?: string;
+  onPress(): void;
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+  /** For a button inside a row. */
+  compact?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  spokenLabel,
+  onPress,
+  kind = 'primary',
+  icon,
+  compact,
+  busy,
+  disabled,
+}: Props) {
+  const { colors } = useTheme();
+  const { fill, tone } = KINDS[kind];
+  return (
+    <Touchable
+      label={spokenLabel ?? label}
+      onPress={() => onPress()}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[
+        styles.button,
+        !compact && styles.full,
+        fill && { backgroundColor: colors[fill] },
+        disabled && styles.disabled,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} />
+      )}
+      <AppText variant={compact ? 'label' : 'button'} tone={tone} centered>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    borderRadius: radius.card,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  full: { minHeight: 52 },
+  disabled: { opacity: 0.5 },
+});

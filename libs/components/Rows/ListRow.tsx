@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../common/metrics';
+import type { BadgeHue, Tone } from '../../common/palette';
+import { AppText } from '../AppText/AppText';
+import { Icon, type IconName } from '../Icon/Icon';
+import { IconBadge } from '../Icon/IconBadge';
+import { Column, Row } from '../Layout/Layout';
+import { Touchable } from '../Touchable/Touchable';
+
+export interface ListRowProps {
+  title: string;
+  description?: string;
+  tone?: Tone;
+  icon?: IconName;
+  hue?: BadgeHue;
+  /** Stands where the badge would, such as an avatar. */
+  leading?: ReactNode;
+  /** Stands where the chevron would. It is part of the row, so it must not be tappable itself. */
+  trailing?: ReactNode;
+  spokenLabel?: string;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  description,
+  tone,
+  icon,
+  hue = 'teal',
+  leading,
+  trailing,
+  spokenLabel,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <Row gap="md" style={styles.row}>
+      {icon ? <IconBadge icon={icon} hue={hue} /> : leading}
+      <Column fill>
+        <AppText variant="row" tone={tone} style={styles.title}>
+          {title}
+        </AppText>
+        {description ? (
+          <AppText variant="caption" tone="muted" style={styles.title}>
+            {description}
+          </AppText>
+        ) : null}
+      </Column>
+      {trailing ?? (onPress && <Icon name="chevron-right" tone="muted" />)}
+    </Row>
+  );
+  if (!onPress) {
+    return content;
+  }
+  return (
+    <Touchable
+      label={spokenLabel ?? (description ? `${title}, ${description}` : title)}
+      onPress={() => onPress()}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md, minHeight: 56 },
+  // Keeps a right-to-left name beside its avatar.
+  title: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

@@ -1,0 +1,45 @@
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { WHITE } from '../../common/palette';
+import { useTheme } from '../../common/theme';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface Props extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'hue'> {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+// React Native for Web takes the thumb's "on" colour from a prop of its own.
+const THUMB = { thumbColor: WHITE, activeThumbColor: WHITE };
+
+/** A finger gets the whole row; screen readers and keyboards get the switch itself. */
+export function SwitchRow({ value, onChange, ...row }: Props) {
+  const { colors } = useTheme();
+  return (
+    <View>
+      <ListRow
+        {...row}
+        trailing={
+          <Switch
+            aria-label={row.title}
+            accessibilityHint={row.description}
+            value={value}
+            onValueChange={onChange}
+            trackColor={{ false: colors.outline, true: colors.accent }}
+            {...THUMB}
+          />
+        }
+      />
+      <Pressable
+        accessible={false}
+        importantForAccessibility="no"
+        tabIndex={-1}
+        testID={`switch:${row.title}`}
+        onPress={() => onChange(!value)}
+        style={({ pressed }) => [
+          StyleSheet.absoluteFill,
+          pressed && { backgroundColor: colors.accentTint },
+        ]}
+      />
+    </View>
+  );
+}

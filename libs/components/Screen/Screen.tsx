@@ -1,0 +1,77 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
+import { use, type PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../common/metrics';
+import { themedStyles, useTheme } from '../../common/theme';
+import { useServices } from '../../core/services';
+import type { LoadState } from '../Loadable/Loadable';
+
+/** The gutter around a page's content, clear of the home bar where no tab bar covers it. */
+export function usePagePadding() {
+  const insets = useSafeAreaInsets();
+  const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  return { padding: space.lg, paddingBottom: space.xl + (aboveTabs ? 0 : insets.bottom) };
+}
+
+interface Props extends PropsWithChildren {
+  /** Paints the accent's wash behind the top of the page. */
+  wash?: boolean;
+  /** Adds pull to refresh. */
+  live?: LoadState;
+  /** For a child that scrolls by itself, such as a list, which then takes `usePagePadding`. */
+  fixed?: boolean;
+}
+
+/** A page that scrolls, and stays clear of the status bar, the home bar and the keyboard. */
+export function Screen({ wash, live, fixed, children }: Props) {
+  const { Gradient } = useServices();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const padding = usePagePadding();
+  const underHeader = use(HeaderShownContext);
+  const headerHeight = use(HeaderHeightContext);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={underHeader ? headerHeight : 0}
+      style={styles.page}
+    >
+      {wash && (
+        <Gradient colors={[...colors.wash, colors.page]} direction="down" style={styles.wash} />
+      )}
+      <View style={[styles.frame, !underHeader && { paddingTop: insets.top }]}>
+        {fixed ? (
+          children
+        ) : (
+          <ScrollView
+            // Lets a keyboard scroll a page that holds only text.
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, padding]}
+            refreshControl={
+              live && (
+                <RefreshControl
+                  refreshing={live.refreshing}
+                  onRefresh={live.refresh}
+                  tintColor={colors.accent}
+                />
+              )
+            }
+          >
+            {children}
+          </ScrollView>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  wash: { position: 'absolute', top: 0, left: 0, right: 0, height: 420 },
+  frame: { flex: 1, width: '100%', maxWidth: 600, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: space.lg },
+}));

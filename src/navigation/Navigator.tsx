@@ -1,0 +1,25 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useTheme } from '../../libs/common/theme';
+import type { Routes } from './route';
+import { RouteStack } from './RouteStack';
+
+export function Navigator({ routes }: { routes: Routes }) {
+  const { colors, scheme } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.card,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.error,
+    },
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <RouteStack routes={routes} />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '../../libs/common/theme';
+import { IconButton } from '../../libs/components';
+import type { Routes } from './route';
+
+const Stack = createNativeStackNavigator();
+
+function LeaveButton({ modal }: { modal?: boolean }) {
+  const { t } = useTranslation();
+  const { goBack } = useNavigation();
+  return (
+    <IconButton
+      icon={modal ? 'close' : 'arrow-left'}
+      tone="text"
+      label={t(modal ? 'common.close' : 'common.back')}
+      onPress={goBack}
+    />
+  );
+}
+
+const PUSHED = { headerLeft: () => <LeaveButton /> };
+// A card that slides up, not a native modal, which on iOS would cover the app's notices.
+const RISING = { headerLeft: () => <LeaveButton modal />, animation: 'slide_from_bottom' } as const;
+
+/** A native stack that opens on the first of its routes. */
+export function RouteStack({ routes }: { routes: Routes }) {
+  const { t } = useTranslation();
+  const { colors, font } = useTheme();
+  const { fontSize, fontWeight } = font('heading');
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShadowVisible: false,
+        headerTitleAlign: 'center',
+        headerStyle: { backgroundColor: colors.page },
+        headerTitleStyle: { fontSize, fontWeight },
+      }}
+    >
+      {Object.entries(routes).map(([name, { component, title, modal }]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ headerShown: !!title, title: title && t(title), ...(modal ? RISING : PUSHED) }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

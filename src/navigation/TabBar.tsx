@@ -1,0 +1,50 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { space } from '../../libs/common/metrics';
+import { themedStyles } from '../../libs/common/theme';
+import { AppText, Icon, Touchable } from '../../libs/components';
+import { TABS } from './tabs';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ name, icon }, index) => {
+        const selected = index === state.index;
+        const tone = selected ? 'accent' : 'muted';
+        const label = t(`common.tabs.${name}`);
+        const open = () => {
+          // A tab's stack hears this, and returns to its first screen on a second tap.
+          navigation.emit({
+            type: 'tabPress',
+            target: state.routes[index]?.key,
+            canPreventDefault: true,
+          });
+          navigation.navigate(name);
+        };
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={selected}
+            label={label}
+            onPress={open}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={26} tone={tone} />
+            <AppText variant="tiny" tone={tone} numberOfLines={1} allowFontScaling={false}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: { flexDirection: 'row', backgroundColor: colors.card },
+  tab: { flexGrow: 1, minWidth: 52, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+}));

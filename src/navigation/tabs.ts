@@ -1,0 +1,18 @@
+import type { FunctionComponent } from 'react';
+import type { IconName } from '../../libs/components';
+import type { en } from '../../libs/localization/en';
+import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { TodayScreen } from '../screens/Today/TodayScreen';
+
+export interface Tab {
+  name: keyof typeof en.common.tabs;
+  icon: IconName;
+  home: FunctionComponent;
+}
+
+export const TABS: Tab[] = [
+  { name: 'Today', icon: 'candle', home: TodayScreen },
+  { name: 'Calendar', icon: 'calendar-month', home: CalendarScreen },
+  { name: 'Settings', icon: 'cog', home: SettingsScreen },
+];

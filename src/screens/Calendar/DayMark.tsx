@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { radius } from '../../../libs/common/metrics';
+import type { Tone } from '../../../libs/common/palette';
+import { themedStyles } from '../../../libs/common/theme';
+import { AppText, Icon } from '../../../libs/components';
+import type { DayStatus } from '../../../libs/domain/history';
+
+const TONES: Record<DayStatus, Tone> = {
+  prayed: 'onAccent',
+  graced: 'accent',
+  missed: 'muted',
+  open: 'accent',
+  future: 'muted',
+  beforeJoining: 'muted',
+};
+
+/** Each status has its own shape: a filled disc, a feather, a broken ring, a whole ring, or nothing. */
+export function DayMark({ status, day }: { status: DayStatus; day?: string }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, day ? styles.inGrid : styles.inLegend, styles[status]]}>
+      {day ? (
+        <AppText
+          variant={TONES[status] === 'muted' ? 'caption' : 'label'}
+          tone={TONES[status]}
+          maxFontSizeMultiplier={1.2}
+        >
+          {day}
+        </AppText>
+      ) : null}
+      {status === 'graced' && (
+        <View style={!!day && styles.feather}>
+          <Icon name="feather" size={14} tone="accent" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  mark: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  inGrid: { width: 36, height: 36 },
+  inLegend: { width: 20, height: 20 },
+  feather: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
+  prayed: { backgroundColor: colors.accent },
+  graced: { backgroundColor: colors.accentTint },
+  missed: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
+  open: { borderWidth: 2, borderColor: colors.accent },
+  future: {},
+  beforeJoining: {},
+}));

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../../libs/core/store';
+import { dayStatus } from '../../../libs/domain/history';
+import { formatDate, type LocalDate } from '../../../libs/domain/localDate';
+import { selectHistory } from '../../../libs/redux/practice/history';
+import { selectJoinedOn, selectToday } from '../../../libs/redux/practice/member';
+
+/** A date's standing in the member's history, and the same in words for a screen reader. */
+export function useDescribeDay() {
+  const { t } = useTranslation();
+  const history = useAppSelector(selectHistory);
+  const today = useAppSelector(selectToday);
+  const joinedOn = useAppSelector(selectJoinedOn);
+  return (date: LocalDate) => {
+    const status = dayStatus(history, date, { today, joinedOn });
+    const spoken = t('calendar.day', {
+      date: formatDate(date, 'dddd D MMMM YYYY'),
+      status: t(`calendar.status.${status}`),
+    });
+    return { date, status, spoken };
+  };
+}

@@ -1,0 +1,57 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { IconButton, PageTitle, Row, Screen } from '../../../libs/components';
+import { useServices } from '../../../libs/core/services';
+import { useAppDispatch, useSession } from '../../../libs/core/store';
+import { introductionSchema, type Introduction } from '../../../libs/domain/member';
+import { introduce } from '../../../libs/redux/practice/member';
+import { StepDots } from './StepDots';
+import { NameStep, PlaceStep, TraditionStep } from './steps';
+
+const STEPS = [
+  { title: 'account.onboarding.nameTitle', Step: NameStep },
+  { title: 'account.onboarding.traditionTitle', Step: TraditionStep },
+  { title: 'account.onboarding.placeTitle', Step: PlaceStep },
+] as const;
+
+export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const session = useSession();
+  const { clock } = useServices();
+  const [index, setIndex] = useState(0);
+  const { control, handleSubmit } = useForm<Introduction>({
+    resolver: standardSchemaResolver(introductionSchema),
+    defaultValues: { displayName: '', tradition: null, timeZone: clock.timeZone() },
+  });
+  const advance = handleSubmit(introduction =>
+    index < STEPS.length - 1 ? setIndex(index + 1) : dispatch(introduce(introduction)),
+  );
+  const { title, Step } = STEPS[index] ?? STEPS[0];
+  return (
+    <Screen wash>
+      <Row>
+        {index === 0 ? (
+          <IconButton
+            icon="close"
+            tone="text"
+            label={t('account.signOut')}
+            onPress={session.signOut}
+          />
+        ) : (
+          <IconButton
+            icon="arrow-left"
+            tone="text"
+            label={t('common.back')}
+            onPress={() => setIndex(index - 1)}
+          />
+        )}
+        <StepDots current={index} steps={STEPS.length} />
+      </Row>
+      <PageTitle title={t(title)} />
+      <Step control={control} onDone={() => advance()} />
+    </Screen>
+  );
+}

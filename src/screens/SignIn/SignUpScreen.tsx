@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Column, Screen } from '../../../libs/components';
+import { LegalLinks } from '../Legal/LegalLinks';
+import { CredentialsForm } from './CredentialsForm';
+
+export function SignUpScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <CredentialsForm purpose="signUp" />
+      <Column>
+        <AppText variant="caption" tone="muted" centered>
+          {t('account.agreement')}
+        </AppText>
+        <LegalLinks />
+      </Column>
+    </Screen>
+  );
+}

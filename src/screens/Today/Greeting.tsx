@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Column } from '../../../libs/components';
+import { useAppSelector } from '../../../libs/core/store';
+import { formatDate, wallClockAt } from '../../../libs/domain/localDate';
+import { selectToday } from '../../../libs/redux/practice/member';
+import { selectNow, selectPhoneTimeZone } from '../../../libs/redux/statusSlice';
+
+function partOfDay(hour: number) {
+  if (hour >= 3 && hour < 12) {
+    return 'morning';
+  }
+  return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
+}
+
+export function Greeting() {
+  const { t } = useTranslation();
+  const today = useAppSelector(selectToday);
+  const hour = wallClockAt(useAppSelector(selectNow), useAppSelector(selectPhoneTimeZone)).hour();
+  return (
+    <Column>
+      <AppText variant="label">{formatDate(today, 'dddd, D MMMM')}</AppText>
+      <AppText variant="title" role="heading">
+        {t(`today.greeting.${partOfDay(hour)}`)}
+      </AppText>
+    </Column>
+  );
+}

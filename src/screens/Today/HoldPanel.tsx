@@ -1,0 +1,43 @@
+import { useCallback, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { space } from '../../../libs/common/metrics';
+import { AppText, Column } from '../../../libs/components';
+import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
+import type { Streak } from '../../../libs/domain/streak';
+import { selectPrayedToday, selectStreak } from '../../../libs/redux/practice/history';
+import { markToday } from '../../../libs/redux/practice/markToday';
+import { HoldRing } from './HoldRing';
+
+function invitation({ current, total }: Streak) {
+  if (total === 0) {
+    return 'first';
+  }
+  return current === 0 ? 'returning' : 'continuing';
+}
+
+/** The ring and its words. Its children are offered once the day is marked. */
+export function HoldPanel({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const done = useAppSelector(selectPrayedToday);
+  const streak = useAppSelector(selectStreak);
+  const { height } = useWindowDimensions();
+  const complete = useCallback(() => {
+    dispatch(markToday());
+  }, [dispatch]);
+  return (
+    <Column gap="lg" centered style={styles.panel}>
+      <HoldRing size={height < 700 ? 156 : 200} done={done} onComplete={complete} />
+      <Column gap="xs" aria-live="polite">
+        <AppText variant="prompt" centered>
+          {t(done ? 'today.hold.doneTitle' : 'today.hold.title')}
+        </AppText>
+        <AppText centered>{t(`today.hold.${done ? 'done' : invitation(streak)}`)}</AppText>
+      </Column>
+      {done && children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { padding: space.md } });

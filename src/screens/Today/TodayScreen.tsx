@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { OfflineBanner, Screen } from '../../../libs/components';
+import { useAppSelector } from '../../../libs/core/store';
+import { selectPrayedToday, selectUnsentHolds } from '../../../libs/redux/practice/history';
+import { selectOnline } from '../../../libs/redux/statusSlice';
+import { Greeting } from './Greeting';
+import { HoldPanel } from './HoldPanel';
+import { StreakHero } from './StreakHero';
+import { Totals } from './Totals';
+import { ZoneOfferCard } from './ZoneOfferCard';
+
+// It stands below the ring, so that losing signal never moves the button under a finger.
+function OfflineNote() {
+  const { t } = useTranslation();
+  const unsent = useAppSelector(selectUnsentHolds);
+  const done = useAppSelector(selectPrayedToday);
+  if (useAppSelector(selectOnline) || (done && !unsent)) {
+    return null;
+  }
+  return (
+    <OfflineBanner body={unsent ? t('today.unsent', { count: unsent }) : t('today.offline')} />
+  );
+}
+
+export function TodayScreen() {
+  return (
+    <Screen wash>
+      <Greeting />
+      <ZoneOfferCard />
+      <StreakHero />
+      <HoldPanel />
+      <OfflineNote />
+      <Totals />
+    </Screen>
+  );
+}

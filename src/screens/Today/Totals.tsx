@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText, Card, Row, TintedIcon, type IconName } from '../../../libs/components';
+import { useAppSelector } from '../../../libs/core/store';
+import { selectHistoryKnown, selectStreak } from '../../../libs/redux/practice/history';
+
+function Total({ icon, label, days }: { icon: IconName; label: string; days: number }) {
+  const { t } = useTranslation();
+  const figure = t('today.figure', { days });
+  return (
+    <Card tile accessible role="group" aria-label={`${label}: ${figure}`} style={styles.tile}>
+      <Row>
+        <TintedIcon icon={icon} />
+        <AppText variant="prompt">{figure}</AppText>
+      </Row>
+      <AppText variant="caption" tone="muted">
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+export function Totals() {
+  const { t } = useTranslation();
+  const { longest, total } = useAppSelector(selectStreak);
+  if (!useAppSelector(selectHistoryKnown)) {
+    return null;
+  }
+  return (
+    <Row gap="md">
+      <Total icon="star-four-points" label={t('today.longest')} days={longest} />
+      <Total icon="calendar-heart" label={t('today.total')} days={total} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flex: 1, alignSelf: 'stretch' } });
