@@ -1,0 +1,38 @@
+import { registerRootComponent } from 'expo';
+import { browserLocalPersistence } from 'firebase/auth';
+import { App } from '../../App';
+import type { Signal } from '../../libs/ports/device';
+import type { Services } from '../../libs/ports/services';
+import { firebaseCloud } from '../../src/services/firebase';
+import { basics } from '../../src/services/phone/basics';
+import { withAirplaneMode } from '../airplaneMode';
+import { emulatedClients } from '../emulatedCloud';
+import { standIns } from '../standIns';
+import { bothSignals } from '../standIns/world';
+import { CssGradient } from './CssGradient';
+import { installControls } from './panel';
+import { ports } from './ports';
+
+// Only changes count: with nothing but loopback, a browser calls itself offline from the start.
+const browserOnline: Signal = {
+  watch(listener) {
+    const watching = new AbortController();
+    addEventListener('online', () => listener(true), watching);
+    addEventListener('offline', () => listener(false), watching);
+    return () => watching.abort();
+  },
+};
+
+installControls();
+
+const device = {
+  ...basics,
+  ...standIns,
+  online: bothSignals(browserOnline, standIns.online),
+  foreground: bothSignals(basics.foreground, standIns.foreground),
+  Gradient: CssGradient,
+};
+const cloud = firebaseCloud(emulatedClients(ports, browserLocalPersistence), device);
+const services: Services = { ...device, ...withAirplaneMode(cloud) };
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,5 @@
+import type { CommunityAdapters } from '../../functions/src/community/adapters';
+
+export function communityFakes(): CommunityAdapters {
+  return {};
+}

@@ -1,0 +1,4 @@
+import { createFunctions } from '../../functions/src/create';
+import { devServerDeps } from './deps';
+
+module.exports = createFunctions(devServerDeps());

@@ -1,0 +1,37 @@
+import { registerRootComponent } from 'expo';
+import { getReactNativePersistence } from 'firebase/auth';
+import { Alert, DevSettings } from 'react-native';
+import { App } from '../App';
+import type { Services } from '../libs/ports/services';
+import { firebaseCloud } from '../src/services/firebase';
+import { phoneDevice } from '../src/services/phone';
+import { withAirplaneMode } from './airplaneMode';
+import { controls } from './controls';
+import { emulatedClients } from './emulatedCloud';
+import { portsFrom } from './project';
+import { communityStandIns } from './standIns/community';
+import { premiumStandIns } from './standIns/premium';
+import { bothSignals, clock, network, signalFrom } from './standIns/world';
+
+// A debug build: the phone's own adapters, the emulators, and stand-ins for billing and push.
+const device = {
+  ...phoneDevice,
+  ...premiumStandIns,
+  ...communityStandIns,
+  clock,
+  online: bothSignals(phoneDevice.online, signalFrom(network)),
+};
+const clients = emulatedClients(
+  portsFrom(process.env.EXPO_PUBLIC_DAYWICK_PORT),
+  getReactNativePersistence(device.storage),
+);
+const services: Services = { ...device, ...withAirplaneMode(firebaseCloud(clients, device)) };
+
+for (const { label, options, get, set } of controls.values()) {
+  DevSettings.addMenuItem(`Next: ${label}`, () => {
+    set(options[(options.indexOf(get()) + 1) % options.length] ?? get());
+    Alert.alert(label, get());
+  });
+}
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,33 @@
+import type { ServerDeps } from '../../functions/src/features';
+import { sampleCommunity } from './community';
+import { sampleContent } from './content';
+import { sampleGlobe } from './globe';
+import { sampleGroups } from './groups';
+import { sampleJournal } from './journal';
+import { sampleLeaderboard } from './leaderboard';
+import { LOGINS } from './logins';
+import { createMember } from './members';
+import { samplePremium } from './premium';
+import { sampleTimes } from './times';
+
+/** Fills empty emulators once. Later starts keep whatever has been done in them, and only refresh the content. */
+export async function loadSample(deps: ServerDeps) {
+  await sampleContent(deps);
+  const loaded = deps.db.doc('server/sample');
+  if ((await loaded.get()).exists) {
+    return;
+  }
+  await loaded.set({});
+  await Promise.all(Object.values(LOGINS).map(login => createMember(deps, login)));
+  for (const load of [
+    sampleJournal,
+    samplePremium,
+    sampleTimes,
+    sampleCommunity,
+    sampleGroups,
+    sampleLeaderboard,
+    sampleGlobe,
+  ]) {
+    await load(deps);
+  }
+}

@@ -1,0 +1,3 @@
+import type { ServerDeps } from '../../functions/src/features';
+
+export async function samplePremium(_deps: ServerDeps) {}

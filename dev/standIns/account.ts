@@ -1,0 +1,3 @@
+import type { AccountDevice } from '../../libs/ports/account';
+
+export const accountStandIns: AccountDevice = {};

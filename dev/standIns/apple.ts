@@ -1,0 +1,26 @@
+import type { AppleSignIn } from '../../libs/ports/auth';
+import { refused } from '../../libs/ports/errors';
+import { basics } from '../../src/services/phone/basics';
+import { control } from '../controls';
+
+const answer = control('apple', 'Sign in with Apple', ['succeeds', 'cancels', 'fails']);
+
+export const apple: AppleSignIn = {
+  isSupported: true,
+  async requestIdentity() {
+    if (answer.get() !== 'succeeds') {
+      throw refused(answer.get() === 'cancels' ? 'canceled' : 'appleFailed');
+    }
+    // The Auth emulator takes a token's claims as plain JSON.
+    const claims = {
+      sub: 'apple-tester',
+      email: 'apple.tester@example.test',
+      email_verified: true,
+    };
+    return {
+      identityToken: JSON.stringify(claims),
+      rawNonce: basics.newId(),
+      authorizationCode: 'stand-in-code',
+    };
+  },
+};

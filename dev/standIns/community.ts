@@ -1,0 +1,3 @@
+import type { CommunityDevice } from '../../libs/ports/community';
+
+export const communityStandIns: CommunityDevice = {};

@@ -1,0 +1,25 @@
+import { control, record } from '../controls';
+import { accountStandIns } from './account';
+import { apple } from './apple';
+import { communityStandIns } from './community';
+import { location } from './location';
+import { premiumStandIns } from './premium';
+import { timesStandIns } from './times';
+import { journalStandIns } from './journal';
+import { clock, network, signalFrom } from './world';
+
+/** Stand-ins for what only a phone has. */
+export const standIns = {
+  ...journalStandIns,
+  ...premiumStandIns,
+  ...timesStandIns,
+  ...communityStandIns,
+  ...accountStandIns,
+  clock,
+  apple,
+  location,
+  online: signalFrom(network),
+  foreground: signalFrom(control('app', 'App is in the', ['foreground', 'background'])),
+  haptics: { success: () => record('haptic', 'success'), tick: () => record('haptic', 'tick') },
+  share: { shareText: async (text: string) => record('share', text) },
+};

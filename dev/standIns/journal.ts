@@ -1,0 +1,3 @@
+import type { JournalDevice } from '../../libs/ports/journal';
+
+export const journalStandIns: JournalDevice = {};

@@ -1,0 +1,3 @@
+import type { PremiumDevice } from '../../libs/ports/premium';
+
+export const premiumStandIns: PremiumDevice = {};

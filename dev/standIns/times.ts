@@ -1,0 +1,3 @@
+import type { TimesDevice } from '../../libs/ports/times';
+
+export const timesStandIns: TimesDevice = {};
