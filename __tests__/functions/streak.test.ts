@@ -1,0 +1,47 @@
+import fc from 'fast-check';
+import { DAY_MS } from '../../libs/domain/localDate';
+import { testServer } from '../support/server';
+
+const server = testServer();
+
+test('doubled and reordered triggers give the same streak', async () => {
+  const { uid, today } = await server.member();
+  const dates = await Promise.all(
+    [0, 1, 2, 4, 5, 6, 7].map(daysAgo => server.writeHold(uid, Date.now() - daysAgo * DAY_MS)),
+  );
+  const deliveries = fc.shuffledSubarray([...dates, ...dates], { minLength: 2 * dates.length });
+
+  await fc.assert(
+    fc.asyncProperty(deliveries, async order => {
+      await server.db.doc(`streaks/${uid}`).delete();
+      for (const date of order) {
+        await server.deliverLog(uid, date);
+      }
+      expect(await server.read(`streaks/${uid}`)).toEqual({
+        userId: uid,
+        start: dates.at(-1),
+        days: 'pppp.ppp',
+        current: 3,
+        longest: 4,
+        total: 7,
+        lastDate: today,
+      });
+    }),
+    { numRuns: 5 },
+  );
+});
+
+test('a trigger that arrives after the account is gone writes nothing', async () => {
+  const { uid } = await server.member();
+  const date = await server.writeHold(uid);
+  await server.db.doc(`users/${uid}`).delete();
+  await server.deliverLog(uid, date);
+  expect(await server.read(`streaks/${uid}`)).toBeNull();
+});
+
+test('a made-up time zone does not cost the member their prayer', async () => {
+  const { uid } = await server.member();
+  await server.db.doc(`users/${uid}`).update({ timeZone: 'Mars/Olympus_Mons' });
+  await server.pray(uid);
+  expect(await server.read(`streaks/${uid}`)).toMatchObject({ current: 1 });
+});

@@ -1,0 +1,112 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  deleteDoc,
+  deleteField,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  writeBatch,
+} from 'firebase/firestore';
+import { TRADITIONS } from '../../libs/domain/member';
+import { daysFromNow, testRules, userRecord } from '../support/rules';
+
+const rules = testRules();
+
+const SERVER_ONLY = {
+  premiumUntil: daysFromNow(300),
+  publicOnLeaderboard: true,
+  graceMonthUsed: '2020-01',
+  billingId: 'mine',
+  groupIds: ['g1'],
+  blockedIds: ['ben'],
+  role: 'editor',
+  createdAt: daysFromNow(-4000),
+};
+
+beforeEach(() =>
+  rules.reset({
+    'users/ana': userRecord({ displayName: 'Ana', graceMonthUsed: '2026-12' }),
+    'profiles/ana': { displayName: 'Ana', nameLower: 'ana' },
+    'users/ben': userRecord(),
+    'deletions/gone': {},
+  }),
+);
+
+function join(uid, fields = {}, asUid = uid) {
+  const db = rules.as(asUid);
+  const user = userRecord({ createdAt: serverTimestamp(), ...fields });
+  return writeBatch(db)
+    .set(doc(db, 'users', uid), user)
+    .set(doc(db, 'profiles', uid), { displayName: user.displayName, nameLower: 'folded' })
+    .commit();
+}
+
+const change = (fields, asUid = 'ana') => updateDoc(doc(rules.as(asUid), 'users/ana'), fields);
+
+test.each(['Li', 'Élodie', 'Иван', 'نور الهدى', '李明', '🙏'.repeat(30)])(
+  'a newcomer joins as %s',
+  displayName => assertSucceeds(join('new', { displayName })),
+);
+
+test.each(['A', '🙏', 'x'.repeat(31), 'two\nlines', 7])('%p is no name', displayName =>
+  assertFails(join('new', { displayName })),
+);
+
+test('nobody joins as someone else, signed out, or as a deleted account', async () => {
+  await assertFails(join('new', {}, 'ben'));
+  await assertFails(join('new', {}, null));
+  await assertFails(join('gone'));
+});
+
+test.each(Object.entries(SERVER_ONLY))(
+  'no client writes %s, on create or on update',
+  async (field, value) => {
+    await assertFails(join('new', { [field]: value }));
+    await assertFails(change({ [field]: value }));
+  },
+);
+
+test('a spent grace cannot be cleared', async () => {
+  await assertFails(change({ graceMonthUsed: deleteField() }));
+  await assertFails(deleteDoc(doc(rules.as('ana'), 'users/ana')));
+});
+
+test('the owner, and only the owner, changes their choices', async () => {
+  for (const tradition of [...TRADITIONS, null]) {
+    await assertSucceeds(change({ tradition }));
+  }
+  await assertSucceeds(
+    change({ isPrivate: false, timeZone: 'America/Argentina/Buenos_Aires', pushToken: 'token' }),
+  );
+  await assertFails(change({ isPrivate: false }, 'ben'));
+  await assertFails(change({ tradition: 'unlisted' }));
+  await assertFails(change({ isPrivate: 'no' }));
+});
+
+test('the public name cannot drift from the member’s own, or carry more', async () => {
+  const profile = doc(rules.as('ana'), 'profiles/ana');
+  await assertFails(change({ displayName: 'Anna' }));
+  await assertFails(setDoc(profile, { displayName: 'Anna', nameLower: 'anna' }));
+  await assertFails(updateDoc(profile, { tradition: 'islam' }));
+  await assertFails(updateDoc(doc(rules.as('ben'), 'profiles/ana'), { nameLower: 'zzz' }));
+});
+
+test('a member’s record is theirs alone to read', async () => {
+  await assertSucceeds(getDoc(doc(rules.as('ana'), 'users/ana')));
+  await assertFails(getDoc(doc(rules.as('ben'), 'users/ana')));
+  await assertFails(getDocs(collection(rules.as('ben'), 'users')));
+});
+
+test('members read names, twenty at a time', async () => {
+  const names = (uid, count) => getDocs(query(collection(rules.as(uid), 'profiles'), limit(count)));
+  await assertSucceeds(names('ben', 20));
+  await assertFails(names('ben', 21));
+  await assertFails(names(null, 20));
+  await assertFails(names('gone', 20));
+});

@@ -1,0 +1,99 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+/** One member's phone: a page, and the things that people do with it. */
+export function appOn(page) {
+  const app = {
+    page,
+    button: name => page.getByRole('button', { name, exact: true }),
+    text: words => page.getByText(words).filter({ visible: true }),
+    field: label => page.getByLabel(label, { exact: true }).filter({ visible: true }),
+    tap: name => app.button(name).click(),
+    tab: name => page.getByRole('tab', { name }).click(),
+    toggle: title => page.getByTestId(`switch:${title}`).filter({ visible: true }).click(),
+
+    /** Sets a dev control, which lasts through reloads. */
+    control: (id, value) =>
+      page.evaluate(([key, to]) => window.daywickDev.controls.get(key).set(to), [id, value]),
+    setClock: time => app.control('clock', `${(new Date(time).getTime() - Date.now()) / 1000}s`),
+    goOffline: () => app.control('network', 'offline'),
+    goOnline: () => app.control('network', 'online'),
+    async resume() {
+      await app.control('app', 'background');
+      await app.control('app', 'foreground');
+    },
+    restart: () => page.reload(),
+    /** The details of what the stand-ins were asked to do. */
+    happenings: what =>
+      page.evaluate(
+        kind =>
+          window.daywickDev.happenings.filter(one => one.what === kind).map(one => one.detail),
+        what,
+      ),
+
+    async open(controls = {}) {
+      await page.goto('/?bare');
+      for (const [id, value] of Object.entries(controls)) {
+        await app.control(id, value);
+      }
+    },
+    async enterCredentials({ email, password }, action) {
+      await app.field('Email').fill(email);
+      await app.field('Password').fill(password);
+      await app.tap(action);
+    },
+    async signIn(member, controls) {
+      if (page.url() === 'about:blank') {
+        await app.open(controls);
+      }
+      await app.tap('Sign in');
+      await app.enterCredentials(member, 'Sign in');
+      await app.streak().waitFor();
+    },
+
+    streak: () => page.getByRole('group', { name: /^Current streak/ }),
+    expectStreak: days =>
+      expect(app.streak()).toHaveAccessibleName(
+        new RegExp(`: ${days.toLocaleString('en')} days?$`),
+      ),
+    /** A real press, for a given time or else until the day is marked. */
+    async hold(milliseconds) {
+      await app.button('Mark today’s prayer').hover();
+      await page.mouse.down();
+      await (milliseconds
+        ? page.waitForTimeout(milliseconds)
+        : expect(app.text('You prayed today')).toBeVisible());
+      await page.mouse.up();
+    },
+
+    /** Checks the screen with axe and for small targets. With SCREENSHOTS set to a folder, also saves its picture. */
+    async inspect(name) {
+      await page.waitForTimeout(350);
+      if (process.env.SCREENSHOTS) {
+        await page.screenshot({
+          path: `${process.env.SCREENSHOTS}/${name}.${process.env.LOOK ?? 'light'}.png`,
+        });
+      }
+      const { violations } = await new AxeBuilder({ page })
+        .options({ resultTypes: ['violations'] })
+        .setLegacyMode()
+        .analyze();
+      const faults = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
+      expect.soft(faults, `axe on ${name}`).toEqual([]);
+      const small = await page
+        .locator('[role=button], [role=radio], [role=tab], [role=link]')
+        .evaluateAll(targets =>
+          targets
+            .filter(
+              target =>
+                target.offsetWidth > 0 && Math.min(target.offsetWidth, target.offsetHeight) < 44,
+            )
+            .map(target => target.ariaLabel),
+        );
+      expect.soft(small, `targets under 44 points on ${name}`).toEqual([]);
+    },
+  };
+  return app;
+}

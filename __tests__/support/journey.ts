@@ -1,0 +1,60 @@
+import { test as base, expect } from '@playwright/test';
+import { appOn } from './app';
+import { expectIndexesDeclared } from './indexes';
+import { liveProject } from './project';
+
+// The browser itself logs each refused or cut-off request; those are not the app's errors.
+const BROWSER_NOISE =
+  /Failed to load resource|cleardot\.gif|Could not reach Cloud Firestore backend/;
+
+export const test = base.extend({
+  appearance: [null, { option: true }],
+
+  server: [
+    async ({ playwright: _playwright }, provide) => {
+      await provide(liveProject());
+      await expectIndexesDeclared(liveProject().projectId);
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Opens another phone. A console error or a request beyond loopback on any of them fails the journey. */
+  newApp: async ({ browser, appearance }, provide) => {
+    const contexts = [];
+    const faults = [];
+    await provide(async options => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      if (appearance) {
+        await context.addInitScript(
+          saved => (localStorage['device:appearance'] ??= saved),
+          appearance,
+        );
+      }
+      const page = await context.newPage();
+      page.on('pageerror', error => faults.push(error.stack));
+      page.on(
+        'console',
+        message =>
+          message.type() === 'error' &&
+          !BROWSER_NOISE.test(message.text()) &&
+          faults.push(message.text()),
+      );
+      page.on('request', request => {
+        if (
+          /^https?:\/\/(?!127\.0\.0\.1[:/])/.test(request.url()) &&
+          !BROWSER_NOISE.test(request.url())
+        ) {
+          faults.push(`Request beyond loopback: ${request.url()}`);
+        }
+      });
+      return Object.assign(appOn(page), { faults });
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    expect(faults).toEqual([]);
+  },
+
+  app: async ({ newApp }, provide) => provide(await newApp()),
+});
+
+export { expect };

@@ -1,0 +1,233 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { range } from '../../dev/sample/members';
+import { addDays, DAY_MS, localDateAt, MINUTE_MS, startOfDate } from '../../libs/domain/localDate';
+import { selectNotice } from '../../libs/redux/noticesSlice';
+import {
+  selectPrayedToday,
+  selectStreak,
+  selectUnsentHolds,
+} from '../../libs/redux/practice/history';
+import { markToday } from '../../libs/redux/practice/markToday';
+import { choose, selectMember } from '../../libs/redux/practice/member';
+import { serverTimeSeen } from '../../libs/redux/practice/practiceSlice';
+import { eventually, testPhones } from '../support/phone';
+
+const world = testPhones();
+
+async function loggedDates({ uid }) {
+  const logs = await world.db.collection('prayerLogs').where('userId', '==', uid).get();
+  return logs.docs
+    .sort((a, b) => a.createTime.valueOf().localeCompare(b.createTime.valueOf()))
+    .map(log => log.get('localDate'));
+}
+
+const allSent = phone => eventually(() => expect(phone.select(selectUnsentHolds)).toBe(0));
+
+/** The emulator's clock cannot be moved, so a long spell offline is lived through in the past. */
+function offlineSince(phone, time) {
+  phone.setOnline(false);
+  phone.setClock(time);
+  phone.dispatch(serverTimeSeen(new Date(time).getTime()));
+}
+
+async function memberWithPhone(sketch) {
+  const member = await world.member({ createdAt: Date.now() - 60 * DAY_MS, ...sketch });
+  return [member, await world.phoneOf(member)];
+}
+
+test('an offline hold at 23:50 survives a kill and arrives three days later under its own date', async () => {
+  const [member, phone] = await memberWithPhone();
+  const date = addDays(member.today, -3);
+  offlineSince(phone, `${date}T23:50Z`);
+  await phone.dispatch(markToday());
+  await phone.kill();
+
+  phone.setClock(Date.now());
+  phone.setOnline(true);
+  await phone.launch();
+  await eventually(async () => expect(await loggedDates(member)).toEqual([date]));
+});
+
+test('21 offline days all arrive, in order', async () => {
+  const [member, phone] = await memberWithPhone();
+  const dates = range(-20, 0).map(days => addDays(member.today, days));
+  offlineSince(phone, dates[0]);
+  for (const date of dates) {
+    phone.setClock(date);
+    await phone.dispatch(markToday());
+  }
+  expect(phone.select(selectStreak).current).toBe(21);
+
+  phone.setOnline(true);
+  await eventually(
+    async () => expect(await world.read(`streaks/${member.uid}`)).toMatchObject({ current: 21 }),
+    100_000,
+  );
+  expect(await loggedDates(member)).toEqual(dates);
+  expect(phone.select(selectStreak).current).toBe(21);
+});
+
+test('a second device sending the same day ends done, with one log and no error', async () => {
+  const [member, first] = await memberWithPhone();
+  const second = await world.phoneOf(member);
+  second.setOnline(false);
+  await second.dispatch(markToday());
+  await first.dispatch(markToday());
+  await allSent(first);
+
+  second.setOnline(true);
+  await allSent(second);
+  expect(second.select(selectPrayedToday)).toBe(true);
+  expect(second.select(selectNotice)).toBeUndefined();
+  expect(await loggedDates(member)).toEqual([member.today]);
+});
+
+test('a hold that the rules refuse is rolled back, and the one behind it still goes', async () => {
+  const [member, phone] = await memberWithPhone();
+  phone.setOnline(false);
+  phone.setClock(Date.now() + 5 * DAY_MS);
+  await phone.dispatch(markToday());
+  phone.setClock(Date.now());
+  await phone.dispatch(markToday());
+
+  phone.setOnline(true);
+  await allSent(phone);
+  expect(phone.select(selectNotice).text).toBe('today.holdRefused');
+  expect(phone.select(selectStreak)).toMatchObject({ total: 1, lastDate: member.today });
+  expect(await loggedDates(member)).toEqual([member.today]);
+});
+
+test('an unsent hold waits through another account’s visit for its owner', async () => {
+  const [owner, phone] = await memberWithPhone({ displayName: 'First Owner', prayedDaysAgo: [1] });
+  const visitor = await world.member();
+  phone.setOnline(false);
+  await phone.dispatch(markToday());
+  await phone.signOut();
+  expect([...phone.disk.values()].join()).not.toContain('First Owner');
+
+  phone.setOnline(true);
+  await phone.signIn(visitor);
+  expect(phone.select(selectStreak).total).toBe(0);
+  expect(await loggedDates(visitor)).toEqual([]);
+  expect(await loggedDates(owner)).not.toContain(owner.today);
+
+  await phone.signOut();
+  await phone.signIn(owner);
+  await eventually(async () => expect(await loggedDates(owner)).toContain(owner.today));
+});
+
+test('signing out online sends what is waiting first', async () => {
+  const [member, phone] = await memberWithPhone();
+  phone.dispatch(markToday());
+  await phone.signOut();
+  expect(await loggedDates(member)).toEqual([member.today]);
+});
+
+test.each([
+  ['fails', () => Promise.reject(new Error('disk I/O error'))],
+  ['is slow', key => key?.includes('outbox') && sleep(5500)],
+])(
+  'when storage %s on one launch, holds from before and during it both arrive',
+  async (_name, onRead) => {
+    const [member, phone] = await memberWithPhone();
+    const yesterday = addDays(member.today, -1);
+    offlineSince(phone, yesterday);
+    await phone.dispatch(markToday());
+
+    phone.setClock(Date.now());
+    phone.interceptStorage(async (operation, key) => operation === 'read' && onRead(key));
+    await phone.restart();
+    await phone.dispatch(markToday());
+
+    phone.interceptStorage();
+    await phone.restart();
+    phone.setOnline(true);
+    await allSent(phone);
+    expect((await loggedDates(member)).sort()).toEqual([yesterday, member.today]);
+  },
+);
+
+test('a failed write is reported, and made good by the next one', async () => {
+  const [, phone] = await memberWithPhone();
+  phone.setOnline(false);
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  phone.interceptStorage(
+    async operation => operation === 'write' && Promise.reject(new Error('disk full')),
+  );
+  await phone.dispatch(markToday());
+  expect(phone.select(selectNotice).text).toBe('common.storageFailed');
+
+  phone.interceptStorage();
+  phone.dispatch(choose({ tradition: 'taoism' }));
+  await eventually(() => expect([...phone.disk.keys()].join()).toContain('outbox:hold'));
+  logged.mockRestore();
+});
+
+test.each(['left open', 'resumed'])(
+  'done at 23:58, the button is live again at 00:01 when %s',
+  async way => {
+    const [member, phone] = await memberWithPhone();
+    phone.setClock(`${member.today}T23:58Z`);
+    await phone.dispatch(markToday());
+    expect(phone.select(selectPrayedToday)).toBe(true);
+
+    phone.setForeground(way === 'left open');
+    phone.setClock(`${addDays(member.today, 1)}T00:01Z`);
+    phone.setForeground(true);
+    await eventually(() => expect(phone.select(selectPrayedToday)).toBe(false));
+    expect(phone.select(selectStreak).current).toBe(1);
+  },
+);
+
+test.each([
+  ['a 23-hour day', 'America/New_York', '2026-03-08'],
+  ['a 25-hour day', 'America/New_York', '2026-11-01'],
+  ['UTC+14', 'Pacific/Kiritimati', '2026-12-31'],
+  ['UTC-11', 'Pacific/Pago_Pago', '2026-12-31'],
+  ['UTC+5:45', 'Asia/Kathmandu', '2026-12-31'],
+])('%s gets one log, and its neighbours their own', async (_name, timeZone, date) => {
+  const [member, phone] = await memberWithPhone({ timeZone, createdAt: Date.parse('2026-01-01') });
+  const [start, end] = [date, addDays(date, 1)].map(day => startOfDate(day, timeZone));
+  offlineSince(phone, start - DAY_MS);
+  for (const instant of [start - MINUTE_MS, start, end - MINUTE_MS, end]) {
+    phone.setClock(instant);
+    await phone.dispatch(markToday());
+  }
+  phone.setOnline(true);
+  await allSent(phone);
+  expect(await loggedDates(member)).toEqual([addDays(date, -1), date, addDays(date, 1)]);
+});
+
+test('a clock set back to a missed day makes no log, even after a restart offline', async () => {
+  const [member, phone] = await memberWithPhone({ prayedDaysAgo: [2] });
+  phone.setOnline(false);
+  await phone.dispatch((_dispatch, _getState, { saveNow }) => saveNow());
+  phone.setClock(Date.now() - DAY_MS);
+  await phone.restart();
+  await phone.dispatch(markToday());
+
+  expect(phone.select(selectNotice).text).toBe('today.checkClock');
+  expect(phone.select(selectUnsentHolds)).toBe(0);
+  expect(await loggedDates(member)).not.toContain(localDateAt(Date.now() - DAY_MS, 'UTC'));
+});
+
+test('listeners rest in the background and catch up on resume', async () => {
+  const [member, resting] = await memberWithPhone();
+  const other = await world.phoneOf(member);
+  resting.setForeground(false);
+  await other.dispatch(markToday());
+  await eventually(() => expect(other.select(state => state.practice.history.days)).toBe('p'));
+  expect(resting.select(selectPrayedToday)).toBe(false);
+
+  resting.setForeground(true);
+  await eventually(() => expect(resting.select(selectPrayedToday)).toBe(true));
+});
+
+test('a refused choice shows at once, then rolls back with a notice', async () => {
+  const [, phone] = await memberWithPhone({ displayName: 'Mira' });
+  phone.dispatch(choose({ displayName: 'M' }));
+  expect(phone.select(selectMember).displayName).toBe('M');
+
+  await eventually(() => expect(phone.select(selectMember).displayName).toBe('Mira'));
+  expect(phone.select(selectNotice).text).toBe('common.changeRefused');
+});

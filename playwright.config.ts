@@ -1,0 +1,42 @@
+import { defineConfig } from '@playwright/test';
+import { LOOPBACK, portsFrom } from './dev/project';
+import { findChromium } from './dev/run/prerequisites';
+
+const LARGEST_TEXT = JSON.stringify({ textSize: JSON.stringify('largest') });
+
+/** Set LOOK to run the journeys on another phone. */
+const LOOKS = {
+  light: { viewport: { width: 390, height: 844 } },
+  dark: { viewport: { width: 430, height: 932 }, colorScheme: 'dark' },
+  small: { viewport: { width: 320, height: 640 }, appearance: LARGEST_TEXT },
+};
+
+export default defineConfig({
+  testDir: '__tests__/journeys',
+  outputDir: 'build/journeys',
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  // A function's first call starts its process, which on a busy machine takes a while.
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL: `http://${LOOPBACK}:${portsFrom(process.env.DAYWICK_PORT).app}`,
+    timezoneId: 'UTC',
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    ...LOOKS[process.env.LOOK ?? 'light'],
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        '--disable-quic',
+        '--disable-gpu',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      ],
+    },
+  },
+});
