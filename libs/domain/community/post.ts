@@ -1,0 +1,22 @@
+import { DAY_MS } from '../localDate';
+
+/** How long a post stays in feeds. A prayed post is deleted then; a shared reflection stays on its profile. */
+export const FEED_LIFETIME_MS = 30 * DAY_MS;
+
+/** Names one sharing of a post. A reflection that is shared again keeps its `postId` and gets a new `shareId`. */
+export interface PostKey {
+  postId: string;
+  shareId: string;
+}
+
+/** A `feedPosts` document. It never holds a photo, or its author's zone or local date. */
+export interface Post extends PostKey {
+  userId: string;
+  authorName: string;
+  type: 'prayed' | 'reflection';
+  reflectionId: string | null;
+  text: string | null;
+  streak: number | null;
+  encourageCount: number;
+  createdAt: number;
+}
