@@ -1,1 +1,6 @@
-export const groupsRoutes = {};
+import { GroupsScreen } from '../../screens/Groups/GroupsScreen';
+import { route } from '../route';
+
+export const groupsRoutes = {
+  Groups: route(GroupsScreen, { title: 'groups.title' }),
+};

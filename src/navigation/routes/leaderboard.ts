@@ -1,1 +1,6 @@
-export const leaderboardRoutes = {};
+import { LeaderboardScreen } from '../../screens/Leaderboard/LeaderboardScreen';
+import { route } from '../route';
+
+export const leaderboardRoutes = {
+  Leaderboard: route(LeaderboardScreen, { title: 'leaderboard.title' }),
+};
