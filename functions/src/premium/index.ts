@@ -1,6 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { getBillingId, verifySubscription } from '../../../libs/domain/premium/subscription';
 import type { ServerContext } from '../core/context';
-import type { Feature } from '../core/feature';
+import { deleteAll } from '../core/deleteAll';
+import { handle, type Feature } from '../core/feature';
+import { readMember } from '../core/members';
+import type { PremiumAdapters } from './adapters';
+import { verify } from './verify';
 
-export function premiumFeature(_context: ServerContext): Feature {
-  return {};
+export function premiumFeature(deps: ServerContext & PremiumAdapters): Feature {
+  const { db } = deps;
+  return {
+    handlers: [
+      handle(getBillingId, (_input, { uid }) =>
+        db.runTransaction(async transaction => {
+          const billingId = (await readMember(db, uid, transaction))?.billingId ?? randomUUID();
+          transaction.update(db.doc(`users/${uid}`), { billingId });
+          return billingId;
+        }),
+      ),
+      handle(verifySubscription, ({ receipt }, caller) => verify(deps, caller, receipt)),
+    ],
+    async erase(uid) {
+      await deleteAll(db.collection('receipts').where('userId', '==', uid));
+      await db.doc(`subscriptions/${uid}`).delete();
+    },
+  };
 }

@@ -1,0 +1,85 @@
+import * as z from 'zod/mini';
+import { refused, unreachable } from '../../../libs/ports/errors';
+import { askStore, planOf, type Standing, type Store } from './store';
+
+interface PlaySettings {
+  packageName: string;
+  apiUrl: string;
+  accessToken(): Promise<string>;
+}
+
+const ENDED = { status: 'expired', entitled: false } as const;
+
+// Any other state (paused, expired, revoked, or one that Play adds later) has ended.
+const TERMS: Record<string, Pick<Standing, 'status' | 'entitled'>> = {
+  SUBSCRIPTION_STATE_ACTIVE: { status: 'active', entitled: true },
+  SUBSCRIPTION_STATE_CANCELED: { status: 'canceled', entitled: true },
+  SUBSCRIPTION_STATE_IN_GRACE_PERIOD: { status: 'past_due', entitled: true },
+  SUBSCRIPTION_STATE_ON_HOLD: { status: 'past_due', entitled: false },
+};
+
+const accountSchema = z.optional(z.object({ obfuscatedExternalAccountId: z.optional(z.string()) }));
+const lineItemSchema = z.object({ productId: z.string(), expiryTime: z.optional(z.string()) });
+
+const purchaseSchema = z.object({
+  subscriptionState: z.string(),
+  acknowledgementState: z.optional(z.string()),
+  linkedPurchaseToken: z.optional(z.string()),
+  testPurchase: z.optional(z.object({})),
+  externalAccountIdentifiers: accountSchema,
+  outOfAppPurchaseContext: z.optional(
+    z.object({ expiredExternalAccountIdentifiers: accountSchema }),
+  ),
+  lineItems: z.tuple([lineItemSchema], lineItemSchema),
+});
+
+const endOf = ({ expiryTime }: z.infer<typeof lineItemSchema>) =>
+  expiryTime ? Date.parse(expiryTime) : 0;
+
+export function play({ packageName, apiUrl, accessToken }: PlaySettings): Store {
+  const purchases = `${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases`;
+  return {
+    // A token proves nothing by itself, and goes into a URL's path.
+    async identify(token) {
+      if (!/^\w[\w.-]*$/.test(token)) {
+        throw refused('invalidReceipt');
+      }
+      return token;
+    },
+
+    async standingOf(token) {
+      const access = await accessToken();
+      const response = await askStore(`${purchases}/subscriptionsv2/tokens/${token}`, access);
+      if (!response) {
+        return null;
+      }
+      const purchase = purchaseSchema.parse(await response.json());
+      if (purchase.subscriptionState === 'SUBSCRIPTION_STATE_PENDING') {
+        throw refused('purchasePending');
+      }
+      // After a deferred change of plan, both the old and the new are listed.
+      const item = purchase.lineItems.reduce((a, b) => (endOf(b) > endOf(a) ? b : a));
+      const account =
+        purchase.externalAccountIdentifiers ??
+        purchase.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
+      const term = TERMS[purchase.subscriptionState] ?? ENDED;
+      return {
+        ...term,
+        plan: planOf(item.productId),
+        currentPeriodEnd: endOf(item),
+        billingId: account?.obfuscatedExternalAccountId,
+        sandbox: purchase.testPurchase !== undefined,
+        replaces: purchase.linkedPurchaseToken,
+        // Play refunds a purchase that is not acknowledged within three days.
+        async acknowledge() {
+          const isOwed =
+            term.entitled && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
+          const url = `${purchases}/subscriptions/${item.productId}/tokens/${token}:acknowledge`;
+          if (isOwed && !(await askStore(url, access, 'POST'))) {
+            throw unreachable('storeUnreachable');
+          }
+        },
+      };
+    },
+  };
+}

@@ -1,3 +1,0 @@
-export const BENEFITS = ['grace', 'reflections', 'content', 'leaderboard', 'listing'] as const;
-
-export type Benefit = (typeof BENEFITS)[number];
