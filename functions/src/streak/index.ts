@@ -1,4 +1,6 @@
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { localDateAt } from '../../../libs/domain/localDate';
+import { isPremiumAt } from '../../../libs/domain/member';
 import { openDay } from '../../../libs/domain/openDay';
 import type { PrayerLog } from '../../../libs/domain/prayerLog';
 import type { ServerContext } from '../core/context';
@@ -10,7 +12,21 @@ import { settleDay } from './settleDay';
 export function streakFeature(context: ServerContext, listeners: Feature[]): Feature {
   const { db, now } = context;
   return {
-    handlers: [handle(openDay, async () => ({ serverTime: now() }))],
+    handlers: [
+      handle(openDay, async (_input, { uid, member }) => {
+        const serverTime = now();
+        if (isPremiumAt(member, serverTime)) {
+          await settleDay(
+            context,
+            listeners,
+            uid,
+            localDateAt(serverTime, member.timeZone),
+            serverTime,
+          );
+        }
+        return { serverTime };
+      }),
+    ],
     functions: {
       // Writes, not only creates: a late hold turns a graced day into a prayed one.
       onPrayerLog: onDocumentWritten({ document: 'prayerLogs/{id}', retry: true }, async event => {

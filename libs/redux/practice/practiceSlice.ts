@@ -1,14 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_HISTORY, logOn, type History } from '../../domain/history';
-import type { LocalDate } from '../../domain/localDate';
 import type { Member } from '../../domain/member';
+import type { Hold } from '../../domain/prayerLog';
 
 interface PracticeState {
   /** Undefined until the server has answered once; null before onboarding. */
   member: Member | null | undefined;
   history: History | undefined;
   /** Holds that the server has logged, but whose function has not yet updated the history. */
-  loggedDates: LocalDate[];
+  loggedHolds: Hold[];
   lastServerTime: number;
   /** The phone's zone that the member chose not to switch to. */
   declinedZone: string | null;
@@ -17,7 +17,7 @@ interface PracticeState {
 const initialState: PracticeState = {
   member: undefined,
   history: undefined,
-  loggedDates: [],
+  loggedHolds: [],
   lastServerTime: 0,
   declinedZone: null,
 };
@@ -35,11 +35,13 @@ export const practiceSlice = createSlice({
     },
     historyReceived(state, { payload }: PayloadAction<History>) {
       state.history = payload;
-      state.loggedDates = state.loggedDates.filter(date => logOn(payload, date) !== 'prayed');
+      state.loggedHolds = state.loggedHolds.filter(
+        hold => logOn(payload, hold.localDate) !== 'prayed',
+      );
     },
-    holdLogged(state, { payload: date }: PayloadAction<LocalDate>) {
-      if (logOn(state.history ?? EMPTY_HISTORY, date) !== 'prayed') {
-        state.loggedDates.push(date);
+    holdLogged(state, { payload: hold }: PayloadAction<Hold>) {
+      if (logOn(state.history ?? EMPTY_HISTORY, hold.localDate) !== 'prayed') {
+        state.loggedHolds.push(hold);
       }
     },
     serverTimeSeen(state, { payload }: PayloadAction<number>) {

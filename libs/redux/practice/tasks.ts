@@ -7,7 +7,7 @@ import { during, type SessionTasks, type Task } from '../session/tasks';
 import { onlineChanged, selectOnline } from '../statusSlice';
 import type { RootState } from '../store';
 import { holdsLane, selectUnsentHolds } from './history';
-import { choicesLane, selectToday } from './member';
+import { choicesLane, selectIsPremium, selectToday } from './member';
 import {
   historyReceived,
   holdLogged,
@@ -19,7 +19,7 @@ import {
 const sendHolds = sender(holdsLane, {
   async send(hold, { backend, dispatch }) {
     await backend.practice.sendHold(hold);
-    dispatch(holdLogged(hold.localDate));
+    dispatch(holdLogged(hold));
   },
   onRefused(hold, { dispatch }) {
     const values = { date: formatDate(hold.localDate, 'D MMMM') };
@@ -43,8 +43,9 @@ const watchHistory: Task = ({ backend, dispatch }) =>
   backend.practice.watchHistory({ next: history => dispatch(historyReceived(history)) });
 
 // Unsent holds go first, or the server would take their days for missed ones.
+// Premium starting or renewing opens the day again, for its grace.
 const selectDayToOpen = (state: RootState) =>
-  selectUnsentHolds(state) ? null : selectToday(state);
+  selectUnsentHolds(state) ? null : [selectToday(state), selectIsPremium(state)].join();
 
 const announceOpen: Task = ({ backend, dispatch, getState, observe }) => {
   let announced: string | null = null;
