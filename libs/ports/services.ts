@@ -10,7 +10,7 @@ import type { JournalBackend, JournalDevice } from './journal';
 import type { LeaderboardBackend } from './leaderboard';
 import type { LocationService } from './location';
 import type { Call, PracticeBackend } from './practice';
-import type { PremiumBackend, PremiumDevice } from './premium';
+import type { PremiumDevice } from './premium';
 import type { TimesBackend, TimesDevice } from './times';
 import type { GradientProps } from './views';
 
@@ -35,7 +35,6 @@ export interface Backend {
   call: Call;
   practice: PracticeBackend;
   journal: JournalBackend;
-  premium: PremiumBackend;
   times: TimesBackend;
   content: ContentBackend;
   community: CommunityBackend;

@@ -1,3 +1,4 @@
 import type { Persistence } from '../persistence';
+import { premiumSlice } from './premiumSlice';
 
-export const premiumReducers = (_persistence: Persistence) => ({});
+export const premiumReducers = ({ cached }: Persistence) => ({ premium: cached(premiumSlice) });

@@ -1,3 +1,26 @@
-import type { SessionTasks } from '../session/tasks';
+import type { SessionTasks, Task } from '../session/tasks';
+import { checkSubscription, selectCheckOccasion } from './purchases';
 
-export const premiumTasks: SessionTasks = {};
+// Both tasks start afresh on the next resume or reconnect, which is all the retrying that they need.
+const tryLater = () => {};
+
+const finishPurchases: Task = ({ services, dispatch }) => {
+  services.billing
+    .status()
+    .then(({ unfinished }) =>
+      Promise.all(unfinished.map(receipt => dispatch(checkSubscription(receipt)))),
+    )
+    .catch(tryLater);
+  return () => {};
+};
+
+const followRenewals: Task = ({ dispatch, getState, observe }) =>
+  observe(selectCheckOccasion, async occasion => {
+    // A check's own answer changes the occasion first, and is noted just after.
+    await Promise.resolve();
+    if (occasion && occasion !== getState().premium.checkedFor) {
+      dispatch(checkSubscription(null)).catch(tryLater);
+    }
+  });
+
+export const premiumTasks: SessionTasks = { inForeground: [finishPurchases, followRenewals] };

@@ -21,6 +21,8 @@ export interface SessionTasks {
   beforeSignOut?(context: SessionContext): Promise<void>;
   /** Clears what the account left on the phone outside the store. */
   afterSignOut?(context: SessionContext): Promise<void>;
+  /** Removes what sign-out would have kept for the account's return. */
+  afterDeletion?(context: SessionContext): Promise<void>;
 }
 
 export function stopAll(...stops: Stop[]): Stop {

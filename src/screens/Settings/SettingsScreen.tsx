@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, PageTitle, Screen } from '../../../libs/components';
 import { useSession } from '../../../libs/core/store';
 import { useAttempt } from '../../../libs/core/useAttempt';
+import { PremiumGroup } from './PremiumGroup';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -9,6 +10,7 @@ export function SettingsScreen() {
   return (
     <Screen>
       <PageTitle title={t('common.tabs.Settings')} />
+      <PremiumGroup />
       <Button
         kind="secondary"
         label={t('account.signOut')}

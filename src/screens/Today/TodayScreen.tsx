@@ -3,6 +3,7 @@ import { OfflineBanner, Screen } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { selectPrayedToday, selectUnsentHolds } from '../../../libs/redux/practice/history';
 import { selectOnline } from '../../../libs/redux/statusSlice';
+import { GraceNote } from './GraceNote';
 import { Greeting } from './Greeting';
 import { HoldPanel } from './HoldPanel';
 import { StreakHero } from './StreakHero';
@@ -29,6 +30,7 @@ export function TodayScreen() {
       <ZoneOfferCard />
       <StreakHero />
       <HoldPanel />
+      <GraceNote />
       <OfflineNote />
       <Totals />
     </Screen>

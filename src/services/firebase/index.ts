@@ -19,7 +19,6 @@ import { groupsBackend } from './groups';
 import { journalBackend } from './journal';
 import { leaderboardBackend } from './leaderboard';
 import { practiceBackend } from './practice';
-import { premiumBackend } from './premium';
 import { timesBackend } from './times';
 
 export function firebaseClients(app: FirebaseApp, persistence: Persistence) {
@@ -47,7 +46,6 @@ export function firebaseCloud(
         call: connection.call,
         practice: practiceBackend(connection),
         journal: journalBackend(connection),
-        premium: premiumBackend(connection),
         times: timesBackend(connection),
         content: contentBackend(connection),
         community: communityBackend(connection),

@@ -1,0 +1,3 @@
+export const BENEFITS = ['grace', 'reflections', 'content', 'leaderboard', 'listing'] as const;
+
+export type Benefit = (typeof BENEFITS)[number];

@@ -1,0 +1,55 @@
+import {
+  getBillingId,
+  verifySubscription,
+  type PlanId,
+  type Receipt,
+} from '../../domain/premium/subscription';
+import { isRefusal, refused, unreachable } from '../../ports/errors';
+import { notify } from '../noticesSlice';
+import { selectIsPremium, selectMember, selectToday } from '../practice/member';
+import { memberUpdated } from '../practice/practiceSlice';
+import type { RootState, Thunk } from '../store';
+import { subscriptionChecked } from './premiumSlice';
+
+/** Changes whenever the store is worth asking again: each new day, and when Premium changes or runs out. */
+export function selectCheckOccasion(state: RootState) {
+  const { premiumUntil } = selectMember(state);
+  return premiumUntil === null
+    ? null
+    : [selectToday(state), premiumUntil, selectIsPremium(state)].join();
+}
+
+export const checkSubscription =
+  (receipt: Receipt | null): Thunk<Promise<void>> =>
+  async (dispatch, getState, { backend, services }) => {
+    const { subscription, premiumUntil } = await backend.call(verifySubscription, { receipt });
+    dispatch(memberUpdated({ premiumUntil }));
+    dispatch(subscriptionChecked({ subscription, checkedFor: selectCheckOccasion(getState()) }));
+    if (receipt) {
+      await services.billing.finish(receipt);
+    }
+  };
+
+export const subscribe =
+  (plan: PlanId): Thunk<Promise<void>> =>
+  async (dispatch, getState, { backend, services }) => {
+    const billingId = selectMember(getState()).billingId ?? (await backend.call(getBillingId, {}));
+    const receipt = await services.billing.purchase(plan, billingId);
+    await dispatch(checkSubscription(receipt)).catch((error: unknown) => {
+      throw isRefusal(error) ? error : unreachable('verificationDelayed', error);
+    });
+  };
+
+export const restorePurchases =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, { services }) => {
+    let failure: unknown = refused('nothingToRestore');
+    // One receipt's refusal must not hide the next. The last round covers a plan bought in the other store.
+    for (const receipt of [...(await services.billing.restore()), null]) {
+      await dispatch(checkSubscription(receipt)).catch((error: unknown) => (failure = error));
+    }
+    if (!selectIsPremium(getState())) {
+      throw failure;
+    }
+    dispatch(notify({ text: 'premium.restored', tone: 'success' }));
+  };

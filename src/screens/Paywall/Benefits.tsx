@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import type { BadgeHue } from '../../../libs/common/palette';
+import {
+  AppText,
+  Column,
+  HeroCard,
+  Icon,
+  ListRow,
+  RowGroup,
+  type IconName,
+} from '../../../libs/components';
+import { BENEFITS, type Benefit } from '../../../libs/domain/premium/benefits';
+
+const BADGES: Record<Benefit, { icon: IconName; hue: BadgeHue }> = {
+  grace: { icon: 'feather', hue: 'teal' },
+  reflections: { icon: 'notebook-heart', hue: 'rose' },
+  content: { icon: 'book-open-page-variant', hue: 'violet' },
+  leaderboard: { icon: 'podium', hue: 'amber' },
+  listing: { icon: 'account-star', hue: 'blue' },
+};
+
+/** All five, led by the one that brought the member here. */
+export function Benefits({ lead }: { lead: Benefit }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <HeroCard>
+        <Column gap="xs">
+          <Icon name={BADGES[lead].icon} size={30} tone="onAccent" />
+          <AppText variant="prompt" tone="onAccent" role="heading">
+            {t(`premium.benefits.${lead}.title`)}
+          </AppText>
+          <AppText tone="onAccent">{t(`premium.benefits.${lead}.body`)}</AppText>
+        </Column>
+      </HeroCard>
+      <RowGroup title={t('premium.included')}>
+        {BENEFITS.filter(benefit => benefit !== lead).map(benefit => (
+          <ListRow
+            key={benefit}
+            {...BADGES[benefit]}
+            title={t(`premium.benefits.${benefit}.title`)}
+            description={t(`premium.benefits.${benefit}.body`)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
