@@ -1,7 +1,19 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import type { PhotoStore } from '../../../libs/ports/photoStore';
 import type { ServerContext } from '../core/context';
+import { firestorePhotos } from './firestorePhotos';
 
-export interface JournalAdapters {}
+export interface JournalAdapters {
+  photoStore: PhotoStore;
+  /** Answers the links that the store gives out. */
+  servePhoto(request: IncomingMessage, response: ServerResponse): Promise<void>;
+}
 
-export function journalAdapters(_context: ServerContext): JournalAdapters {
-  return {};
+export type JournalContext = ServerContext & JournalAdapters;
+
+export function journalAdapters(context: ServerContext): JournalAdapters {
+  return firestorePhotos(
+    context,
+    `https://us-central1-${process.env.GCLOUD_PROJECT}.cloudfunctions.net`,
+  );
 }

@@ -1,0 +1,36 @@
+import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { reflectionFromStored, type Reflection } from '../../../libs/domain/journal/reflection';
+import { EMPTY_SUMMARY, type JournalSummary } from '../../../libs/domain/journal/summary';
+
+export const reflectionRef = (db: Firestore, id: string) => db.doc(`reflections/${id}`);
+
+export const summaryRef = (db: Firestore, uid: string) => db.doc(`journals/${uid}`);
+
+/** What is left of deleted reflections: no words, only enough to know a late save for what it is. */
+export const tombstones = (db: Firestore) => db.collection('deletedReflections');
+
+export const reflectionsOf = (db: Firestore, uid: string) =>
+  db.collection('reflections').where('userId', '==', uid);
+
+export async function readReflection(db: Firestore, id: string, transaction?: Transaction) {
+  const ref = reflectionRef(db, id);
+  const data = (await (transaction ? transaction.get(ref) : ref.get())).data();
+  return data ? reflectionFromStored(id, data) : null;
+}
+
+export function writeReflection(
+  db: Firestore,
+  { id, createdAt, updatedAt, ...fields }: Reflection,
+  transaction: Transaction,
+) {
+  transaction.set(reflectionRef(db, id), {
+    ...fields,
+    createdAt: Timestamp.fromMillis(createdAt),
+    updatedAt: Timestamp.fromMillis(updatedAt),
+  });
+}
+
+export async function readSummary(db: Firestore, uid: string, transaction: Transaction) {
+  const saved = await transaction.get(summaryRef(db, uid));
+  return (saved.data() as JournalSummary | undefined) ?? EMPTY_SUMMARY;
+}
