@@ -1,0 +1,129 @@
+import { CalculationMethod, Coordinates, HighLatitudeRule, Madhab, PrayerTimes } from 'adhan';
+import { addDays, daysBetween, localDateAt, MINUTE_MS, type LocalDate } from './localDate';
+import {
+  NO_OFFSETS,
+  PRAYERS,
+  type Calculation,
+  type Offsets,
+  type Prayer,
+} from './times/calculation';
+import { isInRamadan } from './times/hijri';
+import type { Place, Position } from './times/place';
+
+type Whereabouts = Pick<Place, 'lat' | 'lon' | 'timeZone'>;
+type Instants = Record<Prayer | 'sunrise', number>;
+
+export interface DayTimes extends Instants {
+  date: LocalDate;
+  /** The sun gives no usable times here on this day, so they come from a lower latitude. */
+  estimated: boolean;
+}
+
+export interface PrayerMoment {
+  prayer: Prayer;
+  at: number;
+  /** The day whose timetable lists it. A late Isha falls after that day's midnight. */
+  date: LocalDate;
+  estimated: boolean;
+}
+
+const ADHAN_METHODS = {
+  MWL: CalculationMethod.MuslimWorldLeague,
+  ISNA: CalculationMethod.NorthAmerica,
+  Egypt: CalculationMethod.Egyptian,
+  Makkah: CalculationMethod.UmmAlQura,
+  Karachi: CalculationMethod.Karachi,
+  Dubai: CalculationMethod.Dubai,
+  Kuwait: CalculationMethod.Kuwait,
+  Moonsighting: CalculationMethod.MoonsightingCommittee,
+  Qatar: CalculationMethod.Qatar,
+  Singapore: CalculationMethod.Singapore,
+  Tehran: CalculationMethod.Tehran,
+  Turkey: CalculationMethod.Turkey,
+};
+
+/** Up to here the sun rises and sets clearly enough for every method, all year. */
+const LAST_RELIABLE_LATITUDE = 64.5;
+const RAMADAN_ISHA_MINUTES = 120;
+const MINUTES_PER_DEGREE = 4;
+
+function parametersOn(date: LocalDate, calculation: Calculation) {
+  const { method, asr = 'Shafi', highLatitudeRule = 'TwilightAngle' } = calculation;
+  const parameters = ADHAN_METHODS[method]();
+  parameters.madhab = Madhab[asr];
+  parameters.highLatitudeRule = HighLatitudeRule[highLatitudeRule];
+  if (method === 'Makkah' && isInRamadan(date)) {
+    parameters.ishaInterval = RAMADAN_ISHA_MINUTES;
+  }
+  return parameters;
+}
+
+/** adhan counts days by longitude alone, which is a day out where the date line bends, as at Samoa. */
+function solarDateOf(date: LocalDate, { lon, timeZone }: Whereabouts) {
+  const meanNoon = Date.parse(`${date}T12:00:00Z`) - lon * MINUTES_PER_DEGREE * MINUTE_MS;
+  return addDays(date, daysBetween(localDateAt(meanNoon, timeZone), date));
+}
+
+function sunTimes(
+  solarDate: LocalDate,
+  { lat, lon }: Position,
+  parameters: ReturnType<typeof parametersOn>,
+): Instants {
+  // adhan reads the day in the phone's own zone, which is how a time without an offset is parsed.
+  const day = new Date(`${solarDate}T12:00:00`);
+  const times = new PrayerTimes(new Coordinates(lat, lon), day, parameters);
+  return {
+    fajr: times.fajr.getTime(),
+    sunrise: times.sunrise.getTime(),
+    dhuhr: times.dhuhr.getTime(),
+    asr: times.asr.getTime(),
+    maghrib: times.maghrib.getTime(),
+    isha: times.isha.getTime(),
+  };
+}
+
+/** A time that does not exist is NaN, which fails every comparison. */
+function isOrdered({ fajr, sunrise, dhuhr, asr, maghrib, isha }: Instants) {
+  return fajr < sunrise && sunrise < dhuhr && dhuhr < asr && asr < maghrib && maghrib < isha;
+}
+
+/** An offset never carries one time past another. */
+function withOffsets(times: Instants, offsets: Offsets): Instants {
+  const moved = (prayer: Prayer) => times[prayer] + offsets[prayer] * MINUTE_MS;
+  const { sunrise } = times;
+  const fajr = Math.min(moved('fajr'), sunrise - MINUTE_MS);
+  const dhuhr = Math.max(moved('dhuhr'), sunrise + MINUTE_MS);
+  const asr = Math.max(moved('asr'), dhuhr + MINUTE_MS);
+  const maghrib = Math.max(moved('maghrib'), asr + MINUTE_MS);
+  const isha = Math.max(moved('isha'), maghrib + MINUTE_MS);
+  return { fajr, sunrise, dhuhr, asr, maghrib, isha };
+}
+
+/** The times of one date in the place's own calendar, whatever the phone's zone. */
+export function prayerTimesOn(
+  date: LocalDate,
+  place: Whereabouts,
+  calculation: Calculation,
+): DayTimes {
+  const parameters = parametersOn(date, calculation);
+  const solarDate = solarDateOf(date, place);
+  const actual = sunTimes(solarDate, place, parameters);
+  const estimated =
+    Math.abs(place.lat) > LAST_RELIABLE_LATITUDE &&
+    !(isOrdered(actual) && actual.isha < sunTimes(addDays(solarDate, 1), place, parameters).fajr);
+  const lower = { lat: Math.sign(place.lat) * LAST_RELIABLE_LATITUDE, lon: place.lon };
+  const times = estimated ? sunTimes(solarDate, lower, parameters) : actual;
+  return { ...withOffsets(times, calculation.offsets ?? NO_OFFSETS), date, estimated };
+}
+
+export function momentsOf({ date, estimated, ...times }: DayTimes): PrayerMoment[] {
+  return PRAYERS.map(prayer => ({ prayer, at: times[prayer], date, estimated }));
+}
+
+/** Every prayer that can be the last or the next at some hour of `date`, in order. */
+export function momentsAround(date: LocalDate, place: Whereabouts, calculation: Calculation) {
+  // Isha can fall after midnight, and in a short night tomorrow's Fajr can fall before it.
+  return [-1, 0, 1, 2]
+    .flatMap(shift => momentsOf(prayerTimesOn(addDays(date, shift), place, calculation)))
+    .sort((a, b) => a.at - b.at);
+}
