@@ -1,3 +1,4 @@
 import type { TimesDevice } from '../../libs/ports/times';
+import { cities } from '../../src/services/cities';
 
-export const timesStandIns: TimesDevice = {};
+export const timesStandIns: TimesDevice = { cities };

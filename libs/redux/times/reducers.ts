@@ -1,3 +1,8 @@
 import type { Persistence } from '../persistence';
+import { accessSlice } from './accessSlice';
+import { timesSlice } from './timesSlice';
 
-export const timesReducers = (_persistence: Persistence) => ({});
+export const timesReducers = ({ cached }: Persistence) => ({
+  times: cached(timesSlice),
+  phoneAccess: accessSlice.reducer,
+});

@@ -1,6 +1,18 @@
+import { doc, setDoc } from 'firebase/firestore';
+import type { PrayerSettings } from '../../../libs/domain/times/settings';
 import type { TimesBackend } from '../../../libs/ports/times';
 import type { Connection } from './connection';
+import { watchDocument } from './documents';
+import { request } from './requests';
 
-export function timesBackend(_connection: Connection): TimesBackend {
-  return {};
+export function timesBackend({ db, uid }: Connection): TimesBackend {
+  const ref = doc(db, 'prayerSettings', uid);
+  return {
+    watchSettings: observer =>
+      watchDocument<Partial<PrayerSettings>>(ref, {
+        ...observer,
+        next: settings => observer.next(settings ?? {}),
+      }),
+    updateSettings: changes => request(setDoc(ref, { ...changes, userId: uid }, { merge: true })),
+  };
 }

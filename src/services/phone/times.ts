@@ -1,3 +1,4 @@
 import type { TimesDevice } from '../../../libs/ports/times';
+import { cities } from '../cities';
 
-export const timesDevice: TimesDevice = {};
+export const timesDevice: TimesDevice = { cities };

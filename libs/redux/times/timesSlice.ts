@@ -1,0 +1,37 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Place } from '../../domain/times/place';
+import type { PrayerSettings } from '../../domain/times/settings';
+
+interface Fix {
+  place: Place;
+  /** The phone's zone at the time, which had a say in the place's. */
+  phoneZone: string;
+}
+
+interface TimesState {
+  /** Undefined until the server has answered once. */
+  settings: Partial<PrayerSettings> | undefined;
+  /** Where this phone last found itself. It is never sent anywhere. */
+  fix: Fix | null;
+}
+
+const initialState: TimesState = { settings: undefined, fix: null };
+
+export const timesSlice = createSlice({
+  name: 'times',
+  initialState,
+  reducers: {
+    settingsReceived(state, { payload }: PayloadAction<Partial<PrayerSettings>>) {
+      state.settings = payload;
+    },
+    /** Bridges the moment between a confirmed write and its echo from the listener. */
+    settingsUpdated(state, { payload }: PayloadAction<Partial<PrayerSettings>>) {
+      state.settings = { ...state.settings, ...payload };
+    },
+    fixChanged(state, { payload }: PayloadAction<Fix | null>) {
+      state.fix = payload;
+    },
+  },
+});
+
+export const { settingsReceived, settingsUpdated, fixChanged } = timesSlice.actions;

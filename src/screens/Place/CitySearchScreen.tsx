@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  IconButton,
+  ListRow,
+  PromptCard,
+  RowGroup,
+  Screen,
+  TextField,
+  TintedIcon,
+} from '../../../libs/components';
+import { useServices } from '../../../libs/core/services';
+import { useAppDispatch } from '../../../libs/core/store';
+import { useAnnouncement } from '../../../libs/core/useAnnouncement';
+import { LONGEST_CITY_QUERY, type City } from '../../../libs/domain/times/place';
+import { chooseCity } from '../../../libs/redux/times/place';
+
+export function CitySearchScreen() {
+  const { t } = useTranslation();
+  const { goBack } = useNavigation();
+  const { cities } = useServices();
+  const dispatch = useAppDispatch();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const found = useMemo(() => cities.search(query), [cities, query]);
+  const notFound = query.trim() !== '' && found.length === 0;
+  useAnnouncement(notFound ? t('times.search.notFound') : null);
+
+  function pick(city: City | undefined) {
+    if (city) {
+      dispatch(chooseCity(city));
+      goBack();
+    }
+  }
+
+  return (
+    <Screen>
+      <TextField
+        label={t('times.search.label')}
+        hint={typed ? undefined : t('times.search.hint')}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() => pick(cities.search(typed)[0])}
+        autoFocus
+        autoCorrect={false}
+        autoCapitalize="words"
+        enterKeyHint="done"
+        maxLength={LONGEST_CITY_QUERY}
+        trailing={
+          typed ? (
+            <IconButton
+              icon="close-circle"
+              tone="muted"
+              label={t('times.search.clear')}
+              onPress={() => setTyped('')}
+            />
+          ) : null
+        }
+      />
+      {notFound && (
+        <PromptCard
+          icon="map-search-outline"
+          title={t('times.search.notFound')}
+          body={t('times.search.notFoundBody')}
+        />
+      )}
+      {found.length > 0 && (
+        <RowGroup>
+          {found.map(city => (
+            <ListRow
+              key={city.id}
+              leading={<TintedIcon icon="map-marker-outline" />}
+              title={city.name}
+              description={[city.region, city.countryName].filter(Boolean).join(', ')}
+              onPress={() => pick(city)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <AppText variant="caption" tone="muted" centered>
+        {t('times.search.credit')}
+      </AppText>
+    </Screen>
+  );
+}
