@@ -7,6 +7,7 @@ import { ServicesContext } from './libs/core/services';
 import './libs/localization';
 import type { Services } from './libs/ports/services';
 import { AccountGate } from './src/navigation/AccountGate';
+import { CrashBoundary } from './src/navigation/CrashBoundary';
 
 export function App({ services }: { services: Services }) {
   return (
@@ -15,7 +16,9 @@ export function App({ services }: { services: Services }) {
         <ServicesContext value={services}>
           <DeviceStoreProvider>
             <ChosenTheme>
-              <AccountGate />
+              <CrashBoundary>
+                <AccountGate />
+              </CrashBoundary>
             </ChosenTheme>
           </DeviceStoreProvider>
         </ServicesContext>

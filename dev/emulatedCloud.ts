@@ -11,8 +11,9 @@ export function emulatedClients(ports: Ports, persistence: Persistence, appName?
     initializeApp({ projectId: DEMO_PROJECT, apiKey: 'emulator' }, appName),
     persistence,
   );
-  connectAuthEmulator(clients.auth, `http://${LOOPBACK}:${ports.auth}`, { disableWarnings: true });
+  const authUrl = `http://${LOOPBACK}:${ports.auth}`;
+  connectAuthEmulator(clients.auth, authUrl, { disableWarnings: true });
   connectFirestoreEmulator(clients.db, LOOPBACK, ports.firestore);
   connectFunctionsEmulator(clients.functions, LOOPBACK, ports.functions);
-  return clients;
+  return { ...clients, identityApi: `${authUrl}/identitytoolkit.googleapis.com` };
 }

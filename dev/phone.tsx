@@ -8,6 +8,7 @@ import { phoneDevice } from '../src/services/phone';
 import { withAirplaneMode } from './airplaneMode';
 import { controls } from './controls';
 import { emulatedClients } from './emulatedCloud';
+import { devOperator } from './operator';
 import { portsFrom } from './project';
 import { communityStandIns } from './standIns/community';
 import { premiumStandIns } from './standIns/premium';
@@ -25,7 +26,11 @@ const clients = emulatedClients(
   portsFrom(process.env.EXPO_PUBLIC_DAYWICK_PORT),
   getReactNativePersistence(device.storage),
 );
-const services: Services = { ...device, ...withAirplaneMode(firebaseCloud(clients, device)) };
+const services: Services = {
+  ...device,
+  ...devOperator(),
+  ...withAirplaneMode(firebaseCloud(clients, device)),
+};
 
 for (const { label, options, get, set } of controls.values()) {
   DevSettings.addMenuItem(`Next: ${label}`, () => {

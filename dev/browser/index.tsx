@@ -7,6 +7,7 @@ import { firebaseCloud } from '../../src/services/firebase';
 import { basics } from '../../src/services/phone/basics';
 import { withAirplaneMode } from '../airplaneMode';
 import { emulatedClients } from '../emulatedCloud';
+import { devOperator } from '../operator';
 import { standIns } from '../standIns';
 import { bothSignals } from '../standIns/world';
 import { CssGradient } from './CssGradient';
@@ -33,6 +34,6 @@ const device = {
   Gradient: CssGradient,
 };
 const cloud = firebaseCloud(emulatedClients(ports, browserLocalPersistence), device);
-const services: Services = { ...device, ...withAirplaneMode(cloud) };
+const services: Services = { ...device, ...devOperator(), ...withAirplaneMode(cloud) };
 
 registerRootComponent(() => <App services={services} />);

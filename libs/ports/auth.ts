@@ -14,6 +14,9 @@ export interface AuthService {
   signIn(credentials: Credentials): Promise<void>;
   signInWithApple(): Promise<void>;
   sendPasswordReset(email: string): Promise<void>;
+  /** Either of these counts as a fresh sign-in, which deleting the account needs. */
+  confirmPassword(password: string): Promise<void>;
+  confirmAndRevokeApple(): Promise<{ revoked: boolean }>;
   signOut(): Promise<void>;
 }
 

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { AccountBackend, AccountDevice } from './account';
+import type { AccountBackend, AccountDevice, Operator } from './account';
 import type { AppleSignIn, AuthService } from './auth';
 import type { CommunityBackend, CommunityDevice } from './community';
 import type { ContentBackend } from './content';
@@ -52,4 +52,4 @@ export interface Cloud {
 }
 
 /** Everything that an entry file hands to the app. */
-export type Services = Device & Cloud;
+export type Services = Device & Cloud & Operator;

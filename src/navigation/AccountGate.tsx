@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
+import { useDeviceDispatch } from '../../libs/core/deviceStore';
 import { useServices } from '../../libs/core/services';
 import { SessionContext, useAppSelector } from '../../libs/core/store';
+import { emailForgotten } from '../../libs/redux/device/emailsSlice';
 import { selectMembership } from '../../libs/redux/practice/member';
 import { followAccounts, type SessionState } from '../../libs/redux/session/followAccounts';
 import { ArrivingScreen } from '../screens/Launch/ArrivingScreen';
@@ -34,7 +36,11 @@ function SignedIn() {
 export function AccountGate() {
   const services = useServices();
   const [session, setSession] = useState<SessionState>('opening');
-  useEffect(() => followAccounts(services, setSession), [services]);
+  const dispatch = useDeviceDispatch();
+  useEffect(
+    () => followAccounts(services, setSession, deleted => dispatch(emailForgotten(deleted.email))),
+    [services, dispatch],
+  );
 
   if (session === 'opening') {
     return <LaunchScreen />;

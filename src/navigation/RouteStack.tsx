@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../libs/common/theme';
 import { IconButton } from '../../libs/components';
+import { CrashBoundary } from './CrashBoundary';
 import type { Routes } from './route';
 
 const Stack = createNativeStackNavigator();
@@ -24,6 +26,8 @@ const PUSHED = { headerLeft: () => <LeaveButton /> };
 // A card that slides up, not a native modal, which on iOS would cover the app's notices.
 const RISING = { headerLeft: () => <LeaveButton modal />, animation: 'slide_from_bottom' } as const;
 
+const guardScreen = ({ children }: PropsWithChildren) => <CrashBoundary>{children}</CrashBoundary>;
+
 /** A native stack that opens on the first of its routes. */
 export function RouteStack({ routes }: { routes: Routes }) {
   const { t } = useTranslation();
@@ -31,6 +35,7 @@ export function RouteStack({ routes }: { routes: Routes }) {
   const { fontSize, fontWeight } = font('heading');
   return (
     <Stack.Navigator
+      screenLayout={guardScreen}
       screenOptions={{
         headerShadowVisible: false,
         headerTitleAlign: 'center',

@@ -4,9 +4,12 @@ export function readConfiguration() {
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY?.trim(),
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID?.trim(),
     EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID?.trim(),
+    EXPO_PUBLIC_CONTACT_EMAIL: process.env.EXPO_PUBLIC_CONTACT_EMAIL?.trim(),
   };
   return {
     missing: Object.entries(required).flatMap(([name, value]) => (value ? [] : [name])),
+    contactEmail: required.EXPO_PUBLIC_CONTACT_EMAIL ?? '',
+    sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN?.trim(),
     firebase: {
       apiKey: required.EXPO_PUBLIC_FIREBASE_API_KEY,
       projectId: required.EXPO_PUBLIC_FIREBASE_PROJECT_ID,

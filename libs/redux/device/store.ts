@@ -2,11 +2,15 @@ import { configureStore } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../../ports/device';
 import { onDevice, restore } from '../persistence';
 import { appearanceSlice } from './appearanceSlice';
+import { emailsSlice } from './emailsSlice';
 
 /** What belongs to the phone, whoever is signed in. */
 export async function openDeviceStore(storage: KeyValueStorage) {
   const store = configureStore({
-    reducer: { appearance: onDevice(storage, appearanceSlice) },
+    reducer: {
+      appearance: onDevice(storage, appearanceSlice),
+      emails: onDevice(storage, emailsSlice),
+    },
     middleware: defaults => defaults({ serializableCheck: false }),
   });
   await restore(store);

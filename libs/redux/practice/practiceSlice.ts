@@ -12,6 +12,7 @@ interface PracticeState {
   lastServerTime: number;
   /** The phone's zone that the member chose not to switch to. */
   declinedZone: string | null;
+  deletion: 'none' | 'requested' | 'done';
 }
 
 const initialState: PracticeState = {
@@ -20,6 +21,7 @@ const initialState: PracticeState = {
   loggedHolds: [],
   lastServerTime: 0,
   declinedZone: null,
+  deletion: 'none',
 };
 
 export const practiceSlice = createSlice({
@@ -27,7 +29,12 @@ export const practiceSlice = createSlice({
   initialState,
   reducers: {
     memberReceived(state, { payload }: PayloadAction<Member | null>) {
-      state.member = payload;
+      if (state.member && !payload) {
+        // Deleted, perhaps from another phone.
+        state.deletion = 'done';
+      } else {
+        state.member = payload;
+      }
     },
     /** Bridges the moment between a confirmed write and its echo from the listener. */
     memberUpdated(state, { payload }: PayloadAction<Partial<Member>>) {
@@ -47,6 +54,9 @@ export const practiceSlice = createSlice({
     serverTimeSeen(state, { payload }: PayloadAction<number>) {
       state.lastServerTime = payload;
     },
+    deletionReached(state, { payload }: PayloadAction<PracticeState['deletion']>) {
+      state.deletion = state.deletion === 'done' ? 'done' : payload;
+    },
     zoneDeclined(state, { payload }: PayloadAction<string | null>) {
       state.declinedZone = payload;
     },
@@ -59,5 +69,6 @@ export const {
   historyReceived,
   holdLogged,
   serverTimeSeen,
+  deletionReached,
   zoneDeclined,
 } = practiceSlice.actions;

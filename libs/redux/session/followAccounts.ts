@@ -7,13 +7,19 @@ import { openSession, type Session } from './openSession';
 export type SessionState = Session | 'opening' | 'signedOut';
 
 /** Keeps one session open for whoever is signed in, and no cache for anyone else. */
-export function followAccounts(services: Services, onChange: (state: SessionState) => void) {
+export function followAccounts(
+  services: Services,
+  onChange: (state: SessionState) => void,
+  onDeleted?: (account: Account) => void,
+) {
   let latest: Account | null | undefined;
   let session: Session | null = null;
   let turn = Promise.resolve();
 
   async function switchTo(account: Account | null) {
-    await session?.close();
+    if (session && (await session.close()).deleted) {
+      onDeleted?.(session.account);
+    }
     const isOwn = (key: string) => account !== null && key.startsWith(cachePrefix(account.uid));
     // If storage fails now, the next launch clears these.
     await removeKeys(services.storage, key => key.startsWith(CACHE_PREFIX) && !isOwn(key)).catch(

@@ -2,6 +2,7 @@ import pTimeout from 'p-timeout';
 import type { Account } from '../../ports/auth';
 import type { Stop } from '../../ports/listening';
 import type { Services } from '../../ports/services';
+import { accountTasks } from '../account/tasks';
 import { communityTasks } from '../community/tasks';
 import { contentTasks } from '../content/tasks';
 import { groupsTasks } from '../groups/tasks';
@@ -9,7 +10,10 @@ import { globeTasks } from '../globe/tasks';
 import { journalTasks } from '../journal/tasks';
 import { leaderboardTasks } from '../leaderboard/tasks';
 import { selectUnsentCount } from '../outbox/outboxSlice';
+import { removeKeys } from '../persistence';
+import { keptPrefix } from '../persistence/keys';
 import { selectMembership } from '../practice/member';
+import { deletionReached } from '../practice/practiceSlice';
 import { practiceTasks } from '../practice/tasks';
 import { premiumTasks } from '../premium/tasks';
 import { selectOnline } from '../statusSlice';
@@ -30,6 +34,7 @@ const FEATURES = [
   groupsTasks,
   leaderboardTasks,
   globeTasks,
+  accountTasks,
 ];
 
 const SIGN_OUT_WAIT_MS = 4_000;
@@ -63,6 +68,7 @@ export async function openSession(services: Services, account: Account) {
 
     /** Gives unsent work a moment to leave. What does not is kept for this account's return. */
     async signOut() {
+      store.dispatch(deletionReached('none'));
       const lastWords = FEATURES.map(feature => feature.beforeSignOut?.(context));
       await pTimeout(Promise.allSettled([...lastWords, outboxEmptied()]), {
         milliseconds: selectOnline(store.getState()) ? SIGN_OUT_WAIT_MS : 1,
@@ -77,6 +83,15 @@ export async function openSession(services: Services, account: Account) {
       persistor.pause();
       await persistor.flush();
       await Promise.allSettled(FEATURES.map(feature => feature.afterSignOut?.(context)));
+      // Being signed out while a deletion is under way means that it went through.
+      const deleted = store.getState().practice.deletion !== 'none';
+      if (deleted) {
+        await Promise.allSettled([
+          ...FEATURES.map(feature => feature.afterDeletion?.(context)),
+          removeKeys(services.storage, key => key.startsWith(keptPrefix(account.uid))),
+        ]);
+      }
+      return { deleted };
     },
   };
 }

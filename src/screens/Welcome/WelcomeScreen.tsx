@@ -8,6 +8,7 @@ import { AppText, Button, Column, Flame, InlineError, Screen } from '../../../li
 import { useServices } from '../../../libs/core/services';
 import { useAttempt } from '../../../libs/core/useAttempt';
 import { LegalLinks } from '../Legal/LegalLinks';
+import { RememberedEmails } from './RememberedEmails';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export function WelcomeScreen() {
         <AppText centered>{t('account.welcome.body')}</AppText>
       </Column>
       <Column gap="md">
+        <RememberedEmails />
         <InlineError message={appleSignIn.error} />
         <Button label={t('account.signUp')} onPress={() => navigation.navigate('SignUp')} />
         {apple.isSupported && (

@@ -1,7 +1,9 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   OAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithEmailAndPassword,
@@ -10,9 +12,10 @@ import {
   type User,
 } from 'firebase/auth';
 import type { Account, AuthService } from '../../../libs/ports/auth';
-import { reasonOf } from '../../../libs/ports/errors';
+import { reasonOf, unreachable } from '../../../libs/ports/errors';
 import type { Device } from '../../../libs/ports/services';
 import { request } from './requests';
+import { revokeApple } from './revokeApple';
 
 const APPLE = 'apple.com';
 const LAST_ACCOUNT_KEY = 'device:account';
@@ -26,9 +29,24 @@ function accountOf({ uid, email, providerData }: User): Account {
 }
 
 export function firebaseAuth(
-  auth: Auth,
+  { auth, identityApi }: { auth: Auth; identityApi: string },
   { storage, apple }: Pick<Device, 'storage' | 'apple'>,
 ): AuthService {
+  async function askApple() {
+    const { identityToken, rawNonce, authorizationCode } = await apple.requestIdentity();
+    return {
+      authorizationCode,
+      credential: new OAuthProvider(APPLE).credential({ idToken: identityToken, rawNonce }),
+    };
+  }
+
+  function currentUser() {
+    if (!auth.currentUser) {
+      throw unreachable();
+    }
+    return auth.currentUser;
+  }
+
   return {
     // Firebase asks its server about a saved user before it reports them, so our own note of the account speaks first.
     watch(listener) {
@@ -61,9 +79,24 @@ export function firebaseAuth(
     },
 
     async signInWithApple() {
-      const { identityToken, rawNonce } = await apple.requestIdentity();
-      const credential = new OAuthProvider(APPLE).credential({ idToken: identityToken, rawNonce });
+      const { credential } = await askApple();
       await request(signInWithCredential(auth, credential));
+    },
+
+    async confirmPassword(password) {
+      const user = currentUser();
+      await request(
+        reauthenticateWithCredential(
+          user,
+          EmailAuthProvider.credential(user.email ?? '', password),
+        ),
+      );
+    },
+
+    async confirmAndRevokeApple() {
+      const { credential, authorizationCode } = await askApple();
+      const { user } = await request(reauthenticateWithCredential(currentUser(), credential));
+      return { revoked: await revokeApple(identityApi, auth, user, authorizationCode) };
     },
 
     async sendPasswordReset(email) {

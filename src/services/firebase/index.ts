@@ -29,16 +29,17 @@ export function firebaseClients(app: FirebaseApp, persistence: Persistence) {
       localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
     }),
     functions: getFunctions(app),
+    identityApi: 'https://identitytoolkit.googleapis.com',
   };
 }
 
 export function firebaseCloud(
-  { auth, db, functions }: ReturnType<typeof firebaseClients>,
+  { db, functions, ...identity }: ReturnType<typeof firebaseClients>,
   device: Pick<Device, 'storage' | 'apple'>,
 ): Cloud {
   let networkEnabled = true;
   return {
-    auth: firebaseAuth(auth, device),
+    auth: firebaseAuth(identity, device),
 
     backendFor(uid) {
       const connection = { db, uid, call: callAs(functions, uid) };
