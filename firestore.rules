@@ -147,8 +147,18 @@ service cloud.firestore {
 
     // Groups and leaderboard
 
+    // Never listed, so that no query can look for an invite code.
+    match /groups/{id} {
+      allow get: if isMember() && request.auth.uid in resource.data.roster;
+    }
+
     match /groupMembers/{id} {
       allow read: if isMe(resource.data.userId);
+    }
+
+    // Free members get their top 3 from a function: cursors would walk past any limit set here.
+    match /leaderboard/{uid} {
+      allow read: if isPremium();
     }
 
     // Globe
