@@ -135,8 +135,21 @@ service cloud.firestore {
 
     // Quotes and guides
 
-    match /quotes/{id} {
-      allow get: if signedIn() && (resource.data.premium == false || isPremium());
+    function isFreeOrPaidFor() {
+      return signedIn() && (resource.data.premium == false || isPremium());
+    }
+
+    // Counts and titles, with no premium text.
+    match /catalogue/content {
+      allow get: if signedIn();
+    }
+
+    match /quotes/{dayIndex} {
+      allow get: if isFreeOrPaidFor();
+    }
+
+    match /guides/{id} {
+      allow get: if isFreeOrPaidFor();
     }
 
     // People and feed
