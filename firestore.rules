@@ -127,6 +127,10 @@ service cloud.firestore {
       allow read: if isMe(resource.data.userId);
     }
 
+    match /journals/{uid} {
+      allow get: if isMe(uid);
+    }
+
     // Prayer times
 
     match /prayerSettings/{uid} {
