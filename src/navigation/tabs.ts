@@ -2,6 +2,7 @@ import type { FunctionComponent } from 'react';
 import type { IconName } from '../../libs/components';
 import type { en } from '../../libs/localization/en';
 import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
+import { CommunityScreen } from '../screens/Community/CommunityScreen';
 import { ExploreScreen } from '../screens/Explore/ExploreScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
@@ -15,6 +16,7 @@ export interface Tab {
 export const TABS: Tab[] = [
   { name: 'Today', icon: 'candle', home: TodayScreen },
   { name: 'Calendar', icon: 'calendar-month', home: CalendarScreen },
+  { name: 'Community', icon: 'account-heart', home: CommunityScreen },
   { name: 'Explore', icon: 'compass', home: ExploreScreen },
   { name: 'Settings', icon: 'cog', home: SettingsScreen },
 ];
