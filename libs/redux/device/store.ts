@@ -1,4 +1,4 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../../ports/device';
 import { onDevice, restore } from '../persistence';
 import { appearanceSlice } from './appearanceSlice';
@@ -7,10 +7,10 @@ import { emailsSlice } from './emailsSlice';
 /** What belongs to the phone, whoever is signed in. */
 export async function openDeviceStore(storage: KeyValueStorage) {
   const store = configureStore({
-    reducer: {
+    reducer: combineReducers({
       appearance: onDevice(storage, appearanceSlice),
       emails: onDevice(storage, emailsSlice),
-    },
+    }),
     middleware: defaults => defaults({ serializableCheck: false }),
   });
   await restore(store);
