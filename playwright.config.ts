@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { LOOPBACK, portsFrom } from './dev/project';
-import { findChromium } from './dev/run/prerequisites';
+import { chromiumOptions } from './dev/run/prerequisites';
 
 const LARGEST_TEXT = JSON.stringify({ textSize: JSON.stringify('largest') });
 
@@ -27,16 +27,6 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     ...LOOKS[process.env.LOOK ?? 'light'],
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-        '--disable-quic',
-        '--disable-gpu',
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-      ],
-    },
+    launchOptions: chromiumOptions(),
   },
 });

@@ -18,7 +18,8 @@ export function requirePrograms() {
   }
 }
 
-export function findChromium() {
+/** How Playwright should start the installed Chromium, kept to loopback. */
+export function chromiumOptions() {
   const names = process.env.CHROMIUM
     ? [process.env.CHROMIUM]
     : ['chromium', 'chromium-browser', 'google-chrome'];
@@ -28,7 +29,17 @@ export function findChromium() {
       'Chromium is missing. Put it on your PATH, or set CHROMIUM to its full path.',
     );
   }
-  return found;
+  return {
+    executablePath: found,
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+      '--disable-quic',
+      '--disable-gpu',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    ],
+  };
 }
 
 export function isPortFree(port: number) {
