@@ -134,7 +134,58 @@ service cloud.firestore {
     // Prayer times
 
     match /prayerSettings/{uid} {
+      function prayers() {
+        return ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'];
+      }
+
+      function setting(name) {
+        return incoming().get(name, null);
+      }
+
+      function isUnsetOr(value, pattern) {
+        return value == null || (value is string && value.matches(pattern));
+      }
+
+      function isOffset(minutes) {
+        return minutes is int && math.abs(minutes) <= 60;
+      }
+
+      function validCalculation() {
+        let offsets = setting('offsets');
+        return setting('method') in [null, 'MWL', 'ISNA', 'Egypt', 'Makkah', 'Karachi', 'Dubai',
+            'Kuwait', 'Moonsighting', 'Qatar', 'Singapore', 'Tehran', 'Turkey']
+          && setting('asr') in [null, 'Shafi', 'Hanafi']
+          && incoming().get('highLatitudeRule', 'TwilightAngle')
+            in ['TwilightAngle', 'SeventhOfTheNight', 'MiddleOfTheNight']
+          && (!('offsets' in incoming()) || (offsets.keys().hasOnly(prayers())
+            && isOffset(offsets.fajr) && isOffset(offsets.dhuhr) && isOffset(offsets.asr)
+            && isOffset(offsets.maghrib) && isOffset(offsets.isha)));
+      }
+
+      function validCity() {
+        let lat = setting('lat');
+        let lon = setting('lon');
+        return ((lat == null && lon == null) || (isRounded(lat, 90, 100) && isRounded(lon, 180, 100)))
+          && isUnsetOr(setting('manualCity'), '.{1,100}')
+          && isUnsetOr(setting('country'), '[A-Z]{2}')
+          && isUnsetOr(setting('timeZone'), '[A-Za-z][A-Za-z0-9_+/-]{1,63}');
+      }
+
+      function validReminders() {
+        let alerts = incoming().get('alerts', []);
+        return isUnsetOr(setting('remindAt'), '([01][0-9]|2[0-3]):[0-5][0-9]')
+          && alerts is list && alerts.size() <= 5 && alerts.hasOnly(prayers());
+      }
+
       allow get: if isMe(uid);
+      allow create, update: if isMe(uid) && isMember()
+        && incoming().keys().hasOnly(['userId', 'method', 'asr', 'highLatitudeRule', 'offsets',
+          'followsPhone', 'manualCity', 'lat', 'lon', 'country', 'timeZone', 'showOnToday',
+          'remindAt', 'alerts'])
+        && incoming().userId == uid
+        && incoming().get('followsPhone', true) is bool
+        && incoming().get('showOnToday', true) is bool
+        && validCalculation() && validCity() && validReminders();
     }
 
     // Quotes and guides

@@ -8,6 +8,7 @@ import { journalFeature } from './journal';
 import { leaderboardFeature } from './leaderboard';
 import { premiumFeature } from './premium';
 import { streakFeature } from './streak';
+import { timesFeature } from './times';
 import type { CommunityAdapters } from './community/adapters';
 import type { JournalAdapters } from './journal/adapters';
 import type { PremiumAdapters } from './premium/adapters';
@@ -18,6 +19,7 @@ export function createFeatures(deps: ServerDeps): Feature[] {
   const independent = [
     journalFeature(deps),
     premiumFeature(deps),
+    timesFeature(deps),
     communityFeature(deps),
     groupsFeature(deps),
     leaderboardFeature(deps),
