@@ -1,5 +1,10 @@
-export interface CommunityAdapters {}
+import type { PushService } from '../../../libs/ports/community';
 
+export interface CommunityAdapters {
+  push: Pick<PushService, 'send'>;
+}
+
+/** Daywick has no push provider: the Activity list is the delivery. A provider's sender goes here. */
 export function communityAdapters(): CommunityAdapters {
-  return {};
+  return { push: { send: async () => {} } };
 }

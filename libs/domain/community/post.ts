@@ -20,3 +20,15 @@ export interface Post extends PostKey {
   encourageCount: number;
   createdAt: number;
 }
+
+/** How many of their own latest encouragements a member's phone keeps track of. */
+export const REMEMBERED_ENCOURAGEMENTS = 300;
+
+export interface Encouragement extends PostKey {
+  userId: string;
+  createdAt: number;
+}
+
+export function encouragementId(shareId: string, uid: string) {
+  return `${shareId}~${uid}`;
+}

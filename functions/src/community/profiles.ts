@@ -1,0 +1,71 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { followId, type FollowStatus, type Profile } from '../../../libs/domain/community/people';
+import { EMPTY_HISTORY, type History } from '../../../libs/domain/history';
+import { localDateAt } from '../../../libs/domain/localDate';
+import type { Member } from '../../../libs/domain/member';
+import { streakOf } from '../../../libs/domain/streak';
+import type { ServerContext } from '../core/context';
+import type { Caller } from '../core/feature';
+import { readMember } from '../core/members';
+import { readRecentPosts } from './posts';
+
+async function follows(db: Firestore, followerId: string, followeeId: string) {
+  const follow = await db.doc(`follows/${followId(followerId, followeeId)}`).get();
+  return follow.get('status') === 'accepted';
+}
+
+/** The same test as the rule on `feedPosts`. */
+export async function maySeePosts(db: Firestore, viewer: Caller, authorId: string, author: Member) {
+  if (author.blockedIds.includes(viewer.uid) || viewer.member.blockedIds.includes(authorId)) {
+    return false;
+  }
+  return (
+    viewer.uid === authorId ||
+    !author.isPrivate ||
+    author.groupIds.some(id => viewer.member.groupIds.includes(id)) ||
+    follows(db, viewer.uid, authorId)
+  );
+}
+
+async function incomingStatus(
+  db: Firestore,
+  followerId: string,
+  uid: string,
+): Promise<FollowStatus> {
+  if (await follows(db, followerId, uid)) {
+    return 'accepted';
+  }
+  const request = await db.doc(`followRequests/${followId(followerId, uid)}`).get();
+  return request.exists ? 'pending' : 'none';
+}
+
+/** Someone who is blocked gets just what a stranger gets of a private member. */
+export async function readProfile(
+  { db, now }: ServerContext,
+  viewer: Caller,
+  uid: string,
+): Promise<Profile | null> {
+  const [member, incoming] = await Promise.all([
+    readMember(db, uid),
+    incomingStatus(db, uid, viewer.uid),
+  ]);
+  if (!member) {
+    return null;
+  }
+  const person = { uid, displayName: member.displayName, incoming };
+  if (!(await maySeePosts(db, viewer, uid, member))) {
+    return { ...person, isPrivate: true, practice: null, posts: [] };
+  }
+  const [record, posts] = await Promise.all([
+    db.doc(`streaks/${uid}`).get(),
+    readRecentPosts(db, uid),
+  ]);
+  const history = (record.data() as History | undefined) ?? EMPTY_HISTORY;
+  const { current, longest } = streakOf(history, localDateAt(now(), member.timeZone));
+  return {
+    ...person,
+    isPrivate: member.isPrivate,
+    practice: { tradition: member.tradition, streak: current, longest },
+    posts,
+  };
+}

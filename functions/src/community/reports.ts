@@ -1,0 +1,35 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import type { Complaint } from '../../../libs/domain/community/report';
+import { refused } from '../../../libs/ports/errors';
+import type { ServerContext } from '../core/context';
+import type { Caller } from '../core/feature';
+import { readMember } from '../core/members';
+import { postIn } from './posts';
+import { maySeePosts } from './profiles';
+
+/** A member has one open report for each person or post; a second replaces the first. */
+export function fileReport(
+  { db, now }: ServerContext,
+  reporter: Caller,
+  { uid, postId, reason }: Complaint,
+) {
+  return db.runTransaction(async transaction => {
+    const reported = await readMember(db, uid, transaction);
+    if (!reported || uid === reporter.uid) {
+      throw refused('personNotFound');
+    }
+    const post = postId ? postIn(await transaction.get(db.doc(`feedPosts/${postId}`))) : null;
+    if (postId && (post?.userId !== uid || !(await maySeePosts(db, reporter, uid, reported)))) {
+      throw refused('postNotFound');
+    }
+    transaction.set(db.doc(`reports/${reporter.uid}_${postId ?? uid}`), {
+      reason,
+      reporterId: reporter.uid,
+      reportedId: uid,
+      reportedName: reported.displayName,
+      postId,
+      text: post?.text ?? null,
+      createdAt: Timestamp.fromMillis(now()),
+    });
+  });
+}

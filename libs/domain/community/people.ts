@@ -1,0 +1,93 @@
+import * as z from 'zod/mini';
+import { endpoint } from '../endpoint';
+import type { Tradition } from '../member';
+import { foldText, idSchema } from '../text';
+import type { Post } from './post';
+
+export const PEOPLE_PAGE_SIZE = 20;
+export const MAX_BLOCKED = 1_000;
+
+export interface Person {
+  uid: string;
+  displayName: string;
+}
+
+/** What someone typed, in the form in which names are searched. */
+export function searchPrefixOf(typed: string) {
+  return foldText(typed).replace(/\s+/g, ' ').trim();
+}
+
+export function matchesName(displayName: string, prefix: string) {
+  return ` ${foldText(displayName)}`.includes(` ${prefix}`);
+}
+
+/** A request that was declined, or sent to someone who blocks its sender, stays `pending`. */
+export type FollowStatus = 'none' | 'pending' | 'accepted';
+
+export interface Follow {
+  followerId: string;
+  followeeId: string;
+  status: Exclude<FollowStatus, 'none'>;
+  createdAt: number;
+}
+
+export function followId(followerId: string, followeeId: string) {
+  return `${followerId}_${followeeId}`;
+}
+
+/** What a profile shows to those who may see the member's posts. */
+export interface Practice {
+  tradition: Tradition | null;
+  streak: number;
+  longest: number;
+}
+
+export interface Profile extends Person {
+  /** Whether following needs their consent. */
+  isPrivate: boolean;
+  /** Their follow of the viewer. */
+  incoming: FollowStatus;
+  practice: Practice | null;
+  posts: Post[];
+}
+
+const PEOPLE_LISTS = ['followers', 'following', 'requests', 'blocked'] as const;
+
+export type PeopleList = (typeof PEOPLE_LISTS)[number];
+
+export interface ListedPerson extends Person {
+  /** The viewer's follow of them, on a list that knows it. */
+  status?: FollowStatus;
+}
+
+export interface PeoplePage {
+  /** In the order of their ids. */
+  people: ListedPerson[];
+  /** Where the next page starts, if there is one. */
+  next: string | null;
+}
+
+export const setFollowing = endpoint<FollowStatus>()(
+  'setFollowing',
+  z.object({ uid: idSchema, following: z.boolean() }),
+);
+
+export const answerRequest = endpoint()(
+  'answerRequest',
+  z.object({ uid: idSchema, accept: z.boolean() }),
+);
+
+export const removeFollower = endpoint()('removeFollower', z.object({ uid: idSchema }));
+
+export const setBlocked = endpoint()(
+  'setBlocked',
+  z.object({ uid: idSchema, blocked: z.boolean() }),
+);
+
+/** Gives null for an account that is gone. */
+export const getProfile = endpoint<Profile | null>()('getProfile', z.object({ uid: idSchema }));
+
+export const listPeople = endpoint<PeoplePage>()(
+  'listPeople',
+  z.object({ list: z.enum(PEOPLE_LISTS), from: z.nullable(idSchema) }),
+);

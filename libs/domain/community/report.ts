@@ -1,0 +1,35 @@
+import * as z from 'zod/mini';
+import { endpoint } from '../endpoint';
+import { idSchema } from '../text';
+
+export const REPORT_REASONS = [
+  'harassment',
+  'hate',
+  'sexual',
+  'danger',
+  'spam',
+  'impersonation',
+  'other',
+] as const;
+
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+const complaintSchema = z.object({
+  uid: idSchema,
+  postId: z.nullable(idSchema),
+  reason: z.enum(REPORT_REASONS),
+});
+
+/** About a person, or one of their posts. */
+export type Complaint = z.infer<typeof complaintSchema>;
+
+/** A `reports` document. It keeps the name and words as they were, since their author can change them. */
+export interface Report extends Omit<Complaint, 'uid'> {
+  reporterId: string;
+  reportedId: string;
+  reportedName: string;
+  text: string | null;
+  createdAt: number;
+}
+
+export const sendReport = endpoint()('sendReport', complaintSchema, { perMinute: 10 });
