@@ -1,3 +1,42 @@
-import type { SessionTasks } from '../session/tasks';
+import { selectMember } from '../practice/member';
+import type { SessionTasks, Task } from '../session/tasks';
+import { watchActivity } from './activitySlice';
+import { sendEncouragements } from './encourage';
+import { feedTrimmed } from './feedSlice';
+import { sendFollows } from './follows';
+import { tokenReceived } from './pushSlice';
 
-export const communityTasks: SessionTasks = {};
+const untilNextResume = () => {};
+
+// Only at launch: later it would pull the list from under someone who has scrolled far down.
+const trimFeed: Task = ({ dispatch, services }) => {
+  dispatch(feedTrimmed(services.clock.now()));
+  return () => {};
+};
+
+const keepUnreadMark: Task = ({ dispatch }) => dispatch(watchActivity({ next() {} }));
+
+const attachPushToken: Task = ({ services: { push }, backend, dispatch, getState }) => {
+  const stop = push.onToken(pushToken => {
+    dispatch(tokenReceived(pushToken));
+    if (pushToken !== selectMember(getState()).pushToken) {
+      backend.practice.updateMember({ pushToken }).catch(untilNextResume);
+    }
+  });
+  push.register().catch(untilNextResume);
+  return stop;
+};
+
+export const communityTasks: SessionTasks = {
+  always: [trimFeed, sendFollows, sendEncouragements],
+  inForeground: [keepUnreadMark, attachPushToken],
+  async beforeSignOut({ backend, getState }) {
+    const { token } = getState().push;
+    // With no token on record, this phone's may still be on its way there.
+    if (token && token === (selectMember(getState()).pushToken ?? token)) {
+      await backend.practice.updateMember({ pushToken: null });
+    }
+  },
+  // Covers a sign-out that could not reach the server.
+  afterSignOut: ({ services }) => services.push.unregister(),
+};

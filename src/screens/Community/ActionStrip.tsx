@@ -18,12 +18,7 @@ export function ActionStrip() {
       {ACTIONS.map(({ route, icon, hue }) => {
         const label = t(`community.actions.${route}`);
         return (
-          <Touchable
-            key={route}
-            label={label}
-            onPress={() => navigate(route as never)}
-            style={styles.cell}
-          >
+          <Touchable key={route} label={label} onPress={() => navigate(route)} style={styles.cell}>
             <IconBadge icon={icon} hue={hue} />
             <AppText variant="label" maxFontSizeMultiplier={1.2} centered>
               {label}

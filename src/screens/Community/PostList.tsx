@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { space } from '../../../libs/common/metrics';
+import { useTheme } from '../../../libs/common/theme';
+import { Column, Screen, usePagePadding, type LoadState } from '../../../libs/components';
+import type { Post, PostKey } from '../../../libs/domain/community/post';
+import { PostCard } from './PostCard';
+import { ReportSheet } from './ReportSheet';
+
+interface Props extends PropsWithChildren {
+  posts: PostKey[];
+  live: LoadState;
+  /** Mounted only once the reader nears it. */
+  footer: ReactNode;
+}
+
+/** A page of posts under its children. */
+export function PostList({ posts, live, footer, children }: Props) {
+  const { colors } = useTheme();
+  const padding = usePagePadding();
+  const [reported, setReported] = useState<Post | null>(null);
+  // The list holds its first visible row still. As a row, the header is not pushed away by a new post.
+  const rows = useMemo(() => ['header' as const, ...posts, 'footer' as const], [posts]);
+  const ends = { header: children, footer };
+  return (
+    <Screen fixed>
+      <FlashList
+        data={rows}
+        keyExtractor={row => (typeof row === 'string' ? row : row.shareId)}
+        getItemType={row => (typeof row === 'string' ? row : 'post')}
+        renderItem={({ item: row }) => (
+          <Column gap="lg" style={styles.row}>
+            {typeof row === 'string' ? (
+              ends[row]
+            ) : (
+              <PostCard postId={row.postId} shareId={row.shareId} onReport={setReported} />
+            )}
+          </Column>
+        )}
+        contentContainerStyle={padding}
+        refreshControl={
+          <RefreshControl
+            refreshing={live.refreshing}
+            onRefresh={live.refresh}
+            tintColor={colors.accent}
+          />
+        }
+      />
+      {reported && (
+        <ReportSheet
+          person={{ uid: reported.userId, displayName: reported.authorName }}
+          postId={reported.postId}
+          onClose={() => setReported(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: space.lg } });

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../../libs/core/store';
+import {
+  DAY_MS,
+  formatDate,
+  HOUR_MS,
+  localDateAt,
+  MINUTE_MS,
+} from '../../../libs/domain/localDate';
+import { selectTimeZone } from '../../../libs/redux/practice/member';
+import { selectNow } from '../../../libs/redux/statusSlice';
+
+/** Says how long ago an instant was. A prayer's is known only to the hour. */
+export function useAgo() {
+  const { t } = useTranslation();
+  const now = useAppSelector(selectNow);
+  const timeZone = useAppSelector(selectTimeZone);
+  return (instant: number, toTheHour = false) => {
+    const age = now - instant;
+    if (age >= 7 * DAY_MS) {
+      return formatDate(localDateAt(instant, timeZone), 'D MMMM YYYY');
+    }
+    if (age >= DAY_MS) {
+      return t('community.ago.days', { count: Math.floor(age / DAY_MS) });
+    }
+    if (age >= HOUR_MS) {
+      return t('community.ago.hours', { count: Math.floor(age / HOUR_MS) });
+    }
+    if (toTheHour) {
+      return t('community.ago.withinHour');
+    }
+    return age >= MINUTE_MS
+      ? t('community.ago.minutes', { count: Math.floor(age / MINUTE_MS) })
+      : t('community.ago.now');
+  };
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  IconButton,
+  Loadable,
+  PromptCard,
+  RowGroup,
+  Screen,
+  TextField,
+} from '../../../libs/components';
+import { useAppSelector } from '../../../libs/core/store';
+import { useAnnouncement } from '../../../libs/core/useAnnouncement';
+import { PEOPLE_PAGE_SIZE, searchPrefixOf } from '../../../libs/domain/community/people';
+import { selectMember } from '../../../libs/redux/practice/member';
+import { FollowButton } from '../People/FollowButton';
+import { PersonRow } from '../People/PersonRow';
+import { StepButton } from '../People/StepSheet';
+import { usePeopleSearch } from './usePeopleSearch';
+
+/** The longest name, in UTF-16 units. */
+const MAX_TYPED = 60;
+
+function Results({ prefix }: { prefix: string }) {
+  const { t } = useTranslation();
+  const { blockedIds } = useAppSelector(selectMember);
+  const { live, people } = usePeopleSearch(prefix);
+  useAnnouncement(
+    live.status === 'ready' ? t('community.search.found', { count: people.length }) : null,
+  );
+  return (
+    <Loadable state={live} saved={people.length > 0}>
+      {people.length > 0 ? (
+        <RowGroup
+          footnote={people.length >= PEOPLE_PAGE_SIZE - 1 ? t('community.search.more') : undefined}
+        >
+          {people.map(person => (
+            <PersonRow key={person.uid} person={person}>
+              {blockedIds.includes(person.uid) ? (
+                <StepButton step="unblock" person={person} />
+              ) : (
+                <FollowButton compact person={person} />
+              )}
+            </PersonRow>
+          ))}
+        </RowGroup>
+      ) : (
+        <PromptCard
+          icon="account-question-outline"
+          title={t('community.search.noneTitle')}
+          body={t('community.search.noneBody')}
+        />
+      )}
+    </Loadable>
+  );
+}
+
+export function FindPeopleScreen() {
+  const { t } = useTranslation();
+  const { displayName } = useAppSelector(selectMember);
+  const [typed, setTyped] = useState('');
+  const prefix = searchPrefixOf(typed);
+  return (
+    <Screen>
+      <TextField
+        label={t('community.search.label')}
+        placeholder={t('community.search.placeholder')}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={MAX_TYPED}
+        autoFocus
+        autoCorrect={false}
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="search"
+        trailing={
+          typed ? (
+            <IconButton
+              icon="close-circle"
+              tone="muted"
+              label={t('community.search.clear')}
+              onPress={() => setTyped('')}
+            />
+          ) : null
+        }
+      />
+      {prefix ? (
+        <Results prefix={prefix} />
+      ) : (
+        <PromptCard
+          icon="account-search-outline"
+          title={t('community.search.startTitle')}
+          body={t('community.search.startBody', { name: displayName })}
+        />
+      )}
+    </Screen>
+  );
+}
