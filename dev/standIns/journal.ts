@@ -1,3 +1,41 @@
 import type { JournalDevice } from '../../libs/ports/journal';
+import { createPictures } from '../../src/services/phone/pictures';
+import { control, record } from '../controls';
+import { DrawnViewfinder } from './DrawnViewfinder';
 
-export const journalStandIns: JournalDevice = {};
+const answer = control('cameraAnswer', 'Camera prompt', [
+  'granted',
+  'denied',
+  'blocked',
+  'unavailable',
+]);
+
+// The browser's Cache Storage stands for the phone's documents folder.
+const folderName = (uid: string) => `unsent-photos:${uid}`;
+const folderOf = (uid: string) => caches.open(folderName(uid));
+
+async function read(uid: string, key: string) {
+  const file = await (await folderOf(uid)).match(key);
+  return file ? file.text() : null;
+}
+
+export const journalStandIns: JournalDevice = {
+  camera: {
+    requestAccess: async () => answer.get(),
+    openSettings: async () => record('openSettings', 'camera'),
+  },
+  Viewfinder: DrawnViewfinder,
+  // The real picker and encoder.
+  pictures: createPictures(uri => URL.revokeObjectURL(uri)),
+  unsentPhotos: {
+    read,
+    write: async (uid, key, base64) => (await folderOf(uid)).put(key, new Response(base64)),
+    uriOf: async (uid, key) => `data:image/jpeg;base64,${await read(uid, key)}`,
+    async remove(uid, key) {
+      await (await folderOf(uid)).delete(key);
+    },
+    async removeAll(uid) {
+      await caches.delete(folderName(uid));
+    },
+  },
+};

@@ -1,3 +1,56 @@
-export interface JournalBackend {}
+import type { ComponentType, Ref } from 'react';
+import type { Reflection } from '../domain/journal/reflection';
+import type { JournalSummary } from '../domain/journal/summary';
+import type { LocalDate } from '../domain/localDate';
+import type { Observer, Stop } from './listening';
 
-export interface JournalDevice {}
+export interface JournalBackend {
+  watchSummary(observer: Observer<JournalSummary>): Stop;
+  watchFirstPage(observer: Observer<Reflection[]>): Stop;
+  watchDay(date: LocalDate, observer: Observer<Reflection[]>): Stop;
+  /** Newest first, from just past `after`. A page shorter than `PAGE_SIZE` is the last. */
+  readPage(after?: Reflection): Promise<Reflection[]>;
+}
+
+/** `denied` can be asked again; `blocked` is changed only in the phone's settings. */
+export type CameraAccess = 'granted' | 'denied' | 'blocked' | 'unavailable';
+
+export interface Shutter {
+  /** Gives the address of the picture taken. */
+  capture(): Promise<string>;
+}
+
+export interface ViewfinderProps {
+  ref: Ref<Shutter>;
+  facing: 'back' | 'front';
+  active: boolean;
+  onError(): void;
+}
+
+export interface Pictures {
+  /** Gives the address of the picture chosen. Refuses with `canceled` or `notPicture`. */
+  pickFromLibrary(): Promise<string>;
+  /** A picture as base64 of the JPEG that is kept. Refuses with `notPicture`. */
+  reencode(uri: string): Promise<string>;
+  clearCache(): Promise<void>;
+}
+
+/** Photos that exist nowhere else yet. They are named by key, never by a path, which can change. */
+export interface UnsentPhotos {
+  write(uid: string, key: string, base64: string): Promise<void>;
+  /** Null when the file is gone. */
+  read(uid: string, key: string): Promise<string | null>;
+  uriOf(uid: string, key: string): Promise<string>;
+  remove(uid: string, key: string): Promise<void>;
+  removeAll(uid: string): Promise<void>;
+}
+
+export interface JournalDevice {
+  camera: {
+    requestAccess(): Promise<CameraAccess>;
+    openSettings(): Promise<void>;
+  };
+  Viewfinder: ComponentType<ViewfinderProps>;
+  pictures: Pictures;
+  unsentPhotos: UnsentPhotos;
+}

@@ -3,10 +3,10 @@ export const PHOTO_MAX_BYTES = 2_000_000;
 /** Base64 no longer than this is within the limit, whatever its padding. */
 export const PHOTO_MAX_BASE64 = Math.floor(PHOTO_MAX_BYTES / 3) * 4;
 
-export interface PhotoRef {
+export type PhotoRef = {
   reflectionId: string;
   photoKey: string;
-}
+};
 
 interface Size {
   width: number;

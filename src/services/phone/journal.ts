@@ -1,3 +1,21 @@
+import { Linking, Platform } from 'react-native';
+import { PERMISSIONS, request } from 'react-native-permissions';
 import type { JournalDevice } from '../../../libs/ports/journal';
+import { PhoneViewfinder } from './PhoneViewfinder';
+import { discardTemporary, unsentPhotos } from './photoFiles';
+import { createPictures } from './pictures';
 
-export const journalDevice: JournalDevice = {};
+const CAMERA = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+
+export const journalDevice: JournalDevice = {
+  camera: {
+    async requestAccess() {
+      const status = await request(CAMERA);
+      return status === 'limited' ? 'granted' : status;
+    },
+    openSettings: () => Linking.openSettings(),
+  },
+  Viewfinder: PhoneViewfinder,
+  pictures: createPictures(discardTemporary),
+  unsentPhotos,
+};

@@ -1,0 +1,60 @@
+import type { LocalDate } from '../localDate';
+import type { Reflection } from './reflection';
+import type { Revisions } from './revisions';
+
+const RETURN_REASONS = ['limit', 'changedElsewhere', 'deleted', 'futureDate'] as const;
+
+export const returnReason = (refusal: string) =>
+  RETURN_REASONS.find(reason => reason === refusal) ?? 'other';
+
+/** Words that are not saved yet. A date, or a reflection, can have several. */
+export interface Draft {
+  id: string;
+  reflectionId: string;
+  localDate: LocalDate;
+  text: string;
+  shared: boolean;
+  photoKey: string | null;
+  /** Whether its photo is still only on this phone. */
+  newPhoto: boolean;
+  /** The version that it edits; empty for a new reflection. */
+  basedOn: Revisions;
+  /** False while the editor has only been opened. */
+  touched: boolean;
+  /** Why the server sent it back. */
+  returned: ReturnType<typeof returnReason> | null;
+}
+
+export const isNewReflection = (draft: Draft) => draft.basedOn.length === 0;
+
+export function draftOf(
+  id: string,
+  reflection: Omit<Reflection, 'userId' | 'createdAt' | 'updatedAt'>,
+): Draft {
+  const { id: reflectionId, revisions: basedOn, localDate, text, shared, photoKey } = reflection;
+  const unchanged = { newPhoto: false, touched: false, returned: null };
+  return { id, reflectionId, basedOn, localDate, text, shared, photoKey, ...unchanged };
+}
+
+/** The same words as a reflection of their own. A saved photo stays with the one that holds it. */
+export function asNewReflection(draft: Draft, reflectionId: string): Draft {
+  return { ...draft, reflectionId, basedOn: [], photoKey: draft.newPhoto ? draft.photoKey : null };
+}
+
+/** The same words as an edit of a newer version, whose photo may have replaced the one that they began with. */
+export function asEditOf(draft: Draft, saved: Reflection): Draft {
+  const keepsSavedPhoto = draft.photoKey !== null && !draft.newPhoto;
+  return {
+    ...draft,
+    basedOn: saved.revisions,
+    photoKey: keepsSavedPhoto ? saved.photoKey : draft.photoKey,
+  };
+}
+
+/** Whether it holds anything that its reflection, if there is one, does not. */
+export function isWorthKeeping(draft: Draft, saved: Reflection | undefined) {
+  const text = draft.text.trim();
+  const differs =
+    text !== saved?.text || draft.shared !== saved.shared || draft.photoKey !== saved.photoKey;
+  return draft.touched && differs && (text !== '' || draft.newPhoto);
+}

@@ -1,0 +1,46 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Draft } from '../../domain/journal/draft';
+import type { Reflection } from '../../domain/journal/reflection';
+import { hasSeen } from '../../domain/journal/revisions';
+
+const initialState: { entries: Record<string, Draft> } = { entries: {} };
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    draftStarted({ entries }, { payload }: PayloadAction<Draft>) {
+      entries[payload.id] = payload;
+    },
+    draftChanged({ entries }, { payload }: PayloadAction<Pick<Draft, 'id'> & Partial<Draft>>) {
+      const draft = entries[payload.id];
+      if (draft) {
+        Object.assign(draft, payload, { touched: true });
+      }
+    },
+    draftReturned({ entries }, { payload }: PayloadAction<Draft>) {
+      entries[payload.id] ??= payload;
+      // An edit begun meanwhile took this photo for one that the server would have.
+      for (const draft of Object.values(entries)) {
+        draft.newPhoto ||= payload.newPhoto && draft.photoKey === payload.photoKey;
+      }
+    },
+    /** An edit left half done must not put the reflection back on the feed. */
+    draftsUnshared({ entries }, { payload }: PayloadAction<Reflection>) {
+      for (const draft of Object.values(entries)) {
+        if (draft.reflectionId === payload.id) {
+          draft.shared = false;
+          if (hasSeen(draft.basedOn, payload.revisions.slice(0, -1))) {
+            draft.basedOn = payload.revisions;
+          }
+        }
+      }
+    },
+    draftsDiscarded({ entries }, { payload }: PayloadAction<Pick<Draft, 'id'>[]>) {
+      payload.forEach(({ id }) => delete entries[id]);
+    },
+  },
+});
+
+export const { draftStarted, draftChanged, draftReturned, draftsUnshared, draftsDiscarded } =
+  draftsSlice.actions;

@@ -1,0 +1,108 @@
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ChangeReceipt } from '../../domain/journal/endpoints';
+import {
+  EMPTY_LISTING,
+  firstPageOf,
+  withReflection,
+  type Listing,
+} from '../../domain/journal/listing';
+import type { Reflection } from '../../domain/journal/reflection';
+import type { JournalSummary } from '../../domain/journal/summary';
+import type { LocalDate } from '../../domain/localDate';
+
+const MAX_VISITED = 200;
+
+export const changeConfirmed = createAction<ChangeReceipt & { id: string }>('journal/confirmed');
+
+export const caughtUp = createAction<{ listing: Listing; summary: JournalSummary }>(
+  'journal/caughtUp',
+);
+
+export const pagesReceived = createAction<Listing>('journal/pagesReceived');
+
+interface JournalState {
+  /** Null until the server has answered once. */
+  summary: JournalSummary | null;
+  recent: Listing;
+  /** The version of the journal that `recent` was taken from. */
+  recentVersion: number | null;
+}
+
+const unknownJournal: JournalState = { summary: null, recent: EMPTY_LISTING, recentVersion: null };
+
+/** What reads offline. */
+export const journalSlice = createSlice({
+  name: 'journal',
+  initialState: unknownJournal,
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(caughtUp, (_state, { payload: { listing, summary } }) => ({
+        summary,
+        recent: listing,
+        recentVersion: summary.version,
+      }))
+      .addCase(pagesReceived, (state, { payload }) => {
+        state.recent = firstPageOf(payload);
+      })
+      .addCase(changeConfirmed, (state, { payload }) => {
+        state.summary = payload.summary;
+        state.recent = firstPageOf(withReflection(state.recent, payload.id, payload.reflection));
+        if (state.recentVersion === payload.previousVersion) {
+          state.recentVersion = payload.summary.version;
+        }
+      }),
+});
+
+interface BrowsingState {
+  /** The newest summary heard of, which `journal` may not have caught up with. */
+  latest: JournalSummary | null;
+  /** The journal as far as it has been paged. */
+  paged: Listing | null;
+  /** Reflections met on days beyond that. */
+  visited: Reflection[];
+}
+
+const nothingBrowsed: BrowsingState = { latest: null, paged: null, visited: [] };
+
+// The listener and a call's answer can overtake each other.
+const newer = (known: JournalSummary | null, heard: JournalSummary) =>
+  known && known.version >= heard.version ? known : heard;
+
+const visiting = (met: Reflection[], earlier: Reflection[]) => [
+  ...met,
+  ...earlier.slice(0, MAX_VISITED),
+];
+
+export const browsingSlice = createSlice({
+  name: 'journalBrowsing',
+  initialState: nothingBrowsed,
+  reducers: {
+    summaryHeard(state, { payload }: PayloadAction<JournalSummary>) {
+      state.latest = newer(state.latest, payload);
+    },
+    dayReceived(state, { payload }: PayloadAction<{ date: LocalDate; reflections: Reflection[] }>) {
+      const otherDays = state.visited.filter(({ localDate }) => localDate !== payload.date);
+      state.visited = visiting(payload.reflections, otherDays);
+    },
+    pagesReleased(state) {
+      state.paged = null;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(caughtUp, state => {
+        state.paged = null;
+      })
+      .addCase(pagesReceived, (state, { payload }) => {
+        state.paged = payload;
+      })
+      .addCase(changeConfirmed, (state, { payload: { id, reflection, summary } }) => {
+        const others = state.visited.filter(visited => visited.id !== id);
+        state.latest = newer(state.latest, summary);
+        state.paged &&= withReflection(state.paged, id, reflection);
+        state.visited = visiting(reflection ? [reflection] : [], others);
+      }),
+});
+
+export const { summaryHeard, dayReceived, pagesReleased } = browsingSlice.actions;

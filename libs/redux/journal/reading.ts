@@ -1,0 +1,78 @@
+import { EMPTY_LISTING, withPage } from '../../domain/journal/listing';
+import type { LocalDate } from '../../domain/localDate';
+import { during, type Task } from '../session/tasks';
+import type { LiveQuery, RootState, Thunk } from '../store';
+import { caughtUp, dayReceived, pagesReceived, summaryHeard } from './journalSlices';
+import { changesLane } from './lanes';
+import { selectJournalKnown, selectListing } from './selectors';
+
+export const liveSummary: LiveQuery =
+  progress =>
+  (dispatch, _getState, { backend }) =>
+    backend.journal.watchSummary({
+      ...progress,
+      next(summary) {
+        dispatch(summaryHeard(summary));
+        progress.next();
+      },
+    });
+
+/** Tells a screen how the first page is faring. Firestore shares the listener with `catchUp`. */
+export const liveFirstPage: LiveQuery =
+  progress =>
+  (_dispatch, _getState, { backend }) =>
+    backend.journal.watchFirstPage({ ...progress, next: () => {} });
+
+export const liveDay =
+  (date: LocalDate): LiveQuery =>
+  progress =>
+  (dispatch, _getState, { backend }) =>
+    backend.journal.watchDay(date, {
+      ...progress,
+      next(reflections) {
+        dispatch(dayReceived({ date, reflections }));
+        progress.next();
+      },
+    });
+
+export const followSummary: Task = ({ dispatch }) => dispatch(liveSummary({ next: () => {} }));
+
+// While a change is on its way, a new version is most likely its own, which its answer will bring.
+function selectMissedVersion(state: RootState) {
+  const version = state.journalBrowsing.latest?.version ?? null;
+  const answerIsDue = selectJournalKnown(state) && changesLane.selectEntries(state).length > 0;
+  return answerIsDue || version === state.journal.recentVersion ? null : version;
+}
+
+/** Reads the first page only when the journal has changed somewhere else. */
+export const catchUp = during(selectMissedVersion, ({ backend, dispatch, getState }) =>
+  backend.journal.watchFirstPage({
+    next(page) {
+      const { latest } = getState().journalBrowsing;
+      if (latest) {
+        const listing = withPage(EMPTY_LISTING, page, latest.count);
+        // The page can be a moment ahead of the summary.
+        const count = Math.max(latest.count, page.length);
+        dispatch(caughtUp({ listing, summary: { ...latest, count } }));
+      }
+    },
+  }),
+);
+
+export const loadOlder =
+  (pages: number): Thunk<Promise<void>> =>
+  async (dispatch, getState, { backend }) => {
+    for (let loaded = 0; loaded < pages;) {
+      const before = selectListing(getState());
+      const { summary } = getState().journal;
+      if (before.complete || !summary) {
+        return;
+      }
+      const page = await backend.journal.readPage(before.reflections.at(-1));
+      // A page read across a change could bring back what was just edited or deleted.
+      if (selectListing(getState()) === before) {
+        dispatch(pagesReceived(withPage(before, page, summary.count)));
+        loaded++;
+      }
+    }
+  };

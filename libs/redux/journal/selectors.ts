@@ -1,0 +1,107 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { withUnsent } from '../../domain/journal/change';
+import { isWorthKeeping } from '../../domain/journal/draft';
+import { reaches } from '../../domain/journal/listing';
+import { FREE_REFLECTIONS, newestFirst } from '../../domain/journal/reflection';
+import { EMPTY_SUMMARY, summaryAfter } from '../../domain/journal/summary';
+import type { LocalDate } from '../../domain/localDate';
+import { selectIsPremium } from '../practice/member';
+import type { RootState } from '../store';
+import { changesLane, photosLane } from './lanes';
+
+export const selectJournalKnown = (state: RootState) => state.journal.recentVersion !== null;
+
+export const selectListing = (state: RootState) =>
+  state.journalBrowsing.paged ?? state.journal.recent;
+
+const selectConfirmed = createSelector(
+  [selectListing, (state: RootState) => state.journalBrowsing.visited],
+  (listing, visited) => [
+    ...listing.reflections,
+    ...visited.filter(reflection => !reaches(listing, reflection)).sort(newestFirst),
+  ],
+);
+
+const selectReflections = createSelector([selectConfirmed, changesLane.selectWaiting], withUnsent);
+
+export const selectReflection = (state: RootState, id: string) =>
+  selectReflections(state).find(reflection => reflection.id === id);
+
+export const selectReflectionsOn = createSelector(
+  [selectReflections, (_state: RootState, date: LocalDate) => date],
+  (reflections, date) => reflections.filter(({ localDate }) => localDate === date),
+);
+
+export const selectListed = createSelector(
+  [selectListing, changesLane.selectWaiting],
+  (listing, changes) => withUnsent(listing.reflections, changes),
+);
+
+/** The server's summary, as it will be once unsent changes have arrived. */
+export const selectSummary = createSelector(
+  [
+    (state: RootState) => state.journal.summary ?? EMPTY_SUMMARY,
+    selectConfirmed,
+    selectReflections,
+    changesLane.selectWaiting,
+  ],
+  (summary, confirmed, reflections, changes) =>
+    changes.reduce(
+      (shown, { kind, reflection: { id, localDate } }) =>
+        summaryAfter(shown, {
+          date: localDate,
+          gained: Number(kind !== 'delete') - Number(confirmed.some(saved => saved.id === id)),
+          written: reflections.some(reflection => reflection.localDate === localDate),
+        }),
+      summary,
+    ),
+);
+
+/** How many more the member may save. */
+export const selectRoomLeft = (state: RootState) =>
+  selectIsPremium(state) ? Infinity : Math.max(0, FREE_REFLECTIONS - selectSummary(state).count);
+
+export const selectUnsentChange = (state: RootState, id: string) =>
+  changesLane.selectWaiting(state).find(({ reflection }) => reflection.id === id);
+
+/** Unshared here, but still on the feed until the server hears of it. */
+export const selectIsLeavingFeed = (state: RootState, id: string) =>
+  selectUnsentChange(state, id)?.reflection.shared === false &&
+  selectConfirmed(state).some(saved => saved.id === id && saved.shared);
+
+export const selectDraft = (state: RootState, id: string) => state.drafts.entries[id];
+
+export const selectEveryDraft = createSelector(
+  [(state: RootState) => state.drafts.entries],
+  entries => Object.values(entries),
+);
+
+/** The drafts that hold something, latest date first. */
+export const selectDrafts = createSelector(
+  [selectEveryDraft, selectReflections],
+  (drafts, reflections) =>
+    drafts
+      .filter(draft =>
+        isWorthKeeping(
+          draft,
+          reflections.find(({ id }) => id === draft.reflectionId),
+        ),
+      )
+      .sort((a, b) => b.localDate.localeCompare(a.localDate)),
+);
+
+/** The photos that exist only on this phone. */
+export const selectUnsentPhotoKeys = createSelector(
+  [selectEveryDraft, changesLane.selectWaiting, photosLane.selectWaiting],
+  (drafts, changes, uploads) =>
+    [
+      ...drafts.filter(draft => draft.newPhoto),
+      ...changes.filter(change => change.newPhoto).map(change => change.reflection),
+      ...uploads,
+    ].flatMap(({ photoKey }) => photoKey ?? []),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+export const selectIsPhotoUnsent = (state: RootState, photoKey: string | null) =>
+  photoKey !== null && selectUnsentPhotoKeys(state).includes(photoKey);

@@ -1,0 +1,111 @@
+import type { Change } from '../../domain/journal/change';
+import { draftOf, isNewReflection, type Draft } from '../../domain/journal/draft';
+import type { Reflection } from '../../domain/journal/reflection';
+import { revised } from '../../domain/journal/revisions';
+import type { LocalDate } from '../../domain/localDate';
+import { selectToday } from '../practice/member';
+import type { Thunk } from '../store';
+import { draftsDiscarded, draftStarted, draftsUnshared } from './draftsSlice';
+import { changesLane } from './lanes';
+import {
+  selectDrafts,
+  selectEveryDraft,
+  selectIsPhotoUnsent,
+  selectReflection,
+  selectUnsentChange,
+} from './selectors';
+
+/** The draft left on this date, or else an empty one. */
+export const draftFor =
+  (localDate: LocalDate): Thunk<Draft> =>
+  (dispatch, getState, { services: { newId } }) => {
+    const left = selectDrafts(getState()).find(
+      draft => draft.localDate === localDate && isNewReflection(draft) && !draft.returned,
+    );
+    const blank = {
+      id: newId(),
+      localDate,
+      text: '',
+      shared: false,
+      photoKey: null,
+      revisions: [],
+    };
+    return left ?? dispatch(draftStarted(draftOf(newId(), blank))).payload;
+  };
+
+/** The edit left half done, or else a new one. */
+export const editOf =
+  (reflection: Reflection): Thunk<Draft> =>
+  (dispatch, getState, { services: { newId } }) =>
+    selectDrafts(getState()).find(
+      draft => draft.reflectionId === reflection.id && !draft.returned,
+    ) ?? dispatch(draftStarted(draftOf(newId(), reflection))).payload;
+
+/** Drops the drafts that are empty, unchanged or saved. Call it only when no editor is open. */
+export const tidyDrafts =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, { saveNow }) => {
+    const kept = selectDrafts(getState());
+    const spent = selectEveryDraft(getState()).filter(draft => !kept.includes(draft));
+    // A saved draft leaves the disk only once the outbox has its words there.
+    await saveNow();
+    dispatch(draftsDiscarded(spent));
+  };
+
+/** Queues `reflection` as the version after the one that its revisions name. */
+const queue =
+  (kind: Change['kind'], reflection: Omit<Reflection, 'userId' | 'updatedAt'>): Thunk<Reflection> =>
+  (dispatch, getState, { services, account }) => {
+    const next = {
+      ...reflection,
+      userId: account.uid,
+      updatedAt: services.clock.now(),
+      revisions: revised(reflection.revisions, services.newId()),
+    };
+    const newPhoto = selectIsPhotoUnsent(getState(), next.photoKey);
+    dispatch(changesLane.queue(next.id, { kind, reflection: next, newPhoto }));
+    return next;
+  };
+
+/** It shows as saved before this returns; the promise is for it reaching the disk. */
+export const saveDraft =
+  (draft: Draft): Thunk<Promise<void>> =>
+  async (dispatch, getState, { services, saveNow }) => {
+    const saved = selectReflection(getState(), draft.reflectionId);
+    const today = selectToday(getState());
+    // A draft begun under a wrong clock would otherwise be refused again and again.
+    const isAhead = isNewReflection(draft) && draft.localDate > today;
+    dispatch(
+      queue('save', {
+        id: draft.reflectionId,
+        revisions: draft.basedOn,
+        localDate: isAhead ? today : draft.localDate,
+        text: draft.text.trim(),
+        shared: draft.shared,
+        photoKey: draft.photoKey,
+        createdAt: saved?.createdAt ?? services.clock.now(),
+      }),
+    );
+    // The draft leaves the disk only once the outbox has its words there.
+    await saveNow();
+    dispatch(draftsDiscarded([draft]));
+    await saveNow();
+  };
+
+export const unshare =
+  (reflection: Reflection): Thunk<Promise<void>> =>
+  (dispatch, getState, { saveNow }) => {
+    const kind = selectUnsentChange(getState(), reflection.id)?.kind ?? 'unshare';
+    dispatch(draftsUnshared(dispatch(queue(kind, { ...reflection, shared: false }))));
+    return saveNow();
+  };
+
+/** Takes its half-done edits with it. */
+export const removeReflection =
+  (reflection: Reflection): Thunk<Promise<void>> =>
+  (dispatch, getState, { saveNow }) => {
+    dispatch(queue('delete', { ...reflection, text: '', photoKey: null }));
+    const drafts = selectEveryDraft(getState());
+    dispatch(draftsDiscarded(drafts.filter(draft => draft.reflectionId === reflection.id)));
+    return saveNow();
+  };

@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { keptSize, PHOTO_MAX_BASE64 } from '../../../libs/domain/journal/photo';
+import { refused } from '../../../libs/ports/errors';
+import type { Pictures } from '../../../libs/ports/journal';
+
+const QUALITIES = [0.85, 0.7, 0.5, 0.3];
+
+// The size is read after decoding, by when the library has turned the picture upright.
+async function uprightAndFitted(uri: string) {
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    const decoded = await context.renderAsync();
+    const size = keptSize(decoded);
+    decoded.release();
+    return await context.resize(size).renderAsync();
+  } catch (error) {
+    throw refused('notPicture', error);
+  } finally {
+    context.release();
+  }
+}
+
+/** These libraries also work in a browser. `discard` removes the temporary files that they leave. */
+export function createPictures(discard: (uri: string) => void): Pictures {
+  async function smallEnoughJpeg(image: ImageRef) {
+    for (const compress of QUALITIES) {
+      const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+      discard(saved.uri);
+      if (saved.base64 && saved.base64.length <= PHOTO_MAX_BASE64) {
+        return saved.base64;
+      }
+    }
+    throw refused('notPicture');
+  }
+
+  return {
+    // The system's own picker runs outside the app, so it needs no permission.
+    async pickFromLibrary() {
+      const picked = await launchImageLibrary({ mediaType: 'photo', selectionLimit: 1 });
+      const uri = picked.assets?.[0]?.uri;
+      if (!uri) {
+        throw refused(picked.didCancel ? 'canceled' : 'notPicture', picked.errorMessage);
+      }
+      return uri;
+    },
+
+    async reencode(uri) {
+      const image = await uprightAndFitted(uri).finally(() => discard(uri));
+      return smallEnoughJpeg(image).finally(() => image.release());
+    },
+
+    async clearCache() {
+      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    },
+  };
+}
