@@ -3,6 +3,7 @@ import { OfflineBanner, PageTitle, Screen, SkeletonCard } from '../../../libs/co
 import { useAppSelector } from '../../../libs/core/store';
 import { selectHistoryKnown } from '../../../libs/redux/practice/history';
 import { selectOnline } from '../../../libs/redux/statusSlice';
+import { JournalRow } from './JournalRow';
 import { MonthCard } from './MonthCard';
 
 export function CalendarScreen() {
@@ -14,6 +15,7 @@ export function CalendarScreen() {
       <PageTitle title={t('common.tabs.Calendar')} subtitle={t('calendar.subtitle')} />
       {!online && <OfflineBanner />}
       {known ? <MonthCard /> : <SkeletonCard lines={10} />}
+      <JournalRow />
     </Screen>
   );
 }

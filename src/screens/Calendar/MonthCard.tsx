@@ -6,8 +6,10 @@ import { AppText, Button, Card, Row } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { lastDateOf, logOn } from '../../../libs/domain/history';
 import { datesOfMonth, monthOf, type Month } from '../../../libs/domain/localDate';
+import { selectSummary } from '../../../libs/redux/journal/selectors';
 import { selectHistory } from '../../../libs/redux/practice/history';
 import { selectJoinedOn, selectToday } from '../../../libs/redux/practice/member';
+import { WrittenDot } from './DayCell';
 import { DayMark } from './DayMark';
 import { GRID_MIN_WIDTH, MonthGrid } from './MonthGrid';
 import { MonthPicker } from './MonthPicker';
@@ -22,11 +24,12 @@ export function MonthCard() {
   const history = useAppSelector(selectHistory);
   const today = useAppSelector(selectToday);
   const joinedOn = useAppSelector(selectJoinedOn);
+  const writtenMonths = Object.keys(useAppSelector(selectSummary).months);
   const [chosen, setChosen] = useState<Month | null>(null);
   const months = [today, joinedOn, history.start ?? today, lastDateOf(history) ?? today].map(
     monthOf,
   );
-  const [first, last] = [earliest(...months), latest(...months)];
+  const [first, last] = [earliest(...months, ...writtenMonths), latest(...months)];
   const month = earliest(last, latest(first, chosen ?? monthOf(today)));
   const prayed = datesOfMonth(month).filter(date => logOn(history, date) === 'prayed').length;
   // On the narrowest phones the card borrows from the gutter, so that each day stays a full touch target.
@@ -42,7 +45,7 @@ export function MonthCard() {
       <AppText variant="label" tone="accent" centered>
         {t('calendar.prayedInMonth', { count: prayed })}
       </AppText>
-      <Row gap="lg" centered wrap aria-hidden>
+      <Row gap="md" centered wrap aria-hidden>
         {LEGEND.map(status => (
           <Row key={status} gap="xs">
             <DayMark status={status} />
@@ -51,6 +54,12 @@ export function MonthCard() {
             </AppText>
           </Row>
         ))}
+        <Row gap="xs">
+          <WrittenDot />
+          <AppText variant="caption" tone="muted">
+            {t('calendar.written')}
+          </AppText>
+        </Row>
       </Row>
       {month !== monthOf(today) && (
         <Row centered>

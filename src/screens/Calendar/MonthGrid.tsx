@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space, TOUCH_TARGET } from '../../../libs/common/metrics';
 import { AppText } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
+import { useAppSelector } from '../../../libs/core/store';
+import { isWrittenOn } from '../../../libs/domain/journal/summary';
 import {
   addDays,
   datesOfMonth,
@@ -10,7 +13,9 @@ import {
   weekdayOf,
   type Month,
 } from '../../../libs/domain/localDate';
-import { DayMark } from './DayMark';
+import { selectSummary } from '../../../libs/redux/journal/selectors';
+import { selectToday } from '../../../libs/redux/practice/member';
+import { DayCell } from './DayCell';
 import { useDescribeDay } from './useDescribeDay';
 
 export const GRID_MIN_WIDTH = 7 * TOUCH_TARGET;
@@ -26,6 +31,9 @@ function weeksOf(month: Month, firstWeekday: number) {
 export function MonthGrid({ month }: { month: Month }) {
   const weeks = weeksOf(month, useServices().clock.firstWeekday());
   const describeDay = useDescribeDay();
+  const { navigate } = useNavigation();
+  const today = useAppSelector(selectToday);
+  const summary = useAppSelector(selectSummary);
   return (
     <View>
       <View aria-hidden style={styles.week}>
@@ -44,13 +52,16 @@ export function MonthGrid({ month }: { month: Month }) {
       </View>
       {weeks.map(week => (
         <View key={week[0]} style={styles.week}>
-          {week.map(describeDay).map(({ date, status, spoken }) =>
+          {week.map(date =>
             monthOf(date) === month ? (
-              <View key={date} accessible role="img" aria-label={spoken} style={styles.cell}>
-                <DayMark status={status} day={formatDate(date, 'D')} />
-              </View>
+              <DayCell
+                key={date}
+                {...describeDay(date)}
+                written={isWrittenOn(summary, date)}
+                onOpen={date <= today ? () => navigate('DayDetail', { date }) : undefined}
+              />
             ) : (
-              <View key={date} style={styles.cell} />
+              <View key={date} style={styles.blank} />
             ),
           )}
         </View>
@@ -62,5 +73,5 @@ export function MonthGrid({ month }: { month: Month }) {
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingBottom: space.sm },
-  cell: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center' },
+  blank: { flex: 1 },
 });

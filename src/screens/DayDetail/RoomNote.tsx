@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner, IconButton } from '../../../libs/components';
+import { useAppSelector } from '../../../libs/core/store';
+import { FREE_REFLECTIONS } from '../../../libs/domain/journal/reflection';
+import { selectRoomLeft } from '../../../libs/redux/journal/selectors';
+
+const CLOSE_TO_LIMIT = 5;
+
+/** Says nothing until a free journal is nearly full. */
+export function RoomNote() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const count = useAppSelector(selectRoomLeft);
+  if (count > CLOSE_TO_LIMIT) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="notebook-outline"
+      title={t('journal.room.left', { count, limit: FREE_REFLECTIONS })}
+      body={t('journal.room.body')}
+    >
+      <IconButton
+        icon="chevron-right"
+        label={t('journal.room.more')}
+        onPress={() => navigate('Paywall', { benefit: 'reflections' })}
+      />
+    </Banner>
+  );
+}
