@@ -1,0 +1,45 @@
+import { isUtf8 } from 'node:buffer';
+import { readFileSync, statSync } from 'node:fs';
+import { SetupError } from '../../dev/run/prerequisites';
+
+/** Everything that an editor has to mend, a line each. */
+export class ContentFaults extends SetupError {
+  constructor(faults: string[]) {
+    super(faults.join('\n'));
+  }
+}
+
+export function refuse(fault: string): never {
+  throw new ContentFaults([fault]);
+}
+
+export function unlessFaulty<Value>(faults: string[], value: Value) {
+  if (faults.length > 0) {
+    throw new ContentFaults(faults);
+  }
+  return value;
+}
+
+// Control codes, the zeros of unmarked UTF-16, and the mark left by an earlier bad conversion.
+const NOT_TEXT = /(?!\t)[\p{Cc}\ufffd]/u;
+
+export function readText(file: string, maxKilobytes: number) {
+  const stats = statSync(file, { throwIfNoEntry: false });
+  if (!stats?.isFile()) {
+    refuse(`${file}: there is no such file.`);
+  }
+  if (stats.size > maxKilobytes * 1000) {
+    refuse(`${file}: the file is over ${maxKilobytes} KB.`);
+  }
+  const bytes = readFileSync(file);
+  if (!isUtf8(bytes)) {
+    refuse(`${file}: the file is not UTF-8. Save it again as UTF-8 ("CSV UTF-8" in a spreadsheet).`);
+  }
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const garbled = text.split('\n').findIndex(line => NOT_TEXT.test(line));
+  if (garbled >= 0) {
+    refuse(`${file}, line ${garbled + 1}: a character here is not UTF-8 text. Retype the line, or save the file again as UTF-8.`);
+  }
+  // Pasted text brings no-break spaces, at which a phone could not wrap a line.
+  return text.normalize('NFC').replace(/\p{Zs}/gu, ' ');
+}

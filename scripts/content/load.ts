@@ -1,0 +1,83 @@
+import { parseArgs } from 'node:util';
+import { applicationDefault, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { DEMO_PROJECT, portsFrom } from '../../dev/project';
+import { aimAtEmulators } from '../../dev/run/emulators';
+import { isPortFree, SetupError } from '../../dev/run/prerequisites';
+import { publish } from './publish';
+import { isGuideFile, readContent } from './readContent';
+import { readGuide } from './readGuide';
+import { readQuotes } from './readQuotes';
+
+const USAGE = `Usage: npm run content:load -- [options]
+
+  --dry-run       Print what would change, and write nothing
+  --project ID    Load this Firebase project instead of the local emulators
+  --from FOLDER   Read this folder instead of content/
+  --check FILE    Only read one .csv or .md file, and print it as JSON`;
+
+function readOptions() {
+  try {
+    return parseArgs({
+      options: {
+        // Typed without the lone --, the flag goes to npm, which still runs the script.
+        'dry-run': { type: 'boolean', default: process.env.npm_config_dry_run === 'true' },
+        project: { type: 'string' },
+        from: { type: 'string' },
+        check: { type: 'string' },
+        help: { type: 'boolean' },
+      },
+    }).values;
+  } catch (error) {
+    throw new SetupError(`${(error as Error).message}\n\n${USAGE}`);
+  }
+}
+
+async function emulatedApp() {
+  const ports = portsFrom(process.env.DAYWICK_PORT);
+  if (await isPortFree(ports.firestore)) {
+    throw new SetupError(
+      `The content has no faults, but the emulators are not running (port ${ports.firestore}).\nStart them with "npm run dev", or name a real project with "-- --project ID".`,
+    );
+  }
+  aimAtEmulators(ports);
+  return initializeApp({ projectId: DEMO_PROJECT });
+}
+
+function realApp(projectId: string) {
+  if (process.env.FIRESTORE_EMULATOR_HOST) {
+    throw new SetupError(`Unset FIRESTORE_EMULATOR_HOST, or nothing will reach ${projectId}.`);
+  }
+  return initializeApp({ projectId, credential: applicationDefault() });
+}
+
+async function run() {
+  const { 'dry-run': dryRun, project, from, check, help } = readOptions();
+  if (help) {
+    return [USAGE];
+  }
+  if (check !== undefined) {
+    return [JSON.stringify(isGuideFile(check) ? readGuide(check) : readQuotes(check), null, 2)];
+  }
+
+  const content = readContent(from);
+  const db = getFirestore(project ? realApp(project) : await emulatedApp());
+  const { changes, crowded, rotation, writes } = await publish(db, content, { dryRun });
+  const target = project ? `project ${project}` : 'the local emulators';
+  const outcome = dryRun ? `Dry run: nothing was written to ${target}.` : `Loaded into ${target}.`;
+  return [
+    ...changes,
+    ...crowded.map(tradition => `Note: ${tradition} falls on neighbouring days. Add quotes from other traditions.`),
+    `Free quotes: ${rotation.free}. Premium quotes: ${rotation.premium}. Guides: ${content.guides.length}.`,
+    writes > 0 ? outcome : `Nothing to change in ${target}.`,
+  ];
+}
+
+// Exiting by itself, unlike the dev scripts, lets a long answer finish its way down a pipe.
+run().then(
+  lines => console.log(lines.join('\n')),
+  (error: unknown) => {
+    console.error(error instanceof SetupError ? `Nothing was written.\n${error.message}` : error);
+    process.exitCode = 1;
+  },
+);
