@@ -1,3 +1,4 @@
 import type { Persistence } from '../persistence';
+import { contentSlice } from './contentSlice';
 
-export const contentReducers = (_persistence: Persistence) => ({});
+export const contentReducers = ({ cached }: Persistence) => ({ content: cached(contentSlice) });

@@ -1,0 +1,184 @@
+import { devServerDeps } from '../../dev/functions/deps';
+import { range } from '../../dev/sample/members';
+import { addDays, DAY_MS } from '../../libs/domain/localDate';
+import { TRADITIONS } from '../../libs/domain/member';
+import { loadCatalogue } from '../../libs/redux/content/catalogue';
+import { loadGuide, selectListing, selectSavedGuide } from '../../libs/redux/content/guides';
+import { loadQuotes, selectQuote } from '../../libs/redux/content/quotes';
+import { contentTasks } from '../../libs/redux/content/tasks';
+import { selectIsPremium, selectToday } from '../../libs/redux/practice/member';
+import { memberReceived } from '../../libs/redux/practice/practiceSlice';
+import { observerOf } from '../../libs/redux/session/observe';
+import { clockRead } from '../../libs/redux/statusSlice';
+import { openStore } from '../../libs/redux/store';
+import { publish } from '../../scripts/content/publish';
+import { readContent } from '../../scripts/content/readContent';
+import { contentBackend } from '../../src/services/firebase/content';
+import { guideFile, testFolders } from '../support/content';
+import { testDevice } from '../support/device';
+import { daysFromNow, testRules, userRecord } from '../support/rules';
+
+// These tests edit the content, so they keep off the database that other tests share.
+const rules = testRules();
+const folderWith = testFolders();
+let db;
+
+const START = '2024-02-05';
+const ROWS = range(0, 39).map(
+  n => `${TRADITIONS[n % 10]},Book ${n},${n < 30 ? `Free words ${n},no` : `Paid words ${n},yes`}`,
+);
+const GUIDES = {
+  'guides/sitting.md': guideFile(),
+  'guides/prayers.md': guideFile({ premium: 'yes' }, 'Paid words.'),
+};
+
+function editorLoads(rows = ROWS, guides = GUIDES) {
+  const csv = ['tradition,source,text,premium', ...rows].join('\n');
+  return publish(db, readContent(folderWith({ 'quotes.csv': csv, ...guides })));
+}
+
+async function phoneOf(uid, premiumDays = 0) {
+  const hardware = testDevice();
+  const content = contentBackend({ db: rules.as(uid) });
+  const spies = Object.keys(content).map(method => jest.spyOn(content, method));
+  const services = { ...hardware.boot().device, backendFor: () => ({ content }) };
+  const { store, tools } = await openStore(services, { uid });
+  const { dispatch } = store;
+  const phone = {
+    dispatch,
+    select: (selector, ...args) => selector(store.getState(), ...args),
+    quote: () => phone.select(selectQuote),
+    turnTo: day =>
+      dispatch(clockRead({ now: Date.parse(addDays(START, day)), phoneTimeZone: 'UTC' })),
+    setPremiumDays: days =>
+      dispatch(
+        memberReceived({ timeZone: 'UTC', premiumUntil: Date.parse(START) + days * DAY_MS }),
+      ),
+    async readsOf(thunk) {
+      spies.forEach(spy => spy.mockClear());
+      await dispatch(thunk);
+      return spies.flatMap(spy => spy.mock.calls).length;
+    },
+    openToday: () =>
+      phone.readsOf(loadQuotes(phone.select(selectToday), phone.select(selectIsPremium))),
+    async onDisk() {
+      await tools.saveNow();
+      return [...hardware.controls.disk.values()].join();
+    },
+  };
+  phone.turnTo(0);
+  phone.setPremiumDays(premiumDays);
+  contentTasks.always.forEach(task => task({ dispatch, observe: observerOf(store) }));
+  await phone.openToday();
+  return phone;
+}
+
+const quotesOver = (phone, days) =>
+  days.map(day => {
+    phone.turnTo(day);
+    return phone.quote();
+  });
+
+beforeAll(() => {
+  ({ db } = devServerDeps(rules.as(null).app.options.projectId));
+});
+afterAll(() => db.terminate());
+beforeEach(async () => {
+  await rules.reset({
+    'users/free': userRecord(),
+    'users/paying': userRecord({ premiumUntil: daysFromNow(1) }),
+  });
+  await editorLoads();
+});
+
+test('two weeks of quotes turn with no network, and after that the saved ones take turns', async () => {
+  const phone = await phoneOf('free');
+  // 5 February is 35 days after 1 January, and there are 30 free quotes.
+  expect(quotesOver(phone, range(0, 14)).map(quote => quote.dayIndex)).toEqual(range(5, 19));
+  expect(new Set(quotesOver(phone, range(15, 29)).map(quote => quote.text)).size).toBe(15);
+});
+
+test('a new day costs one read, and opening Today again costs none', async () => {
+  const phone = await phoneOf('paying', 30);
+  expect(await phone.openToday()).toBe(0);
+  phone.turnTo(1);
+  expect(await phone.openToday()).toBe(1);
+});
+
+test('an edit to a saved quote arrives with the next day’s read', async () => {
+  const phone = await phoneOf('free');
+  const [{ text }] = quotesOver(phone, [1]);
+  await editorLoads(ROWS.map(row => row.replace(`${text},`, 'Better words,')));
+  await phone.openToday();
+  expect(phone.quote().text).toBe('Better words');
+});
+
+test('removing quotes leaves no hole, though the phone asks for a place that has gone', async () => {
+  const phone = await phoneOf('free');
+  await editorLoads(ROWS.slice(0, 10));
+  phone.turnTo(1);
+  await phone.openToday();
+  expect(quotesOver(phone, range(1, 6)).map(quote => quote.dayIndex)).toEqual([6, 7, 8, 9, 0, 1]);
+});
+
+test('a free phone gets locked titles but no premium text, even when it believes it has paid', async () => {
+  const phone = await phoneOf('free', 30);
+  await expect(phone.dispatch(loadGuide('prayers'))).rejects.toThrow('refused');
+  expect(phone.select(selectListing, 'prayers')).toMatchObject({
+    title: 'Quiet sitting',
+    premium: true,
+  });
+  expect(await phone.onDisk()).toContain('Free words');
+  expect(await phone.onDisk()).not.toContain('Paid words');
+});
+
+test('when Premium ends offline its text leaves the phone, and every day still has a quote', async () => {
+  const phone = await phoneOf('paying', 1);
+  await phone.dispatch(loadGuide('prayers'));
+  expect(await phone.onDisk()).toMatch(/Paid words \d.*Paid words\./);
+
+  for (const quote of quotesOver(phone, range(1, 20))) {
+    expect(quote.text).toMatch(/^Free/);
+  }
+  expect(await phone.onDisk()).not.toContain('Paid words');
+});
+
+test('when Premium starts, the saved quote stays until the full rotation can be read', async () => {
+  const phone = await phoneOf('paying');
+  phone.setPremiumDays(30);
+  expect(phone.quote().dayIndex).toBe(5);
+  await phone.openToday();
+  expect(phone.quote().text).toMatch(/^Paid/);
+});
+
+test('a guide is read once, and again only after an edit', async () => {
+  const phone = await phoneOf('free');
+  expect(await phone.readsOf(loadGuide('sitting'))).toBe(1);
+  expect(await phone.readsOf(loadGuide('sitting'))).toBe(0);
+
+  await editorLoads(ROWS, { 'guides/sitting.md': guideFile({}, 'Sit longer.') });
+  await phone.dispatch(loadCatalogue);
+  expect(phone.select(selectSavedGuide, 'sitting').bodyMarkdown).toContain('Sit still.');
+  await phone.dispatch(loadGuide('sitting'));
+  expect(phone.select(selectSavedGuide, 'sitting').bodyMarkdown).toBe('Sit longer.');
+});
+
+test.each([
+  ['withdrawn', {}],
+  ['made premium', { 'guides/sitting.md': guideFile({ premium: 'yes' }) }],
+])('a saved guide leaves the phone once it is %s', async (_change, guides) => {
+  const phone = await phoneOf('free');
+  await phone.dispatch(loadGuide('sitting'));
+  await editorLoads(ROWS, guides);
+  await phone.dispatch(loadCatalogue);
+  expect(await phone.onDisk()).not.toContain('Sit still.');
+});
+
+test('a project with no content gives no quote and no failure, until some is loaded', async () => {
+  await rules.reset();
+  const phone = await phoneOf('free');
+  expect(phone.quote()).toBeUndefined();
+  await editorLoads();
+  await phone.openToday();
+  expect(phone.quote().dayIndex).toBe(5);
+});

@@ -1,0 +1,33 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Tradition } from '../../domain/member';
+import { refused } from '../../ports/errors';
+import type { RootState, Thunk } from '../store';
+import { loadCatalogue, selectCatalogue } from './catalogue';
+import { guideReceived } from './contentSlice';
+
+export const selectListingsOf = createSelector(
+  [selectCatalogue, (_state: RootState, tradition: Tradition | null) => tradition],
+  (catalogue, tradition) => catalogue?.guides.filter(guide => guide.tradition === tradition) ?? [],
+);
+
+export const selectListing = (state: RootState, id: string) =>
+  selectCatalogue(state)?.guides.find(guide => guide.id === id);
+
+export const selectSavedGuide = (state: RootState, id: string) =>
+  state.content.guides.find(guide => guide.id === id);
+
+/** Reads nothing while the saved copy is the one that the catalogue lists. */
+export const loadGuide =
+  (id: string): Thunk<Promise<void>> =>
+  async (dispatch, getState, { backend }) => {
+    if (selectSavedGuide(getState(), id)?.revision === selectListing(getState(), id)?.revision) {
+      return;
+    }
+    const guide = await backend.content.readGuide(id);
+    if (!guide) {
+      // The catalogue will say whether it was withdrawn or locked.
+      await dispatch(loadCatalogue);
+      throw refused('denied');
+    }
+    dispatch(guideReceived(guide));
+  };
