@@ -23,6 +23,8 @@ export function appOn(page) {
       await app.control('app', 'foreground');
     },
     restart: () => page.reload(),
+    /** All the text that has been on the page, if only for a frame, since the last load or the last call. */
+    everShown: () => page.evaluate(() => window.textsShown.splice(0).join('\n')),
     /** The details of what the stand-ins were asked to do. */
     happenings: what =>
       page.evaluate(

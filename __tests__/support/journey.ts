@@ -25,6 +25,12 @@ export const test = base.extend({
     await provide(async options => {
       const context = await browser.newContext(options);
       contexts.push(context);
+      await context.addInitScript(() => {
+        window.textsShown = [];
+        new window.MutationObserver(() =>
+          window.textsShown.push(window.document.body?.textContent),
+        ).observe(window.document, { subtree: true, childList: true, characterData: true });
+      });
       if (appearance) {
         await context.addInitScript(
           saved => (localStorage['device:appearance'] ??= saved),

@@ -7,14 +7,13 @@ const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'RewriteFram
 
 /** Builds the report from a list of what may go, so that nothing a newer SDK adds goes with it. */
 function errorAndUserIdOnly(event: ErrorEvent): ErrorEvent {
-  const { type, event_id, timestamp, level, platform, release, sdk, debug_meta, user, exception } =
-    event;
+  const { type, event_id, timestamp, level, release, sdk, debug_meta, user, exception } = event;
   return {
     type,
     event_id,
     timestamp,
     level,
-    platform,
+    platform: 'javascript',
     release,
     sdk,
     debug_meta,

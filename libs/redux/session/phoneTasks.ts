@@ -46,5 +46,6 @@ const followForeground: Task = ({ services, dispatch, saveNow }) =>
   });
 
 export const phoneTasks: SessionTasks = {
-  always: [followConnection, followForeground, during(selectForegroundRun, followClock)],
+  // The clock comes first, so that it is read once even by a launch into the background.
+  always: [during(selectForegroundRun, followClock), followConnection, followForeground],
 };

@@ -1,0 +1,122 @@
+import { addDays, DAY_MS } from '../../libs/domain/localDate';
+import { expect, test } from '../support/journey';
+
+async function openPaywall(app, member, controls) {
+  await app.signIn(member, controls);
+  await app.tab('Settings');
+  await app.tap(/^Get Premium/);
+}
+
+test('acceptance 4: a premium member’s missed day is graced', async ({ app, server }) => {
+  const member = await server.member({ premium: true, prayedDaysAgo: [2, 3, 4] });
+  await app.signIn(member);
+
+  await app.expectStreak(4);
+  await expect(app.text('Yesterday was your grace day')).toBeVisible();
+  await expect(app.page.getByLabel(/, Graced$/)).toBeVisible();
+  await expect
+    .poll(() => server.read(`prayerLogs/${member.uid}_${addDays(member.today, -1)}`))
+    .toMatchObject({ kind: 'grace' });
+  await app.inspect('today-graced');
+  await app.tab('Calendar');
+  await app.inspect('calendar-graced');
+});
+
+test('opened offline after one miss, the streak never shows 0', async ({ app, server }) => {
+  await app.signIn(await server.member({ premium: true, prayedDaysAgo: [0, 1] }));
+  await app.goOffline();
+  await app.resume();
+  await app.setClock(Date.now() + 2 * DAY_MS);
+  await app.restart();
+  await app.expectStreak(3);
+  expect(await app.everShown()).not.toContain('0 days');
+});
+
+test('a purchase returns to where the member was, with Premium on', async ({ app, server }) => {
+  const member = await server.member();
+  await openPaywall(app, member);
+  await app.page.getByRole('radio', { name: 'Yearly, $24.99 a year' }).click();
+  await app.inspect('paywall');
+  await app.tap('Subscribe for $24.99 a year');
+
+  await expect(app.text('Yearly plan')).toBeVisible();
+  await expect(app.text(/^Active\. Renews on/)).toBeVisible();
+  expect(await server.read(`subscriptions/${member.uid}`)).toMatchObject({
+    plan: 'yearly',
+    status: 'active',
+  });
+  await app.tap(/^Manage subscription/);
+  expect(await app.happenings('storePage')).toHaveLength(1);
+  await app.inspect('settings-premium');
+});
+
+test('a failure says what to do, and a cancel is quiet', async ({ app, server }) => {
+  const member = await server.member();
+  await openPaywall(app, member, { checkout: 'fails' });
+  await app.tap(/^Subscribe/);
+  await expect(app.text('Check your payment method')).toBeVisible();
+
+  await app.control('checkout', 'cancels');
+  await app.tap(/^Subscribe/);
+  await expect(app.button(/^Subscribe/)).toBeEnabled();
+  await expect(app.page.getByRole('alert')).toHaveCount(0);
+  expect(await server.read(`subscriptions/${member.uid}`)).toBeNull();
+});
+
+test('without a store the Paywall says so, and offers nothing', async ({ app, server }) => {
+  await openPaywall(app, await server.member(), { checkout: 'unavailable' });
+  await expect(app.text('Purchases are unavailable')).toBeVisible();
+  await expect(app.button(/^Subscribe/)).toHaveCount(0);
+  await app.inspect('paywall-unavailable');
+});
+
+test('a purchase whose verification is cut off is finished on the next launch', async ({
+  app,
+  server,
+}) => {
+  const member = await server.member();
+  await openPaywall(app, member);
+  await app.page.route('**/api', route =>
+    route.request().postData()?.includes('verifySubscription') ? route.abort() : route.continue(),
+  );
+  await app.tap(/^Subscribe/);
+  await expect(app.text('There’s no need to buy again')).toBeVisible();
+
+  await app.page.unrouteAll();
+  await app.restart();
+  await app.tab('Settings');
+  await expect(app.text('Monthly plan')).toBeVisible();
+});
+
+test('Restore follows the store through a cancellation, a refund and a return', async ({
+  app,
+  server,
+}) => {
+  await openPaywall(app, await server.member());
+  await app.tap('Restore purchases');
+  await expect(app.text('We found no active subscription')).toBeVisible();
+  await app.tap(/^Subscribe/);
+  await expect(app.text('Monthly plan')).toBeVisible();
+
+  for (const [standing, words] of [
+    ['canceled', /^Cancelled\. Premium lasts/],
+    ['past_due', /^Payment is overdue/],
+    ['expired', /^Ended on/],
+    ['active', /^Active/],
+  ]) {
+    await app.control('storeStanding', standing);
+    await app.button('Restore purchases').press('Enter');
+    await expect(app.text(words)).toBeVisible();
+    await expect(app.button('Restore purchases')).toBeEnabled();
+  }
+});
+
+test('Premium lapses on time, offline and with no write', async ({ app, server }) => {
+  await app.signIn(await server.member({ premium: true }));
+  await app.tab('Settings');
+  await expect(app.text('Ready if you need it this month')).toBeVisible();
+  await app.goOffline();
+  await app.setClock(Date.now() + 31 * DAY_MS);
+  await expect(app.text(/^Ended on/)).toBeVisible();
+  await expect(app.button(/^Get Premium/)).toBeVisible();
+});

@@ -1,0 +1,80 @@
+import { expect, test } from '../support/journey';
+
+const choose = (app, name) => app.page.getByRole('radio', { name }).click();
+
+test('name, tradition, zone and privacy apply at once, offline too, and reach the server', async ({
+  app,
+  server,
+}) => {
+  const member = await server.member();
+  await app.signIn(member);
+  await app.tab('Settings');
+  await app.inspect('settings');
+  await app.goOffline();
+
+  await app.tap(/^Name/);
+  await app.field('Display name').fill('Élodie Marchand');
+  await app.inspect('settings-name');
+  await app.tap('Save');
+  await app.tap(/^Tradition/);
+  await app.inspect('settings-tradition');
+  await choose(app, 'Taoism');
+  await app.tap(/^Time zone/);
+  await app.field('Search by city or country').fill('sao paulo');
+  await choose(app, 'Sao Paulo');
+  await app.toggle('Private profile');
+  await expect(app.button('Name, Élodie Marchand')).toBeVisible();
+  await expect(app.text('Any member can follow you')).toBeVisible();
+
+  await app.goOnline();
+  await expect
+    .poll(() => server.read(`users/${member.uid}`))
+    .toMatchObject({
+      displayName: 'Élodie Marchand',
+      tradition: 'taoism',
+      timeZone: 'America/Sao_Paulo',
+      isPrivate: false,
+    });
+  expect(await server.read(`profiles/${member.uid}`)).toEqual({
+    displayName: 'Élodie Marchand',
+    nameLower: 'elodie marchand',
+  });
+});
+
+test('a refused change rolls back, and says so', async ({ app, server }) => {
+  // The rules accept no change to a record that holds a tradition they do not know.
+  await app.signIn(await server.member({ tradition: 'unlisted' }));
+  await app.tab('Settings');
+  await app.toggle('Private profile');
+  await expect(app.text('we put it back as it was')).toBeVisible();
+  await expect(app.page.getByRole('switch', { name: 'Private profile' })).toBeChecked();
+});
+
+test('mode, accent and text size apply at once and are remembered', async ({ app, server }) => {
+  await app.signIn(await server.member());
+  await app.tab('Settings');
+  for (const name of ['Dark', 'Orange', 'Extra large']) {
+    await choose(app, name);
+  }
+  await app.inspect('settings-appearance');
+  await app.restart();
+
+  const tabLabel = app.page.getByRole('tab', { name: 'Today' }).getByText('Today');
+  await expect(tabLabel).toHaveCSS('color', 'rgb(255, 164, 92)');
+  await expect(tabLabel).toHaveCSS('font-size', '13.2px');
+  await app.inspect('today-orange');
+});
+
+test('About gives the version, a contact, credits and the terms', async ({ app, server }) => {
+  await app.signIn(await server.member());
+  await app.tab('Settings');
+  await app.button(/^About/).scrollIntoViewIfNeeded();
+  await app.inspect('settings-end');
+  await app.tap(/^About/);
+  for (const words of [/^Version \d/, 'hello@example.test', /^GeoNames/, 'Natural Earth']) {
+    await expect(app.text(words)).toBeVisible();
+  }
+  await app.inspect('about');
+  await app.tap('Terms');
+  await expect(app.text('Your words stay yours')).toBeVisible();
+});
