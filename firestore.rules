@@ -209,8 +209,62 @@ service cloud.firestore {
 
     // People and feed
 
+    function postPath(postId) {
+      return /databases/$(database)/documents/feedPosts/$(postId);
+    }
+
+    // A block ends the follows between two people, so this needs no other look-up.
+    function isFollowerOf(uid) {
+      let follow = /databases/$(database)/documents/follows/$(request.auth.uid + '_' + uid);
+      return exists(follow) && get(follow).data.status == 'accepted';
+    }
+
+    function isOpenToMe(uid) {
+      let author = get(userPath(uid)).data;
+      return !(request.auth.uid in author.get('blockedIds', []))
+        && !(uid in me().get('blockedIds', []))
+        && (!author.isPrivate || author.get('groupIds', []).hasAny(me().get('groupIds', [])));
+    }
+
+    function maySee(post) {
+      return signedIn() && 'shareId' in post && !post.get('takenDown', false)
+        && (isMe(post.userId) || isFollowerOf(post.userId) || isOpenToMe(post.userId));
+    }
+
+    match /follows/{id} {
+      // By id, so that a follow can be watched before it exists.
+      allow get: if signedIn() && id.split('_').size() == 2 && request.auth.uid in id.split('_');
+      allow list: if isMe(resource.data.followerId) || isMe(resource.data.followeeId);
+    }
+
+    // Checked at every read. A feed item only points here, and grants nothing.
+    match /feedPosts/{id} {
+      allow get: if maySee(resource.data);
+    }
+
     match /feedItems/{id} {
       allow read: if isMe(resource.data.ownerId);
+    }
+
+    match /encouragements/{id} {
+      function validEncouragement(given) {
+        let post = get(postPath(given.postId)).data;
+        return given.keys().hasOnly(['postId', 'shareId', 'userId', 'createdAt'])
+          && isMe(given.userId)
+          && id == given.shareId + '~' + given.userId
+          && given.createdAt == request.time
+          && given.shareId == post.shareId
+          && given.userId != post.userId
+          && maySee(post);
+      }
+
+      allow get, delete: if id.split('~').size() == 2 && isMe(id.split('~')[1]);
+      allow list: if isMe(resource.data.userId);
+      allow create: if isMember() && validEncouragement(incoming());
+    }
+
+    match /activity/{uid} {
+      allow get: if isMe(uid);
     }
 
     // Groups and leaderboard
