@@ -3,6 +3,7 @@ import { OfflineBanner, Screen } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { selectPrayedToday, selectUnsentHolds } from '../../../libs/redux/practice/history';
 import { selectOnline } from '../../../libs/redux/statusSlice';
+import { AddReflectionButton } from './AddReflectionButton';
 import { GraceNote } from './GraceNote';
 import { Greeting } from './Greeting';
 import { HoldPanel } from './HoldPanel';
@@ -29,7 +30,9 @@ export function TodayScreen() {
       <Greeting />
       <ZoneOfferCard />
       <StreakHero />
-      <HoldPanel />
+      <HoldPanel>
+        <AddReflectionButton />
+      </HoldPanel>
       <GraceNote />
       <OfflineNote />
       <Totals />
