@@ -1,6 +1,62 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import {
+  createGroup,
+  deleteGroup,
+  joinGroup,
+  leaveGroup,
+  removeGroupMember,
+  renewInviteCode,
+} from '../../../libs/domain/groups/endpoints';
 import type { ServerContext } from '../core/context';
-import type { Feature } from '../core/feature';
+import { deleteAll } from '../core/deleteAll';
+import { handle, type Feature } from '../core/feature';
+import { create, join } from './joining';
+import { leave } from './leaving';
+import { deleteOwned, removeMember, renewCode } from './owning';
+import { groupIdsOf } from './records';
+import { refreshRosters } from './refreshRosters';
 
-export function groupsFeature(_context: ServerContext): Feature {
-  return {};
+export function groupsFeature(context: ServerContext): Feature {
+  const { db } = context;
+  const signalRef = (uid: string) => db.doc(`rosterSignals/${uid}`);
+  return {
+    handlers: [
+      handle(createGroup, ({ requestId, name }, { uid }) => create(context, uid, requestId, name)),
+      handle(joinGroup, ({ code }, { uid }) => join(context, uid, code)),
+      handle(leaveGroup, ({ groupId }, { uid }) => leave(db, groupId, uid)),
+      handle(deleteGroup, ({ groupId }, { uid }) => deleteOwned(db, groupId, uid)),
+      handle(renewInviteCode, ({ groupId }, { uid }) => renewCode(db, groupId, uid)),
+      handle(removeGroupMember, ({ groupId, memberId }, { uid }) =>
+        removeMember(db, groupId, uid, memberId),
+      ),
+    ],
+
+    functions: {
+      onRosterSignal: onDocumentWritten({ document: 'rosterSignals/{uid}', retry: true }, event =>
+        refreshRosters(db, event.params.uid),
+      ),
+    },
+
+    // Up to 200 people write a group's document, so a streak only leaves word and never queues for it.
+    onStreakChange(transaction, { uid, member }) {
+      if (member.groupIds.length > 0) {
+        transaction.set(signalRef(uid), { changedAt: FieldValue.serverTimestamp() });
+      }
+    },
+
+    async onMemberChange({ uid, before, after }) {
+      if (before.displayName !== after.displayName || before.timeZone !== after.timeZone) {
+        await refreshRosters(db, uid);
+      }
+    },
+
+    async erase(uid) {
+      for (const groupId of await groupIdsOf(db, uid)) {
+        await leave(db, groupId, uid);
+      }
+      await deleteAll(db.collection('codeGuesses').where('userId', '==', uid));
+      await signalRef(uid).delete();
+    },
+  };
 }

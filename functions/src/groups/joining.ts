@@ -1,0 +1,98 @@
+import { createHash } from 'node:crypto';
+import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { MAX_GROUP_MEMBERS, MAX_GROUPS_EACH, type Group } from '../../../libs/domain/groups/group';
+import { rosterEntryOf } from '../../../libs/domain/groups/roster';
+import { refused } from '../../../libs/ports/errors';
+import type { ServerContext } from '../core/context';
+import { readMember } from '../core/members';
+import { readHistory } from '../streak/readHistory';
+import { lookUpCode } from './guesses';
+import {
+  groupRef,
+  membershipRef,
+  rosterField,
+  storedEntry,
+  unusedCode,
+  withGroup,
+} from './records';
+
+/** Writes the member's side of a membership, and gives the entry for the group's side. */
+async function enrol(
+  { db, now }: ServerContext,
+  transaction: Transaction,
+  groupId: string,
+  uid: string,
+) {
+  const [member, history] = await Promise.all([
+    readMember(db, uid, transaction),
+    readHistory(db, uid, transaction),
+  ]);
+  if (!member) {
+    throw refused('noAccount');
+  }
+  if (member.groupIds.length >= MAX_GROUPS_EACH) {
+    throw refused('tooManyGroups');
+  }
+  const entry = rosterEntryOf(member, history);
+  transaction.update(db.doc(`users/${uid}`), { groupIds: FieldValue.arrayUnion(groupId) });
+  transaction.set(membershipRef(db, groupId, uid), {
+    groupId,
+    userId: uid,
+    joinedAt: Timestamp.fromMillis(now()),
+    entry: storedEntry(entry),
+  });
+  return entry;
+}
+
+export async function create(context: ServerContext, uid: string, requestId: string, name: string) {
+  const { db, now } = context;
+  // Access to posts rests on group ids, so no client gets to choose one.
+  const id = createHash('sha256').update(`${uid}/${requestId}`).digest('hex').slice(0, 32);
+  const inviteCode = await unusedCode(db);
+  return withGroup<Group>(db, id, async (transaction, existing) => {
+    if (existing) {
+      // The name may have been corrected between two tries.
+      transaction.update(groupRef(db, id), { name });
+      return { ...existing, name };
+    }
+    const entry = await enrol(context, transaction, id, uid);
+    const fields = { name, ownerId: uid, inviteCode, createdAt: now() };
+    transaction.create(groupRef(db, id), {
+      ...fields,
+      createdAt: Timestamp.fromMillis(fields.createdAt),
+      roster: { [uid]: storedEntry(entry) },
+    });
+    return { ...fields, id, roster: { [uid]: entry } };
+  });
+}
+
+async function refuseAcrossBlock({ db }: ServerContext, ownerId: string, uid: string) {
+  const [owner, newcomer] = await Promise.all([readMember(db, ownerId), readMember(db, uid)]);
+  // Nobody is told that they have been blocked.
+  if (owner?.blockedIds.includes(uid)) {
+    throw refused('groupNotFound');
+  }
+  if (newcomer?.blockedIds.includes(ownerId)) {
+    throw refused('ownerBlocked');
+  }
+}
+
+export async function join(context: ServerContext, uid: string, code: string) {
+  const { db } = context;
+  const id = await lookUpCode(context, uid, code);
+  return withGroup<Group>(db, id, async (transaction, group) => {
+    if (group?.inviteCode !== code) {
+      throw refused('groupNotFound');
+    }
+    if (Object.hasOwn(group.roster, uid)) {
+      return group;
+    }
+    await refuseAcrossBlock(context, group.ownerId, uid);
+    if (Object.keys(group.roster).length >= MAX_GROUP_MEMBERS) {
+      throw refused('groupFull');
+    }
+    const entry = await enrol(context, transaction, id, uid);
+    transaction.update(groupRef(db, id), rosterField(uid), storedEntry(entry));
+    return { ...group, roster: { ...group.roster, [uid]: entry } };
+  });
+}
