@@ -1,3 +1,6 @@
 import type { Persistence } from '../persistence';
+import { groupsSlice } from './groupsSlice';
 
-export const groupsReducers = (_persistence: Persistence) => ({});
+export const groupsReducers = (persistence: Persistence) => ({
+  groups: persistence.cached(groupsSlice),
+});

@@ -1,15 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PromptCard, Screen } from '../../../libs/components';
+import { Button, Column, Loadable, PromptCard, RowGroup, Screen } from '../../../libs/components';
+import { useAppSelector } from '../../../libs/core/store';
+import { useLive } from '../../../libs/core/useLive';
+import { selectGroupIds, selectGroups } from '../../../libs/redux/groups/selectors';
+import { watchGroups } from '../../../libs/redux/groups/watchGroups';
+import { GroupRow } from './GroupRow';
+
+function WaysIn() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Column gap="md">
+      <Button
+        icon="plus"
+        label={t('groups.create.title')}
+        onPress={() => navigate('CreateGroup')}
+      />
+      <Button
+        kind="secondary"
+        icon="key-outline"
+        label={t('groups.join.title')}
+        onPress={() => navigate('JoinGroup')}
+      />
+    </Column>
+  );
+}
 
 export function GroupsScreen() {
   const { t } = useTranslation();
+  const groupIds = useAppSelector(selectGroupIds);
+  const groups = useAppSelector(selectGroups);
+  const live = useLive(useMemo(() => watchGroups(groupIds), [groupIds]));
   return (
-    <Screen>
-      <PromptCard
-        icon="account-group"
-        title={t('groups.empty.title')}
-        body={t('groups.empty.body')}
-      />
+    <Screen live={live}>
+      <Loadable state={live} saved={groups.length > 0 || groupIds.length === 0}>
+        {groups.length > 0 ? (
+          <>
+            <RowGroup title={t('groups.yours')}>
+              {groups.map(group => (
+                <GroupRow key={group.id} group={group} />
+              ))}
+            </RowGroup>
+            <WaysIn />
+          </>
+        ) : (
+          <PromptCard
+            icon="account-group"
+            title={t('groups.empty.title')}
+            body={t('groups.empty.body')}
+          >
+            <WaysIn />
+          </PromptCard>
+        )}
+      </Loadable>
     </Screen>
   );
 }

@@ -1,0 +1,59 @@
+import * as endpoints from '../../domain/groups/endpoints';
+import type { Group } from '../../domain/groups/group';
+import { notify } from '../noticesSlice';
+import { memberUpdated } from '../practice/practiceSlice';
+import type { Thunk } from '../store';
+import { groupReceived } from './groupsSlice';
+import { selectGroupIds } from './selectors';
+
+const entered =
+  (group: Group): Thunk<string> =>
+  (dispatch, getState) => {
+    dispatch(memberUpdated({ groupIds: [...new Set([...selectGroupIds(getState()), group.id])] }));
+    dispatch(groupReceived(group));
+    return group.id;
+  };
+
+const exited =
+  (groupId: string): Thunk =>
+  (dispatch, getState) => {
+    dispatch(memberUpdated({ groupIds: selectGroupIds(getState()).filter(id => id !== groupId) }));
+  };
+
+/** Resolves to the group's id. */
+export const createGroup =
+  (requestId: string, name: string): Thunk<Promise<string>> =>
+  async (dispatch, _getState, { backend }) =>
+    dispatch(entered(await backend.call(endpoints.createGroup, { requestId, name })));
+
+/** Resolves to the group's id. */
+export const joinGroup =
+  (code: string): Thunk<Promise<string>> =>
+  async (dispatch, _getState, { backend }) =>
+    dispatch(entered(await backend.call(endpoints.joinGroup, { code })));
+
+export const leaveGroup =
+  (groupId: string): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { backend }) => {
+    await backend.call(endpoints.leaveGroup, { groupId });
+    dispatch(exited(groupId));
+  };
+
+export const deleteGroup =
+  (groupId: string): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { backend }) => {
+    await backend.call(endpoints.deleteGroup, { groupId });
+    dispatch(exited(groupId));
+  };
+
+export const renewInviteCode =
+  (groupId: string): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { backend }) => {
+    await backend.call(endpoints.renewInviteCode, { groupId });
+    dispatch(notify({ text: 'groups.renew.done', tone: 'success' }));
+  };
+
+export const removeGroupMember =
+  (groupId: string, memberId: string): Thunk<Promise<void>> =>
+  (_dispatch, _getState, { backend }) =>
+    backend.call(endpoints.removeGroupMember, { groupId, memberId });

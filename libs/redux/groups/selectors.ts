@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import type { Group } from '../../domain/groups/group';
+import { matesAt, rosterEntryOf } from '../../domain/groups/roster';
+import { selectHistory } from '../practice/history';
+import { selectMember } from '../practice/member';
+import { selectNow } from '../statusSlice';
+import type { RootState } from '../store';
+
+export const selectGroupIds = createSelector([selectMember], member => member.groupIds, {
+  memoizeOptions: { resultEqualityCheck: shallowEqual },
+});
+
+export const selectGroup = (state: RootState, groupId: string) => state.groups.byId[groupId];
+
+/** In the order in which the member joined them. */
+export const selectGroups = createSelector(
+  [selectGroupIds, (state: RootState) => state.groups.byId],
+  (groupIds, byId) => groupIds.flatMap(groupId => byId[groupId] ?? []),
+);
+
+const selectOwnEntry = createSelector([selectMember, selectHistory], rosterEntryOf);
+
+/** The member's own line comes from the phone, so an unsent hold already shows in it. */
+export const selectMates = createSelector(
+  [
+    (_state: RootState, group: Group) => group.roster,
+    (_state: RootState, _group: Group, ownUid: string) => ownUid,
+    selectOwnEntry,
+    selectNow,
+    selectMember,
+  ],
+  (roster, ownUid, ownEntry, now, member) =>
+    matesAt({ ...roster, [ownUid]: ownEntry }, now, member.blockedIds),
+);
