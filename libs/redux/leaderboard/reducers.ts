@@ -1,3 +1,7 @@
 import type { Persistence } from '../persistence';
+import { laterRowsSlice, leaderboardSlice } from './slices';
 
-export const leaderboardReducers = (_persistence: Persistence) => ({});
+export const leaderboardReducers = (persistence: Persistence) => ({
+  leaderboard: persistence.cached(leaderboardSlice),
+  leaderboardLaterRows: laterRowsSlice.reducer,
+});

@@ -1,15 +1,36 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PromptCard, Screen } from '../../../libs/components';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../libs/common/metrics';
+import { AppText, Column, Screen, Segments } from '../../../libs/components';
+import { useAppSelector } from '../../../libs/core/store';
+import { BOARDS, type Board } from '../../../libs/domain/leaderboard/scores';
+import { selectIsPremium } from '../../../libs/redux/practice/member';
+import { FreeBoard } from './FreeBoard';
+import { FullBoard } from './FullBoard';
 
 export function LeaderboardScreen() {
   const { t } = useTranslation();
+  const [board, setBoard] = useState<Board>('today');
+  const ShownBoard = useAppSelector(selectIsPremium) ? FullBoard : FreeBoard;
   return (
-    <Screen>
-      <PromptCard
-        icon="podium"
-        title={t('leaderboard.allTime.emptyTitle')}
-        body={t('leaderboard.allTime.emptyBody')}
-      />
+    <Screen fixed>
+      <Column gap="sm" style={styles.tabs}>
+        <Segments<Board>
+          label={t('leaderboard.period')}
+          options={BOARDS.map(value => ({ value, label: t(`leaderboard.${value}.tab`) }))}
+          value={board}
+          onChange={setBoard}
+        />
+        <AppText variant="caption" tone="muted" centered>
+          {t(`leaderboard.${board}.about`)}
+        </AppText>
+      </Column>
+      <ShownBoard key={board} board={board} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

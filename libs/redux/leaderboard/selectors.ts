@@ -1,0 +1,40 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { EMPTY_HISTORY } from '../../domain/history';
+import { earnsRank, ranked, rankWithin, type Place } from '../../domain/leaderboard/ranking';
+import { scoresOf, type Board } from '../../domain/leaderboard/scores';
+import { selectHistory } from '../practice/history';
+import { selectMember, selectToday } from '../practice/member';
+import type { RootState } from '../store';
+
+/** Undefined until the board has been seen once. */
+export const selectRows = createSelector(
+  [
+    (state: RootState, board: Board) => state.leaderboard.rows[board],
+    (state: RootState, board: Board) => state.leaderboardLaterRows[board],
+  ],
+  (first, later = []) => first && ranked([...first, ...later]),
+);
+
+const selectOwnScores = createSelector([selectMember, selectHistory, selectToday], scoresOf);
+
+/** The member's scores without their unsent holds: those that the server would rank. */
+export const selectSettledScores = createSelector(
+  [selectMember, (state: RootState) => state.practice.history ?? EMPTY_HISTORY, selectToday],
+  scoresOf,
+);
+
+/** The score is the phone's own. The rank is live where the rows reach it, and else as the server last counted. */
+export const selectOwnPlace = createSelector(
+  [
+    selectRows,
+    (state: RootState, board: Board) => state.leaderboard.places[board],
+    (state: RootState, board: Board) => selectOwnScores(state)[board],
+    (_state: RootState, board: Board) => board,
+    (_state: RootState, _board: Board, ownUid: string) => ownUid,
+  ],
+  (rows = [], counted, score, board, ownUid): Place => {
+    const rank =
+      rankWithin(rows, ownUid, score) ?? (counted?.score === score ? counted.rank : null);
+    return { score, rank: earnsRank(board, score) ? rank : null };
+  },
+);

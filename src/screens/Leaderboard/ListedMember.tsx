@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../libs/common/metrics';
+import { Column, Flame, Touchable } from '../../../libs/components';
+import { useAppSelector, useSession } from '../../../libs/core/store';
+import type { RankedRow } from '../../../libs/domain/leaderboard/ranking';
+import type { Board } from '../../../libs/domain/leaderboard/scores';
+import { selectMember } from '../../../libs/redux/practice/member';
+import { PlaceRow } from './PlaceRow';
+
+/** The first three ranks carry a flame where other boards have a medal. */
+const FLAME_SIZES: Record<number, number> = { 1: 34, 2: 28, 3: 22 };
+
+export function ListedMember({ board, row }: { board: Board; row: RankedRow }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { uid, displayName, rank, score } = row;
+  const own = useSession().account.uid === uid;
+  // A blocked person keeps their place, so that ranks still add up, but not their name.
+  const blocked = useAppSelector(state => selectMember(state).blockedIds.includes(uid));
+  const title = blocked ? t('leaderboard.blocked') : displayName;
+  const details = [
+    t(`leaderboard.${board}.score`, { count: score }),
+    ...(own ? [t('leaderboard.you')] : []),
+  ];
+  const flameSize = score > 0 && FLAME_SIZES[rank];
+  return (
+    <Touchable
+      label={[t('leaderboard.rankSpoken', { rank }), title, ...details].join(', ')}
+      onPress={() => navigate('Profile', { uid, displayName })}
+      style={styles.item}
+    >
+      <PlaceRow
+        rank={rank}
+        name={blocked ? '–' : displayName}
+        title={title}
+        detail={details.join(' · ')}
+        emphasis={own ? 'outlined' : undefined}
+        trailing={
+          flameSize ? (
+            <Column centered style={styles.flame}>
+              <Flame size={flameSize} />
+            </Column>
+          ) : null
+        }
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { marginTop: space.sm },
+  flame: { width: FLAME_SIZES[1] },
+});

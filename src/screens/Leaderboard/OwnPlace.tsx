@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppSelector, useSession } from '../../../libs/core/store';
+import { earnsRank } from '../../../libs/domain/leaderboard/ranking';
+import type { Board } from '../../../libs/domain/leaderboard/scores';
+import { selectOwnPlace } from '../../../libs/redux/leaderboard/selectors';
+import { selectIsPremium, selectMember } from '../../../libs/redux/practice/member';
+import { PlaceRow } from './PlaceRow';
+
+export function OwnPlace({ board }: { board: Board }) {
+  const { t } = useTranslation();
+  const { uid } = useSession().account;
+  const { displayName, publicOnLeaderboard } = useAppSelector(selectMember);
+  // The server's word, not an unsent choice: "only you" has to be true when it is said.
+  const listed = useAppSelector(selectIsPremium) && publicOnLeaderboard;
+  const { score, rank } = useAppSelector(state => selectOwnPlace(state, board, uid));
+  const title = t('leaderboard.own.title');
+  const details = earnsRank(board, score)
+    ? [
+        t(`leaderboard.${board}.score`, { count: score }),
+        ...(listed ? [] : [t('leaderboard.own.private')]),
+      ]
+    : [t('leaderboard.own.notYet')];
+  const spokenRank = rank === null ? [] : [t('leaderboard.rankSpoken', { rank })];
+  return (
+    <View accessible role="group" aria-label={[title, ...spokenRank, ...details].join(', ')}>
+      <PlaceRow
+        emphasis="filled"
+        rank={rank}
+        name={displayName}
+        title={title}
+        detail={details.join(' · ')}
+      />
+    </View>
+  );
+}

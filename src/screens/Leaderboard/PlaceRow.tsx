@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { radius, shadow, space } from '../../../libs/common/metrics';
+import { themedStyles } from '../../../libs/common/theme';
+import { AppText, Avatar, Column, Row } from '../../../libs/components';
+
+interface Props {
+  rank: number | null;
+  /** Whose initial to show. */
+  name: string;
+  title: string;
+  detail: string;
+  /** The member's own row stands out in the list by its outline, and apart from it by its fill. */
+  emphasis?: 'outlined' | 'filled';
+  trailing?: ReactNode;
+}
+
+export function PlaceRow({ rank, name, title, detail, emphasis, trailing }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const filled = emphasis === 'filled';
+  const tone = filled ? 'onAccent' : 'text';
+  return (
+    <Row gap="md" style={[styles.row, emphasis && styles[emphasis]]}>
+      <AppText variant="heading" tone={tone} centered style={styles.rank}>
+        {rank === null ? '–' : t('leaderboard.rank', { rank })}
+      </AppText>
+      <Column style={styles.ring}>
+        <Avatar name={name} />
+      </Column>
+      <Column fill style={styles.words}>
+        <AppText variant="row" tone={tone} style={styles.line}>
+          {title}
+        </AppText>
+        <AppText variant="caption" tone={filled ? 'onAccent' : 'muted'} style={styles.line}>
+          {detail}
+        </AppText>
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.tile,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+    boxShadow: shadow.card,
+  },
+  outlined: { borderColor: colors.accent },
+  filled: { borderColor: colors.accent, backgroundColor: colors.accent },
+  rank: { minWidth: 28, flexShrink: 0, fontVariant: ['tabular-nums'] },
+  // Keeps an avatar in the accent's own colour apart from a filled row.
+  ring: { padding: 2, borderRadius: radius.round, backgroundColor: colors.card },
+  words: { alignItems: 'flex-start' },
+  line: { maxWidth: '100%' },
+}));

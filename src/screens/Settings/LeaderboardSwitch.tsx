@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { SwitchRow } from '../../../libs/components';
+import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
+import { chooseListing, selectOptedIn } from '../../../libs/redux/leaderboard/listing';
+import { selectIsPremium } from '../../../libs/redux/practice/member';
+
+export function LeaderboardSwitch() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const dispatch = useAppDispatch();
+  const premium = useAppSelector(selectIsPremium);
+  const optedIn = useAppSelector(selectOptedIn);
+  const withoutPremium = optedIn ? 'paused' : 'locked';
+  return (
+    <SwitchRow
+      icon="podium"
+      hue="amber"
+      title={t('leaderboard.listing.title')}
+      description={t(`leaderboard.listing.${premium ? 'description' : withoutPremium}`)}
+      value={optedIn}
+      onChange={listed =>
+        listed && !premium
+          ? navigate('Paywall', { benefit: 'listing' })
+          : dispatch(chooseListing(listed))
+      }
+    />
+  );
+}
