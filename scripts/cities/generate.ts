@@ -41,7 +41,7 @@ const packed: PackedCities = {
   names,
   lats: packNumbers(towns.map(town => (town.lat + 90) * 100)),
   lons: packNumbers(towns.map(town => (town.lon + 180) * 100)),
-  thousands: packNumbers(towns.map(town => Math.max(1, town.population / 1000))),
+  populationRoots: packNumbers(towns.map(town => Math.sqrt(town.population) || 1)),
   areaIds: packNumbers(towns.map(town => areas.indexOf(areaOf(town)))),
   otherNames: otherNames.lines,
   otherNameIds: packNumbers(otherNames.entries.map(entry => entry.id)),

@@ -5,6 +5,7 @@ const SMALLEST_POPULATION = 10_000;
 /** A district this large, such as Brooklyn, is what its people call their city. */
 const SMALLEST_DISTRICT = 150_000;
 const CAPITAL = 'PPLC';
+const REGIONAL_CAPITAL = 'PPLA';
 const DISTRICT = 'PPLX';
 const HISTORICAL_OR_ABANDONED = ['PPLH', 'PPLQ', 'PPLW'];
 /** In the far north a town of a few thousand may be the only one for a day's journey. */
@@ -21,6 +22,7 @@ function parseRow(row: string) {
     lon: Number(column(5)),
     kind: column(7),
     isCapital: column(7) === CAPITAL,
+    isRegionalCapital: column(7) === REGIONAL_CAPITAL,
     country: column(8),
     regionCode: column(10),
     population: Number(column(14)),

@@ -1,17 +1,17 @@
 import { searchKey } from '../../src/services/cities/format';
 import type { Town } from './geoNames';
 
-// These two are as low as the size limit allows.
-const POPULATION_FOR_ANY_SPELLING = 400_000;
-const POPULATION_FOR_OWN_SCRIPT = 100_000;
+/** From which a town keeps its other names. These are as low as the size limit allows. */
+const POPULATION = { regionalCapital: 55_000, town: 100_000, forForeignScripts: 400_000 };
 
 const LATIN = /^[a-z]+$/;
 const WIDESPREAD_SCRIPT = /^[\p{scx=Arab}\p{scx=Cyrl}\p{scx=Hani}]+$/u;
 const LEADING_ARTICLE = /^(the|a[dlnrstz]|ash|el|l[ae]s?|los)[ -]/i;
 const LONGEST_KEY = 20;
 
-/** CLDR has one code for each of these mixes of Unicode scripts. */
-const MIXED_SCRIPTS: Record<string, string[]> = {
+/** CLDR gives a country one script code. These stand for other Unicode scripts, or for several. */
+const SCRIPTS_BEHIND: Record<string, string[]> = {
+  Deva: ['Deva', 'Beng', 'Gujr', 'Guru', 'Knda', 'Mlym', 'Taml', 'Telu'],
   Hans: ['Hani'],
   Hant: ['Hani'],
   Jpan: ['Hani', 'Hira'],
@@ -24,14 +24,16 @@ export const initialsOf = (name: string) => name.match(/\b[A-Z]/g)?.join('') ?? 
 
 function isInOwnScript(key: string, country: string) {
   const { script = 'Latn' } = localeOf(country);
-  const letters = (MIXED_SCRIPTS[script] ?? [script]).map(name => `\\p{scx=${name}}`).join('');
+  const letters = (SCRIPTS_BEHIND[script] ?? [script]).map(name => `\\p{scx=${name}}`).join('');
   return new RegExp(`^[${letters}]+$`, 'u').test(key);
 }
 
-function isWorthKeeping(alternate: string, { name, country, population, isCapital }: Town) {
+function isWorthKeeping(alternate: string, town: Town) {
+  const { name, country, population, isCapital, isRegionalCapital } = town;
+  const smallest = isRegionalCapital ? POPULATION.regionalCapital : POPULATION.town;
   const key = searchKey(alternate);
-  const isMajor = isCapital || population >= POPULATION_FOR_ANY_SPELLING;
-  if (key.length > LONGEST_KEY || (!isMajor && population < POPULATION_FOR_OWN_SCRIPT)) {
+  const isMajor = isCapital || population >= POPULATION.forForeignScripts;
+  if (key.length > LONGEST_KEY || (!isMajor && population < smallest)) {
     return false;
   }
   if (!LATIN.test(key)) {

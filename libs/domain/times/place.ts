@@ -25,6 +25,7 @@ export const NEARBY_KM = 100;
 
 const EARTH_RADIUS_KM = 6371;
 const PEOPLE_PER_SQUARE_KM = 4000;
+const OUTSKIRTS_KM = 10;
 
 export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
@@ -56,10 +57,13 @@ export function placeAt(position: Position, nearby: City[], phoneZone: string, n
     const name = `${position.lat}°, ${position.lon}°`;
     return { ...position, name, country: null, timeZone: phoneZone };
   }
-  // Beside a border the closest town may keep another time, and the phone knows which side it is on.
-  const phoneFits = [...new Set(nearby.map(city => city.timeZone))]
-    .filter(isTimeZone)
-    .some(zone => utcOffsetMinutesAt(now, zone) === utcOffsetMinutesAt(now, phoneZone));
   const { name, country, timeZone } = closest.city;
-  return { ...position, name, country, timeZone: phoneFits ? phoneZone : timeZone };
+  const agreesWithPhone = (zone: string) =>
+    isTimeZone(zone) && utcOffsetMinutesAt(now, zone) === utcOffsetMinutesAt(now, phoneZone);
+  // In open country or beside a border, the closest town may keep another time, and the phone knows better.
+  const phoneKnowsBetter =
+    !agreesWithPhone(timeZone) &&
+    (closest.score > OUTSKIRTS_KM ||
+      [...new Set(nearby.map(city => city.timeZone))].some(agreesWithPhone));
+  return { ...position, name, country, timeZone: phoneKnowsBetter ? phoneZone : timeZone };
 }

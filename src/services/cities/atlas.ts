@@ -8,7 +8,7 @@ export interface NameList {
   cityAt(line: number): number;
 }
 
-function listsOf(sorted: SortedLines, ids?: string): NameList[] {
+function listsOf(sorted: SortedLines, ids?: PackedCities['otherNameIds']): NameList[] {
   const [ascii = [], other = []] = sorted.map(lines => lines.split('\n'));
   return [ascii, other].map(names => {
     const start = names === ascii ? 0 : ascii.length;
@@ -27,7 +27,7 @@ function unpack(packed: PackedCities) {
 
   const latOf = (id: number) => (numberAt(packed.lats, id) - 9000) / 100;
   const lonOf = (id: number) => (numberAt(packed.lons, id) - 18000) / 100;
-  const populationOf = (id: number) => numberAt(packed.thousands, id) * 1000;
+  const populationOf = (id: number) => numberAt(packed.populationRoots, id) ** 2;
   const areaIdOf = (id: number) => numberAt(packed.areaIds, id);
 
   function area(areaId: number) {

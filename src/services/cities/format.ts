@@ -6,18 +6,25 @@ import { foldText } from '../../../libs/domain/text';
  */
 export type SortedLines = [ascii: string, other: string];
 
+/** Whole numbers side by side in one string, so that any of them can be read without parsing the rest. */
+interface Numbers {
+  width: number;
+  digits: string;
+}
+
 /** The generated file. A city's id is its place among the lines of `names`. */
 export interface PackedCities {
   credit: string;
   names: SortedLines;
-  /** These four hold one packed number a city. Coordinates are hundredths of a degree from the south and west. */
-  lats: string;
-  lons: string;
-  thousands: string;
-  areaIds: string;
+  /** Hundredths of a degree from the south pole, and from 180° west. */
+  lats: Numbers;
+  lons: Numbers;
+  /** Square roots, which need fewer digits. */
+  populationRoots: Numbers;
+  areaIds: Numbers;
   otherNames: SortedLines;
-  /** One packed city id for each line of `otherNames`. */
-  otherNameIds: string;
+  /** The city of each line of `otherNames`. */
+  otherNameIds: Numbers;
   /** Lines of `country|zone index|region|abbreviation`. */
   areas: string;
   zones: string[];
@@ -25,18 +32,26 @@ export interface PackedCities {
   countries: Record<string, string[]>;
 }
 
-const RADIX = 36;
-const DIGITS = 3;
+const RADIX = 88;
+const ZERO = '#'.charCodeAt(0);
 
-export function packNumbers(numbers: number[]) {
-  if (numbers.some(number => !(number >= 0 && number < RADIX ** DIGITS))) {
-    throw new RangeError(`A number does not fit ${DIGITS} digits`);
-  }
-  return numbers.map(number => Math.round(number).toString(RADIX).padStart(DIGITS, '0')).join('');
+export function packNumbers(numbers: number[]): Numbers {
+  const whole = numbers.map(Math.round);
+  const largest = whole.reduce((a, b) => Math.max(a, b));
+  const width = Math.floor(Math.log(largest) / Math.log(RADIX)) + 1;
+  const places = Array.from({ length: width }, (_, index) => RADIX ** (width - 1 - index));
+  const spell = (number: number) =>
+    String.fromCharCode(...places.map(place => ZERO + (Math.floor(number / place) % RADIX)));
+  return { width, digits: whole.map(spell).join('') };
 }
 
-export const numberAt = (packed: string, index: number) =>
-  parseInt(packed.slice(index * DIGITS, (index + 1) * DIGITS), RADIX);
+export function numberAt({ width, digits }: Numbers, index: number) {
+  let number = 0;
+  for (let at = index * width; at < (index + 1) * width; at++) {
+    number = number * RADIX + digits.charCodeAt(at) - ZERO;
+  }
+  return number;
+}
 
 const SHORT_FORMS: Record<string, string> = { st: 'saint', ste: 'sainte', ft: 'fort', mt: 'mount' };
 // Only before another word: "st" alone is as likely the start of Stockholm.

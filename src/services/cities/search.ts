@@ -6,6 +6,7 @@ const MOST_RESULTS = 12;
 const MOST_AREA_WORDS = 6;
 /** Before a region or country, anything shorter has to be a whole name. */
 const SHORTEST_STEM = 4;
+const POSTCODE = /\d{4,}/g;
 
 /** A match is worth its city's population, times each of these that applies. */
 const WEIGHTS = { wholeName: 40, otherName: 1 / 8, guessedArea: 1 / 50 };
@@ -82,7 +83,7 @@ export function searchCities(query: string) {
     return [];
   }
   const matches = shortlist();
-  for (const { name, area, weight } of readingsOf(query)) {
+  for (const { name, area, weight } of readingsOf(query.replace(POSTCODE, ''))) {
     const { lists, populationOf, areaIdOf } = openAtlas();
     const isInArea = (id: number) =>
       !area || spellingsOf(areaIdOf(id)).some(spelling => spelling.startsWith(area));
