@@ -15,6 +15,7 @@ type Instants = Record<Prayer | 'sunrise', number>;
 
 export interface DayTimes extends Instants {
   date: LocalDate;
+  timeZone: string;
   /** The sun gives no usable times here on this day, so they come from a lower latitude. */
   estimated: boolean;
 }
@@ -113,14 +114,19 @@ export function prayerTimesOn(
     !(isOrdered(actual) && actual.isha < sunTimes(addDays(solarDate, 1), place, parameters).fajr);
   const lower = { lat: Math.sign(place.lat) * LAST_RELIABLE_LATITUDE, lon: place.lon };
   const times = estimated ? sunTimes(solarDate, lower, parameters) : actual;
-  return { ...withOffsets(times, calculation.offsets ?? NO_OFFSETS), date, estimated };
+  return {
+    ...withOffsets(times, calculation.offsets ?? NO_OFFSETS),
+    date,
+    timeZone: place.timeZone,
+    estimated,
+  };
 }
 
 export function momentsOf({ date, estimated, ...times }: DayTimes): PrayerMoment[] {
   return PRAYERS.map(prayer => ({ prayer, at: times[prayer], date, estimated }));
 }
 
-/** Every prayer that can be the last or the next at some hour of `date`, in order. */
+/** Every prayer that can be the next at some hour of `date`, in order. */
 export function momentsAround(date: LocalDate, place: Whereabouts, calculation: Calculation) {
   // Isha can fall after midnight, and in a short night tomorrow's Fajr can fall before it.
   return [-1, 0, 1, 2]

@@ -1,11 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocationObstacle } from '../../ports/location';
+import type { ReminderAccess } from '../../ports/times';
 
 interface AccessState {
   locationObstacle: LocationObstacle | null;
+  reminders: ReminderAccess;
 }
 
-const initialState: AccessState = { locationObstacle: null };
+const initialState: AccessState = {
+  locationObstacle: null,
+  reminders: { daily: true, prayer: true, exact: true },
+};
 
 /** What the phone allowed when it was last asked. */
 export const accessSlice = createSlice({
@@ -15,9 +20,16 @@ export const accessSlice = createSlice({
     locationAnswered(state, { payload }: PayloadAction<LocationObstacle | null>) {
       state.locationObstacle = payload;
     },
+    reminderAccessRead(state, { payload }: PayloadAction<ReminderAccess>) {
+      // The same answer again is then no change, and sets off no new plan.
+      Object.assign(state.reminders, payload);
+    },
   },
-  selectors: { selectLocationObstacle: state => state.locationObstacle },
+  selectors: {
+    selectLocationObstacle: state => state.locationObstacle,
+    selectReminderAccess: state => state.reminders,
+  },
 });
 
-export const { locationAnswered } = accessSlice.actions;
-export const { selectLocationObstacle } = accessSlice.selectors;
+export const { locationAnswered, reminderAccessRead } = accessSlice.actions;
+export const { selectLocationObstacle, selectReminderAccess } = accessSlice.selectors;

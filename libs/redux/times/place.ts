@@ -18,7 +18,7 @@ import { fixChanged } from './timesSlice';
 /** A move this short shifts prayer times by seconds. */
 const SAME_PLACE_KM = 3;
 
-export const selectPhonePlace = (state: RootState) =>
+const selectPhonePlace = (state: RootState) =>
   selectPrayerSettings(state).followsPhone ? (state.times.fix?.place ?? null) : null;
 
 /** The phone's last position or the chosen city. It keeps its identity until it changes. */
@@ -36,6 +36,13 @@ export const selectPlace = createSelector(
   },
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
+
+export function selectPlaceSource(state: RootState) {
+  if (!selectPhonePlace(state)) {
+    return 'chosen';
+  }
+  return selectLocationObstacle(state) ? 'lastKnown' : 'fromPhone';
+}
 
 export const chooseCity = ({ name, lat, lon, country, timeZone }: Place) =>
   changePrayerSettings({ followsPhone: false, manualCity: name, lat, lon, country, timeZone });

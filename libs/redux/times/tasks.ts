@@ -4,6 +4,7 @@ import type { SessionTasks, Task } from '../session/tasks';
 import { selectPhoneTimeZone } from '../statusSlice';
 import type { RootState } from '../store';
 import { locate } from './place';
+import { keepRemindersPlanned } from './reminders';
 import { selectPrayerSettings, selectSettingsKnown, settingsLane } from './settings';
 import { fixChanged, settingsReceived, settingsUpdated } from './timesSlice';
 
@@ -30,5 +31,6 @@ const followPhone: Task = ({ dispatch, observe }) =>
 
 export const timesTasks: SessionTasks = {
   always: [sendSettings],
-  inForeground: [watchSettings, followPhone],
+  inForeground: [watchSettings, followPhone, keepRemindersPlanned],
+  afterSignOut: ({ services }) => services.reminders.replaceAll([]),
 };

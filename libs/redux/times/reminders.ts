@@ -1,0 +1,127 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { t } from 'i18next';
+import type { Prayer } from '../../domain/times/calculation';
+import {
+  planReminders,
+  type ReminderKind,
+  type ReminderWishes,
+} from '../../domain/times/reminders';
+import '../../localization';
+import type { Reminder } from '../../ports/times';
+import { notify } from '../noticesSlice';
+import { selectHistory } from '../practice/history';
+import { selectTimeZone } from '../practice/member';
+import { stopAll, type Task } from '../session/tasks';
+import { selectPhoneTimeZone } from '../statusSlice';
+import type { RootState, Thunk } from '../store';
+import { reminderAccessRead, selectReminderAccess } from './accessSlice';
+import { selectPlace } from './place';
+import { selectCalculation } from './schedule';
+import { changePrayerSettings, selectPrayerSettings, selectSettingsKnown } from './settings';
+
+const FIRST_REMINDER_TIME = '20:00';
+
+const selectWishes = createSelector(
+  [
+    selectPrayerSettings,
+    selectPhoneTimeZone,
+    selectTimeZone,
+    selectHistory,
+    selectPlace,
+    selectCalculation,
+  ],
+  ({ remindAt, alerts }, phoneZone, memberZone, history, place, calculation): ReminderWishes => ({
+    remindAt,
+    alerts,
+    phoneZone,
+    memberZone,
+    history,
+    place,
+    calculation,
+  }),
+);
+
+function wordedPlan(wishes: ReminderWishes, now: number) {
+  return planReminders(wishes, now).map(({ id, at, prayer, isLast }): Reminder => {
+    const kind = prayer ? 'prayer' : 'daily';
+    const names = { prayer: prayer && t(`times.prayers.${prayer}`), place: wishes.place?.name };
+    return {
+      id,
+      at,
+      kind,
+      kindName: t(`times.notifications.${kind}.kind`),
+      title: t(`times.notifications.${kind}.title`, names),
+      body: isLast ? t('times.notifications.last') : t(`times.notifications.${kind}.body`, names),
+    };
+  });
+}
+
+export const keepRemindersPlanned: Task = ({ services, dispatch, getState, observe }) => {
+  const { reminders, clock } = services;
+  let due: ReturnType<typeof setTimeout> | undefined;
+
+  function replan() {
+    clearTimeout(due);
+    due = undefined;
+    if (selectSettingsKnown(getState())) {
+      reminders
+        .replaceAll(wordedPlan(selectWishes(getState()), clock.now()))
+        .catch(() => dispatch(notify({ text: 'times.reminders.failed', tone: 'error' })));
+    }
+  }
+
+  // Waiting a turn lets the screen draw first, and makes one plan of a burst of changes.
+  const replanSoon = () => (due ??= setTimeout(replan));
+
+  reminders.checkAccess().then(access => dispatch(reminderAccessRead(access)));
+  return stopAll(
+    observe(selectWishes, replanSoon),
+    observe(selectReminderAccess, replanSoon),
+    // Timers rest in the background, so a plan that is still due is made on the way there.
+    () => due && replan(),
+  );
+};
+
+/** What the phone withholds from the reminders that are switched on. */
+export function selectReminderObstacle(state: RootState) {
+  const { remindAt, alerts } = selectPrayerSettings(state);
+  const access = selectReminderAccess(state);
+  const [daily, prayer] = [remindAt !== null, alerts.length > 0 && selectPlace(state) !== null];
+  const needed = { daily, prayer, exact: daily || prayer };
+  return (['daily', 'prayer', 'exact'] as const).find(need => needed[need] && !access[need]);
+}
+
+const askToRemind =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { services }) => {
+    dispatch(reminderAccessRead(await services.reminders.requestAccess()));
+  };
+
+export const switchDailyReminder =
+  (on: boolean): Thunk =>
+  dispatch => {
+    dispatch(changePrayerSettings({ remindAt: on ? FIRST_REMINDER_TIME : null }));
+    if (on) {
+      dispatch(askToRemind());
+    }
+  };
+
+export const switchAlert =
+  (switched: Prayer, on: boolean): Thunk =>
+  (dispatch, getState) => {
+    const others = selectPrayerSettings(getState()).alerts.filter(prayer => prayer !== switched);
+    dispatch(changePrayerSettings({ alerts: on ? [...others, switched] : others }));
+    if (on) {
+      dispatch(askToRemind());
+    }
+  };
+
+/** Asks once more, and leads to the phone's settings if that changes nothing. */
+export const unblockReminders =
+  (kind: ReminderKind): Thunk<Promise<void>> =>
+  async (dispatch, getState, { services }) => {
+    await dispatch(askToRemind());
+    if (!selectReminderAccess(getState())[kind]) {
+      await services.reminders.openSettings(kind);
+    }
+  };

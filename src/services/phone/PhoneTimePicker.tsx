@@ -1,0 +1,25 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Platform } from 'react-native';
+import { wallClockAt } from '../../../libs/domain/localDate';
+import type { TimePickerProps } from '../../../libs/ports/times';
+
+export function PhoneTimePicker({ label, value, onChange, scheme, renderButton }: TimePickerProps) {
+  // In UTC every time of day exists, and Hermes and the picker agree on the zone after travel.
+  const picker = {
+    mode: 'time',
+    timeZoneName: 'UTC',
+    value: new Date(`2000-01-01T${value}:00Z`),
+    onValueChange: (_event: unknown, picked: Date) =>
+      onChange(wallClockAt(picked.getTime(), 'UTC').format('HH:mm')),
+  } as const;
+  return Platform.OS === 'android' ? (
+    renderButton(() => DateTimePickerAndroid.open(picker))
+  ) : (
+    <DateTimePicker
+      {...picker}
+      display="compact"
+      themeVariant={scheme}
+      accessibilityLabel={label}
+    />
+  );
+}
