@@ -1,3 +1,39 @@
-import type { ServerDeps } from '../../functions/src/features';
+import type { ServerContext } from '../../functions/src/core/context';
+import { dotFor, wantDot } from '../../functions/src/globe/dots';
+import { publishGlobe } from '../../functions/src/globe/publish';
+import { coarsen } from '../../libs/domain/globe/lights';
+import { localDateAt } from '../../libs/domain/localDate';
+import { readTowns } from '../../scripts/cities/geoNames';
 
-export async function sampleGlobe(_deps: ServerDeps) {}
+const SAMPLE_SIZE = 640;
+
+let towns: ReturnType<typeof readTowns> | undefined;
+
+/** People spread as the world's town dwellers are: every so-manyth of them, the same each time. */
+export function crowdOf(size: number) {
+  towns ??= readTowns();
+  const every = towns.reduce((sum, town) => sum + town.population, 0) / size;
+  let passed = 0;
+  return towns.flatMap(town => {
+    const before = Math.round(passed / every);
+    passed += town.population;
+    const person = { position: coarsen(town), timeZone: town.timeZone };
+    return Array<typeof person>(Math.round(passed / every) - before).fill(person);
+  });
+}
+
+/** Has a crowd pray today, as far as the globe can tell. The same crowd again adds nobody. */
+export function gatherCrowd({ db, now }: ServerContext, size: number, name = 'sample') {
+  const crowd = crowdOf(size);
+  return db.runTransaction(async transaction =>
+    crowd.forEach(({ position, timeZone }, index) => {
+      const dot = dotFor(position, localDateAt(now(), timeZone), timeZone);
+      wantDot(db, transaction, `${name}${index}`, dot);
+    }),
+  );
+}
+
+export async function sampleGlobe(context: ServerContext) {
+  await gatherCrowd(context, SAMPLE_SIZE);
+  await publishGlobe(context);
+}
