@@ -1,3 +1,4 @@
 import type { Persistence } from '../persistence';
+import { globeSlice } from './globeSlice';
 
-export const globeReducers = (_persistence: Persistence) => ({});
+export const globeReducers = ({ cached }: Persistence) => ({ globe: cached(globeSlice) });

@@ -1,6 +1,26 @@
+import { doc, runTransaction } from 'firebase/firestore';
+import { GLOBE_PATH, packLights, type GlobeRecord } from '../../../libs/domain/globe/lights';
 import type { GlobeBackend } from '../../../libs/ports/globe';
 import type { Connection } from './connection';
+import { watchDocument } from './documents';
+import { request } from './requests';
 
-export function globeBackend(_connection: Connection): GlobeBackend {
-  return {};
+export function globeBackend({ db, uid }: Connection): GlobeBackend {
+  return {
+    watchLights: observer =>
+      watchDocument<GlobeRecord>(doc(db, GLOBE_PATH), {
+        ...observer,
+        next: record => observer.next(record?.lights ?? packLights([])),
+      }),
+
+    moveDot: choice =>
+      request(
+        runTransaction(db, async transaction => {
+          const user = await transaction.get(doc(db, 'users', uid));
+          if (typeof user.get('coarseLat') === 'number') {
+            transaction.update(user.ref, choice);
+          }
+        }),
+      ),
+  };
 }
