@@ -1,8 +1,9 @@
+import type { Reflection } from '../domain/journal/reflection';
 import type { PrayerLog } from '../domain/prayerLog';
 
 export interface AccountBackend {
-  /** Every log, oldest first. */
   allLogs(): Promise<PrayerLog[]>;
+  allReflections(): Promise<Reflection[]>;
 }
 
 export interface CrashReports {

@@ -49,6 +49,13 @@ export function AccountGroup() {
         }
       >
         <ListRow
+          icon="tray-arrow-down"
+          hue="blue"
+          title={t('settings.export.title')}
+          description={t('settings.export.description')}
+          onPress={() => navigation.navigate('Export')}
+        />
+        <ListRow
           icon="swap-horizontal"
           hue="violet"
           title={t('settings.switch.title')}
