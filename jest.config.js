@@ -25,7 +25,7 @@ module.exports = {
       ...shared,
       displayName: 'emulated',
       roots: ['__tests__'],
-      testMatch: ['**/{rules,functions,sync}/**/*.test.ts'],
+      testMatch: ['**/{rules,functions,sync,simulation}/**/*.test.ts'],
     },
     {
       ...shared,

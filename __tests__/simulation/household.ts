@@ -1,0 +1,177 @@
+import { fakeReceipt } from '../../dev/fakeReceipt';
+import { DAY_MS } from '../../libs/domain/localDate';
+import { verifySubscription } from '../../libs/domain/premium/subscription';
+import { draftChanged } from '../../libs/redux/journal/draftsSlice';
+import { selectDraft, selectDrafts, selectListed } from '../../libs/redux/journal/selectors';
+import { draftFor, editOf, removeReflection, saveDraft } from '../../libs/redux/journal/writing';
+import { selectUnsentCount } from '../../libs/redux/outbox/outboxSlice';
+import { selectPrayedToday, selectStreak } from '../../libs/redux/practice/history';
+import { markToday } from '../../libs/redux/practice/markToday';
+import { choose, selectTimeZone } from '../../libs/redux/practice/member';
+import { dateIn, memberModel } from './model';
+import { simulatedPhone } from './phone';
+import { simulatedServer } from './server';
+
+const START = Date.parse('2027-01-20T00:00Z');
+const DAYS_BETWEEN_AUDITS = 20;
+const ZONES = [
+  'UTC',
+  'America/New_York',
+  'Asia/Kathmandu',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+  'Pacific/Auckland',
+];
+
+function addWord(store, model, draft) {
+  const [word, accept] = model.tryWord();
+  store.dispatch(draftChanged({ id: draft.id, text: `${draft.text} ${word}`.trim() }));
+  return [store.dispatch(saveDraft(selectDraft(store.getState(), draft.id))), accept];
+}
+
+/** What a member may do on a visit, and how likely it is. Each gives its promise and the model's receipt. */
+const ACTS = [
+  [0.75, ({ store, model, today }) => [store.dispatch(markToday()), model.tryHold(today)]],
+  [0.3, ({ store, model, today }) => addWord(store, model, store.dispatch(draftFor(today)))],
+  [
+    0.2,
+    ({ store, model, reflection }) =>
+      reflection && addWord(store, model, store.dispatch(editOf(reflection))),
+  ],
+  [
+    0.15,
+    ({ store, model, reflection }) =>
+      reflection && [store.dispatch(removeReflection(reflection)), model.tryDelete(reflection)],
+  ],
+  [0.03, ({ store, zone }) => [store.dispatch(choose({ timeZone: zone }))]],
+];
+
+/** Two members who share two phones, through `days` of bad luck. Gives what happened, in figures. */
+export async function liveThrough(days, random) {
+  const pick = choices => choices[Math.floor(random() * choices.length)];
+  const server = simulatedServer();
+  server.setTime(START);
+  const models = [
+    memberModel((await server.member()).uid),
+    memberModel((await server.member()).uid),
+  ];
+  const phones = [simulatedPhone(server, random), simulatedPhone(server, random)];
+  const seen = { graces: new Set(), returnedDrafts: new Set() };
+
+  function checkPrivacy(phone, model) {
+    const { uid: other } = models.find(one => one !== model);
+    expect(JSON.stringify(phone.session().store.getState())).not.toContain(other);
+    const strays = [...phone.disk].filter(
+      entry => entry.join().includes(other) && !entry[0].startsWith(`kept:${other}:`),
+    );
+    expect(strays).toEqual([]);
+  }
+
+  async function visit(phone, model) {
+    if (random() < 0.2) {
+      phone.setOnline(!phone.isOnline());
+    }
+    phone.replyLoss = 0.15;
+    phone.openAs(model.uid, random() < 0.3 ? Math.floor(random() * 40) : Infinity);
+    await phone.settle();
+    for (const [chance, act] of ACTS) {
+      const session = phone.session();
+      const state = session?.store.getState();
+      if (!state?.practice.member || random() > chance) {
+        continue;
+      }
+      const today = dateIn(selectTimeZone(state), server.now());
+      const reflection = pick(selectListed(state).slice(0, 3));
+      const [saved, accept] =
+        act({ store: session.store, model, today, reflection, zone: pick(ZONES) }) ?? [];
+      await saved;
+      if (phone.session() === session) {
+        accept?.();
+        checkPrivacy(phone, model);
+      }
+    }
+    await phone.settle();
+    phone.setForeground(false);
+  }
+
+  async function changePremium(model) {
+    const status = pick(['active', 'active', 'expired']);
+    const receipt = fakeReceipt({
+      id: `plan-${models.indexOf(model)}`,
+      plan: 'monthly',
+      boughtAt: server.now(),
+      status,
+    });
+    model.premiumUntil(
+      (await server.call(model.uid, verifySubscription, { receipt })).premiumUntil,
+    );
+  }
+
+  /** With luck restored, everything must come to rest as the model says. */
+  async function audit(model) {
+    const onEachPhone = async () => {
+      for (const phone of phones) {
+        phone.openAs(model.uid);
+        phone.replyLoss = 0;
+        phone.setOnline(true);
+        await phone.settle();
+      }
+    };
+    await onEachPhone();
+    await server.deliverTriggers(random, 1);
+    await onEachPhone();
+
+    const { logs, reflections, streak } = await server.everythingOf(model.uid);
+    const states = phones.map(phone => phone.session().store.getState());
+    const drafts = states.flatMap(state => selectDrafts(state));
+    model.checkLogs(logs);
+    model.checkWords(reflections, drafts);
+    const today = dateIn((await server.views.member(model.uid)).timeZone, server.now());
+    const { current, ...totals } = model.streakFrom(logs, today);
+    expect(streak ?? { longest: 0, total: 0 }).toMatchObject(totals);
+    for (const state of states) {
+      expect(selectUnsentCount(state)).toBe(0);
+      expect(selectStreak(state)).toMatchObject({ current, ...totals });
+      expect(selectPrayedToday(state)).toBe(
+        logs.some(log => log.localDate === today && log.kind === 'prayed'),
+      );
+    }
+    logs
+      .filter(log => log.kind === 'grace')
+      .forEach(log => seen.graces.add(model.uid + log.localDate));
+    drafts.filter(draft => draft.returned).forEach(draft => seen.returnedDrafts.add(draft.id));
+    phones.forEach(phone => phone.setForeground(false));
+  }
+
+  try {
+    for (let day = 1; day <= days; day++) {
+      for (const moment of [random(), random(), random(), random()].sort()) {
+        server.setTime(Math.floor(START + (day + moment) * DAY_MS));
+        const index = Math.floor(random() * 2);
+        if (random() < 0.03) {
+          await changePremium(models[index]);
+        }
+        // Mostly their own phone; sometimes the other's, which is an account switch.
+        await visit(phones[random() < 0.85 ? index : 1 - index], models[index]);
+        await server.deliverTriggers(random, random());
+      }
+      if (day % DAYS_BETWEEN_AUDITS === 0 || day === days) {
+        await audit(models[0]);
+        await audit(models[1]);
+      }
+    }
+    const sum = figure => models.reduce((total, model) => total + model.counts()[figure], 0);
+    return {
+      memberDays: days * models.length,
+      holds: sum('holds'),
+      words: sum('words'),
+      kills: phones[0].kills + phones[1].kills,
+      graces: seen.graces.size,
+      returnedDrafts: seen.returnedDrafts.size,
+    };
+  } finally {
+    phones.forEach(phone => phone.kill());
+    await Promise.all(phones.map(phone => phone.settle()));
+    await server.db.terminate();
+  }
+}
