@@ -8,6 +8,7 @@ import { AppearanceGroup } from './AppearanceGroup';
 import { PremiumGroup } from './PremiumGroup';
 import { PrivacyGroup } from './PrivacyGroup';
 import { ProfileGroup } from './ProfileGroup';
+import { TimesGroup } from './TimesGroup';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function SettingsScreen() {
       {!online && <OfflineBanner body={t('settings.offline')} />}
       <ProfileGroup />
       <PrivacyGroup />
+      <TimesGroup />
       <AppearanceGroup />
       <PremiumGroup />
       <AccountGroup />

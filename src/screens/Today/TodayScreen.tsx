@@ -7,6 +7,7 @@ import { AddReflectionButton } from './AddReflectionButton';
 import { GraceNote } from './GraceNote';
 import { Greeting } from './Greeting';
 import { HoldPanel } from './HoldPanel';
+import { NextPrayerTile } from './NextPrayerTile';
 import { StreakHero } from './StreakHero';
 import { Totals } from './Totals';
 import { ZoneOfferCard } from './ZoneOfferCard';
@@ -35,6 +36,7 @@ export function TodayScreen() {
       </HoldPanel>
       <GraceNote />
       <OfflineNote />
+      <NextPrayerTile />
       <Totals />
     </Screen>
   );
