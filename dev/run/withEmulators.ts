@@ -1,6 +1,8 @@
 import { createServer } from 'node:http';
 import sirv from 'sirv';
+import { devServerDeps } from '../functions/deps';
 import { LOOPBACK, portsFrom } from '../project';
+import { sampleContent } from '../sample/content';
 import { aimAtEmulators, startEmulators } from './emulators';
 import { launch, main } from './processes';
 
@@ -21,6 +23,7 @@ main(async () => {
     return launch(command, args).exited;
   }
   const emulators = await startEmulators(ports);
+  await sampleContent(devServerDeps());
   const serveBuild = sirv('dev/browser/dist', { dev: true });
   createServer((request, response) =>
     request.url === ALREADY_RUNNING ? response.writeHead(204).end() : serveBuild(request, response),

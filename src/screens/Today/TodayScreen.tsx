@@ -8,6 +8,7 @@ import { GraceNote } from './GraceNote';
 import { Greeting } from './Greeting';
 import { HoldPanel } from './HoldPanel';
 import { NextPrayerTile } from './NextPrayerTile';
+import { QuoteCard } from './QuoteCard';
 import { StreakHero } from './StreakHero';
 import { Totals } from './Totals';
 import { ZoneOfferCard } from './ZoneOfferCard';
@@ -37,6 +38,7 @@ export function TodayScreen() {
       <GraceNote />
       <OfflineNote />
       <NextPrayerTile />
+      <QuoteCard />
       <Totals />
     </Screen>
   );
