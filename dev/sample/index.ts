@@ -10,9 +10,10 @@ import { createMember } from './members';
 import { samplePremium } from './premium';
 import { sampleTimes } from './times';
 
-/** Fills empty emulators once. Later starts keep whatever has been done in them, and only refresh the content. */
+/** Fills empty emulators once. Later starts keep whatever has been done in them, and only refresh the content and the globe. */
 export async function loadSample(deps: ServerDeps) {
   await sampleContent(deps);
+  await sampleGlobe(deps);
   const loaded = deps.db.doc('server/sample');
   if ((await loaded.get()).exists) {
     return;
@@ -26,7 +27,6 @@ export async function loadSample(deps: ServerDeps) {
     sampleCommunity,
     sampleGroups,
     sampleLeaderboard,
-    sampleGlobe,
   ]) {
     await load(deps);
   }
