@@ -18,7 +18,7 @@ export interface PostReference extends PostKey {
  */
 export interface FeedItem extends FeedCursor {
   post: PostReference | null;
-  /** When the post was made, if a new follow brought it in later. */
+  /** When the post was made, if it came to this feed much later, as with a new follow. */
   postedAt?: number;
 }
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { endpoint } from '../endpoint';
 import type { Tradition } from '../member';
-import { foldText, idSchema } from '../text';
+import { idSchema } from '../text';
 import type { Post } from './post';
 
 export const PEOPLE_PAGE_SIZE = 20;
@@ -10,15 +10,6 @@ export const MAX_BLOCKED = 1_000;
 export interface Person {
   uid: string;
   displayName: string;
-}
-
-/** What someone typed, in the form in which names are searched. */
-export function searchPrefixOf(typed: string) {
-  return foldText(typed).replace(/\s+/g, ' ').trim();
-}
-
-export function matchesName(displayName: string, prefix: string) {
-  return ` ${foldText(displayName)}`.includes(` ${prefix}`);
 }
 
 /** A request that was declined, or sent to someone who blocks its sender, stays `pending`. */

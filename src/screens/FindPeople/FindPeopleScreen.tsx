@@ -10,7 +10,8 @@ import {
 } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { useAnnouncement } from '../../../libs/core/useAnnouncement';
-import { PEOPLE_PAGE_SIZE, searchPrefixOf } from '../../../libs/domain/community/people';
+import { searchPrefixOf } from '../../../libs/domain/community/nameSearch';
+import { PEOPLE_PAGE_SIZE } from '../../../libs/domain/community/people';
 import { selectMember } from '../../../libs/redux/practice/member';
 import { FollowButton } from '../People/FollowButton';
 import { PersonRow } from '../People/PersonRow';

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useLive } from '../../../libs/core/useLive';
-import { matchesName, type Person } from '../../../libs/domain/community/people';
+import { matchesName } from '../../../libs/domain/community/nameSearch';
+import type { Person } from '../../../libs/domain/community/people';
 import { searchPeople } from '../../../libs/redux/community/people';
 import type { LiveQuery } from '../../../libs/redux/store';
 

@@ -14,6 +14,7 @@ import {
 } from 'firebase/firestore';
 import type { ActivityEntry } from '../../../libs/domain/community/activity';
 import { FEED_PAGE_SIZE, type FeedItem } from '../../../libs/domain/community/feed';
+import { SEARCHED_FIELDS } from '../../../libs/domain/community/nameSearch';
 import { followId, PEOPLE_PAGE_SIZE, type Follow } from '../../../libs/domain/community/people';
 import {
   encouragementId,
@@ -62,8 +63,11 @@ export function communityBackend({ db, uid }: Connection): CommunityBackend {
 
   return {
     async searchPeople(prefix) {
-      const found = await profilesStarting('nameLower', prefix);
-      const others = found.filter(({ id }) => id !== uid);
+      const found = await Promise.all(
+        SEARCHED_FIELDS.map(field => profilesStarting(field, prefix)),
+      );
+      const byId = new Map(found.flat().map(profile => [profile.id, profile]));
+      const others = [...byId.values()].filter(({ id }) => id !== uid).slice(0, PEOPLE_PAGE_SIZE);
       const follows = others.length > 0 ? await followsOf(others.map(({ id }) => id)) : [];
       return others.map(({ id, displayName }) => ({
         uid: id,
