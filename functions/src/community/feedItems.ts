@@ -7,10 +7,14 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import { FEED_LIFETIME_MS, type Post } from '../../../libs/domain/community/post';
+import { HOUR_MS, MINUTE_MS } from '../../../libs/domain/localDate';
 import type { ServerContext } from '../core/context';
 import { deleteAll } from '../core/deleteAll';
 import { updateAll } from './drain';
 import { postIn } from './posts';
+
+/** A prayed post is dated up to an hour before it was made. */
+const FRESH_MS = HOUR_MS + MINUTE_MS;
 
 export const chunksOf = (db: Firestore, uid: string) =>
   db.collection('followerChunks').where('ownerId', '==', uid);
@@ -20,26 +24,22 @@ export const itemsFrom = (db: Firestore, authorId: string) =>
 
 const expiryOf = (post: Post) => post.createdAt + FEED_LIFETIME_MS;
 
-function addItem(db: Firestore, transaction: Transaction, ownerId: string, post: Post, extra = {}) {
-  const { postId, shareId, userId: authorId } = post;
-  transaction.set(db.doc(`feedItems/${ownerId}_${shareId}`), {
-    ownerId,
-    post: { postId, shareId, authorId },
-    changedAt: FieldValue.serverTimestamp(),
-    expiresAt: Timestamp.fromMillis(expiryOf(post)),
-    ...extra,
-  });
-}
-
-/** Brings earlier posts into a new follower's feed, each at its own time. */
-export function backfill(
+/** Puts a post in a member's feed: on top if it is fresh, and otherwise at its own time. */
+export function deliver(
   { db, now }: ServerContext,
   transaction: Transaction,
   ownerId: string,
-  posts: Post[],
+  post: Post,
 ) {
-  for (const post of posts.filter(one => expiryOf(one) > now())) {
-    addItem(db, transaction, ownerId, post, { postedAt: Timestamp.fromMillis(post.createdAt) });
+  const { postId, shareId, userId: authorId, createdAt } = post;
+  if (expiryOf(post) > now()) {
+    transaction.set(db.doc(`feedItems/${ownerId}_${shareId}`), {
+      ownerId,
+      post: { postId, shareId, authorId },
+      changedAt: FieldValue.serverTimestamp(),
+      expiresAt: Timestamp.fromMillis(expiryOf(post)),
+      ...(Math.abs(now() - createdAt) > FRESH_MS && { postedAt: Timestamp.fromMillis(createdAt) }),
+    });
   }
 }
 
@@ -53,7 +53,8 @@ export function recall(items: Query) {
 }
 
 /** One transaction a chunk, so that no item lands after an unfollow, an unsharing or a deletion. */
-async function fanOut(db: Firestore, post: Post) {
+async function fanOut(context: ServerContext, post: Post) {
+  const { db } = context;
   const chunks = chunksOf(db, post.userId).orderBy(FieldPath.documentId()).limit(2);
   const deliverFirstOf = (remaining: Query) =>
     db.runTransaction(async transaction => {
@@ -63,7 +64,7 @@ async function fanOut(db: Firestore, post: Post) {
         return undefined;
       }
       for (const followerId of chunk.get('followerIds') as string[]) {
-        addItem(db, transaction, followerId, post);
+        deliver(context, transaction, followerId, post);
       }
       return next && chunks.startAt(next.id);
     });
@@ -75,11 +76,8 @@ async function fanOut(db: Firestore, post: Post) {
 }
 
 /** Follows one change to a post. Safe to run twice, and in any order. */
-export async function spreadPost(
-  { db, now }: ServerContext,
-  before: Post | null,
-  after: Post | null,
-) {
+export async function spreadPost(context: ServerContext, before: Post | null, after: Post | null) {
+  const { db, now } = context;
   if (before?.shareId === after?.shareId) {
     return;
   }
@@ -91,6 +89,6 @@ export async function spreadPost(
     await deleteAll(db.collection('encouragements').where('shareId', '==', before.shareId));
   }
   if (after) {
-    await fanOut(db, after);
+    await fanOut(context, after);
   }
 }

@@ -1,7 +1,7 @@
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { followId, type FollowStatus } from '../../../libs/domain/community/people';
 import type { ServerContext } from '../core/context';
-import { backfill, chunksOf } from './feedItems';
+import { chunksOf, deliver } from './feedItems';
 import { readRecentPosts } from './posts';
 
 /** Fan-out reads one `followerChunks` document for this many followers. */
@@ -63,7 +63,7 @@ export async function openFollow(
       );
       transaction.set(follow.ref, { ...record, status: 'accepted', chunkId: chunk.id });
       dropRequest();
-      backfill(context, transaction, followerId, posts);
+      posts.forEach(post => deliver(context, transaction, followerId, post));
     },
 
     end() {
