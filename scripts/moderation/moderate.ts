@@ -1,0 +1,69 @@
+import { parseArgs } from 'node:util';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import * as z from 'zod/mini';
+import { SetupError } from '../../dev/run/prerequisites';
+import type { Report } from '../../libs/domain/community/report';
+import { idSchema } from '../../libs/domain/text';
+import { targetProject } from '../targetProject';
+import { listReports, suspend, takeDown } from './actions';
+
+const USAGE = `Usage: npm run moderate -- COMMAND [--project ID]
+
+  list               Print the open reports, oldest first
+  take-down REPORT   Hide the reported post for good, and close its reports
+  suspend REPORT     Bar the reported member from signing in
+  dismiss REPORT     Close the report
+
+Without --project it works on the local emulators.`;
+
+const commandSchema = z.union([
+  z.tuple([z.literal('list')]),
+  z.tuple([z.enum(['take-down', 'suspend', 'dismiss']), idSchema]),
+]);
+
+function readArguments() {
+  try {
+    const { values, positionals } = parseArgs({
+      options: { project: { type: 'string' } },
+      allowPositionals: true,
+    });
+    return { project: values.project, command: commandSchema.parse(positionals) };
+  } catch {
+    throw new SetupError(USAGE);
+  }
+}
+
+async function run() {
+  const { project, command } = readArguments();
+  const app = await targetProject(project);
+  const context = { db: getFirestore(app), auth: getAuth(app), now: Date.now };
+  const [action, id] = command;
+  if (action === 'list') {
+    return listReports(context);
+  }
+  const ref = context.db.doc(`reports/${id}`);
+  const report = (await ref.get()).data() as Report | undefined;
+  if (!report) {
+    throw new SetupError(`There is no open report ${id} in ${project ?? 'the local emulators'}.`);
+  }
+  switch (action) {
+    case 'dismiss':
+      await ref.delete();
+      return 'Closed the report.';
+    case 'suspend':
+      await suspend(context, report.reportedId);
+      return `Suspended ${report.reportedId}. The report is still open.`;
+    case 'take-down':
+      if (!report.postId) {
+        throw new SetupError('That report is about a person, not a post.');
+      }
+      await takeDown(context, report.postId);
+      return 'Took the post down and closed its reports.';
+  }
+}
+
+run().then(console.log, (error: unknown) => {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exitCode = 1;
+});
