@@ -16,6 +16,7 @@ import {
   readSummary,
   reflectionRef,
   reflectionsOf,
+  reflectionsOn,
   summaryRef,
   tombstones,
   writeReflection,
@@ -63,7 +64,7 @@ function unchanged({ stored, summary }: Scene): Outcome {
 async function replace(scene: Scene, subject: Reflection, after: Reflection | null) {
   const { context, db, transaction, uid, member, stored: before } = scene;
   const { id: reflectionId, localDate: date } = subject;
-  const sameDay = reflectionsOf(db, uid).where('localDate', '==', date).limit(2).count();
+  const sameDay = reflectionsOn(db, uid, date).limit(2).count();
   const written = after !== null || (await transaction.get(sameDay)).data().count > 1;
   const gained = Number(after !== null) - Number(before !== null);
   const summary = summaryAfter(scene.summary, { date, gained, written });

@@ -1,6 +1,7 @@
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { reflectionFromStored, type Reflection } from '../../../libs/domain/journal/reflection';
 import { EMPTY_SUMMARY, type JournalSummary } from '../../../libs/domain/journal/summary';
+import type { LocalDate } from '../../../libs/domain/localDate';
 
 export const reflectionRef = (db: Firestore, id: string) => db.doc(`reflections/${id}`);
 
@@ -11,6 +12,14 @@ export const tombstones = (db: Firestore) => db.collection('deletedReflections')
 
 export const reflectionsOf = (db: Firestore, uid: string) =>
   db.collection('reflections').where('userId', '==', uid);
+
+/** A stretch of the journal's own index, so it needs no other. */
+export const reflectionsOn = (db: Firestore, uid: string, date: LocalDate) =>
+  reflectionsOf(db, uid)
+    .orderBy('localDate', 'desc')
+    .orderBy('createdAt', 'desc')
+    .startAt(date)
+    .endAt(date);
 
 export async function readReflection(db: Firestore, id: string, transaction?: Transaction) {
   const ref = reflectionRef(db, id);

@@ -12,7 +12,8 @@ import { changesLane, photosLane } from './lanes';
 import { releasePhotoFiles } from './photos';
 import { uploadStalled, uploadStarted } from './photosStalledSlice';
 import { catchUp, followSummary } from './reading';
-import { selectUnsentChange } from './selectors';
+import { selectIsPhotoUnsent, selectUnsentChange } from './selectors';
+import { forgetPhoto } from './writing';
 
 // Named after the change, so that hearing its refusal twice gives one draft.
 function returnedDraft({ reflection, newPhoto }: Change, refusal: string): Draft {
@@ -26,14 +27,15 @@ function returnedDraft({ reflection, newPhoto }: Change, refusal: string): Draft
 }
 
 const sendChanges = sender(changesLane, {
-  async send({ kind, reflection, newPhoto }, { backend, dispatch }) {
-    const { id, revisions, photoKey } = reflection;
+  async send({ kind, reflection }, { backend, dispatch, getState }) {
+    const { id, revisions } = reflection;
     const receipt = await (kind === 'delete'
       ? backend.call(deleteReflection, { id, revisions })
       : backend.call(saveReflection, reflection));
     dispatch(changeConfirmed({ ...receipt, id }));
     // The server takes a photo only once its reflection is there.
-    if (newPhoto && photoKey && photoKey === receipt.reflection?.photoKey) {
+    const photoKey = receipt.reflection?.photoKey;
+    if (photoKey && selectIsPhotoUnsent(getState(), photoKey)) {
       dispatch(photosLane.queue(id, { reflectionId: id, photoKey }));
     } else {
       dispatch(photosLane.withdraw(id));
@@ -72,9 +74,10 @@ const sendPhotos = sender(photosLane, {
       throw error;
     });
   },
-  onRefused(_photo, { dispatch }, { reason }) {
+  onRefused(photo, { dispatch }, { reason }) {
     // `noPhoto` means that the member has since replaced or deleted it.
     if (reason !== 'noPhoto') {
+      dispatch(forgetPhoto(photo));
       dispatch(notify({ text: 'journal.notices.photoRefused', tone: 'error' }));
     }
   },

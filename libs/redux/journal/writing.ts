@@ -1,5 +1,6 @@
 import type { Change } from '../../domain/journal/change';
 import { draftOf, isNewReflection, type Draft } from '../../domain/journal/draft';
+import type { PhotoRef } from '../../domain/journal/photo';
 import type { Reflection } from '../../domain/journal/reflection';
 import { revised } from '../../domain/journal/revisions';
 import type { LocalDate } from '../../domain/localDate';
@@ -98,6 +99,16 @@ export const unshare =
     const kind = selectUnsentChange(getState(), reflection.id)?.kind ?? 'unshare';
     dispatch(draftsUnshared(dispatch(queue(kind, { ...reflection, shared: false }))));
     return saveNow();
+  };
+
+/** Stops a reflection from promising a photo that will never arrive. */
+export const forgetPhoto =
+  ({ reflectionId, photoKey }: PhotoRef): Thunk =>
+  (dispatch, getState) => {
+    const reflection = selectReflection(getState(), reflectionId);
+    if (reflection?.photoKey === photoKey) {
+      dispatch(queue('save', { ...reflection, photoKey: null }));
+    }
   };
 
 /** Takes its half-done edits with it. */

@@ -2,10 +2,12 @@ import {
   collection,
   doc,
   documentId,
+  endAt,
   limit,
   orderBy,
   query,
   startAfter,
+  startAt,
   Timestamp,
   where,
   type Query,
@@ -25,14 +27,14 @@ const watchReflections = (reflections: Query, observer: Observer<Reflection[]>) 
   watchQuery(reflections, { ...observer, next: records => observer.next(reflectionsIn(records)) });
 
 export function journalBackend({ db, uid }: Connection): JournalBackend {
-  const own = query(collection(db, 'reflections'), where('userId', '==', uid));
-  const firstPage = query(
-    own,
+  const journal = query(
+    collection(db, 'reflections'),
+    where('userId', '==', uid),
     orderBy('localDate', 'desc'),
     orderBy('createdAt', 'desc'),
     orderBy(documentId(), 'desc'),
-    limit(PAGE_SIZE),
   );
+  const firstPage = query(journal, limit(PAGE_SIZE));
   const pageAfter = ({ localDate, createdAt, id }: Reflection) =>
     query(firstPage, startAfter(localDate, Timestamp.fromMillis(createdAt), id));
 
@@ -44,7 +46,7 @@ export function journalBackend({ db, uid }: Connection): JournalBackend {
       }),
     watchFirstPage: observer => watchReflections(firstPage, observer),
     watchDay: (date, observer) =>
-      watchReflections(query(own, where('localDate', '==', date)), observer),
+      watchReflections(query(journal, startAt(date), endAt(date)), observer),
     readPage: async after => reflectionsIn(await readQuery(after ? pageAfter(after) : firstPage)),
   };
 }
