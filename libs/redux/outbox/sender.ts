@@ -45,6 +45,7 @@ export function sender<Payload>(lane: Lane<Payload>, { send, onRefused }: Delive
       }
       sending = true;
       clearTimeout(retry);
+      const refreshCount = selectRefreshCount(getState());
       try {
         for (let entry = nextEntry(); entry; entry = nextEntry()) {
           await deliver(entry);
@@ -59,6 +60,10 @@ export function sender<Payload>(lane: Lane<Payload>, { send, onRefused }: Delive
         }
       }
       sending = false;
+      // A reconnect during a doomed attempt should not have to wait out the retry.
+      if (refreshCount !== selectRefreshCount(getState())) {
+        drain();
+      }
     }
 
     function drainIfOnline() {
