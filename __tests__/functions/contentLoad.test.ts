@@ -109,6 +109,12 @@ describe('the script', () => {
     expect(stderr).toMatch(/the emulators are not running.*\nStart them with "npm run dev"/);
   });
 
+  test('will not pass the emulators off as a named project', () => {
+    const { status, stderr } = runScript(['--project', 'demo-named', '--dry-run']);
+    expect(status).toBe(1);
+    expect(stderr).toContain('Unset FIRESTORE_EMULATOR_HOST');
+  });
+
   test('prints one checked file as JSON', () => {
     const { stdout } = runScript(['--check', 'content/quotes.csv']);
     expect(JSON.parse(stdout)).toEqual(readContent().passages);

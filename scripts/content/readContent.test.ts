@@ -90,6 +90,7 @@ describe('a guide', () => {
     ['an order in words', guideFile({ order: 'first' }), /line 7: order must be a whole number/],
     ['no text', guideFile({}, ''), /the guide has no text/],
     ['a picture', guideFile({}, 'Sit.\n\n![A lamp](lamp.png)'), /line 12: .* links or pictures/],
+    ['a forced line break', guideFile({}, 'Sit.\\\nBow.'), /line 10: .* backslash/],
     ['a top heading', guideFile({}, '# Sitting'), /line 10: .* headings other than/],
   ])('is refused for %s', (_fault, markdown, message) => {
     expect(() => guideIn(markdown)).toThrow(message);

@@ -29,6 +29,7 @@ const UNSUPPORTED = {
   'tables': /^[\s>]*\|/,
   'code': /`|~~~/,
   'HTML': /<[a-z/!][^>]*>/i,
+  'line breaks made with a backslash': /\\$/,
   'dividing lines': /^[\s>]*([-*_=]\s*){3,}$/,
 };
 

@@ -77,12 +77,17 @@ function sections({ key, children: nodes }: ASTNode, blocks: ReactNode[]) {
   );
 }
 
-function lookWithin(parents: ASTNode[]) {
+function lookOf({ children: spans }: ASTNode, parents: ASTNode[]) {
   if (hasParents(parents, 'heading2')) {
     return { variant: 'prompt', role: 'heading' } as const;
   }
-  return hasParents(parents, 'heading3')
-    ? ({ variant: 'heading', role: 'heading' } as const)
+  if (hasParents(parents, 'heading3')) {
+    return { variant: 'heading', role: 'heading' } as const;
+  }
+  const isCitation =
+    hasParents(parents, 'blockquote') && spans.every(span => span.type === 'strong');
+  return isCitation
+    ? ({ variant: 'label', tone: 'accent' } as const)
     : ({ variant: 'passage' } as const);
 }
 
@@ -96,13 +101,12 @@ const RULES: RenderRules = {
   body: sections,
   paragraph: (node, children) => <View key={node.key}>{children}</View>,
   textgroup: (node, children, parents) => (
-    <AppText key={node.key} {...lookWithin(parents)}>
+    <AppText key={node.key} {...lookOf(node, parents)}>
       {children}
     </AppText>
   ),
   text: node => node.content,
   softbreak: (_node, _children, parents) => (hasParents(parents, 'blockquote') ? '\n' : ' '),
-  hardbreak: () => '\n',
   blockquote: (node, children) => <Words key={node.key}>{children}</Words>,
   bullet_list: list,
   ordered_list: list,
