@@ -46,7 +46,6 @@ const ADHAN_METHODS = {
 /** Up to here the sun rises and sets clearly enough for every method, all year. */
 const LAST_RELIABLE_LATITUDE = 64.5;
 const RAMADAN_ISHA_MINUTES = 120;
-const MINUTES_PER_DEGREE = 4;
 
 function parametersOn(date: LocalDate, calculation: Calculation) {
   const { method, asr = 'Shafi', highLatitudeRule = 'TwilightAngle' } = calculation;
@@ -59,12 +58,6 @@ function parametersOn(date: LocalDate, calculation: Calculation) {
   return parameters;
 }
 
-/** adhan counts days by longitude alone, which is a day out where the date line bends, as at Samoa. */
-function solarDateOf(date: LocalDate, { lon, timeZone }: Whereabouts) {
-  const meanNoon = Date.parse(`${date}T12:00:00Z`) - lon * MINUTES_PER_DEGREE * MINUTE_MS;
-  return addDays(date, daysBetween(localDateAt(meanNoon, timeZone), date));
-}
-
 function sunTimes(
   solarDate: LocalDate,
   { lat, lon }: Position,
@@ -73,13 +66,15 @@ function sunTimes(
   // adhan reads the day in the phone's own zone, which is how a time without an offset is parsed.
   const day = new Date(`${solarDate}T12:00:00`);
   const times = new PrayerTimes(new Coordinates(lat, lon), day, parameters);
+  // adhan rounds the seconds away, but leaves milliseconds.
+  const minuteOf = (time: Date) => time.setUTCMilliseconds(0);
   return {
-    fajr: times.fajr.getTime(),
-    sunrise: times.sunrise.getTime(),
-    dhuhr: times.dhuhr.getTime(),
-    asr: times.asr.getTime(),
-    maghrib: times.maghrib.getTime(),
-    isha: times.isha.getTime(),
+    fajr: minuteOf(times.fajr),
+    sunrise: minuteOf(times.sunrise),
+    dhuhr: minuteOf(times.dhuhr),
+    asr: minuteOf(times.asr),
+    maghrib: minuteOf(times.maghrib),
+    isha: minuteOf(times.isha),
   };
 }
 
@@ -107,8 +102,10 @@ export function prayerTimesOn(
   calculation: Calculation,
 ): DayTimes {
   const parameters = parametersOn(date, calculation);
-  const solarDate = solarDateOf(date, place);
-  const actual = sunTimes(solarDate, place, parameters);
+  const firstTry = sunTimes(date, place, parameters);
+  // adhan counts days by longitude alone, which is a day out where the date line bends, as at Samoa.
+  const solarDate = addDays(date, daysBetween(localDateAt(firstTry.dhuhr, place.timeZone), date));
+  const actual = solarDate === date ? firstTry : sunTimes(solarDate, place, parameters);
   const estimated =
     Math.abs(place.lat) > LAST_RELIABLE_LATITUDE &&
     !(isOrdered(actual) && actual.isha < sunTimes(addDays(solarDate, 1), place, parameters).fajr);
