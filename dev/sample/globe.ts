@@ -23,12 +23,12 @@ export function crowdOf(size: number) {
 }
 
 /** Has a crowd pray today, as far as the globe can tell. The same crowd again adds nobody. */
-export function gatherCrowd({ db, now }: ServerContext, size: number, name = 'sample') {
+export function gatherCrowd({ db, now }: ServerContext, size: number) {
   const crowd = crowdOf(size);
   return db.runTransaction(async transaction =>
     crowd.forEach(({ position, timeZone }, index) => {
       const dot = dotFor(position, localDateAt(now(), timeZone), timeZone);
-      wantDot(db, transaction, `${name}${index}`, dot);
+      wantDot(db, transaction, `sample${index}`, dot);
     }),
   );
 }

@@ -12,7 +12,7 @@ export interface GlobeRecord {
 
 export const GLOBE_PATH = 'globe/today';
 
-export const NEAR_KM = 500;
+const NEAR_KM = 500;
 
 /** One decimal, about 11 km: the finest position that the globe ever learns. */
 export function coarsen({ lat, lon }: Position): Position {

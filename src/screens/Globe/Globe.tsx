@@ -43,8 +43,8 @@ export function Globe({ lights, home, ownLight, summary }: Props) {
           <View aria-hidden style={styles.layers}>
             <Backdrop radius={radius} />
             <Surface lights={lights} {...view} />
-            <Counts lights={lights} {...view} />
             {ownLight && <OwnFlame position={ownLight} {...view} />}
+            <Counts lights={lights} ownLight={ownLight} {...view} />
           </View>
         </View>
       </GestureDetector>

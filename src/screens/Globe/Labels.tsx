@@ -15,6 +15,8 @@ import { Shading } from './Shading';
 
 /** Nearer the horizon, foreshortening would run the counts together. */
 const COUNTS_GONE_AT = 0.5;
+const FORESHORTENING = 0.7;
+const DIGIT_WIDTH_EM = 0.6;
 const FLAME_SIZE = 26;
 
 const OWN_GLOW = [
@@ -25,12 +27,20 @@ const OWN_GLOW = [
   [1, GLOBE_COLORS.glow, 0],
 ] as const;
 
-export const Counts = memo(({ lights, ...view }: GlobeView & { lights: Light[] }) => {
+interface CountsProps extends GlobeView {
+  lights: Light[];
+  ownLight: Position | null;
+}
+
+export const Counts = memo(({ lights, ownLight, ...view }: CountsProps) => {
   const { t } = useTranslation();
   const { fontSize } = useTheme().font('tiny');
-  const widest = String(peopleIn(lights)).length * fontSize * 0.6 + space.md;
-  const degreesApart = widest / 0.7 / view.radius / DEGREE;
-  const clusters = useMemo(() => clustersOf(lights, degreesApart), [lights, degreesApart]);
+  const widest = String(peopleIn(lights)).length * fontSize * DIGIT_WIDTH_EM + space.md;
+  const degreesApart = widest / FORESHORTENING / view.radius / DEGREE;
+  const clusters = useMemo(
+    () => clustersOf(lights, degreesApart, ownLight),
+    [lights, degreesApart, ownLight],
+  );
   return clusters.map(({ vector, count }, index) => (
     <Pin key={index} testID="globe-count" vector={vector} goneAt={COUNTS_GONE_AT} {...view}>
       <View style={styles.count}>
@@ -57,6 +67,7 @@ export function OwnFlame({ position, ...view }: GlobeView & { position: Position
 
 const styles = StyleSheet.create({
   count: {
+    // Hangs just under its light, so as not to hide it.
     marginTop: 26,
     paddingHorizontal: space.xs + 1,
     borderRadius: corner.round,

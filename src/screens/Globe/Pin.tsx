@@ -5,7 +5,10 @@ import type { Vector } from '../../../libs/domain/globe/sphere';
 import { locate, toPoints, type Camera } from './frame';
 
 const BOX = 96;
-const SHRINKING_DEPTH = 0.14;
+const FADING_DEPTH = 0.04;
+
+// A phone gives every view a layer. A browser has to be asked, or each frame repaints what lies beneath.
+export const MOVING_LAYER = { position: 'absolute', willChange: 'transform' } as const;
 
 export interface GlobeView {
   camera: DerivedValue<Camera>;
@@ -15,12 +18,12 @@ export interface GlobeView {
 
 interface Props extends GlobeView, PropsWithChildren {
   vector: Vector;
-  /** The depth at which it has shrunk away: 0 is the horizon, 1 the middle of the disc. */
+  /** The depth at which it has faded away: 0 is the horizon, 1 the middle of the disc. */
   goneAt: number;
   testID: string;
 }
 
-/** Holds a view over a point of the earth. SVG text cannot be moved from the UI thread; a view can. */
+/** Holds a view over a point of the earth. Unlike SVG text, a view moves without being laid out again. */
 export function Pin({ camera, radius, vector, goneAt, testID, children }: Props) {
   const point = useMemo(() => toPoints([vector]), [vector]);
   const placed = useAnimatedStyle(() => {
@@ -29,15 +32,10 @@ export function Pin({ camera, radius, vector, goneAt, testID, children }: Props)
       // The same answer on every frame, so a hidden pin costs no update.
       return { opacity: 0 };
     }
-    const scale = Math.min(1, (depth - goneAt) / SHRINKING_DEPTH);
+    const opacity = Math.min(1, (depth - goneAt) / FADING_DEPTH);
     return {
-      opacity: 1,
-      transform: [
-        { perspective: 1 },
-        { translateX: right * radius },
-        { translateY: down * radius },
-        { scale },
-      ],
+      opacity,
+      transform: [{ translateX: right * radius }, { translateY: down * radius }],
     };
   });
   return (
@@ -49,7 +47,7 @@ export function Pin({ camera, radius, vector, goneAt, testID, children }: Props)
 
 const styles = StyleSheet.create({
   pin: {
-    position: 'absolute',
+    ...MOVING_LAYER,
     left: '50%',
     top: '50%',
     width: BOX,

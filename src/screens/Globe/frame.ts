@@ -15,7 +15,7 @@ const AXIS_BITS = 4;
 const NUMERALS = Array.from({ length: 2 * CENTER }, (_, value) => ` ${value}`);
 
 /** Vectors laid end to end, three numbers each. */
-export type Points = Int16Array;
+type Points = Int16Array;
 
 export const toPoints = (vectors: Vector[]): Points =>
   Int16Array.from(vectors.flat(), part => Math.round(part * 2 ** POINT_BITS));

@@ -21,6 +21,7 @@ const HOME_TILT = 0.65;
 const ARRIVAL_DEGREES = 40;
 const GLIDE = { duration: 1200, easing: Easing.out(Easing.cubic) };
 const DECELERATION = 0.9996;
+const RESTED_MS = 250;
 
 /**
  * Which way the globe faces, and the ways to turn it. None of them renders React.
@@ -31,6 +32,7 @@ export function useTurning(home: Position, radius: number) {
   const homeLon = home.lon;
   const lat = useSharedValue(homeLat);
   const lon = useSharedValue(homeLon + (useReducedMotion() ? 0 : ARRIVAL_DEGREES));
+  const movedAt = useSharedValue(0);
   const camera = useDerivedValue(() => cameraOver(lat.get(), lon.get()));
 
   const stop = useCallback(() => {
@@ -59,15 +61,20 @@ export function useTurning(home: Position, radius: number) {
         .minDistance(0)
         .onBegin(stop)
         .onChange(({ changeX, changeY }) => {
+          movedAt.set(Date.now());
           lon.set(lon.get() - changeX * degreesPerPoint);
           lat.set(clamp(lat.get() + changeY * degreesPerPoint, -MOST_TILT, MOST_TILT));
         })
         .onEnd(({ velocityX, velocityY }) => {
+          // The velocity may be that of the last movement, however long the finger has rested since.
+          if (Date.now() - movedAt.get() > RESTED_MS) {
+            return;
+          }
           lon.set(withDecay({ ...coast, velocity: -velocityX }));
           lat.set(withDecay({ ...coast, velocity: velocityY, clamp: [-MOST_TILT, MOST_TILT] }));
         })
     );
-  }, [lat, lon, radius, stop]);
+  }, [lat, lon, movedAt, radius, stop]);
 
   return { camera, drag, turnBy, turnHome };
 }

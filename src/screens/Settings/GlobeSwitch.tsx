@@ -13,6 +13,7 @@ export function GlobeSwitch() {
   const place = useAppSelector(selectPlace);
   const sharing = useAppSelector(selectSharedPosition) !== null;
   const [joining, setJoining] = useState(false);
+  const needsPlace = joining && !place;
 
   useEffect(() => {
     if (joining && place) {
@@ -34,11 +35,11 @@ export function GlobeSwitch() {
         icon="earth"
         hue="night"
         title={t('globe.switch.title')}
-        description={t('globe.switch.description')}
+        description={t(needsPlace ? 'globe.switch.placeFirst' : 'globe.switch.description')}
         value={sharing || joining}
         onChange={change}
       />
-      {joining && !place && <PlacePrompt body={t('globe.switch.needsPlace')} />}
+      {needsPlace && <PlacePrompt body={t('globe.switch.needsPlace')} />}
     </>
   );
 }
