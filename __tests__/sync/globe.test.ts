@@ -1,0 +1,45 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { joinGlobe, selectSharedPosition } from '../../libs/redux/globe/sharing';
+import { chooseCity, forgetPlace } from '../../libs/redux/times/place';
+import { eventually, testPhones } from '../support/phone';
+
+const world = testPhones();
+
+const LONDON = { name: 'London', lat: 51.51, lon: -0.13, country: 'GB', timeZone: 'Europe/London' };
+const LAGOS = { name: 'Lagos', lat: 6.46, lon: 3.39, country: 'NG', timeZone: 'Africa/Lagos' };
+
+const expectShared = (uid, coarseLat, coarseLon) =>
+  eventually(async () =>
+    expect(await world.read(`users/${uid}`)).toMatchObject({ coarseLat, coarseLon }),
+  );
+
+test('the shared position follows the place, rounded, and goes when the place is forgotten', async () => {
+  const member = await world.member();
+  const phone = await world.phoneOf(member);
+  phone.setOnline(false);
+  phone.dispatch(chooseCity(LONDON));
+  phone.dispatch(joinGlobe(LONDON));
+  phone.dispatch(chooseCity(LAGOS));
+  phone.setOnline(true);
+  await expectShared(member.uid, 6.5, 3.4);
+
+  phone.dispatch(chooseCity(LONDON));
+  await expectShared(member.uid, 51.5, -0.1);
+
+  phone.dispatch(forgetPlace());
+  await expectShared(member.uid, null, null);
+});
+
+test('a move on one phone does not undo leaving the globe on another', async () => {
+  const member = await world.member({ coarseLat: 51.5, coarseLon: -0.1 });
+  const phone = await world.phoneOf(member);
+  expect(phone.select(selectSharedPosition)).toEqual({ lat: 51.5, lon: -0.1 });
+  phone.setForeground(false);
+  await world.db.doc(`users/${member.uid}`).update({ coarseLat: null, coarseLon: null });
+  phone.dispatch(chooseCity(LAGOS));
+  phone.setForeground(true);
+
+  await eventually(() => expect(phone.select(selectSharedPosition)).toBeNull());
+  await sleep(1000);
+  expect(await world.read(`users/${member.uid}`)).toMatchObject({ coarseLat: null });
+});
