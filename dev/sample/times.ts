@@ -1,3 +1,18 @@
 import type { ServerDeps } from '../../functions/src/features';
+import type { PrayerSettings } from '../../libs/domain/times/settings';
+import { LOGINS } from './logins';
 
-export async function sampleTimes(_deps: ServerDeps) {}
+const IN_ISTANBUL: Partial<PrayerSettings> = {
+  followsPhone: false,
+  manualCity: 'Istanbul',
+  lat: 41.01,
+  lon: 28.95,
+  country: 'TR',
+  timeZone: 'Europe/Istanbul',
+  alerts: ['fajr', 'maghrib'],
+};
+
+export async function sampleTimes({ db }: ServerDeps) {
+  const { uid } = LOGINS.premium;
+  await db.doc(`prayerSettings/${uid}`).set({ userId: uid, ...IN_ISTANBUL });
+}

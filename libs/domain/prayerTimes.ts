@@ -1,4 +1,5 @@
 import { CalculationMethod, Coordinates, HighLatitudeRule, Madhab, PrayerTimes } from 'adhan';
+import dayjs from 'dayjs';
 import { addDays, daysBetween, localDateAt, MINUTE_MS, type LocalDate } from './localDate';
 import {
   NO_OFFSETS,
@@ -63,9 +64,9 @@ function sunTimes(
   { lat, lon }: Position,
   parameters: ReturnType<typeof parametersOn>,
 ): Instants {
-  // adhan reads the day in the phone's own zone, which is how a time without an offset is parsed.
-  const day = new Date(`${solarDate}T12:00:00`);
-  const times = new PrayerTimes(new Coordinates(lat, lon), day, parameters);
+  // adhan reads the day in the phone's own zone, so it gets noon in that zone.
+  const noon = dayjs(solarDate).hour(12).toDate();
+  const times = new PrayerTimes(new Coordinates(lat, lon), noon, parameters);
   // adhan rounds the seconds away, but leaves milliseconds.
   const minuteOf = (time: Date) => time.setUTCMilliseconds(0);
   return {

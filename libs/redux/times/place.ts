@@ -12,14 +12,17 @@ import { NO_CITY } from '../../domain/times/settings';
 import { selectTimeZone } from '../practice/member';
 import type { RootState, Thunk } from '../store';
 import { locationAnswered, selectLocationObstacle } from './accessSlice';
-import { changePrayerSettings, selectPrayerSettings } from './settings';
+import { changePrayerSettings, selectPrayerSettings, selectSettingsKnown } from './settings';
 import { fixChanged } from './timesSlice';
 
 /** A move this short shifts prayer times by seconds. */
 const SAME_PLACE_KM = 3;
 
+export const selectFollowsPhone = (state: RootState) =>
+  selectSettingsKnown(state) && selectPrayerSettings(state).followsPhone;
+
 const selectPhonePlace = (state: RootState) =>
-  selectPrayerSettings(state).followsPhone ? (state.times.fix?.place ?? null) : null;
+  selectFollowsPhone(state) ? (state.times.fix?.place ?? null) : null;
 
 /** The phone's last position or the chosen city. It keeps its identity until it changes. */
 export const selectPlace = createSelector(
@@ -44,6 +47,10 @@ export function selectPlaceSource(state: RootState) {
   return selectLocationObstacle(state) ? 'lastKnown' : 'fromPhone';
 }
 
+/** The phone has been asked for its first position, and has not answered yet. */
+export const selectIsLocating = (state: RootState) =>
+  selectFollowsPhone(state) && !state.times.fix && !selectLocationObstacle(state);
+
 export const chooseCity = ({ name, lat, lon, country, timeZone }: Place) =>
   changePrayerSettings({ followsPhone: false, manualCity: name, lat, lon, country, timeZone });
 
@@ -64,11 +71,11 @@ const arriveAt =
 export const locate =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, { services: { location } }) => {
-    const found = await location.readPosition();
+    const found = await location.readPosition().catch(() => 'noFix' as const);
     if (typeof found === 'object') {
       dispatch(locationAnswered(null));
       // The member may have chosen a city while the phone was looking.
-      if (selectPrayerSettings(getState()).followsPhone) {
+      if (selectFollowsPhone(getState())) {
         dispatch(arriveAt(blurred(found)));
       }
     } else if (found !== 'denied' || selectLocationObstacle(getState()) !== 'blocked') {

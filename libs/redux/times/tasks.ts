@@ -3,9 +3,9 @@ import { sender } from '../outbox/sender';
 import type { SessionTasks, Task } from '../session/tasks';
 import { selectPhoneTimeZone } from '../statusSlice';
 import type { RootState } from '../store';
-import { locate } from './place';
+import { locate, selectFollowsPhone } from './place';
 import { keepRemindersPlanned } from './reminders';
-import { selectPrayerSettings, selectSettingsKnown, settingsLane } from './settings';
+import { settingsLane } from './settings';
 import { fixChanged, settingsReceived, settingsUpdated } from './timesSlice';
 
 const sendSettings = sender(settingsLane, {
@@ -22,9 +22,7 @@ const watchSettings: Task = ({ backend, dispatch }) =>
 
 // A new zone means that the phone has travelled, so it is a reason to look again.
 const selectZoneToFollow = (state: RootState) =>
-  selectSettingsKnown(state) && selectPrayerSettings(state).followsPhone
-    ? selectPhoneTimeZone(state)
-    : null;
+  selectFollowsPhone(state) ? selectPhoneTimeZone(state) : null;
 
 const followPhone: Task = ({ dispatch, observe }) =>
   observe(selectZoneToFollow, zone => (zone ? dispatch(locate()) : dispatch(fixChanged(null))));

@@ -4,6 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { ASR_SCHOOLS, HIGH_LATITUDE_RULES, METHODS } from '../../../libs/domain/times/calculation';
 import { selectCustomary } from '../../../libs/redux/times/schedule';
 import { changePrayerSettings, selectPrayerSettings } from '../../../libs/redux/times/settings';
+import { SKY_BADGES } from '../PrayerTimes/skyBadges';
 import { ChoiceRow } from './ChoiceRow';
 import { OffsetsGroup } from './OffsetsGroup';
 
@@ -42,16 +43,14 @@ export function CalculationScreen() {
           onChoose={method => dispatch(changePrayerSettings({ method }))}
         />
         <ChoiceRow
-          icon="sun-angle"
-          hue="coral"
+          {...SKY_BADGES.asr}
           title={t('times.calculation.asr')}
           options={[automatic(schools[customary.asr]), ...optionsFrom(ASR_SCHOOLS, schools)]}
           value={settings.asr}
           onChoose={asr => dispatch(changePrayerSettings({ asr }))}
         />
         <ChoiceRow
-          icon="weather-night"
-          hue="night"
+          {...SKY_BADGES.isha}
           title={t('times.calculation.highLatitudeRule')}
           options={optionsFrom(HIGH_LATITUDE_RULES, rules)}
           value={settings.highLatitudeRule}

@@ -12,9 +12,11 @@ import {
   TintedIcon,
 } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
-import { useAppDispatch } from '../../../libs/core/store';
+import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { useAnnouncement } from '../../../libs/core/useAnnouncement';
 import { LONGEST_CITY_QUERY, type City } from '../../../libs/domain/times/place';
+import { zoneCity } from '../../../libs/domain/travel';
+import { selectPhoneTimeZone } from '../../../libs/redux/statusSlice';
 import { chooseCity } from '../../../libs/redux/times/place';
 
 export function CitySearchScreen() {
@@ -23,9 +25,19 @@ export function CitySearchScreen() {
   const { cities } = useServices();
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
-  const found = useMemo(() => cities.search(query), [cities, query]);
-  const notFound = query.trim() !== '' && found.length === 0;
+  const phoneZone = useAppSelector(selectPhoneTimeZone);
+  // Null at first, so that the screen opens before the list is loaded.
+  const query = useDeferredValue(typed.trimStart(), null);
+  const found = useMemo(() => {
+    if (query === '') {
+      return cities
+        .search(zoneCity(phoneZone))
+        .filter(city => city.timeZone === phoneZone)
+        .slice(0, 1);
+    }
+    return query ? cities.search(query) : [];
+  }, [cities, query, phoneZone]);
+  const notFound = !!query && found.length === 0;
   useAnnouncement(notFound ? t('times.search.notFound') : null);
 
   function pick(city: City | undefined) {
@@ -67,7 +79,7 @@ export function CitySearchScreen() {
         />
       )}
       {found.length > 0 && (
-        <RowGroup>
+        <RowGroup title={query ? undefined : t('times.search.suggested')}>
           {found.map(city => (
             <ListRow
               key={city.id}

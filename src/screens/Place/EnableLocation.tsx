@@ -5,13 +5,14 @@ import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { useAnnouncement } from '../../../libs/core/useAnnouncement';
 import { useAttempt } from '../../../libs/core/useAttempt';
 import { selectLocationObstacle } from '../../../libs/redux/times/accessSlice';
-import { enableLocation } from '../../../libs/redux/times/place';
+import { enableLocation, selectIsLocating } from '../../../libs/redux/times/place';
 
 /** The button, under a line on whatever stands in its way. */
 export function EnableLocation() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const obstacle = useAppSelector(selectLocationObstacle);
+  const locating = useAppSelector(selectIsLocating);
   const [asked, setAsked] = useState(false);
   const enable = useAttempt(() => dispatch(enableLocation()).then(() => setAsked(true)));
   // A phone that was never asked also says "denied".
@@ -30,7 +31,7 @@ export function EnableLocation() {
         icon="crosshairs-gps"
         label={t('times.place.enable')}
         onPress={enable.run}
-        busy={enable.busy}
+        busy={enable.busy || locating}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { space } from '../../../libs/common/metrics';
 import { themedStyles } from '../../../libs/common/theme';
 import { AppText, Card, Column, Icon, Row, TintedIcon } from '../../../libs/components';
+import { useServices } from '../../../libs/core/services';
 import { useAppSelector } from '../../../libs/core/store';
 import { useClockTime } from '../../../libs/core/useClockTime';
 import { localDateAt } from '../../../libs/domain/localDate';
@@ -12,6 +13,7 @@ import { SKY_BADGES } from './skyBadges';
 function TimeTile({ prayer, at, date, timeZone }: PrayerMoment & { timeZone: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { clock } = useServices();
   const time = useClockTime()(at, timeZone);
   const isNext = useAppSelector(state => selectNextPrayer(state)?.at === at);
   const name = t(`times.prayers.${prayer}`);
@@ -28,7 +30,7 @@ function TimeTile({ prayer, at, date, timeZone }: PrayerMoment & { timeZone: str
       style={[styles.tile, isNext && styles.next]}
     >
       <TintedIcon icon={SKY_BADGES[prayer].icon} />
-      <Column>
+      <Column style={clock.uses24Hours() ? styles.shortTime : styles.longTime}>
         <AppText variant="label" tone={isNext ? 'accent' : 'muted'}>
           {name}
         </AppText>
@@ -54,7 +56,7 @@ export function TimeTiles({ day }: { day: DayTimes }) {
         ))}
       </Row>
       <Row centered>
-        <Icon name="weather-sunset-up" tone="muted" size={18} />
+        <Icon name="weather-sunset" tone="muted" size={18} />
         <AppText variant="caption" tone="muted">
           {t('times.at', { prayer: t('times.prayers.sunrise'), time: sunrise })}
         </AppText>
@@ -63,7 +65,7 @@ export function TimeTiles({ day }: { day: DayTimes }) {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, font }) => ({
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
@@ -76,5 +78,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.card,
   },
+  // Room for the widest time, so that on a narrow phone the tiles all wrap alike.
+  shortTime: { minWidth: 2.7 * font('prompt').fontSize },
+  longTime: { minWidth: 4.6 * font('prompt').fontSize },
   next: { borderColor: colors.accent },
 }));

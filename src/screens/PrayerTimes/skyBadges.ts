@@ -3,9 +3,9 @@ import type { IconName } from '../../../libs/components';
 import type { Prayer } from '../../../libs/domain/times/calculation';
 
 export const SKY_BADGES: Record<Prayer, { icon: IconName; hue: BadgeHue }> = {
-  fajr: { icon: 'theme-light-dark', hue: 'violet' },
+  fajr: { icon: 'weather-sunset-up', hue: 'violet' },
   dhuhr: { icon: 'white-balance-sunny', hue: 'amber' },
-  asr: { icon: 'sun-angle', hue: 'coral' },
+  asr: { icon: 'weather-sunny', hue: 'coral' },
   maghrib: { icon: 'weather-sunset-down', hue: 'rose' },
   isha: { icon: 'weather-night', hue: 'night' },
 };

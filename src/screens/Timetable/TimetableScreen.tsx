@@ -28,7 +28,7 @@ function Timetable({ place }: { place: Place }) {
   const todaysIndex = days.findIndex(day => day.date === today);
   return (
     <Screen fixed>
-      <Column style={styles.header}>
+      <Column gap="xs" style={styles.header}>
         <MonthPicker
           month={month}
           first={addMonths(january, -12)}

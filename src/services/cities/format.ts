@@ -64,10 +64,15 @@ const VARIANT_LETTER = new RegExp(`[${Object.keys(SAME_LETTERS).join('')}]`, 'g'
 // Unicode counts the apostrophes of ʻEwa and Sanʿa, and the Arabic stretching stroke, as letters.
 const NOT_SPELLING = /[^\p{L}\p{M}\p{N}]|[\u02b9-\u02bf\u0640]/gu;
 
+// People type a name with or without it, and GeoNames often has only one of the two.
+const ARABIC_ARTICLE = /^(ال)+/;
+
 /** A name without its case, accents, spaces and punctuation. */
 export function searchKey(name: string) {
-  return foldText(name)
+  const key = foldText(name)
     .replace(SHORT_FORM, word => SHORT_FORMS[word] ?? word)
     .replace(VARIANT_LETTER, letter => SAME_LETTERS[letter] ?? letter)
     .replace(NOT_SPELLING, '');
+  // The article alone keeps its first letter, or suggestions would vanish as it is typed.
+  return key.replace(ARABIC_ARTICLE, '') || key.charAt(0);
 }
