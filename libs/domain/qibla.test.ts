@@ -1,0 +1,15 @@
+import { kilometresToKaaba, qiblaBearing } from './qibla';
+
+// From the tests of batoulapps/adhan-js (MIT).
+test.each([
+  ['New York', 40.7128, -74.0059, 58.4817],
+  ['Sydney', -33.8688, 151.2093, 277.4996],
+  ['Oslo', 59.9139, 10.7522, 139.0278],
+])('the bearing from %s', (_city, lat, lon, bearing) => {
+  expect(qiblaBearing({ lat, lon })).toBeCloseTo(bearing, 3);
+});
+
+test('the distance runs from nothing at the Kaaba to half the earth at its antipode', () => {
+  expect(kilometresToKaaba({ lat: 21.4225, lon: 39.8262 })).toBe(0);
+  expect(kilometresToKaaba({ lat: -21.4225, lon: -140.1738 })).toBeCloseTo(20015, 0);
+});

@@ -1,0 +1,118 @@
+import { statSync } from 'node:fs';
+import fc from 'fast-check';
+import { LONGEST_CITY_QUERY, placeAt } from '../../../libs/domain/times/place';
+import { cities, searchCities } from '.';
+import { openAtlas } from './atlas';
+import { searchKey } from './format';
+
+const label = city => `${city.name}, ${city.country}`;
+
+test('at least 30,000 places fit in 1.5 MB', () => {
+  expect(openAtlas().size).toBeGreaterThanOrEqual(30_000);
+  expect(statSync(require.resolve('./cities.generated.json')).size).toBeLessThan(1_500_000);
+});
+
+test('the list is in the order that the search expects (if not: npm run generate:cities)', () => {
+  for (const { names } of openAtlas().lists) {
+    expect(names.map(searchKey).filter((key, line, keys) => key < keys[line - 1])).toEqual([]);
+  }
+});
+
+// The queries and their intended cities are model-labelled.
+test.each([
+  ['sao paulo', 'São Paulo, BR'],
+  ['İSTANBUL', 'Istanbul, TR'],
+  ['  lodz ', 'Łódź, PL'],
+  ['St. Petersburg', 'Saint Petersburg, RU'],
+  ['stockh', 'Stockholm, SE'],
+  ['Paris', 'Paris, FR'],
+  ['Paris, TX', 'Paris, US'],
+  ['paris texas usa', 'Paris, US'],
+  ['London ON', 'London, CA'],
+  ['Houston TX 77002', 'Houston, US'],
+  ['München, Deutschland', 'Munich, DE'],
+  ['Mecca', 'Mecca, SA'],
+  ['Bombay', 'Mumbai, IN'],
+  ['القاهرة', 'Cairo, EG'],
+  ['جده', 'Jeddah, SA'],
+  ['الخرطوم', 'Khartoum, SD'],
+  ['서울', 'Seoul, KR'],
+  ['சென்னை', 'Chennai, IN'],
+])('"%s" finds %s first', (query, expected) => {
+  expect(label(searchCities(query)[0])).toBe(expected);
+});
+
+test('a result carries its region, country, position and zone', () => {
+  expect(searchCities('Paris, TX')[0]).toMatchObject({
+    region: 'Texas',
+    countryName: 'United States',
+    lat: 33.66,
+    lon: -95.56,
+    timeZone: 'America/Chicago',
+  });
+});
+
+test.each([
+  '',
+  '  ',
+  '???',
+  '12345',
+  '🙏',
+  'Hogwarts',
+  'Paris, Japan',
+  `London${' '.repeat(LONGEST_CITY_QUERY)}`,
+])('"%s" finds nothing', query => expect(searchCities(query)).toEqual([]));
+
+test('any place is found by the words that its suggestion shows', () => {
+  fc.assert(
+    fc.property(fc.nat(openAtlas().size - 1), id => {
+      const city = openAtlas().city(id);
+      expect(searchCities(`${city.name}, ${city.region}, ${city.countryName}`)).toContainEqual(
+        city,
+      );
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test.each([
+  ['the city, not a district', 51.5, -0.13, 'UTC', 'London', 'Europe/London'],
+  ['a town beside a larger city', 42.32, -83.18, 'America/Detroit', 'Dearborn', 'America/Detroit'],
+  [
+    'the city’s zone over a phone left on home time',
+    -36.85,
+    174.76,
+    'Europe/London',
+    'Auckland',
+    'Pacific/Auckland',
+  ],
+  ['the phone’s side of a border', 65.84, 24.13, 'Europe/Helsinki', 'Haparanda', 'Europe/Helsinki'],
+  [
+    'coordinates, far from any town',
+    -25.34,
+    131.04,
+    'Australia/Darwin',
+    '-25.34°, 131.04°',
+    'Australia/Darwin',
+  ],
+])('a position takes %s', (_what, lat, lon, phoneZone, name, timeZone) => {
+  const place = placeAt(
+    { lat, lon },
+    cities.near({ lat, lon }),
+    phoneZone,
+    Date.parse('2027-01-15'),
+  );
+  expect(place).toMatchObject({ lat, lon, name, timeZone });
+});
+
+test('the list is not evaluated until something is looked for', () => {
+  const evaluate = jest.fn(() => jest.requireActual('./cities.generated.json'));
+  jest.isolateModules(() => {
+    jest.doMock('./cities.generated.json', evaluate);
+    const fresh = require('.');
+    fresh.searchCities('');
+    expect(evaluate).not.toHaveBeenCalled();
+    fresh.searchCities('Oslo');
+    expect(evaluate).toHaveBeenCalledTimes(1);
+  });
+});
