@@ -10,7 +10,7 @@ test('a code has 8 characters, a digit among them, and none that pass for anothe
   fc.assert(
     fc.property(codes, code => {
       expect(code).toMatch(/^(?=.*\d)[A-Z\d]{8}$/);
-      expect(code).not.toMatch(/[0O1ILBSUZ]/);
+      expect(code).not.toMatch(/[0O1ILBGSUZ]/);
     }),
     { numRuns: 500 },
   );

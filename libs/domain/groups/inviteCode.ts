@@ -1,5 +1,5 @@
-/** Nothing here passes for anything else: no 0, O, 1, I or L, and no B, S, U or Z beside 8, 5, V and 2. */
-const ALPHABET = '23456789ACDEFGHJKMNPQRTVWXY';
+/** Nothing here passes for anything else: no 0, O, 1, I or L, and no B, G, S, U or Z beside 8, 6, 5, V and 2. */
+const ALPHABET = '23456789ACDEFHJKMNPQRTVWXY';
 const CODE_LENGTH = 8;
 
 const CODE_AMONG_WORDS = new RegExp(`\\b[${ALPHABET}]{4}-?[${ALPHABET}]{4}\\b`, 'g');

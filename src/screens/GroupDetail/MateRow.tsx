@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { radius, space } from '../../../libs/common/metrics';
+import { radius, space, TOUCH_TARGET } from '../../../libs/common/metrics';
 import { themedStyles, useTheme } from '../../../libs/common/theme';
 import {
   AppText,
@@ -68,8 +68,13 @@ export function MateRow({ mate, own, owner, onRemove }: Props) {
           onPress={() => navigate('Profile', { uid, displayName })}
         />
       </Column>
+      {own && owner && (
+        <View style={styles.end}>
+          <Icon name="crown-outline" size={24} tone="muted" />
+        </View>
+      )}
       {onRemove && (
-        <View style={styles.remove}>
+        <View style={styles.end}>
           <IconButton
             icon="account-minus-outline"
             tone="muted"
@@ -92,5 +97,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.card,
   },
-  remove: { marginStart: -space.sm, marginEnd: space.xs },
+  end: { width: TOUCH_TARGET, alignItems: 'center', marginStart: -space.sm, marginEnd: space.xs },
 }));
