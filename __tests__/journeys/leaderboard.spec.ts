@@ -40,7 +40,7 @@ test('acceptance 9: a free member sees 3 rows and their own rank, offline too, u
     await expect(app.button('Rank 1, Miriam Adler, 9,000 days')).toBeVisible();
     await expect(app.button(/^Rank 2, .*, 8,000 days/)).toHaveCount(2);
     await expect(rows(app)).toHaveCount(3);
-    await expect(ownPlace(app)).toHaveAccessibleName(/Rank 1[2-9]\d, 2 days, Only you see this/);
+    await expect(ownPlace(app)).toHaveAccessibleName(/Rank 1[2-9]\d, 2 days, Not\slisted/);
   };
   await expectFreeView();
   await app.inspect('leaderboard-free');
@@ -72,9 +72,12 @@ test('a premium member pages through a live board with their row pinned, until P
   server,
 }) => {
   const premiumUntil = Date.now() + HOUR_MS;
-  await app.signIn(await server.member({ premiumUntil, prayedDaysAgo: [1] }));
+  await app.signIn(
+    await server.member({ premiumUntil, prayedDaysAgo: [1], blockedIds: [board.refs[4].id] }),
+  );
   await openBoard(app, 'All-time');
   await expect(app.button(/^Rank 4, Pilgrim 4/)).toBeVisible();
+  await expect(app.button('Rank 5, Someone you blocked, 6,995 days')).toBeVisible();
   await board.refs.at(-1).update({ allTime: 9500 });
   await expect(app.button('Rank 1, Pilgrim 120, 9,500 days')).toBeInViewport();
   await app.inspect('leaderboard-premium');
@@ -100,16 +103,20 @@ test('a premium member is on Today only after opting in and praying, and leaves 
   const entry = () => server.read(`leaderboard/${member.uid}`);
   await app.signIn(member);
   await openBoard(app, 'Today');
+  await app.tap('Who sees your place');
   await app.toggle(SWITCH);
+  await app.inspect('leaderboard-choice');
+  await app.tap('Close');
   await expect.poll(entry).toMatchObject({ today: 0 });
   await expect(ownPlace(app)).toHaveAccessibleName('Your place, Pray today to take your place');
-  await app.inspect('leaderboard-today');
 
   await server.writeHold(member.uid);
   const ownRow = app.button(/^Rank \d+, Ana, 3 days, You$/);
   await expect(ownRow).toBeVisible();
   await app.inspect('leaderboard-listed');
+  await app.tap('Who sees your place');
   await app.toggle(SWITCH);
+  await app.tap('Close');
   await expect(ownRow).toBeHidden();
-  await expect(ownPlace(app)).toHaveAccessibleName(/3 days, Only you see this/);
+  await expect(ownPlace(app)).toHaveAccessibleName(/3 days, Not\slisted/);
 });

@@ -24,11 +24,16 @@ test('the top of a board gives the same rank as the whole, or none', () => {
     fc.property(boards, fc.nat(10), fc.nat(9), (board, depth, score) => {
       const top = board.slice(0, depth);
       const rank = countedRank(board, score);
-      expect(rankWithin(top, 'me', score)).toBe(rank <= top.length ? rank : null);
+      expect(rankWithin(top, 'me', score, null)).toBe(rank <= top.length ? rank : null);
     }),
   );
 });
 
 test('a member is never ranked behind their own entry', () => {
-  expect(rankWithin(boardOf([7, 6]), 'u0', 6)).toBe(1);
+  expect(rankWithin(boardOf([7, 6]), 'u0', 6, null)).toBe(1);
+});
+
+test('a counted rank stands below the rows, until more of them pass it', () => {
+  expect(rankWithin(boardOf([9, 8, 7]), 'me', 1, 40)).toBe(40);
+  expect(rankWithin(boardOf([9, 8, 7]), 'me', 1, 3)).toBe(4);
 });

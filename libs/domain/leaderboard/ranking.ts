@@ -46,9 +46,11 @@ export function ranked(rows: BoardRow[]): RankedRow[] {
   });
 }
 
-/** A member's rank from the top of a board alone, or null if the rows end above their score. */
-export function rankWithin(rows: BoardRow[], uid: string, score: number) {
-  return rows.some(row => row.score <= score)
-    ? 1 + rows.filter(row => row.score > score && row.uid !== uid).length
-    : null;
+/**
+ * A member's rank from the top of a board. Where the rows end above their score, it is the one
+ * that the server last `counted`, but never higher than those rows allow.
+ */
+export function rankWithin(rows: BoardRow[], uid: string, score: number, counted: number | null) {
+  const best = 1 + rows.filter(row => row.score > score && row.uid !== uid).length;
+  return rows.some(row => row.score <= score) ? best : counted && Math.max(counted, best);
 }

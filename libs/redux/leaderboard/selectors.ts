@@ -23,7 +23,7 @@ export const selectSettledScores = createSelector(
   scoresOf,
 );
 
-/** The score is the phone's own. The rank is live where the rows reach it, and else as the server last counted. */
+/** The score is the phone's own, so a rank that was counted for another score is set aside. */
 export const selectOwnPlace = createSelector(
   [
     selectRows,
@@ -33,8 +33,7 @@ export const selectOwnPlace = createSelector(
     (_state: RootState, _board: Board, ownUid: string) => ownUid,
   ],
   (rows = [], counted, score, board, ownUid): Place => {
-    const rank =
-      rankWithin(rows, ownUid, score) ?? (counted?.score === score ? counted.rank : null);
+    const rank = rankWithin(rows, ownUid, score, counted?.score === score ? counted.rank : null);
     return { score, rank: earnsRank(board, score) ? rank : null };
   },
 );

@@ -18,12 +18,11 @@ import { ListedMember } from './ListedMember';
 interface Props {
   board: Board;
   live: LoadState;
-  header?: ReactNode;
   footer: ReactNode;
   onEndReached?(): void;
 }
 
-export function BoardList({ board, live, header, footer, onEndReached }: Props) {
+export function BoardList({ board, live, footer, onEndReached }: Props) {
   const { t } = useTranslation();
   const rows = useAppSelector(state => selectRows(state, board));
   return (
@@ -34,8 +33,7 @@ export function BoardList({ board, live, header, footer, onEndReached }: Props) 
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       ListHeaderComponent={
-        <Column gap="md" style={styles.header}>
-          {header}
+        <Column gap="md">
           <Loadable state={live} saved={rows !== undefined} skeleton={<SkeletonCard lines={6} />}>
             {rows?.length === 0 && (
               <PromptCard
@@ -57,6 +55,5 @@ export function BoardList({ board, live, header, footer, onEndReached }: Props) 
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: space.xs },
   footer: { paddingTop: space.lg },
 });

@@ -1,16 +1,13 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../../libs/common/metrics';
-import { RowGroup, SkeletonCard } from '../../../libs/components';
+import { SkeletonCard } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { useLive } from '../../../libs/core/useLive';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
 import { selectRows } from '../../../libs/redux/leaderboard/selectors';
 import { FIRST_PAGE } from '../../../libs/redux/leaderboard/slices';
 import { watchFullBoard } from '../../../libs/redux/leaderboard/watchBoard';
-import { LeaderboardSwitch } from '../Settings/LeaderboardSwitch';
 import { BoardList } from './BoardList';
-import { OwnPlace } from './OwnPlace';
+import { PinnedPlace } from './PinnedPlace';
 import { useStandings } from './useStandings';
 
 /**
@@ -28,21 +25,10 @@ export function FullBoard({ board }: { board: Board }) {
       <BoardList
         board={board}
         live={live}
-        header={
-          <RowGroup>
-            <LeaderboardSwitch />
-          </RowGroup>
-        }
         footer={loadingMore && <SkeletonCard lines={1} />}
         onEndReached={() => loaded >= depth && setDepth(loaded * 2)}
       />
-      <View style={styles.pinned}>
-        <OwnPlace board={board} />
-      </View>
+      <PinnedPlace board={board} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-});

@@ -11,14 +11,14 @@ export function OwnPlace({ board }: { board: Board }) {
   const { t } = useTranslation();
   const { uid } = useSession().account;
   const { displayName, publicOnLeaderboard } = useAppSelector(selectMember);
-  // The server's word, not an unsent choice: "only you" has to be true when it is said.
+  // The server's word, not an unsent choice: "Not listed" has to be true when it is said.
   const listed = useAppSelector(selectIsPremium) && publicOnLeaderboard;
   const { score, rank } = useAppSelector(state => selectOwnPlace(state, board, uid));
   const title = t('leaderboard.own.title');
   const details = earnsRank(board, score)
     ? [
         t(`leaderboard.${board}.score`, { count: score }),
-        ...(listed ? [] : [t('leaderboard.own.private')]),
+        ...(listed ? [] : [t('leaderboard.own.unlisted')]),
       ]
     : [t('leaderboard.own.notYet')];
   const spokenRank = rank === null ? [] : [t('leaderboard.rankSpoken', { rank })];
