@@ -84,9 +84,10 @@ service cloud.firestore {
       allow get: if isMember();
       allow list: if isMember() && request.query.limit <= 20;
       allow create, update: if isMe(uid)
-        && incoming().keys().hasOnly(['displayName', 'nameLower'])
+        && incoming().keys().hasOnly(['displayName', 'nameLower', 'lastNameLower'])
         && incoming().displayName == getAfter(userPath(uid)).data.displayName
-        && isText(incoming().nameLower, 0, 600);
+        && isText(incoming().nameLower, 0, 600)
+        && isText(incoming().get('lastNameLower', ''), 0, 600);
     }
 
     match /prayerLogs/{id} {

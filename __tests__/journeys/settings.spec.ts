@@ -38,6 +38,7 @@ test('name, tradition, zone and privacy apply at once, offline too, and reach th
   expect(await server.read(`profiles/${member.uid}`)).toEqual({
     displayName: 'Élodie Marchand',
     nameLower: 'elodie marchand',
+    lastNameLower: 'marchand',
   });
 });
 

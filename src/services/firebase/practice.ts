@@ -1,8 +1,8 @@
 import { doc, serverTimestamp, setDoc, Timestamp, writeBatch } from 'firebase/firestore';
+import { listingOf } from '../../../libs/domain/community/nameSearch';
 import { EMPTY_HISTORY, type History } from '../../../libs/domain/history';
 import { MEMBER_DEFAULTS, memberFromStored } from '../../../libs/domain/member';
 import { prayerLogId, type PrayerLog } from '../../../libs/domain/prayerLog';
-import { foldText } from '../../../libs/domain/text';
 import { isRefusal, unreachable } from '../../../libs/ports/errors';
 import type { PracticeBackend } from '../../../libs/ports/practice';
 import type { Connection } from './connection';
@@ -16,7 +16,7 @@ export function practiceBackend({ db, uid }: Connection): PracticeBackend {
     const batch = writeBatch(db);
     return displayName === undefined
       ? batch
-      : batch.set(doc(db, 'profiles', uid), { displayName, nameLower: foldText(displayName) });
+      : batch.set(doc(db, 'profiles', uid), listingOf(displayName));
   }
 
   return {
