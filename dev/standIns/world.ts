@@ -17,6 +17,7 @@ const zone = control<string>(
   ['own', 'Pacific/Honolulu', 'Europe/London', 'Pacific/Auckland'],
   true,
 );
+const hours = control('hours', 'Clock style', ['own', '24-hour']);
 export const network = control('network', 'Network', ['online', 'offline']);
 
 let shiftMs = 0;
@@ -31,6 +32,7 @@ export const clock: Clock = {
   ...basics.clock,
   now: () => Date.now() + shiftMs,
   timeZone: () => (isTimeZone(zone.get()) ? zone.get() : basics.clock.timeZone()),
+  uses24Hours: () => hours.get() === '24-hour' || basics.clock.uses24Hours(),
 };
 
 /** True while the control is at its first option. */
