@@ -4,6 +4,7 @@ import type { PhotoRef } from '../../domain/journal/photo';
 import type { Reflection } from '../../domain/journal/reflection';
 import { revised } from '../../domain/journal/revisions';
 import type { LocalDate } from '../../domain/localDate';
+import { selectNotice } from '../noticesSlice';
 import { selectToday } from '../practice/member';
 import type { Thunk } from '../store';
 import { draftsDiscarded, draftStarted, draftsUnshared } from './draftsSlice';
@@ -42,16 +43,23 @@ export const editOf =
       draft => draft.reflectionId === reflection.id && !draft.returned,
     ) ?? dispatch(draftStarted(draftOf(newId(), reflection))).payload;
 
-/** Drops the drafts that are empty, unchanged or saved. Call it only when no editor is open. */
-export const tidyDrafts =
-  (): Thunk<Promise<void>> =>
+/** A saved draft leaves the disk only once the outbox has its words there. */
+const discardWhenSafe =
+  (drafts: Draft[]): Thunk<Promise<void>> =>
   async (dispatch, getState, { saveNow }) => {
-    const kept = selectDrafts(getState());
-    const spent = selectEveryDraft(getState()).filter(draft => !kept.includes(draft));
-    // A saved draft leaves the disk only once the outbox has its words there.
     await saveNow();
-    dispatch(draftsDiscarded(spent));
+    if (selectNotice(getState())?.text !== 'common.storageFailed') {
+      dispatch(draftsDiscarded(drafts));
+      await saveNow();
+    }
   };
+
+/** Drops the drafts that are empty, unchanged or saved. Call it only when no editor is open. */
+export const tidyDrafts = (): Thunk<Promise<void>> => (dispatch, getState) => {
+  const kept = selectDrafts(getState());
+  const spent = selectEveryDraft(getState()).filter(draft => !kept.includes(draft));
+  return dispatch(discardWhenSafe(spent));
+};
 
 /** Queues `reflection` as the version after the one that its revisions name. */
 const queue =
@@ -71,7 +79,7 @@ const queue =
 /** It shows as saved before this returns; the promise is for it reaching the disk. */
 export const saveDraft =
   (draft: Draft): Thunk<Promise<void>> =>
-  async (dispatch, getState, { services, saveNow }) => {
+  (dispatch, getState, { services }) => {
     const saved = selectReflection(getState(), draft.reflectionId);
     const today = selectToday(getState());
     // A draft begun under a wrong clock would otherwise be refused again and again.
@@ -87,10 +95,7 @@ export const saveDraft =
         createdAt: saved?.createdAt ?? services.clock.now(),
       }),
     );
-    // The draft leaves the disk only once the outbox has its words there.
-    await saveNow();
-    dispatch(draftsDiscarded([draft]));
-    await saveNow();
+    return dispatch(discardWhenSafe([draft]));
   };
 
 export const unshare =
