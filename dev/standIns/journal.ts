@@ -22,6 +22,7 @@ async function read(uid: string, key: string) {
 export const journalStandIns: JournalDevice = {
   camera: {
     requestAccess: async () => answer.get(),
+    hasAccess: async () => answer.get() === 'granted',
     openSettings: async () => record('openSettings', 'camera'),
   },
   Viewfinder: DrawnViewfinder,

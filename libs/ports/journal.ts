@@ -48,6 +48,7 @@ export interface UnsentPhotos {
 export interface JournalDevice {
   camera: {
     requestAccess(): Promise<CameraAccess>;
+    hasAccess(): Promise<boolean>;
     openSettings(): Promise<void>;
   };
   Viewfinder: ComponentType<ViewfinderProps>;

@@ -20,12 +20,12 @@ export function CameraScreen({ route }: StaticScreenProps<{ draftId: string }>) 
     camera.requestAccess().then(setAccess, () => setAccess('unavailable'));
   }, [camera]);
   useEffect(ask, [ask]);
-  // Coming back from Settings. A blocked request shows no prompt, so it is safe to repeat.
+  // Coming back from Settings. It only checks: on Android a request itself pauses and resumes the app.
   useEffect(() => {
-    if (onScreen && access === 'blocked') {
-      ask();
+    if (onScreen && (access === 'blocked' || access === 'denied')) {
+      camera.hasAccess().then(allowed => allowed && setAccess('granted'));
     }
-  }, [onScreen, access, ask]);
+  }, [onScreen, access, camera]);
 
   const close = () => navigation.isFocused() && navigation.goBack();
   const library = useAttachPhoto(draftId, pictures.pickFromLibrary, close);

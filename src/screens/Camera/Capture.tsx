@@ -39,9 +39,11 @@ export function Capture({ draftId, onTaken, onError }: Props) {
   return (
     <Screen fixed>
       <Column fill gap="lg" style={padding}>
-        <View accessible role="img" aria-label={t('journal.camera.preview')} style={styles.view}>
-          <Viewfinder ref={shutter} facing={facing} active={onScreen} onError={onError} />
-        </View>
+        <Column fill style={styles.stage}>
+          <View accessible role="img" aria-label={t('journal.camera.preview')} style={styles.view}>
+            <Viewfinder ref={shutter} facing={facing} active={onScreen} onError={onError} />
+          </View>
+        </Column>
         <InlineError message={take.error} />
         <Row>
           <Column fill />
@@ -72,7 +74,16 @@ export function Capture({ draftId, onTaken, onError }: Props) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  view: { flex: 1, borderRadius: radius.hero, backgroundColor: BLACK, overflow: 'hidden' },
+  stage: { justifyContent: 'center' },
+  view: {
+    width: '100%',
+    maxHeight: '100%',
+    aspectRatio: 3 / 4,
+    alignSelf: 'center',
+    borderRadius: radius.hero,
+    backgroundColor: BLACK,
+    overflow: 'hidden',
+  },
   shutter: {
     padding: space.xs,
     borderWidth: 3,

@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { PERMISSIONS, request } from 'react-native-permissions';
+import { check, PERMISSIONS, request } from 'react-native-permissions';
 import type { JournalDevice } from '../../../libs/ports/journal';
 import { PhoneViewfinder } from './PhoneViewfinder';
 import { discardTemporary, unsentPhotos } from './photoFiles';
@@ -13,6 +13,7 @@ export const journalDevice: JournalDevice = {
       const status = await request(CAMERA);
       return status === 'limited' ? 'granted' : status;
     },
+    hasAccess: async () => (await check(CAMERA)) === 'granted',
     openSettings: () => Linking.openSettings(),
   },
   Viewfinder: PhoneViewfinder,
