@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { radius } from '../../../libs/common/metrics';
 import type { Tone } from '../../../libs/common/palette';
-import { themedStyles } from '../../../libs/common/theme';
+import { themedStyles, useTheme } from '../../../libs/common/theme';
 import { AppText, Icon } from '../../../libs/components';
 import type { DayStatus } from '../../../libs/domain/history';
 
@@ -14,8 +14,19 @@ const TONES: Record<DayStatus, Tone> = {
   beforeJoining: 'muted',
 };
 
+export function WrittenDot({ tone }: { tone: Tone }) {
+  return <View style={[useStyles().dot, { backgroundColor: useTheme().colors[tone] }]} />;
+}
+
+interface Props {
+  status: DayStatus;
+  day?: string;
+  /** Whether the day has a reflection. */
+  written?: boolean;
+}
+
 /** Each status has its own shape: a filled disc, a feather, a broken ring, a whole ring, or nothing. */
-export function DayMark({ status, day }: { status: DayStatus; day?: string }) {
+export function DayMark({ status, day, written }: Props) {
   const styles = useStyles();
   return (
     <View style={[styles.mark, day ? styles.inGrid : styles.inLegend, styles[status]]}>
@@ -28,6 +39,11 @@ export function DayMark({ status, day }: { status: DayStatus; day?: string }) {
           {day}
         </AppText>
       ) : null}
+      {written && (
+        <View style={styles.underDay}>
+          <WrittenDot tone={status === 'prayed' ? 'onAccent' : 'accent'} />
+        </View>
+      )}
       {status === 'graced' && (
         <View style={!!day && styles.feather}>
           <Icon name="feather" size={14} tone="accent" />
@@ -39,8 +55,10 @@ export function DayMark({ status, day }: { status: DayStatus; day?: string }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   mark: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
-  inGrid: { width: 36, height: 36 },
+  inGrid: { width: 38, height: 38 },
   inLegend: { width: 20, height: 20 },
+  dot: { width: 5, height: 5, borderRadius: radius.round },
+  underDay: { position: 'absolute', top: '50%', marginTop: 9 },
   feather: {
     position: 'absolute',
     top: -4,

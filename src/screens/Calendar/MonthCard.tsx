@@ -9,8 +9,7 @@ import { datesOfMonth, monthOf, type Month } from '../../../libs/domain/localDat
 import { selectSummary } from '../../../libs/redux/journal/selectors';
 import { selectHistory } from '../../../libs/redux/practice/history';
 import { selectJoinedOn, selectToday } from '../../../libs/redux/practice/member';
-import { WrittenDot } from './DayCell';
-import { DayMark } from './DayMark';
+import { DayMark, WrittenDot } from './DayMark';
 import { GRID_MIN_WIDTH, MonthGrid } from './MonthGrid';
 import { MonthPicker } from './MonthPicker';
 
@@ -55,7 +54,7 @@ export function MonthCard() {
           </Row>
         ))}
         <Row gap="xs">
-          <WrittenDot />
+          <WrittenDot tone="accent" />
           <AppText variant="caption" tone="muted">
             {t('calendar.written')}
           </AppText>

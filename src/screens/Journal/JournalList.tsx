@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../libs/common/metrics';
 import {
+  Card,
   Column,
   IconButton,
   Loadable,
@@ -66,7 +67,7 @@ export function JournalList({ live }: { live: LoadState }) {
 
   return (
     <Screen fixed>
-      <View style={styles.search}>
+      <Card tile style={styles.search}>
         <TextField
           label={t('journal.list.search')}
           placeholder={t('journal.list.searchHint')}
@@ -87,7 +88,7 @@ export function JournalList({ live }: { live: LoadState }) {
             )
           }
         />
-      </View>
+      </Card>
       <FlashList
         ref={list}
         data={found}
@@ -117,5 +118,5 @@ export function JournalList({ live }: { live: LoadState }) {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
+  search: { marginHorizontal: space.lg, marginVertical: space.xs, padding: space.md },
 });

@@ -18,6 +18,7 @@ import { saveDraft } from '../../../libs/redux/journal/writing';
 import { RoomNote } from '../DayDetail/RoomNote';
 import { useLiveDay } from '../DayDetail/useLiveDay';
 import { Counter } from './Counter';
+import { HeaderSave } from './HeaderSave';
 import { NewerVersion } from './NewerVersion';
 import { PhotoField } from './PhotoField';
 import { useAttachPhoto } from './useAttachPhoto';
@@ -96,7 +97,10 @@ export function EditorForm({ draft }: { draft: Draft }) {
       {saved && !hasSeen(draft.basedOn, saved.revisions) ? (
         <NewerVersion draft={draft} saved={saved} disabled={library.busy} onSave={saveAs} />
       ) : (
-        <Button label={t('common.save')} disabled={library.busy} onPress={() => saveAs(draft)} />
+        <>
+          <Button label={t('common.save')} disabled={library.busy} onPress={() => saveAs(draft)} />
+          {!library.busy && <HeaderSave onPress={() => saveAs(draft)} />}
+        </>
       )}
       {isNewReflection(draft) && <RoomNote />}
     </>
