@@ -1,0 +1,283 @@
+import { giveReflections, samplePhoto } from '../../dev/sample/reflections';
+import { getPhotoUrl } from '../../libs/domain/journal/endpoints';
+import { DAY_MS } from '../../libs/domain/localDate';
+import { draftChanged } from '../../libs/redux/journal/draftsSlice';
+import { attachPhoto } from '../../libs/redux/journal/photos';
+import { loadOlder } from '../../libs/redux/journal/reading';
+import {
+  selectDraft,
+  selectDrafts,
+  selectJournalKnown,
+  selectListed,
+  selectRoomLeft,
+} from '../../libs/redux/journal/selectors';
+import {
+  draftFor,
+  editOf,
+  removeReflection,
+  saveDraft,
+  unshare,
+} from '../../libs/redux/journal/writing';
+import { selectNotice } from '../../libs/redux/noticesSlice';
+import { selectUnsentCount } from '../../libs/redux/outbox/outboxSlice';
+import { selectToday } from '../../libs/redux/practice/member';
+import { daily, ownedIn, savedTexts } from '../support/journal';
+import { eventually, testPhones } from '../support/phone';
+
+const world = testPhones();
+afterEach(() => jest.restoreAllMocks());
+
+async function writerOf(member) {
+  const files = new Map();
+  const clearCache = jest.fn(async () => {});
+  const phone = await world.phoneOf(member, {
+    pictures: { reencode: async () => samplePhoto().toString('base64'), clearCache },
+    unsentPhotos: {
+      write: async (uid, key, base64) => files.set(`${uid}/${key}`, base64),
+      read: async (uid, key) => files.get(`${uid}/${key}`) ?? null,
+      remove: async (uid, key) => files.delete(`${uid}/${key}`),
+    },
+  });
+  await eventually(() => expect(phone.select(selectJournalKnown)).toBe(true));
+
+  function type(text, reflection) {
+    const { id } = phone.dispatch(
+      reflection ? editOf(reflection) : draftFor(phone.select(selectToday)),
+    );
+    phone.dispatch(draftChanged({ id, text }));
+    return id;
+  }
+  const save = id => phone.dispatch(saveDraft(phone.select(state => selectDraft(state, id))));
+  return {
+    ...phone,
+    files,
+    clearCache,
+    type,
+    save,
+    write: (text, reflection) => save(type(text, reflection)),
+    async writeWithPhoto(text) {
+      const id = type(text);
+      await phone.dispatch(attachPhoto(id, 'picked'));
+      await save(id);
+    },
+    newest: () => phone.select(selectListed)[0],
+    draftTexts: () =>
+      phone
+        .select(selectDrafts)
+        .map(({ text }) => text)
+        .sort(),
+    allSent: () => eventually(() => expect(phone.select(selectUnsentCount)).toBe(0)),
+  };
+}
+
+async function memberWithPhone(sketches = [], sketch) {
+  const member = await world.member(sketch);
+  await giveReflections(world, member.uid, sketches);
+  return [member, await writerOf(member)];
+}
+
+/** Lets the next save reach the server, and holds its answer until `deliver` is called. */
+function holdNextAnswer() {
+  const realFetch = globalThis.fetch;
+  return new Promise(held => {
+    const spy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
+      const response = await realFetch(url, init);
+      if (String(init?.body).includes('saveReflection')) {
+        spy.mockRestore();
+        await new Promise(deliver => held({ deliver }));
+      }
+      return response;
+    });
+  });
+}
+
+async function expectPhotoStored(member) {
+  const [{ id, photoKey }] = await ownedIn(world, 'reflections', member);
+  const { url } = await world.call(member.uid, getPhotoUrl, { reflectionId: id, photoKey });
+  expect((await fetch(url)).status).toBe(200);
+}
+
+test('a save whose answer is lost counts once and arrives once, even as the thirtieth', async () => {
+  const [member, phone] = await memberWithPhone(daily(28));
+  for (const left of [1, 0]) {
+    const held = holdNextAnswer();
+    await phone.write('Once.');
+    await held;
+    await phone.restart();
+    expect(phone.select(selectRoomLeft)).toBe(left);
+    await phone.allSent();
+    expect(phone.select(selectRoomLeft)).toBe(left);
+  }
+  expect(await savedTexts(world, member)).toHaveLength(30);
+  expect([phone.draftTexts(), phone.select(selectNotice)]).toEqual([[], undefined]);
+});
+
+test.each([
+  ['edited', phone => phone.write('Edited.', phone.newest()), ['Edited.']],
+  ['deleted', phone => phone.dispatch(removeReflection(phone.newest())), []],
+])('a reflection can be %s while its save is in flight', async (_how, change, expected) => {
+  const [member, phone] = await memberWithPhone();
+  const held = holdNextAnswer();
+  await phone.writeWithPhoto('First.');
+  const { deliver } = await held;
+  await change(phone);
+  deliver();
+  await phone.allSent();
+  expect(await savedTexts(world, member)).toEqual(expected);
+  expect(phone.select(selectListed).map(({ text }) => text)).toEqual(expected);
+  expect(phone.select(selectNotice)).toBeUndefined();
+  await eventually(() => expect(phone.files.size).toBe(0));
+});
+
+test('refused saves for one date all return, beside a newer draft and with their photo', async () => {
+  const [member, phone] = await memberWithPhone(daily(27));
+  phone.setOnline(false);
+  await phone.writeWithPhoto('One.');
+  await phone.write('Two.');
+  phone.type('Unfinished');
+  await giveReflections(world, member.uid, daily(3));
+  phone.setOnline(true);
+  await phone.allSent();
+  await phone.restart();
+  await phone.allSent();
+  expect(phone.draftTexts()).toEqual(['One.', 'Two.', 'Unfinished']);
+  expect(phone.files.size).toBe(1);
+});
+
+describe('with two devices', () => {
+  async function editedOfflineWhile(changeOnTablet) {
+    const [member, phone] = await memberWithPhone([{ text: 'Original.' }]);
+    const tablet = await writerOf(member);
+    phone.setOnline(false);
+    await phone.write('From the phone.', phone.newest());
+    await changeOnTablet(tablet);
+    await tablet.allSent();
+    phone.setOnline(true);
+    await phone.allSent();
+    expect(phone.draftTexts()).toEqual(['From the phone.']);
+    return [member, phone];
+  }
+
+  test('neither edit overwrites the other', async () => {
+    const [, phone] = await editedOfflineWhile(tablet =>
+      tablet.write('From the tablet.', tablet.newest()),
+    );
+    await eventually(() => expect(phone.newest().text).toBe('From the tablet.'));
+  });
+
+  test('an edit of what the other deleted can be saved as a new reflection', async () => {
+    const [member, phone] = await editedOfflineWhile(tablet =>
+      tablet.dispatch(removeReflection(tablet.newest())),
+    );
+    await phone.save(phone.select(selectDrafts)[0].id);
+    await phone.allSent();
+    expect(await savedTexts(world, member)).toEqual(['From the phone.']);
+  });
+});
+
+test('finishing an edit begun before an unshare does not share again', async () => {
+  const [member, phone] = await memberWithPhone([{ shared: true }]);
+  const edit = phone.type('Just for me.', phone.newest());
+  await phone.dispatch(unshare(phone.newest()));
+  await phone.allSent();
+  await phone.save(edit);
+  await phone.allSent();
+  expect(await ownedIn(world, 'reflections', member)).toMatchObject([
+    { text: 'Just for me.', shared: false },
+  ]);
+});
+
+test('words written under a wrong clock return, and save once it is right', async () => {
+  const [member, phone] = await memberWithPhone();
+  phone.setClock(Date.now() + 5 * DAY_MS);
+  phone.resume();
+  await phone.write('Ahead of time.');
+  await phone.allSent();
+  phone.setClock(Date.now());
+  phone.resume();
+  await phone.save(phone.select(selectDrafts)[0].id);
+  await phone.allSent();
+  expect(await savedTexts(world, member)).toEqual(['Ahead of time.']);
+});
+
+test('sign-out clears what was cached, and keeps drafts and unsent photos for their owner alone', async () => {
+  const [member, phone] = await memberWithPhone([{ text: 'Cached words.' }]);
+  await phone.dispatch(attachPhoto(phone.type('Draft words.', phone.newest()), 'picked'));
+  await phone.signOut();
+  expect(phone.clearCache).toHaveBeenCalled();
+  expect([...phone.disk.values()].join()).not.toContain('Cached words.');
+
+  await phone.signIn(await world.member());
+  expect([phone.draftTexts(), phone.select(selectListed)]).toEqual([[], []]);
+  await phone.signOut();
+  await phone.signIn(member);
+  await phone.save(phone.select(selectDrafts)[0].id);
+  await phone.allSent();
+  await expectPhotoStored(member);
+});
+
+test('a launch that cannot read its storage costs no draft and no photo', async () => {
+  const [, phone] = await memberWithPhone();
+  await phone.dispatch(attachPhoto(phone.type('Unread.'), 'picked'));
+  phone.interceptStorage(async (operation, key) => {
+    if (operation === 'read' && key?.startsWith('kept:')) {
+      throw new Error('Storage is locked');
+    }
+  });
+  await phone.restart();
+  await phone.write('Meanwhile.');
+  phone.interceptStorage();
+  await phone.restart();
+  expect([phone.draftTexts(), phone.files.size]).toEqual([['Unread.'], 1]);
+});
+
+test('on a full disk the draft stays until its save is safe', async () => {
+  const [, phone] = await memberWithPhone();
+  phone.setOnline(false);
+  const id = phone.type('No room.');
+  await eventually(() => expect([...phone.disk.values()].join()).toContain('No room.'));
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  phone.interceptStorage(async (_operation, _key, value) => {
+    if (value) {
+      throw new Error('The disk is full');
+    }
+  });
+  await phone.save(id);
+  await phone.kill();
+  phone.interceptStorage();
+  await phone.launch();
+  expect(phone.draftTexts()).toEqual(['No room.']);
+});
+
+test('a photo whose file has vanished is reported, and its words arrive', async () => {
+  const [member, phone] = await memberWithPhone();
+  phone.setOnline(false);
+  await phone.writeWithPhoto('Still here.');
+  phone.files.clear();
+  phone.setOnline(true);
+  await phone.allSent();
+  expect(phone.select(selectNotice).text).toBe('journal.notices.photoRefused');
+  expect(await ownedIn(world, 'reflections', member)).toMatchObject([
+    { text: 'Still here.', photoKey: null },
+  ]);
+});
+
+test('paging misses and repeats nothing, through ties and a save between pages', async () => {
+  const sameMoment = Array(70).fill({ daysAgo: 1 });
+  const [member, phone] = await memberWithPhone(sameMoment, { premium: true });
+  await phone.dispatch(loadOlder(1));
+  await phone.write('Between pages.');
+  await phone.allSent();
+  await phone.dispatch(loadOlder(5));
+  expect(
+    phone
+      .select(selectListed)
+      .map(({ text }) => text)
+      .sort(),
+  ).toEqual(await savedTexts(world, member));
+
+  phone.setOnline(false);
+  await phone.restart();
+  expect(phone.select(selectListed)).toHaveLength(30);
+  expect(phone.newest().text).toBe('Between pages.');
+});

@@ -1,0 +1,99 @@
+import fc from 'fast-check';
+import { addDays } from '../localDate';
+import { EMPTY_LISTING, firstPageOf, PAGE_SIZE, withPage, withReflection } from './listing';
+import { keptSize } from './photo';
+import { newestFirst } from './reflection';
+import { hasSeen, MAX_REVISIONS, revised } from './revisions';
+import { excerptOf, matches, searchTerms } from './search';
+import { EMPTY_SUMMARY, isWrittenOn, summaryAfter } from './summary';
+
+const DATES = Array.from({ length: 70 }, (_, days) => addDays('2027-12-15', days));
+const anyDate = fc.constantFrom(...DATES);
+
+test('the summary marks exactly the days that were last left written on', () => {
+  fc.assert(
+    fc.property(fc.array(fc.tuple(anyDate, fc.boolean()), { size: 'medium' }), changes => {
+      const summary = changes.reduce(
+        (built, [date, written]) => summaryAfter(built, { date, written, gained: 0 }),
+        EMPTY_SUMMARY,
+      );
+      const expected = DATES.filter(date => new Map(changes).get(date));
+      expect(DATES.filter(date => isWrittenOn(summary, date))).toEqual(expected);
+      expect(Object.values(summary.months)).not.toContain(0);
+    }),
+  );
+});
+
+test('through any saves and deletes, the kept page is the start of the journal with no gap', () => {
+  const anyId = fc.nat(60).map(String);
+  const anyReflection = fc.record({ id: anyId, localDate: anyDate, createdAt: fc.nat(2) });
+  const anyJournal = fc.uniqueArray(anyReflection, {
+    selector: ({ id }) => id,
+    maxLength: 45,
+    size: 'max',
+  });
+  const anyChanges = fc.array(fc.tuple(anyReflection, fc.boolean()), { size: 'medium' });
+  fc.assert(
+    fc.property(anyJournal, anyChanges, (start, changes) => {
+      let journal = [...start].sort(newestFirst);
+      let listing = withPage(EMPTY_LISTING, journal.slice(0, PAGE_SIZE), journal.length);
+      for (const [reflection, deleted] of changes) {
+        const others = journal.filter(({ id }) => id !== reflection.id);
+        journal = deleted ? others : [...others, reflection].sort(newestFirst);
+        listing = firstPageOf(withReflection(listing, reflection.id, deleted ? null : reflection));
+      }
+      const length = listing.complete ? journal.length : listing.reflections.length;
+      expect(listing.reflections).toEqual(journal.slice(0, length));
+    }),
+  );
+});
+
+test('two edits of one version never pass for each other, however long the history', () => {
+  const after = (base, name, count) =>
+    Array.from({ length: count }, (_, index) => `${name}${index}`).reduce(revised, base);
+  const anyCount = fc.integer({ min: 1, max: 2 * MAX_REVISIONS });
+  fc.assert(
+    fc.property(anyCount, anyCount, anyCount, (shared, onPhone, onTablet) => {
+      const base = after([], 'shared', shared);
+      const [phone, tablet] = [after(base, 'phone', onPhone), after(base, 'tablet', onTablet)];
+      expect([hasSeen(phone, tablet), hasSeen(base, phone)]).toEqual([false, false]);
+      expect(hasSeen(phone, base)).toBe(onPhone < MAX_REVISIONS);
+    }),
+  );
+});
+
+test('a picture is fitted within 1,600 pixels, in proportion and never enlarged', () => {
+  const anySide = fc.integer({ min: 1, max: 20_000 });
+  fc.assert(
+    fc.property(anySide, anySide, (width, height) => {
+      const kept = keptSize({ width, height });
+      const longest = Math.max(kept.width, kept.height);
+      const shortest = Math.min(kept.width, kept.height);
+      expect(longest).toBe(Math.min(1_600, Math.max(width, height)));
+      expect(shortest).toBeGreaterThan(0);
+      const exact = (longest * Math.min(width, height)) / Math.max(width, height);
+      expect(Math.abs(shortest - exact)).toBeLessThan(1);
+    }),
+  );
+});
+
+describe('search', () => {
+  test.each([
+    ['Tea at the CAFÉ with Zoë', 'zoe cafe', true],
+    ['Tea at the cafe', 'Café', true],
+    ['שָׁלוֹם', 'שלום', true],
+    ['I didn’t expect it', "didn't", true],
+    ['Tea at the café', 'tea cake', false],
+    ['Tea at the café', '.*', false],
+  ])('%s has %s: %s', (text, query, expected) => {
+    expect(matches({ text }, searchTerms(query))).toBe(expected);
+  });
+
+  test.each(['Über die Brücke. ', '감사합니다', '🙏'])(
+    'shows a match that lies deep in %s',
+    filler => {
+      const excerpt = excerptOf({ text: `${filler.repeat(200)} Zoë came.` }, ['zoe']);
+      expect(excerpt).toMatch(/^….{0,32}Zoë came\.$/u);
+    },
+  );
+});
