@@ -7,7 +7,7 @@ import { followLane } from './follows';
 import { selectPost } from './posts';
 
 /** A write's timestamp is taken just before it commits, so two can become visible out of order. */
-const OVERLAP_MS = 5_000;
+export const OVERLAP_MS = 5_000;
 
 export const selectFeedKnown = (state: RootState) => state.feed.known !== null;
 

@@ -71,7 +71,7 @@ export const feedSlice = createSlice({
       })
       .addCase(postLost, (state, { payload }) => dropPosts(state, post => post.shareId === payload))
       .addCase(followReceived, (state, { payload: { uid, status } }) => {
-        if (status !== 'accepted') {
+        if (status === 'none') {
           dropPosts(state, post => post.authorId === uid);
         }
       }),

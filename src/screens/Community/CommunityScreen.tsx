@@ -27,15 +27,12 @@ export function CommunityScreen() {
   const posts = useAppSelector(reachable ? selectFeed : selectFeedAtHand, shallowEqual);
   const known = useAppSelector(selectFeedKnown);
   const cursor = useAppSelector(selectFeedCursor);
+  const empty = useAppSelector(selectFeed).length === 0 && !cursor;
   return (
     <PostList
       posts={posts}
       live={live}
-      footer={
-        cursor
-          ? reachable && <OlderPosts after={cursor} />
-          : reachable && posts.length > 0 && <CaughtUp />
-      }
+      footer={reachable && !empty && (cursor ? <OlderPosts after={cursor} /> : <CaughtUp />)}
     >
       <PageTitle title={t('common.tabs.Community')} subtitle={t('community.subtitle')}>
         <ActivityBell />
@@ -48,7 +45,7 @@ export function CommunityScreen() {
       </PageTitle>
       <ActionStrip />
       <Loadable state={live} saved={known}>
-        {posts.length === 0 && !cursor && (
+        {empty && (
           <PromptCard
             icon="account-heart-outline"
             title={t('community.feed.emptyTitle')}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -7,48 +7,35 @@ import {
   Avatar,
   Card,
   Column,
+  Flame,
   IconButton,
   Row,
   SkeletonCard,
   Touchable,
 } from '../../../libs/components';
-import { useAppDispatch, useAppSelector, useSession } from '../../../libs/core/store';
-import { useOnScreen } from '../../../libs/core/useOnScreen';
+import { useSession } from '../../../libs/core/store';
 import type { Post, PostKey } from '../../../libs/domain/community/post';
-import { selectPost, watchPost } from '../../../libs/redux/community/posts';
-import { selectRefreshCount } from '../../../libs/redux/statusSlice';
 import { EncourageButton } from './EncourageButton';
-import { PostBody } from './PostBody';
+import { SharedText } from './SharedText';
 import { useAgo } from './useAgo';
-
-/** A post is listened to only while the list has a card for it. */
-function useLivePost({ postId, shareId }: PostKey) {
-  const dispatch = useAppDispatch();
-  const onScreen = useOnScreen();
-  const refreshCount = useAppSelector(selectRefreshCount);
-  useEffect(
-    () => (onScreen ? dispatch(watchPost({ postId, shareId })) : undefined),
-    [dispatch, postId, shareId, onScreen, refreshCount],
-  );
-  return useAppSelector(state => selectPost(state, shareId));
-}
+import { useLivePost } from './useLivePost';
 
 interface Props extends PostKey {
+  lookedAt: boolean;
   onReport(post: Post): void;
 }
 
-export const PostCard = memo(({ onReport, ...key }: Props) => {
+export const PostCard = memo(({ lookedAt, onReport, ...key }: Props) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { uid } = useSession().account;
   const agoOf = useAgo();
-  const post = useLivePost(key);
+  const post = useLivePost(key, lookedAt);
   if (!post) {
-    return <SkeletonCard lines={6} />;
+    return <SkeletonCard lines={4} />;
   }
-  const { userId, authorName: name, type } = post;
-  const ago = agoOf(post.createdAt, type === 'prayed');
-  const meta = type === 'prayed' ? ago : t('community.post.reflectionMeta', { ago });
+  const { userId, authorName: name, type, text, streak } = post;
+  const meta = t(`community.post.meta.${type}`, { ago: agoOf(post.createdAt, type === 'prayed') });
   return (
     <Card role="article" aria-label={t(`community.post.label.${type}`, { name })}>
       <Row>
@@ -78,8 +65,14 @@ export const PostCard = memo(({ onReport, ...key }: Props) => {
           />
         )}
       </Row>
-      <PostBody post={post} />
-      <Row>
+      {text !== null && <SharedText shareId={post.shareId} text={text} />}
+      <Row wrap style={styles.foot}>
+        {streak !== null && (
+          <Row gap="xs" style={styles.streak}>
+            <Flame size={26} />
+            <AppText variant="row">{t('community.post.streak', { count: streak })}</AppText>
+          </Row>
+        )}
         <EncourageButton post={post} />
       </Row>
     </Card>
@@ -91,4 +84,6 @@ const styles = StyleSheet.create({
   // Keeps a right-to-left name beside its avatar.
   byline: { alignItems: 'flex-start' },
   name: { maxWidth: '100%' },
+  foot: { justifyContent: 'flex-end' },
+  streak: { flexGrow: 1, flexShrink: 1 },
 });

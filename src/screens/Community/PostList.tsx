@@ -8,6 +8,10 @@ import type { Post, PostKey } from '../../../libs/domain/community/post';
 import { PostCard } from './PostCard';
 import { ReportSheet } from './ReportSheet';
 
+const A_LOOK = { minimumViewTime: 1_000, itemVisiblePercentThreshold: 1 };
+/** How far beyond the screen posts are read ahead, in points. */
+const READ_AHEAD = 250;
+
 interface Props extends PropsWithChildren {
   posts: PostKey[];
   live: LoadState;
@@ -20,6 +24,7 @@ export function PostList({ posts, live, footer, children }: Props) {
   const { colors } = useTheme();
   const padding = usePagePadding();
   const [reported, setReported] = useState<Post | null>(null);
+  const [rowsLookedAt, setRowsLookedAt] = useState<(number | null)[]>([]);
   // The list holds its first visible row still. As a row, the header is not pushed away by a new post.
   const rows = useMemo(() => ['header' as const, ...posts, 'footer' as const], [posts]);
   const ends = { header: children, footer };
@@ -29,15 +34,25 @@ export function PostList({ posts, live, footer, children }: Props) {
         data={rows}
         keyExtractor={row => (typeof row === 'string' ? row : row.shareId)}
         getItemType={row => (typeof row === 'string' ? row : 'post')}
-        renderItem={({ item: row }) => (
+        renderItem={({ item: row, index }) => (
           <Column gap="lg" style={styles.row}>
             {typeof row === 'string' ? (
               ends[row]
             ) : (
-              <PostCard postId={row.postId} shareId={row.shareId} onReport={setReported} />
+              <PostCard
+                postId={row.postId}
+                shareId={row.shareId}
+                lookedAt={rowsLookedAt.includes(index)}
+                onReport={setReported}
+              />
             )}
           </Column>
         )}
+        drawDistance={READ_AHEAD}
+        viewabilityConfig={A_LOOK}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setRowsLookedAt(viewableItems.map(row => row.index))
+        }
         contentContainerStyle={padding}
         refreshControl={
           <RefreshControl
