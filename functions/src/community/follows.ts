@@ -105,15 +105,17 @@ export async function endFollow(context: ServerContext, followerId: string, foll
   await recallBetween(context, followerId, followeeId);
 }
 
+/** To the other person, this looks like an unfollow and a removal. */
 export async function block(context: ServerContext, uid: string, otherId: string) {
   const { db } = context;
   await db.runTransaction(async transaction => {
-    const [member, other, outgoing, incoming, activity] = await Promise.all([
+    const [member, other, outgoing, incoming, own, theirs] = await Promise.all([
       readMember(db, uid, transaction),
       readMember(db, otherId, transaction),
       openFollow(context, transaction, uid, otherId),
       openFollow(context, transaction, otherId, uid),
       openActivity(db, transaction, uid),
+      openActivity(db, transaction, otherId),
     ]);
     if (!member || !other || uid === otherId) {
       throw refused('personNotFound');
@@ -128,7 +130,8 @@ export async function block(context: ServerContext, uid: string, otherId: string
     } else {
       incoming.dropRequest();
     }
-    activity.save(activity.entries.filter(entry => entry.actorId !== otherId));
+    own.save(own.entries.filter(entry => entry.actorId !== otherId));
+    theirs.save(theirs.entries.filter(({ id }) => id !== outgoing.id));
   });
   await Promise.all([recallBetween(context, uid, otherId), recallBetween(context, otherId, uid)]);
 }
