@@ -1,0 +1,191 @@
+import { randomUUID } from 'node:crypto';
+import { makeFollower } from '../../dev/sample/ties';
+import { searchPrefixOf } from '../../libs/domain/community/nameSearch';
+import { removeFollower, setBlocked, setFollowing } from '../../libs/domain/community/people';
+import {
+  selectEncourageCount,
+  selectEncouraged,
+  toggleEncouragement,
+} from '../../libs/redux/community/encourage';
+import { selectFeed, watchFeed } from '../../libs/redux/community/feed';
+import { selectFollowStatus, toggleFollow } from '../../libs/redux/community/follows';
+import { searchPeople } from '../../libs/redux/community/people';
+import { selectPost, watchPost } from '../../libs/redux/community/posts';
+import { selectNotice } from '../../libs/redux/noticesSlice';
+import { selectUnsentCount } from '../../libs/redux/outbox/outboxSlice';
+import { shareReflection } from '../support/community';
+import { eventually, testPhones } from '../support/phone';
+
+const world = testPhones();
+
+const openFeed = phone => phone.dispatch(watchFeed({ next() {} }));
+const postOn = (phone, { shareId }) => phone.select(state => selectPost(state, shareId));
+const diskOf = phone => [...phone.disk.values()].join();
+const allSent = phone => eventually(() => expect(phone.select(selectUnsentCount)).toBe(0));
+
+/** As when a post scrolls into view and out again. */
+async function glanceAt(phone, post, expected = expect.anything()) {
+  const stop = phone.dispatch(watchPost(post));
+  await eventually(() => expect(postOn(phone, post)).toEqual(expected));
+  stop();
+}
+
+async function followedPost() {
+  const [author, reader] = await Promise.all([world.member(), world.member()]);
+  await makeFollower(world, reader.uid, author.uid);
+  const post = await shareReflection(world, author, 'Between us.');
+  return { author, reader, post, phone: await world.phoneOf(reader) };
+}
+
+test.each([
+  ['unsharing', ({ post }) => post.edit({ shared: false })],
+  ['deleting', ({ post }) => post.remove()],
+  [
+    'unfollowing',
+    ({ author, reader }) =>
+      world.call(reader.uid, setFollowing, { uid: author.uid, following: false }),
+  ],
+  ['removal', ({ author, reader }) => world.call(author.uid, removeFollower, { uid: reader.uid })],
+  [
+    'a block',
+    ({ author, reader }) => world.call(author.uid, setBlocked, { uid: reader.uid, blocked: true }),
+  ],
+])(
+  '%s takes a post off the phone without it being on screen, and denies the next read',
+  async (_what, revoke) => {
+    const scene = await followedPost();
+    const { phone, post } = scene;
+    const leaveFeed = openFeed(phone);
+    await eventually(() => expect(phone.select(selectFeed)).toHaveLength(1));
+    await glanceAt(phone, post);
+    await eventually(() => expect(diskOf(phone)).toContain('Between us.'));
+    leaveFeed();
+
+    await revoke(scene);
+    openFeed(phone);
+    await eventually(() => expect(diskOf(phone)).not.toContain('Between us.'));
+    expect(phone.select(selectFeed)).toEqual([]);
+    await glanceAt(phone, post, null);
+  },
+);
+
+test.each([
+  ['turning private', { isPrivate: false }, { isPrivate: true }],
+  ['leaving the group', { groupIds: ['choir'] }, { groupIds: [] }],
+])('%s ends the view from a profile, which was never saved', async (_what, before, after) => {
+  const [author, viewer] = await Promise.all([
+    world.member(before),
+    world.member({ groupIds: ['choir'] }),
+  ]);
+  const post = await shareReflection(world, author, 'Between us.');
+  const phone = await world.phoneOf(viewer);
+  await glanceAt(phone, post);
+  await world.db.doc(`users/${author.uid}`).update(after);
+  expect(diskOf(phone)).not.toContain('Between us.');
+  await glanceAt(phone, post, null);
+});
+
+test('an edit reaches a post that is on screen', async () => {
+  const { phone, post } = await followedPost();
+  phone.dispatch(watchPost(post));
+  await eventually(() => expect(postOn(phone, post).text).toBe('Between us.'));
+  await post.edit({ text: 'Between friends.' });
+  await eventually(() => expect(postOn(phone, post).text).toBe('Between friends.'));
+});
+
+test('Encourage shows at once, the last tap wins, and a second phone learns of it', async () => {
+  const { phone, post, reader } = await followedPost();
+  const shownOn = one =>
+    one.select(state => [
+      selectEncouraged(state, post.shareId),
+      selectEncourageCount(state, post.shareId),
+    ]);
+  phone.dispatch(watchPost(post));
+  await glanceAt(phone, post);
+  for (const expected of [
+    [true, 1],
+    [false, 0],
+    [true, 1],
+  ]) {
+    phone.dispatch(toggleEncouragement(post));
+    expect(shownOn(phone)).toEqual(expected);
+  }
+  const shownMeanwhile = new Set();
+  await eventually(() => {
+    shownMeanwhile.add(shownOn(phone).join());
+    expect(postOn(phone, post).encourageCount).toBe(1);
+    expect(phone.select(selectUnsentCount)).toBe(0);
+  });
+  expect([...shownMeanwhile]).toEqual(['true,1']);
+
+  const second = await world.phoneOf(reader);
+  openFeed(second);
+  await glanceAt(second, post);
+  await eventually(() => expect(shownOn(second)).toEqual([true, 1]));
+});
+
+test('Follow shows at once, the last tap wins, and a refusal rolls it back', async () => {
+  const [member, other] = await Promise.all([world.member(), world.member()]);
+  const phone = await world.phoneOf(member);
+  const status = uid => phone.select(state => selectFollowStatus(state, uid));
+  for (const expected of ['pending', 'none', 'pending', 'none']) {
+    phone.dispatch(toggleFollow(other.uid));
+    expect(status(other.uid)).toBe(expected);
+  }
+  phone.dispatch(toggleFollow('departed'));
+  expect(status('departed')).toBe('pending');
+
+  await allSent(phone);
+  expect(await world.read(`follows/${member.uid}_${other.uid}`)).toBeNull();
+  expect([status(other.uid), status('departed')]).toEqual(['none', 'none']);
+  expect(phone.select(selectNotice)).toMatchObject({ text: 'community.follow.refused' });
+});
+
+test('search finds either end of a name in any script, and tells only the name', async () => {
+  const tag = randomUUID().slice(0, 8);
+  const names = [`${tag}Élodie`, `Иван ${tag}`, `${tag}🙏`, `${tag}李 ${tag}明`];
+  const [seeker, ...others] = await Promise.all(
+    [tag, ...names].map(displayName => world.member({ displayName })),
+  );
+  const phone = await world.phoneOf(seeker);
+  const search = typed => phone.dispatch(searchPeople(searchPrefixOf(typed)));
+  expect((await search(tag.toUpperCase())).map(one => one.displayName).sort()).toEqual(
+    [...names].sort(),
+  );
+  await makeFollower(world, seeker.uid, others[0].uid);
+  expect(await search(`${tag}ELO`)).toEqual([
+    { uid: others[0].uid, displayName: names[0], status: 'accepted' },
+  ]);
+  expect(await search(`${tag}/nobody`)).toEqual([]);
+});
+
+test('sign-out detaches this phone’s push token, and leaves another phone’s alone', async () => {
+  const member = await world.member();
+  const tokenOnRecord = async () => (await world.read(`users/${member.uid}`)).pushToken;
+  async function phoneWithToken() {
+    const token = randomUUID();
+    let hear;
+    const push = {
+      register: async () => hear(token),
+      onToken(listener) {
+        hear = listener;
+        return () => {};
+      },
+      unregister: jest.fn(),
+    };
+    const phone = await world.phoneOf(member, { push });
+    await eventually(async () => expect(await tokenOnRecord()).toBe(token));
+    return { ...phone, push, token };
+  }
+  const older = await phoneWithToken();
+  const newer = await phoneWithToken();
+  await eventually(() =>
+    expect(older.select(state => state.practice.member.pushToken)).toBe(newer.token),
+  );
+
+  await older.signOut();
+  expect(await tokenOnRecord()).toBe(newer.token);
+  await newer.signOut();
+  expect(await tokenOnRecord()).toBeNull();
+  expect(newer.push.unregister).toHaveBeenCalled();
+});
