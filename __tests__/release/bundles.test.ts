@@ -1,0 +1,36 @@
+import { execFile } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { promisify } from 'node:util';
+
+const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
+
+describe.each(['ios', 'android'])('the %s release bundle', platform => {
+  const file = `build/${platform}.js`;
+
+  test('has the real adapters, and nothing from dev, tests, content or the server', () => {
+    const own = JSON.parse(readFileSync(`${file}.map`, 'utf8'))
+      .sources.filter(source => !source.includes('node_modules'))
+      .map(source => source.replace(process.cwd(), ''));
+    expect(own).toContain('/src/services/phone/index.ts');
+    expect(
+      own.filter(source =>
+        /^\/(dev|__tests__|bench|scripts|content|functions)\/|\.test\./.test(source),
+      ),
+    ).toEqual([]);
+    expect(
+      readFileSync(file, 'utf8').match(/demo-daywick|candlelight|example\.test|daywickDev/),
+    ).toBeNull();
+  });
+
+  test.concurrent('compiles for Hermes', async () => {
+    await promisify(execFile)(HERMESC, [
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-out',
+      `build/${platform}.hbc`,
+      file,
+    ]);
+    expect(readFileSync(`build/${platform}.hbc`).toString('hex', 0, 4)).toBe('c61fbc03');
+  });
+});
