@@ -1,20 +1,24 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { space } from '../../libs/common/metrics';
+import { radius, space } from '../../libs/common/metrics';
 import { themedStyles } from '../../libs/common/theme';
 import { AppText, Icon, Touchable } from '../../libs/components';
+import { useAppSelector } from '../../libs/core/store';
+import { selectUnreadActivity } from '../../libs/redux/community/activitySlice';
 import { TABS } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const unread = useAppSelector(selectUnreadActivity);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon }, index) => {
         const selected = index === state.index;
         const tone = selected ? 'accent' : 'muted';
         const label = t(`common.tabs.${name}`);
+        const marked = name === 'Community' && unread > 0;
         const open = () => {
           // A tab's stack hears this, and returns to its first screen on a second tap.
           navigation.emit({
@@ -29,11 +33,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={name}
             role="tab"
             aria-selected={selected}
-            label={label}
+            label={marked ? t('community.activity.unreadTab', { label }) : label}
             onPress={open}
             style={styles.tab}
           >
-            <Icon name={icon} size={26} tone={tone} />
+            <View>
+              <Icon name={icon} size={26} tone={tone} />
+              {marked && <View style={styles.mark} />}
+            </View>
             <AppText variant="tiny" tone={tone} numberOfLines={1} allowFontScaling={false}>
               {label}
             </AppText>
@@ -47,4 +54,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = themedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', backgroundColor: colors.card },
   tab: { flexGrow: 1, minWidth: 52, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  mark: {
+    position: 'absolute',
+    top: 0,
+    right: -6,
+    width: 9,
+    height: 9,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
 }));
