@@ -17,7 +17,7 @@ export async function targetProject(projectId: string | undefined) {
   const ports = portsFrom(process.env.DAYWICK_PORT);
   if (await isPortFree(ports.firestore)) {
     throw new SetupError(
-      `The emulators are not running (port ${ports.firestore}).\nStart them with "npm run dev", or name a real project with "-- --project ID".`,
+      `No project was named, and the emulators are not running (port ${ports.firestore}).\nStart them with "npm run dev", or name a real project with "-- --project ID".`,
     );
   }
   aimAtEmulators(ports);
