@@ -33,7 +33,7 @@ export function ExploreScreen() {
               {...badge}
               title={t(`common.explore.${name}.title`)}
               description={t(`common.explore.${name}.description`)}
-              onPress={() => navigation.navigate(name as never)}
+              onPress={() => navigation.navigate(name)}
             />
           ))}
         </RowGroup>
