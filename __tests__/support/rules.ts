@@ -16,13 +16,13 @@ export const userRecord = fields => ({
 });
 
 /** firestore.rules over a database of the test file's own. Call it once, at the top of a file. */
-export function testRules() {
+export function testRules(projectId = `demo-${randomUUID().slice(0, 8)}`) {
   let environment;
   const clients = new Map();
   setLogLevel('silent');
   beforeAll(async () => {
     environment = await initializeTestEnvironment({
-      projectId: `demo-${randomUUID().slice(0, 8)}`,
+      projectId,
       firestore: { rules: readFileSync('firestore.rules', 'utf8') },
     });
   });
