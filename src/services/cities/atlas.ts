@@ -2,7 +2,7 @@ import type { City } from '../../../libs/domain/times/place';
 import { numberAt, type PackedCities, type SortedLines } from './format';
 
 /** One sorted run of names, and the city that each stands for. */
-export interface NameList {
+interface NameList {
   names: string[];
   isMainName: boolean;
   cityAt(line: number): number;
