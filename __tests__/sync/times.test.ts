@@ -130,6 +130,15 @@ test('alerts follow the place, leave at sign-out and return with their owner', a
   await alertsAreFor('Cairo');
 });
 
+test('a launch that finds nobody signed in clears whatever reminders were left', async () => {
+  const { phone, reminders } = await memberWithPhone();
+  await phone.signOut();
+  await phone.kill();
+  reminders.replaceAll.mockClear();
+  await phone.launch();
+  expect(reminders.replaceAll.mock.calls).toEqual([[[]]]);
+});
+
 test('erasing a member removes their settings, and can be run again', async () => {
   const { uid } = await world.member();
   await world.db.doc(`prayerSettings/${uid}`).set({ userId: uid });

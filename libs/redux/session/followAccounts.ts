@@ -20,6 +20,10 @@ export function followAccounts(
     if (session && (await session.close()).deleted) {
       onDeleted?.(session.account);
     }
+    if (!session && !account) {
+      // A sign-in can end while the app is closed, which leaves no session to clear its reminders.
+      services.reminders.replaceAll([]).catch(() => {});
+    }
     const isOwn = (key: string) => account !== null && key.startsWith(cachePrefix(account.uid));
     // If storage fails now, the next launch clears these.
     await removeKeys(services.storage, key => key.startsWith(CACHE_PREFIX) && !isOwn(key)).catch(
