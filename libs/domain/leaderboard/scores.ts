@@ -7,7 +7,7 @@ export const BOARDS = ['today', 'week', 'allTime'] as const;
 
 export type Board = (typeof BOARDS)[number];
 
-export type Scores = Record<Board, number>;
+type Scores = Record<Board, number>;
 
 /** The `leaderboard/uid` document. Premium members read all of it, so it holds nothing more. */
 export interface LeaderboardEntry extends Scores {
