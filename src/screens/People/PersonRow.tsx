@@ -32,5 +32,5 @@ export function PersonRow({ person: { uid, displayName }, description, children 
 const styles = StyleSheet.create({
   row: { gap: 0, justifyContent: 'flex-end' },
   person: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
-  action: { flexShrink: 1, paddingEnd: space.lg, paddingVertical: space.sm },
+  action: { flexShrink: 1, paddingEnd: space.lg, paddingVertical: space.md },
 });
