@@ -1,9 +1,7 @@
 import { parseArgs } from 'node:util';
-import { applicationDefault, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { DEMO_PROJECT, portsFrom } from '../../dev/project';
-import { aimAtEmulators } from '../../dev/run/emulators';
-import { isPortFree, SetupError } from '../../dev/run/prerequisites';
+import { SetupError } from '../../dev/run/prerequisites';
+import { targetProject } from '../targetProject';
 import { publish } from './publish';
 import { isGuideFile, readContent } from './readContent';
 import { readGuide } from './readGuide';
@@ -33,24 +31,6 @@ function readOptions() {
   }
 }
 
-async function emulatedApp() {
-  const ports = portsFrom(process.env.DAYWICK_PORT);
-  if (await isPortFree(ports.firestore)) {
-    throw new SetupError(
-      `The content has no faults, but the emulators are not running (port ${ports.firestore}).\nStart them with "npm run dev", or name a real project with "-- --project ID".`,
-    );
-  }
-  aimAtEmulators(ports);
-  return initializeApp({ projectId: DEMO_PROJECT });
-}
-
-function realApp(projectId: string) {
-  if (process.env.FIRESTORE_EMULATOR_HOST) {
-    throw new SetupError(`Unset FIRESTORE_EMULATOR_HOST, or nothing will reach ${projectId}.`);
-  }
-  return initializeApp({ projectId, credential: applicationDefault() });
-}
-
 async function run() {
   const { 'dry-run': dryRun, project, from, check, help } = readOptions();
   if (help) {
@@ -61,7 +41,7 @@ async function run() {
   }
 
   const content = readContent(from);
-  const db = getFirestore(project ? realApp(project) : await emulatedApp());
+  const db = getFirestore(await targetProject(project));
   const { changes, crowded, rotation, writes } = await publish(db, content, { dryRun });
   const target = project ? `project ${project}` : 'the local emulators';
   const outcome = dryRun ? `Dry run: nothing was written to ${target}.` : `Loaded into ${target}.`;
