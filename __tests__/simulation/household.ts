@@ -29,6 +29,11 @@ function addWord(store, model, draft) {
   return [store.dispatch(saveDraft(selectDraft(store.getState(), draft.id))), accept];
 }
 
+function remove(store, model, reflection) {
+  const accept = model.tryDelete(reflection, selectDrafts(store.getState()));
+  return [store.dispatch(removeReflection(reflection)), accept];
+}
+
 /** What a member may do on a visit, and how likely it is. Each gives its promise and the model's receipt. */
 const ACTS = [
   [0.75, ({ store, model, today }) => [store.dispatch(markToday()), model.tryHold(today)]],
@@ -38,11 +43,7 @@ const ACTS = [
     ({ store, model, reflection }) =>
       reflection && addWord(store, model, store.dispatch(editOf(reflection))),
   ],
-  [
-    0.15,
-    ({ store, model, reflection }) =>
-      reflection && [store.dispatch(removeReflection(reflection)), model.tryDelete(reflection)],
-  ],
+  [0.15, ({ store, model, reflection }) => reflection && remove(store, model, reflection)],
   [0.03, ({ store, zone }) => [store.dispatch(choose({ timeZone: zone }))]],
 ];
 

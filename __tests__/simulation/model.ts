@@ -59,8 +59,10 @@ export function memberModel(uid) {
       words.tried.add(word);
       return [word, () => words.accepted.add(word)];
     },
-    tryDelete({ id, text }) {
-      wordsIn([text]).forEach(word => words.accepted.delete(word));
+    /** The member is told that its unsaved changes on this phone go with it. */
+    tryDelete({ id, text }, drafts) {
+      const unsaved = drafts.filter(draft => draft.reflectionId === id).map(draft => draft.text);
+      wordsIn([text, ...unsaved]).forEach(word => words.accepted.delete(word));
       return () => deletedAfter.set(id, wordsIn([text]));
     },
 

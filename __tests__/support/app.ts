@@ -3,10 +3,15 @@ import { expect } from '@playwright/test';
 
 /** One member's phone: a page, and the things that people do with it. */
 export function appOn(page) {
+  // Other tabs stay in the page, hidden only from screen readers and behind the current one.
+  const inView = found =>
+    found
+      .filter({ visible: true })
+      .and(page.locator('xpath=//*[not(ancestor::*[@aria-hidden="true"][.//*[@role="heading"]])]'));
   const app = {
     page,
     button: name => page.getByRole('button', { name, exact: true }),
-    text: words => page.getByText(words).filter({ visible: true }),
+    text: words => inView(page.getByText(words)),
     field: label => page.getByLabel(label, { exact: true }).filter({ visible: true }),
     tap: name => app.button(name).click(),
     tab: name => page.getByRole('tab', { name }).click(),

@@ -9,7 +9,7 @@ import { DEMO_PROJECT, LOOPBACK, portsFrom } from '../project';
 const ports = () => portsFrom(process.env.DAYWICK_PORT);
 
 // The emulators' own temp folder is this scratch folder, so they and the scripts beside them meet in it.
-function photoFolder() {
+export function photoFolder() {
   const scratch = `daywick-${ports().app}`;
   return join(tmpdir(), basename(tmpdir()) === scratch ? '' : scratch, 'photos');
 }

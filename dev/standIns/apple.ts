@@ -4,6 +4,7 @@ import { basics } from '../../src/services/phone/basics';
 import { control } from '../controls';
 
 const answer = control('apple', 'Sign in with Apple', ['succeeds', 'cancels', 'fails']);
+const appleId = control<string>('appleId', 'Apple Account', ['apple.tester'], true);
 
 export const apple: AppleSignIn = {
   isSupported: true,
@@ -13,8 +14,8 @@ export const apple: AppleSignIn = {
     }
     // The Auth emulator takes a token's claims as plain JSON.
     const claims = {
-      sub: 'apple-tester',
-      email: 'apple.tester@example.test',
+      sub: appleId.get(),
+      email: `${appleId.get()}@example.test`,
       email_verified: true,
     };
     return {

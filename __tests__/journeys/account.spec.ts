@@ -1,0 +1,187 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { photoFolder } from '../../dev/functions/journal';
+import { giveReflections } from '../../dev/sample/reflections';
+import { addDays, DAY_MS } from '../../libs/domain/localDate';
+import { memberOfEverything, mentionsOf } from '../support/everyFeature';
+import { beginReflection, daily, openToday } from '../support/journal';
+import { expect, test } from '../support/journey';
+
+const onPhone = app =>
+  app.page.evaluate(async () => JSON.stringify([{ ...localStorage }, await caches.keys()]));
+
+async function leave(app, way) {
+  await app.tab('Settings');
+  await app.tap(new RegExp(`^${way},`));
+  await app.inspect(way.toLowerCase().replace(' ', '-'));
+  await app.tap(way);
+  await expect(app.button('Create account')).toBeVisible();
+}
+
+test('switching shows nothing of the first account, and keeps its unsent work for it', async ({
+  app,
+  server,
+}) => {
+  const first = await server.member({ displayName: 'Ottoline', prayedDaysAgo: [1, 2, 3, 4, 5, 6] });
+  const second = await server.member({ displayName: 'Bao' });
+  await giveReflections(server, first.uid, [{ text: 'A very private thought.' }]);
+  await server.db.doc(`prayerSettings/${first.uid}`).set({ userId: first.uid, remindAt: '07:00' });
+  await app.signIn(first);
+  await openToday(app, first);
+  await expect(app.text('A very private thought.')).toBeVisible();
+  await expect
+    .poll(async () => (await app.happenings('reminders')).at(-1).length)
+    .toBeGreaterThan(0);
+  await app.goOffline();
+  await app.tab('Today');
+  await app.hold();
+
+  await leave(app, 'Switch account');
+  await app.inspect('welcome-remembered');
+  expect((await app.happenings('reminders')).at(-1)).toEqual([]);
+  expect(await onPhone(app)).not.toMatch(new RegExp(`Ottoline|private thought|${first.password}`));
+
+  await app.everShown();
+  await app.goOnline();
+  await app.signIn(second);
+  await app.expectStreak(0);
+  await openToday(app, second);
+  await leave(app, 'Sign out');
+  expect(await app.everShown()).not.toMatch(/Ottoline|private thought|7 days/);
+  expect(await server.read(`prayerLogs/${first.uid}_${first.today}`)).toBeNull();
+  expect(await onPhone(app)).not.toContain(second.uid);
+
+  await app.tap(`Sign in as ${first.email}`);
+  await app.field('Password').fill(first.password);
+  await app.tap('Sign in');
+  await app.expectStreak(7);
+  await expect.poll(() => server.read(`streaks/${first.uid}`)).toMatchObject({ current: 7 });
+
+  await leave(app, 'Switch account');
+  await app.tap(`Forget ${first.email}`);
+  await expect.poll(() => onPhone(app)).not.toContain(first.email);
+});
+
+test('a reply meant for one account does not reach the next', async ({ app, server }) => {
+  const [subscriber, next] = [await server.member({ premium: true }), await server.member()];
+  const held = [];
+  await app.page.route('**/api', async route => {
+    if (route.request().postData()?.includes('verifySubscription')) {
+      const response = await route.fetch();
+      held.push(() => route.fulfill({ response }));
+    } else {
+      await route.continue();
+    }
+  });
+  await app.signIn(subscriber);
+  await expect.poll(() => held.length).toBeGreaterThan(0);
+  await leave(app, 'Sign out');
+  await app.signIn(next);
+  await app.tab('Settings');
+
+  await Promise.all(held.map(release => release()));
+  await app.resume();
+  await expect(app.button(/^Get Premium/)).toBeVisible();
+  expect(await onPhone(app)).not.toContain(subscriber.uid);
+});
+
+test('a lapsed member exports everything, whole, as JSON and as a journal', async ({
+  app,
+  server,
+}) => {
+  const text = 'שלום, עולם\n\nالحمد لله، "quoted", =1+1 🙏🏽';
+  const member = await server.member({ prayedDaysAgo: [0, 2], premiumUntil: Date.now() - DAY_MS });
+  await giveReflections(server, member.uid, [{ text, photo: true }, ...daily(230)]);
+  await app.signIn(member);
+  await app.tab('Settings');
+  await app.tap(/^Export/);
+  await app.inspect('export');
+  async function saved(button) {
+    const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap(button)]);
+    return readFileSync(await download.path(), 'utf8');
+  }
+
+  const { logs, reflections } = JSON.parse(await saved('Save as JSON'));
+  expect(logs.map(log => log.date)).toEqual([addDays(member.today, -2), member.today]);
+  expect(reflections).toHaveLength(231);
+  expect(reflections.at(-1)).toMatchObject({ date: member.today, text, hasPhoto: true });
+
+  const journal = await saved('Save a readable journal');
+  expect(journal).toContain(`Prayed\n\n${text}\n`);
+  expect(journal.match(/Quiet thought/g)).toHaveLength(230);
+
+  await app.goOffline();
+  await app.tap('Save as JSON');
+  await expect(app.text('We couldn’t reach Daywick')).toBeVisible();
+});
+
+async function confirmDeletion(app) {
+  await app.tap('Delete my account');
+  await app.tap('Delete for good');
+}
+
+test('deletion leaves nothing in the database, the photo store or on either phone', async ({
+  app,
+  newApp,
+  server,
+}) => {
+  const { owner } = await memberOfEverything(server);
+  const photos = () => readdirSync(photoFolder()).filter(file => file.includes(owner.uid));
+  expect(photos()).toHaveLength(1);
+  const otherPhone = await newApp();
+  await otherPhone.signIn(owner);
+  await app.signIn(owner);
+  await leave(app, 'Switch account');
+  await app.signIn(owner);
+  await beginReflection(app, 'A draft that was never saved.');
+  await app.tap('Close');
+
+  await app.tab('Settings');
+  await app.tap(/^Delete account/);
+  await expect(app.text('Groups you own are deleted')).toBeVisible();
+  await app.field('Password').fill('not my password');
+  await confirmDeletion(app);
+  await expect(app.text('That isn’t this account’s password')).toBeVisible();
+  await app.inspect('delete-account');
+  await app.field('Password').fill(owner.password);
+  await confirmDeletion(app);
+
+  for (const phone of [app, otherPhone]) {
+    await expect(phone.button('Create account')).toBeVisible();
+    await expect.poll(() => onPhone(phone)).not.toMatch(new RegExp(`${owner.uid}|never saved`));
+  }
+  await expect
+    .poll(() => mentionsOf(server, owner.uid, owner.displayName))
+    .toEqual([`deletions/${owner.uid}`]);
+  expect(photos()).toEqual([]);
+});
+
+test('deleting an Apple account revokes Apple’s token first', async ({ app, server }) => {
+  const appleId = `leaver${Date.now()}`;
+  await app.open({ appleId });
+  await app.tap('Continue with Apple');
+  await app.field('Display name').fill('Apple Leaver');
+  for (const button of ['Continue', 'Continue', 'Not now']) {
+    await app.tap(button);
+  }
+  await app.tab('Settings');
+  const { uid } = await server.auth.getUserByEmail(`${appleId}@example.test`);
+  // The Auth emulator does not implement this call.
+  const revoked = [];
+  await app.page.route(/accounts:revokeToken/, async route => {
+    revoked.push({ ...route.request().postDataJSON(), member: await server.read(`users/${uid}`) });
+    await route.fulfill({ json: {} });
+  });
+
+  await app.tap(/^Delete account/);
+  await confirmDeletion(app);
+  await expect(app.button('Create account')).toBeVisible();
+  expect(revoked).toMatchObject([
+    {
+      providerId: 'apple.com',
+      tokenType: 'CODE',
+      token: 'stand-in-code',
+      member: { displayName: 'Apple Leaver' },
+    },
+  ]);
+  expect(await server.read(`users/${uid}`)).toBeNull();
+});
