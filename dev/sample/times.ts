@@ -2,7 +2,7 @@ import type { ServerDeps } from '../../functions/src/features';
 import type { PrayerSettings } from '../../libs/domain/times/settings';
 import { LOGINS } from './logins';
 
-const IN_ISTANBUL: Partial<PrayerSettings> = {
+export const IN_ISTANBUL: Partial<PrayerSettings> = {
   followsPhone: false,
   manualCity: 'Istanbul',
   lat: 41.01,
