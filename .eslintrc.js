@@ -63,7 +63,6 @@ const UNSAFE_ON_PHONES = [
     name,
     message: 'Wrong on Hermes. Use libs/domain/localDate.',
   })),
-  { name: 'zod', message: 'zod/mini keeps the bundle small.' },
 ];
 
 const missingOnHermes = (object, properties) =>

@@ -9,7 +9,7 @@ import type { Reflection } from '../../libs/domain/journal/reflection';
 import { summaryAfter } from '../../libs/domain/journal/summary';
 import { addDays, HOUR_MS, localDateAt, startOfDate } from '../../libs/domain/localDate';
 
-export interface ReflectionSketch {
+interface ReflectionSketch {
   /** 0, the default, is today in the member's zone. */
   daysAgo?: number;
   text?: string;

@@ -21,7 +21,7 @@ export function themeFor(scheme: Scheme, { accent, textSize }: Appearance) {
   };
 }
 
-export type Theme = ReturnType<typeof themeFor>;
+type Theme = ReturnType<typeof themeFor>;
 
 export const ThemeContext = createContext(themeFor('light', DEFAULT_APPEARANCE));
 

@@ -1,17 +1,17 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
-const email = z.pipe(z.string().check(z.trim(), z.toLowerCase()), z.email('account.invalid.email'));
+const email = v.pipe(v.string(), v.trim(), v.toLowerCase(), v.rfcEmail('account.invalid.email'));
 
-export const resetSchema = z.object({ email });
+export const resetSchema = v.object({ email });
 
-export const signInSchema = z.object({
+export const signInSchema = v.object({
   email,
-  password: z.string().check(z.minLength(1, 'account.invalid.passwordMissing')),
+  password: v.pipe(v.string(), v.minLength(1, 'account.invalid.passwordMissing')),
 });
 
-export const signUpSchema = z.object({
+export const signUpSchema = v.object({
   email,
-  password: z.string().check(z.minLength(8, 'account.invalid.passwordShort')),
+  password: v.pipe(v.string(), v.minLength(8, 'account.invalid.passwordShort')),
 });
 
-export type Credentials = z.infer<typeof signInSchema>;
+export type Credentials = v.InferOutput<typeof signInSchema>;

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type * as v from 'valibot';
 
 /** The name of the one callable function, which serves every endpoint. */
 export const API_FUNCTION = 'api';
@@ -13,7 +13,7 @@ interface Limits {
 const DEFAULT_LIMITS: Limits = { maxBytes: 2_000, perMinute: 60 };
 
 /** One thing that the app can ask of the server, declared once for both sides. */
-export interface Endpoint<Schema extends z.ZodMiniType, Output> extends Limits {
+export interface Endpoint<Schema extends v.GenericSchema, Output> extends Limits {
   name: string;
   input: Schema;
   /** Carries the answer's type; never set. */
@@ -29,7 +29,7 @@ export interface ApiRequest {
 
 /** Curried so that the answer's type is given while the input's is inferred. */
 export function endpoint<Output = void>() {
-  return <Schema extends z.ZodMiniType>(
+  return <Schema extends v.GenericSchema>(
     name: string,
     input: Schema,
     limits?: Partial<Limits>,

@@ -74,6 +74,11 @@ export function addDays(date: LocalDate, days: number): LocalDate {
   return dayjs.utc(date).add(days, 'day').format(DATE_FORMAT);
 }
 
+/** False for a date such as 30 February, which would roll over into March. */
+export function isRealDate(date: LocalDate) {
+  return addDays(date, 0) === date;
+}
+
 export function daysBetween(from: LocalDate, to: LocalDate) {
   return dayjs.utc(to).diff(dayjs.utc(from), 'day');
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { isTimeZone } from './localDate';
 import { fromStored } from './stored';
 import { nameSchema } from './text';
@@ -42,13 +42,13 @@ export interface Member extends MemberChoices {
 
 export const displayNameSchema = nameSchema(2, 30, 'account.invalid.displayName');
 
-export const introductionSchema = z.object({
+export const introductionSchema = v.object({
   displayName: displayNameSchema,
-  tradition: z.nullable(z.enum(TRADITIONS)),
-  timeZone: z.string(),
+  tradition: v.nullable(v.picklist(TRADITIONS)),
+  timeZone: v.string(),
 });
 
-export type Introduction = z.infer<typeof introductionSchema>;
+export type Introduction = v.InferOutput<typeof introductionSchema>;
 
 export const MEMBER_DEFAULTS: Omit<Member, keyof Introduction | 'createdAt'> = {
   isPrivate: true,

@@ -1,5 +1,5 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { endpoint } from './endpoint';
 
 /** Called when the app opens or the date turns, once unsent holds have been sent. */
-export const openDay = endpoint<{ serverTime: number }>()('openDay', z.object({}));
+export const openDay = endpoint<{ serverTime: number }>()('openDay', v.object({}));

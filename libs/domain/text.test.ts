@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { signInSchema } from './credentials';
 import { displayNameSchema } from './member';
 import { foldText, idSchema } from './text';
@@ -29,16 +30,17 @@ test.each([
   ['\u200b\u200b\u200b', undefined],
   ['x'.repeat(31), undefined],
 ])('the name %j is stored as %j', (typed, stored) => {
-  expect(displayNameSchema.safeParse(typed).data).toBe(stored);
+  const { success, output } = v.safeParse(displayNameSchema, typed);
+  expect(success ? output : undefined).toBe(stored);
 });
 
 test('spaces and capitals around an email do not matter, but a password is left alone', () => {
-  expect(signInSchema.parse({ email: ' Sam@Example.COM\u00a0', password: ' Secret ' })).toEqual({
+  expect(v.parse(signInSchema, { email: ' Sam@Example.COM\u00a0', password: ' Secret ' })).toEqual({
     email: 'sam@example.com',
     password: ' Secret ',
   });
 });
 
 test.each(['', 'a/b', '..', '__id__'])('%j is no id', id => {
-  expect(idSchema.safeParse(id).success).toBe(false);
+  expect(v.is(idSchema, id)).toBe(false);
 });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 /** Counts code points, which every engine does alike; Hermes cannot count graphemes. */
 export function characterCount(text: string) {
@@ -37,11 +37,12 @@ const SPACES_AND_CONTROLS = /[\s\p{Cc}\u200b\u202a-\u202e\u2066-\u2069]+/gu;
 
 /** A name as someone typed or pasted it, tidied to one line of `min` to `max` characters. */
 export function nameSchema(min: number, max: number, message: string) {
-  return z.string().check(
-    z.overwrite(text => text.normalize('NFC').replace(SPACES_AND_CONTROLS, ' ').trim()),
-    z.refine(text => characterCount(text) >= min && characterCount(text) <= max, message),
+  return v.pipe(
+    v.string(),
+    v.transform(text => text.normalize('NFC').replace(SPACES_AND_CONTROLS, ' ').trim()),
+    v.check(text => characterCount(text) >= min && characterCount(text) <= max, message),
   );
 }
 
 /** An id from a client. It can never name another Firestore path. */
-export const idSchema = z.string().check(z.regex(/^[A-Za-z0-9][\w~-]{0,199}$/));
+export const idSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w~-]{0,199}$/));

@@ -11,7 +11,7 @@ export interface CrashReports {
   report(error: unknown): void;
 }
 
-export interface TextFile {
+interface TextFile {
   name: string;
   mimeType: string;
   text: string;

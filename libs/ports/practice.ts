@@ -1,13 +1,13 @@
-import type * as z from 'zod/mini';
+import type * as v from 'valibot';
 import type { Endpoint } from '../domain/endpoint';
 import type { History } from '../domain/history';
 import type { Introduction, Member, MemberChoices } from '../domain/member';
 import type { Hold } from '../domain/prayerLog';
 import type { Observer, Stop } from './listening';
 
-export type Call = <Schema extends z.ZodMiniType, Output>(
+export type Call = <Schema extends v.GenericSchema, Output>(
   endpoint: Endpoint<Schema, Output>,
-  input: z.input<Schema>,
+  input: v.InferInput<Schema>,
 ) => Promise<Output>;
 
 /** The member's own record and daily practice. */

@@ -1,33 +1,38 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { TRADITIONS } from '../../libs/domain/member';
 import { nameSchema } from '../../libs/domain/text';
 
 /** Text tidied to one line. */
 export function lineField(max: number) {
   const message = `must be text of 1 to ${max} characters`;
-  return z.pipe(z.string(message), nameSchema(1, max, message));
+  return v.pipe(v.string(message), nameSchema(1, max, message));
 }
 
-const keyword = z.coerce.string().check(z.trim(), z.toLowerCase());
+const keyword = v.pipe(v.unknown(), v.toString(), v.trim(), v.toLowerCase());
 
 export const choiceField = <const Choice extends string>(choices: readonly Choice[]) =>
-  z.pipe(keyword, z.enum(choices, `must be one of ${choices.join(', ')}`));
+  v.pipe(keyword, v.picklist(choices, `must be one of ${choices.join(', ')}`));
 
 export const traditionField = choiceField(TRADITIONS);
 
-const yesOrNo = z.stringbool('must be yes or no') as z.ZodMiniType<boolean, string>;
-
-export const premiumField = z.pipe(keyword, yesOrNo);
+export const premiumField = v.pipe(keyword, v.parseBoolean(undefined, 'must be yes or no'));
 
 const EXCERPT_LENGTH = 40;
 
 export const excerpt = (text: string) =>
   `"${text.length > EXCERPT_LENGTH ? `${text.slice(0, EXCERPT_LENGTH)}…` : text}"`;
 
+/** Checks every field, an absent one as if it were empty, so that each fault is in that field's own words. */
+export function checkFields<Entries extends v.ObjectEntries>(schema: v.ObjectSchema<Entries, undefined>, record: Record<string, unknown>) {
+const filled = Object.keys(schema.entries).map(field => [field, record[field] ?? '']);
+const result = v.safeParse(schema, Object.fromEntries(filled), { abortPipeEarly: true });
+return result.success ? { fields: result.output, faults: [] } : { fields: null, faults: fieldFaults(result.issues, record) };
+}
+
 /** Each field that the schema turned down, with the reason and what it held. */
-export function fieldFaults(error: z.core.$ZodError, record: Record<string, unknown>) {
-  return error.issues.map(({ path, message }) => {
-    const field = String(path[0]);
+function fieldFaults(issues: v.BaseIssue<unknown>[], record: Record<string, unknown>) {
+  return issues.map(({ path, message }) => {
+    const field = String(path?.[0].key);
     const found = String(record[field] ?? '').trim();
     return { field, fault: `${field} ${message}, but is ${found ? excerpt(found) : 'empty'}.` };
   });

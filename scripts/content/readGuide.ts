@@ -1,24 +1,24 @@
 import { parse } from 'node:path';
 import matter from 'gray-matter';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { GUIDE_KINDS, type Guide } from '../../libs/domain/content/guide';
 import { idSchema } from '../../libs/domain/text';
-import { choiceField, fieldFaults, lineField, premiumField, traditionField } from './fields';
+import { checkFields, choiceField, lineField, premiumField, traditionField } from './fields';
 import { ContentFaults, readText, refuse } from './files';
 import { fingerprint } from './fingerprint';
 
 const MAX_KILOBYTES = 20;
 const WORDS_A_MINUTE = 180;
 
-const frontMatterSchema = z.object({
+const frontMatterSchema = v.object({
   tradition: traditionField,
   kind: choiceField(GUIDE_KINDS),
   title: lineField(60),
   summary: lineField(160),
   premium: premiumField,
-  order: z.pipe(
-    z.coerce.string().check(z.regex(/^\d{1,3}$/, 'must be a whole number under 1000')),
-    z.transform(Number),
+  order: v.pipe(
+    v.unknown(), v.toString(), v.regex(/^\d{1,3}$/, 'must be a whole number under 1000'),
+    v.transform(Number),
   ),
 });
 
@@ -61,11 +61,11 @@ export function readGuide(file: string): Guide {
 
   const faults: string[] = [];
   const report = (index: number, fault: string) => faults.push(`${file}, line ${Math.max(0, index) + 1}: ${fault}`);
-  if (!idSchema.safeParse(id).success) {
+  if (!v.is(idSchema, id)) {
     faults.push(`${file}: name the file with plain letters, digits and hyphens.`);
   }
-  const { data: fields, error } = frontMatterSchema.safeParse(record);
-  for (const { field, fault } of error ? fieldFaults(error, record) : []) {
+  const { fields, faults: fieldFaults } = checkFields(frontMatterSchema, record);
+  for (const { field, fault } of fieldFaults) {
     report(lines.slice(0, bodyStart).findIndex(line => line.toLowerCase().startsWith(field)), fault);
   }
   if (!bodyMarkdown) {

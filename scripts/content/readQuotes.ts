@@ -1,21 +1,21 @@
 import Papa from 'papaparse';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Passage } from '../../libs/domain/content/quote';
 import { foldText } from '../../libs/domain/text';
-import { fieldFaults, lineField, premiumField, traditionField } from './fields';
+import { checkFields, lineField, premiumField, traditionField } from './fields';
 import { readText, refuse, unlessFaulty } from './files';
 
 const MAX_KILOBYTES = 1000;
 const DELIMITERS = [',', ';', '\t', '|'];
 
-const passageSchema = z.object({
+const passageSchema = v.object({
   tradition: traditionField,
   source: lineField(120),
   text: lineField(500),
   premium: premiumField,
 });
 
-const COLUMNS = Object.keys(passageSchema.shape);
+const COLUMNS = Object.keys(passageSchema.entries);
 
 const namesIn = (cells: string[]) => cells.map(cell => cell.trim().toLowerCase());
 const isHeader = (cells: string[]) => COLUMNS.every(column => namesIn(cells).includes(column));
@@ -50,7 +50,7 @@ export function readQuotes(file: string) {
     }
     const report = (fault: string) => faults.push(`${file}, row ${index + 1}: ${fault}`);
     const record = Object.fromEntries(names.map((name, column) => [name, cells[column]]));
-    const { data: passage, error } = passageSchema.safeParse(record);
+    const { fields: passage, faults: fieldFaults } = checkFields(passageSchema, record);
     if (index < headerIndex) {
       // A title may stand here. A quote does when the header was sorted along with the rows.
       if (passage) {
@@ -60,8 +60,8 @@ export function readQuotes(file: string) {
       report('a quotation mark is not closed. Inside a quoted cell, write each one twice.');
     } else if (!isBlank(cells.slice(names.length))) {
       report('there are more cells than columns. Put quotation marks around text with commas.');
-    } else if (error) {
-      fieldFaults(error, record).forEach(({ fault }) => report(fault));
+    } else if (!passage) {
+      fieldFaults.forEach(({ fault }) => report(fault));
     } else {
       const words = foldText(passage.text).replace(/[\p{P}\s]/gu, '');
       if (rowOfWords.has(words)) {

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { SetupError } from '../../dev/run/prerequisites';
 import type { Report } from '../../libs/domain/community/report';
 import { idSchema } from '../../libs/domain/text';
@@ -17,9 +17,9 @@ const USAGE = `Usage: npm run moderate -- COMMAND [--project ID]
 
 Without --project it works on the local emulators.`;
 
-const commandSchema = z.union([
-  z.tuple([z.literal('list')]),
-  z.tuple([z.enum(['take-down', 'suspend', 'dismiss']), idSchema]),
+const commandSchema = v.union([
+  v.strictTuple([v.literal('list')]),
+  v.strictTuple([v.picklist(['take-down', 'suspend', 'dismiss']), idSchema]),
 ]);
 
 function readArguments() {
@@ -28,7 +28,7 @@ function readArguments() {
       options: { project: { type: 'string' } },
       allowPositionals: true,
     });
-    return { project: values.project, command: commandSchema.parse(positionals) };
+    return { project: values.project, command: v.parse(commandSchema, positionals) };
   } catch {
     throw new SetupError(USAGE);
   }

@@ -7,7 +7,7 @@ import { ExploreScreen } from '../screens/Explore/ExploreScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
 
-export interface Tab {
+interface Tab {
   name: keyof typeof en.common.tabs;
   icon: IconName;
   home: FunctionComponent;

@@ -1,12 +1,12 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { refused, ServiceError, unreachable } from '../../../libs/ports/errors';
 import type { ServerContext } from './context';
 import type { Handler } from './feature';
 import { readMember } from './members';
 
-const requestSchema = z.object({ endpoint: z.string(), uid: z.string(), input: z.unknown() });
+const requestSchema = v.object({ endpoint: v.string(), uid: v.string(), input: v.unknown() });
 
 interface SignedIn {
   uid: string;
@@ -25,9 +25,8 @@ export function createApi({ db }: ServerContext, handlers: Handler[]) {
     ]),
   );
 
-  return async (data: unknown, auth: SignedIn | undefined) => {
-    const request = requestSchema.safeParse(data).data;
-    if (!request) {
+  return async (request: unknown, auth: SignedIn | undefined) => {
+    if (!v.is(requestSchema, request)) {
       throw refused('invalidInput');
     }
     if (auth?.uid !== request.uid) {
@@ -44,7 +43,7 @@ export function createApi({ db }: ServerContext, handlers: Handler[]) {
     await route.limiter.consume(auth.uid).catch(() => {
       throw unreachable('tooManyRequests');
     });
-    const input = route.endpoint.input.safeParse(request.input);
+    const input = v.safeParse(route.endpoint.input, request.input);
     if (!input.success) {
       throw refused('invalidInput');
     }
@@ -53,7 +52,7 @@ export function createApi({ db }: ServerContext, handlers: Handler[]) {
     if (!member) {
       throw refused('noAccount');
     }
-    return route.run(input.data, {
+    return route.run(input.output, {
       uid: auth.uid,
       member,
       signedInAt: auth.token.auth_time * 1000,

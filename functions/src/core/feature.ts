@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import type * as z from 'zod/mini';
+import type * as v from 'valibot';
 import type { Endpoint } from '../../../libs/domain/endpoint';
 import type { LocalDate } from '../../../libs/domain/localDate';
 import type { Member } from '../../../libs/domain/member';
@@ -14,13 +14,13 @@ export interface Caller {
 }
 
 export interface Handler {
-  endpoint: Endpoint<z.ZodMiniType, unknown>;
+  endpoint: Endpoint<v.GenericSchema, unknown>;
   run(input: unknown, caller: Caller): Promise<unknown>;
 }
 
-export function handle<Schema extends z.ZodMiniType, Output>(
+export function handle<Schema extends v.GenericSchema, Output>(
   endpoint: Endpoint<Schema, Output>,
-  run: (input: z.output<Schema>, caller: Caller) => Promise<NoInfer<Output>>,
+  run: (input: v.InferOutput<Schema>, caller: Caller) => Promise<NoInfer<Output>>,
 ): Handler {
   return { endpoint, run };
 }

@@ -1,5 +1,5 @@
 import { importPKCS8, SignJWT } from 'jose';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { refused } from '../../../libs/ports/errors';
 import { signedClaims } from './appleSignature';
 import { askStore, planOf, type Standing, type Store } from './store';
@@ -16,43 +16,43 @@ interface AppStoreSettings {
 
 const STATUS = { active: 1, expired: 2, billingRetry: 3, billingGrace: 4, revoked: 5 };
 
-const statusesSchema = z.object({
-  data: z.array(
-    z.object({
-      lastTransactions: z.array(
-        z.object({
-          originalTransactionId: z.string(),
-          status: z.number(),
-          signedTransactionInfo: z.string(),
-          signedRenewalInfo: z.string(),
+const statusesSchema = v.object({
+  data: v.array(
+    v.object({
+      lastTransactions: v.array(
+        v.object({
+          originalTransactionId: v.string(),
+          status: v.number(),
+          signedTransactionInfo: v.string(),
+          signedRenewalInfo: v.string(),
         }),
       ),
     }),
   ),
 });
 
-const renewalSchema = z.object({
-  autoRenewStatus: z.number(),
-  gracePeriodExpiresDate: z.optional(z.number()),
+const renewalSchema = v.object({
+  autoRenewStatus: v.number(),
+  gracePeriodExpiresDate: v.optional(v.number()),
 });
 
-const transactionSchema = z.object({
-  bundleId: z.string(),
-  environment: z.enum(['Production', 'Sandbox']),
-  type: z.literal('Auto-Renewable Subscription'),
-  inAppOwnershipType: z.literal('PURCHASED'),
-  originalTransactionId: z.string().check(z.regex(/^\d+$/)),
-  productId: z.string(),
-  expiresDate: z.number(),
-  revocationDate: z.optional(z.number()),
-  isUpgraded: z.optional(z.boolean()),
-  appAccountToken: z.optional(z.string()),
+const transactionSchema = v.object({
+  bundleId: v.string(),
+  environment: v.picklist(['Production', 'Sandbox']),
+  type: v.literal('Auto-Renewable Subscription'),
+  inAppOwnershipType: v.literal('PURCHASED'),
+  originalTransactionId: v.pipe(v.string(), v.regex(/^\d+$/)),
+  productId: v.string(),
+  expiresDate: v.number(),
+  revocationDate: v.optional(v.number()),
+  isUpgraded: v.optional(v.boolean()),
+  appAccountToken: v.optional(v.string()),
 });
 
 function termOf(
   status: number,
-  { expiresDate, revocationDate, isUpgraded }: z.infer<typeof transactionSchema>,
-  renewal: z.infer<typeof renewalSchema>,
+  { expiresDate, revocationDate, isUpgraded }: v.InferOutput<typeof transactionSchema>,
+  renewal: v.InferOutput<typeof renewalSchema>,
 ): Pick<Standing, 'status' | 'entitled' | 'currentPeriodEnd'> {
   switch (revocationDate || isUpgraded ? STATUS.revoked : status) {
     case STATUS.active:
@@ -87,8 +87,8 @@ export function appStore({
   apiUrls,
 }: AppStoreSettings): Store {
   async function readTransaction(jws: string) {
-    const transaction = transactionSchema.safeParse(await signedClaims(jws, rootFingerprint)).data;
-    if (transaction?.bundleId !== bundleId) {
+    const transaction = await signedClaims(jws, rootFingerprint);
+    if (!v.is(transactionSchema, transaction) || transaction.bundleId !== bundleId) {
       throw refused('invalidReceipt');
     }
     return { ...transaction, plan: planOf(transaction.productId) };
@@ -105,7 +105,7 @@ export function appStore({
     for (const apiUrl of apiUrls) {
       const response = await askStore(`${apiUrl}/inApps/v1/subscriptions/${externalId}`, token);
       if (response) {
-        const groups = statusesSchema.parse(await response.json()).data;
+        const groups = v.parse(statusesSchema, await response.json()).data;
         return groups
           .flatMap(group => group.lastTransactions)
           .find(latest => latest.originalTransactionId === externalId);
@@ -122,7 +122,8 @@ export function appStore({
         return null;
       }
       const transaction = await readTransaction(latest.signedTransactionInfo);
-      const renewal = renewalSchema.parse(
+      const renewal = v.parse(
+        renewalSchema,
         await signedClaims(latest.signedRenewalInfo, rootFingerprint),
       );
       return {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { refused, unreachable } from '../../../libs/ports/errors';
 import { askStore, planOf, type Standing, type Store } from './store';
 
@@ -18,22 +18,22 @@ const TERMS: Record<string, Pick<Standing, 'status' | 'entitled'>> = {
   SUBSCRIPTION_STATE_ON_HOLD: { status: 'past_due', entitled: false },
 };
 
-const accountSchema = z.optional(z.object({ obfuscatedExternalAccountId: z.optional(z.string()) }));
-const lineItemSchema = z.object({ productId: z.string(), expiryTime: z.optional(z.string()) });
+const accountSchema = v.optional(v.object({ obfuscatedExternalAccountId: v.optional(v.string()) }));
+const lineItemSchema = v.object({ productId: v.string(), expiryTime: v.optional(v.string()) });
 
-const purchaseSchema = z.object({
-  subscriptionState: z.string(),
-  acknowledgementState: z.optional(z.string()),
-  linkedPurchaseToken: z.optional(z.string()),
-  testPurchase: z.optional(z.object({})),
+const purchaseSchema = v.object({
+  subscriptionState: v.string(),
+  acknowledgementState: v.optional(v.string()),
+  linkedPurchaseToken: v.optional(v.string()),
+  testPurchase: v.optional(v.object({})),
   externalAccountIdentifiers: accountSchema,
-  outOfAppPurchaseContext: z.optional(
-    z.object({ expiredExternalAccountIdentifiers: accountSchema }),
+  outOfAppPurchaseContext: v.optional(
+    v.object({ expiredExternalAccountIdentifiers: accountSchema }),
   ),
-  lineItems: z.tuple([lineItemSchema], lineItemSchema),
+  lineItems: v.tupleWithRest([lineItemSchema], lineItemSchema),
 });
 
-const endOf = ({ expiryTime }: z.infer<typeof lineItemSchema>) =>
+const endOf = ({ expiryTime }: v.InferOutput<typeof lineItemSchema>) =>
   expiryTime ? Date.parse(expiryTime) : 0;
 
 export function play({ packageName, apiUrl, accessToken }: PlaySettings): Store {
@@ -53,7 +53,7 @@ export function play({ packageName, apiUrl, accessToken }: PlaySettings): Store 
       if (!response) {
         return null;
       }
-      const purchase = purchaseSchema.parse(await response.json());
+      const purchase = v.parse(purchaseSchema, await response.json());
       if (purchase.subscriptionState === 'SUBSCRIPTION_STATE_PENDING') {
         throw refused('purchasePending');
       }

@@ -1,5 +1,5 @@
 /** `activity/uid` holds this many of the latest entries, so that checking it is always one read. */
-export const MAX_ACTIVITY = 50;
+const MAX_ACTIVITY = 50;
 
 export interface ActivityEntry {
   id: string;

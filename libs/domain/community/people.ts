@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { endpoint } from '../endpoint';
 import type { Tradition } from '../member';
 import { idSchema } from '../text';
@@ -60,25 +60,25 @@ export interface PeoplePage {
 
 export const setFollowing = endpoint<FollowStatus>()(
   'setFollowing',
-  z.object({ uid: idSchema, following: z.boolean() }),
+  v.object({ uid: idSchema, following: v.boolean() }),
 );
 
 export const answerRequest = endpoint()(
   'answerRequest',
-  z.object({ uid: idSchema, accept: z.boolean() }),
+  v.object({ uid: idSchema, accept: v.boolean() }),
 );
 
-export const removeFollower = endpoint()('removeFollower', z.object({ uid: idSchema }));
+export const removeFollower = endpoint()('removeFollower', v.object({ uid: idSchema }));
 
 export const setBlocked = endpoint()(
   'setBlocked',
-  z.object({ uid: idSchema, blocked: z.boolean() }),
+  v.object({ uid: idSchema, blocked: v.boolean() }),
 );
 
 /** Gives null for an account that is gone. */
-export const getProfile = endpoint<Profile | null>()('getProfile', z.object({ uid: idSchema }));
+export const getProfile = endpoint<Profile | null>()('getProfile', v.object({ uid: idSchema }));
 
 export const listPeople = endpoint<PeoplePage>()(
   'listPeople',
-  z.object({ list: z.enum(PEOPLE_LISTS), from: z.nullable(idSchema) }),
+  v.object({ list: v.picklist(PEOPLE_LISTS), from: v.nullable(idSchema) }),
 );

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { endpoint } from '../endpoint';
 import { idSchema } from '../text';
 
@@ -14,14 +14,14 @@ export const REPORT_REASONS = [
 
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-const complaintSchema = z.object({
+const complaintSchema = v.object({
   uid: idSchema,
-  postId: z.nullable(idSchema),
-  reason: z.enum(REPORT_REASONS),
+  postId: v.nullable(idSchema),
+  reason: v.picklist(REPORT_REASONS),
 });
 
 /** About a person, or one of their posts. */
-export type Complaint = z.infer<typeof complaintSchema>;
+export type Complaint = v.InferOutput<typeof complaintSchema>;
 
 /** A `reports` document. It keeps the name and words as they were, since their author can change them. */
 export interface Report extends Omit<Complaint, 'uid'> {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { endpoint } from '../endpoint';
 import { idSchema, nameSchema } from '../text';
 import type { Group } from './group';
@@ -9,27 +9,28 @@ const groupId = idSchema;
 /** The same `requestId` always names the same group, so a retry cannot make a second. */
 export const createGroup = endpoint<Group>()(
   'createGroup',
-  z.object({ requestId: idSchema, name: nameSchema(3, 40, 'groups.create.invalid') }),
+  v.object({ requestId: idSchema, name: nameSchema(3, 40, 'groups.create.invalid') }),
 );
 
 export const joinGroup = endpoint<Group>()(
   'joinGroup',
-  z.object({
-    code: z.string().check(
-      z.overwrite(text => findInviteCode(text) ?? ''),
-      z.minLength(1, 'groups.join.invalid'),
+  v.object({
+    code: v.pipe(
+      v.string(),
+      v.transform(text => findInviteCode(text) ?? ''),
+      v.minLength(1, 'groups.join.invalid'),
     ),
   }),
 );
 
 /** An owner who leaves deletes the group. */
-export const leaveGroup = endpoint()('leaveGroup', z.object({ groupId }));
+export const leaveGroup = endpoint()('leaveGroup', v.object({ groupId }));
 
-export const deleteGroup = endpoint()('deleteGroup', z.object({ groupId }));
+export const deleteGroup = endpoint()('deleteGroup', v.object({ groupId }));
 
-export const renewInviteCode = endpoint()('renewInviteCode', z.object({ groupId }));
+export const renewInviteCode = endpoint()('renewInviteCode', v.object({ groupId }));
 
 export const removeGroupMember = endpoint()(
   'removeGroupMember',
-  z.object({ groupId, memberId: idSchema }),
+  v.object({ groupId, memberId: idSchema }),
 );

@@ -1,5 +1,6 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { endpoint } from '../endpoint';
+import { isRealDate } from '../localDate';
 import { idSchema } from '../text';
 import { PHOTO_MAX_BASE64 } from './photo';
 import { MAX_CHARACTERS, reflectionTextSchema, type Reflection } from './reflection';
@@ -21,35 +22,39 @@ const EARLIEST_DATE = '2000-01-01';
 const MAX_TEXT_BYTES = 6 * MAX_CHARACTERS;
 const OTHER_FIELDS_BYTES = 3_000;
 
-const id = idSchema.check(z.maxLength(64));
-const change = { id, revisions: z.array(id).check(z.minLength(1), z.maxLength(MAX_REVISIONS)) };
+const id = v.pipe(idSchema, v.maxLength(64));
+const change = { id, revisions: v.pipe(v.array(id), v.minLength(1), v.maxLength(MAX_REVISIONS)) };
 const photoRef = { reflectionId: id, photoKey: id };
 
 /** Creates or edits. Refuses with `limit`, `futureDate`, `changedElsewhere` or `deleted`. */
 export const saveReflection = endpoint<ChangeReceipt>()(
   'saveReflection',
-  z.object({
+  v.object({
     ...change,
-    localDate: z.iso.date().check(z.refine(date => date >= EARLIEST_DATE)),
+    localDate: v.pipe(
+      v.string(),
+      v.isoDate(),
+      v.check(date => date >= EARLIEST_DATE && isRealDate(date)),
+    ),
     text: reflectionTextSchema,
-    shared: z.boolean(),
-    photoKey: z.nullable(id),
-    createdAt: z.int().check(z.nonnegative()),
+    shared: v.boolean(),
+    photoKey: v.nullable(id),
+    createdAt: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
   }),
   { maxBytes: MAX_TEXT_BYTES + OTHER_FIELDS_BYTES },
 );
 
 /** Refuses with `changedElsewhere` when it would delete words that the caller has not seen. */
-export const deleteReflection = endpoint<ChangeReceipt>()('deleteReflection', z.object(change), {
+export const deleteReflection = endpoint<ChangeReceipt>()('deleteReflection', v.object(change), {
   maxBytes: OTHER_FIELDS_BYTES,
 });
 
 /** Takes base64. Refuses with `noPhoto` unless one of the caller's reflections holds the key. */
-export const putPhoto = endpoint()('putPhoto', z.object({ ...photoRef, jpeg: z.string() }), {
+export const putPhoto = endpoint()('putPhoto', v.object({ ...photoRef, jpeg: v.string() }), {
   maxBytes: PHOTO_MAX_BASE64 + OTHER_FIELDS_BYTES,
   perMinute: 20,
 });
 
-export const getPhotoUrl = endpoint<{ url: string }>()('getPhotoUrl', z.object(photoRef), {
+export const getPhotoUrl = endpoint<{ url: string }>()('getPhotoUrl', v.object(photoRef), {
   perMinute: 120,
 });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { LocalDate } from '../localDate';
 import { fromStored } from '../stored';
 import { characterCount } from '../text';
@@ -21,10 +21,11 @@ export interface Reflection {
   revisions: Revisions;
 }
 
-export const reflectionTextSchema = z.string().check(
-  z.trim(),
-  z.minLength(1, 'journal.invalid.empty'),
-  z.refine(text => characterCount(text) <= MAX_CHARACTERS, 'journal.invalid.tooLong'),
+export const reflectionTextSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.minLength(1, 'journal.invalid.empty'),
+  v.check(text => characterCount(text) <= MAX_CHARACTERS, 'journal.invalid.tooLong'),
 );
 
 export function reflectionFromStored(id: string, data: object) {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { endpoint } from '../endpoint';
 import type { BoardRow, Place } from './ranking';
 import { BOARDS } from './scores';
@@ -6,7 +6,7 @@ import { BOARDS } from './scores';
 /** All that a free member can learn of a board. It takes no cursor, limit or score. */
 export const getStandings = endpoint<{ top: BoardRow[]; own: Place }>()(
   'getStandings',
-  z.object({ board: z.enum(BOARDS) }),
+  v.object({ board: v.picklist(BOARDS) }),
 );
 
-export const setListing = endpoint()('setListing', z.object({ listed: z.boolean() }));
+export const setListing = endpoint()('setListing', v.object({ listed: v.boolean() }));

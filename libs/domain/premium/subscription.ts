@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { endpoint } from '../endpoint';
 
 export const PLANS = ['monthly', 'yearly'] as const;
@@ -7,14 +7,14 @@ export type PlanId = (typeof PLANS)[number];
 /** Each plan's product id, the same in both stores. */
 export const productIdOf = (plan: PlanId) => `daywick.premium.${plan}`;
 
-const receiptSchema = z.object({
+const receiptSchema = v.object({
   /** `appStore` or `play`. */
-  store: z.string().check(z.maxLength(20)),
+  store: v.pipe(v.string(), v.maxLength(20)),
   /** A signed transaction from the App Store, or a purchase token from Play. */
-  data: z.string().check(z.minLength(1)),
+  data: v.pipe(v.string(), v.minLength(1)),
 });
 
-export type Receipt = z.infer<typeof receiptSchema>;
+export type Receipt = v.InferOutput<typeof receiptSchema>;
 
 export interface Subscription {
   plan: PlanId;
@@ -24,13 +24,13 @@ export interface Subscription {
 }
 
 /** The account's own UUID, which the stores attach to a purchase. */
-export const getBillingId = endpoint<string>()('getBillingId', z.object({}), { perMinute: 10 });
+export const getBillingId = endpoint<string>()('getBillingId', v.object({}), { perMinute: 10 });
 
 /** Asks the store about a receipt or, without one, about the member's known subscription. */
 export const verifySubscription = endpoint<{
   subscription: Subscription | null;
   premiumUntil: number | null;
-}>()('verifySubscription', z.object({ receipt: z.nullable(receiptSchema) }), {
+}>()('verifySubscription', v.object({ receipt: v.nullable(receiptSchema) }), {
   maxBytes: 16_000,
   perMinute: 20,
 });

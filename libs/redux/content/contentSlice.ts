@@ -6,7 +6,7 @@ import type { LocalDate } from '../../domain/localDate';
 
 const GUIDES_KEPT = 50;
 
-export interface DatedQuote extends Quote {
+interface DatedQuote extends Quote {
   date: LocalDate;
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import {
   AppText,
   Button,
@@ -25,7 +25,7 @@ const CONSEQUENCES = [
   { name: 'subscription', icon: 'storefront-outline', hue: 'amber' },
 ] as const;
 
-const passwordSchema = z.pick(signInSchema, { password: true });
+const passwordSchema = v.pick(signInSchema, ['password']);
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { AppText, Button, Card, FormField, RowGroup, SwitchRow } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
@@ -23,7 +23,7 @@ import { NewerVersion } from './NewerVersion';
 import { PhotoField } from './PhotoField';
 import { useAttachPhoto } from './useAttachPhoto';
 
-const resolver = standardSchemaResolver(z.object({ text: reflectionTextSchema }));
+const resolver = standardSchemaResolver(v.object({ text: reflectionTextSchema }));
 
 // Far past the limit, so that a long paste is kept whole for trimming, yet small enough to store.
 const MAX_DRAFT_LENGTH = 100_000;

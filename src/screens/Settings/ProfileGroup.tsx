@@ -2,7 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import {
   AppText,
   Button,
@@ -20,7 +20,7 @@ import { selectPhoneTimeZone } from '../../../libs/redux/statusSlice';
 import { TimeZoneRow } from '../Onboarding/TimeZoneRow';
 import { useTraditionOptions } from '../Onboarding/useTraditionOptions';
 
-const renameSchema = z.object({ displayName: displayNameSchema });
+const renameSchema = v.object({ displayName: displayNameSchema });
 
 function NameSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();

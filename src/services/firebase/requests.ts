@@ -1,14 +1,14 @@
 import { FirebaseError } from 'firebase/app';
 import { FunctionsError } from 'firebase/functions';
 import pTimeout from 'p-timeout';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { refused, ServiceError, unreachable } from '../../../libs/ports/errors';
 
 const TIMEOUT_MS = 15_000;
 
-const serverFailureSchema = z.object({
-  failure: z.enum(['refused', 'unreachable']),
-  reason: z.string(),
+const serverFailureSchema = v.object({
+  failure: v.picklist(['refused', 'unreachable']),
+  reason: v.string(),
 });
 
 const REFUSALS: Record<string, string> = {
@@ -31,10 +31,8 @@ export function toServiceError(error: unknown) {
   if (error instanceof ServiceError) {
     return error;
   }
-  const told =
-    error instanceof FunctionsError ? serverFailureSchema.safeParse(error.details).data : undefined;
-  if (told) {
-    return new ServiceError(told.failure, told.reason, error);
+  if (error instanceof FunctionsError && v.is(serverFailureSchema, error.details)) {
+    return new ServiceError(error.details.failure, error.details.reason, error);
   }
   const reason = error instanceof FirebaseError && REFUSALS[error.code];
   return reason ? refused(reason, error) : unreachable('network', error);
