@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { gatherCrowd } from '../../dev/sample/globe';
-import { deleteAll } from '../../functions/src/core/deleteAll';
+import { deleteAll } from '../../functions/src/core/documents';
 import { readMember } from '../../functions/src/core/members';
 import { globeFeature } from '../../functions/src/globe';
 import { PAGE_SIZE } from '../../functions/src/globe/publish';

@@ -19,7 +19,7 @@ export { ListRow } from './Rows/ListRow';
 export { RowGroup } from './Rows/RowGroup';
 export { SwitchRow } from './Rows/SwitchRow';
 export { PageTitle } from './Screen/PageTitle';
-export { Screen, usePagePadding } from './Screen/Screen';
+export { Screen, usePagePadding, usePullToRefresh } from './Screen/Screen';
 export { Segments } from './Segments/Segments';
 export { ChoiceSheet } from './Sheet/ChoiceSheet';
 export { ConfirmSheet } from './Sheet/ConfirmSheet';

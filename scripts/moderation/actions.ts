@@ -1,6 +1,6 @@
 import { openActivity } from '../../functions/src/community/activity';
 import type { ServerContext } from '../../functions/src/core/context';
-import { deleteAll } from '../../functions/src/core/deleteAll';
+import { deleteAll } from '../../functions/src/core/documents';
 import { withEntry } from '../../libs/domain/community/activity';
 import type { Report } from '../../libs/domain/community/report';
 import { fromStored } from '../../libs/domain/stored';

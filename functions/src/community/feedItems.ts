@@ -9,8 +9,7 @@ import {
 import { FEED_LIFETIME_MS, type Post } from '../../../libs/domain/community/post';
 import { HOUR_MS, MINUTE_MS } from '../../../libs/domain/localDate';
 import type { ServerContext } from '../core/context';
-import { deleteAll } from '../core/deleteAll';
-import { updateAll } from './drain';
+import { deleteAll, updateAll } from '../core/documents';
 import { postIn } from './posts';
 
 /** A prayed post is dated up to an hour before it was made. */

@@ -1,12 +1,12 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { followId, type FollowStatus, type Profile } from '../../../libs/domain/community/people';
-import { EMPTY_HISTORY, type History } from '../../../libs/domain/history';
 import { localDateAt } from '../../../libs/domain/localDate';
 import type { Member } from '../../../libs/domain/member';
 import { streakOf } from '../../../libs/domain/streak';
 import type { ServerContext } from '../core/context';
 import type { Caller } from '../core/feature';
 import { readMember } from '../core/members';
+import { readHistory } from '../streak/readHistory';
 import { readRecentPosts } from './posts';
 
 async function follows(db: Firestore, followerId: string, followeeId: string) {
@@ -56,11 +56,7 @@ export async function readProfile(
   if (!(await maySeePosts(db, viewer, uid, member))) {
     return { ...person, isPrivate: true, practice: null, posts: [] };
   }
-  const [record, posts] = await Promise.all([
-    db.doc(`streaks/${uid}`).get(),
-    readRecentPosts(db, uid),
-  ]);
-  const history = (record.data() as History | undefined) ?? EMPTY_HISTORY;
+  const [history, posts] = await Promise.all([readHistory(db, uid), readRecentPosts(db, uid)]);
   const { current, longest } = streakOf(history, localDateAt(now(), member.timeZone));
   return {
     ...person,

@@ -1,10 +1,11 @@
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { sharedPositionOf } from '../../../libs/domain/globe/sharing';
-import { EMPTY_HISTORY, logOn, type History } from '../../../libs/domain/history';
+import { logOn } from '../../../libs/domain/history';
 import { addDays, localDateAt, startOfDate, type LocalDate } from '../../../libs/domain/localDate';
 import type { Position } from '../../../libs/domain/times/place';
 import type { ServerContext } from '../core/context';
 import { readMember } from '../core/members';
+import { readHistory } from '../streak/readHistory';
 
 /** A person on the globe, until their own midnight. */
 interface Dot extends Position {
@@ -35,16 +36,15 @@ export function wantDot(db: Firestore, transaction: Transaction, uid: string, wa
 /** Works the dot out from the member as they are now, whichever change led here. */
 export function reviewDot({ db, now }: ServerContext, uid: string) {
   return db.runTransaction(async transaction => {
-    const [member, streak] = await Promise.all([
+    const [member, history] = await Promise.all([
       readMember(db, uid, transaction),
-      transaction.get(db.doc(`streaks/${uid}`)),
+      readHistory(db, uid, transaction),
     ]);
     if (!member) {
       return;
     }
     const position = sharedPositionOf(member);
     const today = localDateAt(now(), member.timeZone);
-    const history = (streak.data() as History | undefined) ?? EMPTY_HISTORY;
     const lit = position && logOn(history, today) === 'prayed';
     wantDot(db, transaction, uid, lit ? dotFor(position, today, member.timeZone) : null);
   });

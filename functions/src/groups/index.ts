@@ -9,7 +9,7 @@ import {
   renewInviteCode,
 } from '../../../libs/domain/groups/endpoints';
 import type { ServerContext } from '../core/context';
-import { deleteAll } from '../core/deleteAll';
+import { deleteAll } from '../core/documents';
 import { handle, type Feature } from '../core/feature';
 import { create, join } from './joining';
 import { leave } from './leaving';

@@ -1,4 +1,4 @@
-import { deleteAll } from '../core/deleteAll';
+import { deleteAll } from '../core/documents';
 import type { JournalContext } from './adapters';
 import { noteCheck, photoChecks, runChecks } from './photos';
 import { reflectionsOf, summaryRef, tombstones } from './records';

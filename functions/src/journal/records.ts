@@ -2,6 +2,7 @@ import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/fire
 import { reflectionFromStored, type Reflection } from '../../../libs/domain/journal/reflection';
 import { EMPTY_SUMMARY, type JournalSummary } from '../../../libs/domain/journal/summary';
 import type { LocalDate } from '../../../libs/domain/localDate';
+import { readData } from '../core/documents';
 
 export const reflectionRef = (db: Firestore, id: string) => db.doc(`reflections/${id}`);
 
@@ -22,8 +23,7 @@ export const reflectionsOn = (db: Firestore, uid: string, date: LocalDate) =>
     .endAt(date);
 
 export async function readReflection(db: Firestore, id: string, transaction?: Transaction) {
-  const ref = reflectionRef(db, id);
-  const data = (await (transaction ? transaction.get(ref) : ref.get())).data();
+  const data = await readData(reflectionRef(db, id), transaction);
   return data ? reflectionFromStored(id, data) : null;
 }
 

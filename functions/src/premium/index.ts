@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getBillingId, verifySubscription } from '../../../libs/domain/premium/subscription';
 import type { ServerContext } from '../core/context';
-import { deleteAll } from '../core/deleteAll';
+import { deleteAll } from '../core/documents';
 import { handle, type Feature } from '../core/feature';
 import { readMember } from '../core/members';
 import type { PremiumAdapters } from './adapters';

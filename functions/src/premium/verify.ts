@@ -5,6 +5,7 @@ import type { Receipt, Subscription } from '../../../libs/domain/premium/subscri
 import { fromStored } from '../../../libs/domain/stored';
 import { refused } from '../../../libs/ports/errors';
 import type { ServerContext } from '../core/context';
+import { readData } from '../core/documents';
 import type { Caller } from '../core/feature';
 import { readMember } from '../core/members';
 import type { PremiumAdapters } from './adapters';
@@ -27,8 +28,7 @@ const claimRef = (db: Firestore, store: string, externalId: string) =>
   db.doc(`receipts/${createHash('sha256').update(`${store}:${externalId}`).digest('hex')}`);
 
 async function readSubscription(db: Firestore, uid: string, transaction?: Transaction) {
-  const ref = db.doc(`subscriptions/${uid}`);
-  const data = (await (transaction ? transaction.get(ref) : ref.get())).data();
+  const data = await readData(db.doc(`subscriptions/${uid}`), transaction);
   return data ? fromStored<Subscription & Check>(data) : null;
 }
 

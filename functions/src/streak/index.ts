@@ -4,7 +4,7 @@ import { isPremiumAt } from '../../../libs/domain/member';
 import { openDay } from '../../../libs/domain/openDay';
 import type { PrayerLog } from '../../../libs/domain/prayerLog';
 import type { ServerContext } from '../core/context';
-import { deleteAll } from '../core/deleteAll';
+import { deleteAll } from '../core/documents';
 import { handle, type Feature } from '../core/feature';
 import { settleDay } from './settleDay';
 

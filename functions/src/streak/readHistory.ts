@@ -1,9 +1,9 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { EMPTY_HISTORY, type History } from '../../../libs/domain/history';
+import { readData } from '../core/documents';
 
 /** Inside a transaction this also locks `streaks/uid`. */
 export async function readHistory(db: Firestore, uid: string, transaction?: Transaction) {
-  const ref = db.doc(`streaks/${uid}`);
-  const saved = await (transaction ? transaction.get(ref) : ref.get());
-  return (saved.data() as History | undefined) ?? EMPTY_HISTORY;
+  const saved = await readData(db.doc(`streaks/${uid}`), transaction);
+  return (saved as History | undefined) ?? EMPTY_HISTORY;
 }

@@ -1,11 +1,5 @@
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import {
-  EMPTY_HISTORY,
-  lastDateOf,
-  logOn,
-  withLog,
-  type History,
-} from '../../../libs/domain/history';
+import { lastDateOf, logOn, withLog } from '../../../libs/domain/history';
 import {
   addDays,
   daysBetween,
@@ -20,6 +14,7 @@ import { streakOf, type StreakRecord } from '../../../libs/domain/streak';
 import type { ServerContext } from '../core/context';
 import type { Feature } from '../core/feature';
 import { readMember } from '../core/members';
+import { readHistory } from './readHistory';
 
 async function readLogs(
   db: Firestore,
@@ -50,15 +45,13 @@ export function settleDay(
   openedAt?: number,
 ) {
   return db.runTransaction(async transaction => {
-    const streakRef = db.doc(`streaks/${uid}`);
-    const [member, saved] = await Promise.all([
+    const [member, before] = await Promise.all([
       readMember(db, uid, transaction),
-      transaction.get(streakRef),
+      readHistory(db, uid, transaction),
     ]);
     if (!member) {
       return;
     }
-    const before = (saved.data() as History | undefined) ?? EMPTY_HISTORY;
 
     // Where a grace may be due, earlier logs whose triggers are still on their way have first claim on it.
     const mayNeedGrace = member.premiumUntil !== null && !logOn(before, addDays(date, -1));
@@ -104,7 +97,7 @@ export function settleDay(
       ...history,
       ...streakOf(history, lastDateOf(history) ?? date),
     };
-    transaction.set(streakRef, streak);
+    transaction.set(db.doc(`streaks/${uid}`), streak);
 
     const today = localDateAt(now(), member.timeZone);
     const prayedToday = logOn(history, today) === 'prayed' && logOn(before, today) !== 'prayed';

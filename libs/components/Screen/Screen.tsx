@@ -15,6 +15,19 @@ export function usePagePadding() {
   return { padding: space.lg, paddingBottom: space.xl + (aboveTabs ? 0 : insets.bottom) };
 }
 
+export function usePullToRefresh(live: LoadState | undefined) {
+  const { colors } = useTheme();
+  return (
+    live && (
+      <RefreshControl
+        refreshing={live.refreshing}
+        onRefresh={live.refresh}
+        tintColor={colors.accent}
+      />
+    )
+  );
+}
+
 interface Props extends PropsWithChildren {
   /** Paints the accent's wash behind the top of the page. */
   wash?: boolean;
@@ -31,6 +44,7 @@ export function Screen({ wash, live, fixed, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const padding = usePagePadding();
+  const pullToRefresh = usePullToRefresh(live);
   const underHeader = use(HeaderShownContext);
   const headerHeight = use(HeaderHeightContext);
   return (
@@ -51,15 +65,7 @@ export function Screen({ wash, live, fixed, children }: Props) {
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, padding]}
-            refreshControl={
-              live && (
-                <RefreshControl
-                  refreshing={live.refreshing}
-                  onRefresh={live.refresh}
-                  tintColor={colors.accent}
-                />
-              )
-            }
+            refreshControl={pullToRefresh}
           >
             {children}
           </ScrollView>

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ActivityEntry } from '../../domain/community/activity';
+import { reporting } from '../liveQuery';
 import type { LiveQuery, RootState } from '../store';
 
 export const activitySlice = createSlice({
@@ -36,10 +37,6 @@ export const selectUnreadActivity = (state: RootState) =>
 export const watchActivity: LiveQuery =
   progress =>
   (dispatch, _getState, { backend }) =>
-    backend.community.watchActivity({
-      ...progress,
-      next(entries) {
-        dispatch(activityReceived(entries));
-        progress.next();
-      },
-    });
+    backend.community.watchActivity(
+      reporting(progress, entries => dispatch(activityReceived(entries))),
+    );

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { referencesOf, type FeedCursor } from '../../domain/community/feed';
+import { reporting } from '../liveQuery';
 import type { LiveQuery, RootState, Thunk } from '../store';
 import { catchUpOnEncouragements } from './encourage';
 import { latestReceived, olderReceived } from './feedSlice';
@@ -31,13 +32,10 @@ export const watchFeed: LiveQuery =
   progress =>
   (dispatch, getState, { backend }) => {
     dispatch(catchUpOnEncouragements());
-    return backend.community.watchFeed((getState().feed.known?.newest ?? 0) - OVERLAP_MS, {
-      ...progress,
-      next(page) {
-        dispatch(latestReceived(page));
-        progress.next();
-      },
-    });
+    return backend.community.watchFeed(
+      (getState().feed.known?.newest ?? 0) - OVERLAP_MS,
+      reporting(progress, page => dispatch(latestReceived(page))),
+    );
   };
 
 export const loadOlderPosts =

@@ -1,12 +1,10 @@
 import { selectMember } from '../practice/member';
-import type { SessionTasks, Task } from '../session/tasks';
+import { untilNextResume, type SessionTasks, type Task } from '../session/tasks';
 import { watchActivity } from './activitySlice';
 import { sendEncouragements } from './encourage';
 import { feedTrimmed } from './feedSlice';
 import { sendFollows } from './follows';
 import { tokenReceived } from './pushSlice';
-
-const untilNextResume = () => {};
 
 // Only at launch: later it would pull the list from under someone who has scrolled far down.
 const trimFeed: Task = ({ dispatch, services }) => {

@@ -1,5 +1,6 @@
 import { EMPTY_LISTING, withPage } from '../../domain/journal/listing';
 import type { LocalDate } from '../../domain/localDate';
+import { reporting } from '../liveQuery';
 import { during, type Task } from '../session/tasks';
 import type { LiveQuery, RootState, Thunk } from '../store';
 import { caughtUp, dayReceived, pagesReceived, summaryHeard } from './journalSlices';
@@ -9,13 +10,7 @@ import { selectJournalKnown, selectListing } from './selectors';
 export const liveSummary: LiveQuery =
   progress =>
   (dispatch, _getState, { backend }) =>
-    backend.journal.watchSummary({
-      ...progress,
-      next(summary) {
-        dispatch(summaryHeard(summary));
-        progress.next();
-      },
-    });
+    backend.journal.watchSummary(reporting(progress, summary => dispatch(summaryHeard(summary))));
 
 /** Tells a screen how the first page is faring. Firestore shares the listener with `catchUp`. */
 export const liveFirstPage: LiveQuery =
@@ -27,13 +22,10 @@ export const liveDay =
   (date: LocalDate): LiveQuery =>
   progress =>
   (dispatch, _getState, { backend }) =>
-    backend.journal.watchDay(date, {
-      ...progress,
-      next(reflections) {
-        dispatch(dayReceived({ date, reflections }));
-        progress.next();
-      },
-    });
+    backend.journal.watchDay(
+      date,
+      reporting(progress, reflections => dispatch(dayReceived({ date, reflections }))),
+    );
 
 export const followSummary: Task = ({ dispatch }) => dispatch(liveSummary({ next: () => {} }));
 

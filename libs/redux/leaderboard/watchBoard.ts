@@ -1,7 +1,7 @@
 import { getStandings } from '../../domain/leaderboard/endpoints';
 import type { Board } from '../../domain/leaderboard/scores';
 import { isRefusal } from '../../ports/errors';
-import { loadOnce } from '../loadOnce';
+import { loadOnce } from '../liveQuery';
 import { selectIsPremium } from '../practice/member';
 import type { LiveQuery } from '../store';
 import { fullAccessEnded, placeReceived, rowsReceived } from './slices';

@@ -1,8 +1,5 @@
-import type { SessionTasks, Task } from '../session/tasks';
+import { untilNextResume, type SessionTasks, type Task } from '../session/tasks';
 import { checkSubscription, selectCheckOccasion } from './purchases';
-
-// Both tasks start afresh on the next resume or reconnect, which is all the retrying that they need.
-const tryLater = () => {};
 
 const finishPurchases: Task = ({ services, dispatch }) => {
   services.billing
@@ -10,7 +7,7 @@ const finishPurchases: Task = ({ services, dispatch }) => {
     .then(({ unfinished }) =>
       Promise.all(unfinished.map(receipt => dispatch(checkSubscription(receipt)))),
     )
-    .catch(tryLater);
+    .catch(untilNextResume);
   return () => {};
 };
 
@@ -19,7 +16,7 @@ const followRenewals: Task = ({ dispatch, getState, observe }) =>
     // A check's own answer changes the occasion first, and is noted just after.
     await Promise.resolve();
     if (occasion && occasion !== getState().premium.checkedFor) {
-      dispatch(checkSubscription(null)).catch(tryLater);
+      dispatch(checkSubscription(null)).catch(untilNextResume);
     }
   });
 

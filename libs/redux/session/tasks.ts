@@ -43,3 +43,6 @@ export function during(
     return stopAll(stopObserving, () => stopRun?.());
   };
 }
+
+/** Swallows a foreground task's failure, since the next resume or reconnect starts it afresh. */
+export const untilNextResume = () => {};

@@ -4,7 +4,7 @@ import { AppText, Icon, Loadable, Row } from '../../../libs/components';
 import { useLive } from '../../../libs/core/useLive';
 import type { FeedCursor } from '../../../libs/domain/community/feed';
 import { loadOlderPosts } from '../../../libs/redux/community/feed';
-import { loadOnce } from '../../../libs/redux/loadOnce';
+import { loadOnce } from '../../../libs/redux/liveQuery';
 
 /** Reads the next page for as long as it is in view. */
 export function OlderPosts({ after }: { after: FeedCursor }) {

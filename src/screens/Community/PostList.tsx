@@ -1,9 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../../libs/common/metrics';
-import { useTheme } from '../../../libs/common/theme';
-import { Column, Screen, usePagePadding, type LoadState } from '../../../libs/components';
+import {
+  Column,
+  Screen,
+  usePagePadding,
+  usePullToRefresh,
+  type LoadState,
+} from '../../../libs/components';
 import type { Post, PostKey } from '../../../libs/domain/community/post';
 import { PostCard } from './PostCard';
 import { ReportSheet } from './ReportSheet';
@@ -21,8 +26,8 @@ interface Props extends PropsWithChildren {
 
 /** A page of posts under its children. */
 export function PostList({ posts, live, footer, children }: Props) {
-  const { colors } = useTheme();
   const padding = usePagePadding();
+  const pullToRefresh = usePullToRefresh(live);
   const [reported, setReported] = useState<Post | null>(null);
   const [rowsLookedAt, setRowsLookedAt] = useState<(number | null)[]>([]);
   // The list holds its first visible row still. As a row, the header is not pushed away by a new post.
@@ -54,13 +59,7 @@ export function PostList({ posts, live, footer, children }: Props) {
           setRowsLookedAt(viewableItems.map(row => row.index))
         }
         contentContainerStyle={padding}
-        refreshControl={
-          <RefreshControl
-            refreshing={live.refreshing}
-            onRefresh={live.refresh}
-            tintColor={colors.accent}
-          />
-        }
+        refreshControl={pullToRefresh}
       />
       {reported && (
         <ReportSheet

@@ -18,7 +18,7 @@ import {
   selectListingsOf,
   selectSavedGuide,
 } from '../../../libs/redux/content/guides';
-import { loadOnce } from '../../../libs/redux/loadOnce';
+import { loadOnce } from '../../../libs/redux/liveQuery';
 import { selectIsPremium } from '../../../libs/redux/practice/member';
 import { Article } from './Article';
 import { GuideRows } from './GuideRows';

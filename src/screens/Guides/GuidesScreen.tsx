@@ -13,7 +13,7 @@ import { useLive } from '../../../libs/core/useLive';
 import { TRADITIONS } from '../../../libs/domain/member';
 import { loadCatalogue, selectCatalogue } from '../../../libs/redux/content/catalogue';
 import { selectListingsOf } from '../../../libs/redux/content/guides';
-import { loadOnce } from '../../../libs/redux/loadOnce';
+import { loadOnce } from '../../../libs/redux/liveQuery';
 import { selectMember } from '../../../libs/redux/practice/member';
 import { EMBLEMS } from './emblems';
 import { GuideRows } from './GuideRows';

@@ -12,6 +12,7 @@ import {
   Screen,
   TextField,
   usePagePadding,
+  usePullToRefresh,
   type LoadState,
 } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
@@ -33,6 +34,7 @@ export function JournalList({ live }: { live: LoadState }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const padding = usePagePadding();
+  const pullToRefresh = usePullToRefresh(live);
   const listed = useAppSelector(selectListed);
   const { complete } = useAppSelector(selectListing);
   const list = useRef<FlashListRef<Reflection>>(null);
@@ -107,8 +109,7 @@ export function JournalList({ live }: { live: LoadState }) {
         }
         onEndReached={searching || older.error || live.status === 'offline' ? null : older.run}
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={live.refreshing}
-        onRefresh={live.refresh}
+        refreshControl={pullToRefresh}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={padding}

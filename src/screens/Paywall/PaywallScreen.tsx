@@ -7,7 +7,7 @@ import { useLive } from '../../../libs/core/useLive';
 import type { Benefit } from '../../../libs/domain/premium/benefits';
 import { reasonOf } from '../../../libs/ports/errors';
 import type { Plan } from '../../../libs/ports/premium';
-import { loadOnce } from '../../../libs/redux/loadOnce';
+import { loadOnce } from '../../../libs/redux/liveQuery';
 import { notify } from '../../../libs/redux/noticesSlice';
 import { selectIsPremium } from '../../../libs/redux/practice/member';
 import { LegalLinks } from '../Legal/LegalLinks';

@@ -15,7 +15,7 @@ import { useAttempt } from '../../../libs/core/useAttempt';
 import { useLive } from '../../../libs/core/useLive';
 import type { PeopleList, Person } from '../../../libs/domain/community/people';
 import { loadPeople, selectPeople } from '../../../libs/redux/community/people';
-import { loadOnce } from '../../../libs/redux/loadOnce';
+import { loadOnce } from '../../../libs/redux/liveQuery';
 import { FollowButton } from './FollowButton';
 import { PersonRow } from './PersonRow';
 import { RequestButtons } from './RequestButtons';

@@ -17,7 +17,7 @@ import { useAttempt } from '../../../libs/core/useAttempt';
 import { useLive } from '../../../libs/core/useLive';
 import type { Passage } from '../../../libs/domain/content/quote';
 import { loadQuotes, selectQuote } from '../../../libs/redux/content/quotes';
-import { loadOnce } from '../../../libs/redux/loadOnce';
+import { loadOnce } from '../../../libs/redux/liveQuery';
 import { selectIsPremium, selectToday } from '../../../libs/redux/practice/member';
 
 function PassageCard({ passage: { text, source, tradition } }: { passage: Passage }) {
