@@ -40,7 +40,7 @@ export function RouteStack({ routes }: { routes: Routes }) {
         headerShadowVisible: false,
         headerTitleAlign: 'center',
         headerStyle: { backgroundColor: colors.page },
-        headerTitleStyle: { fontSize, fontWeight },
+        headerTitleStyle: { fontFamily: 'System', fontSize, fontWeight },
       }}
     >
       {Object.entries(routes).map(([name, { component, title, modal }]) => (

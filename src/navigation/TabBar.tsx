@@ -53,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const useStyles = themedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', backgroundColor: colors.card },
-  tab: { flexGrow: 1, minWidth: 52, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  tab: { flexGrow: 1, minWidth: '18%', alignItems: 'center', gap: 2, paddingVertical: space.sm },
   mark: {
     position: 'absolute',
     top: 0,
