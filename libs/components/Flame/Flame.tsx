@@ -1,11 +1,11 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { FLAME_CORE, FLAME_OUTLINE } from '../../common/flameShape';
 import { FLAME_COLORS } from '../../common/palette';
 
 /** The Daywick flame: lit, or a plain silhouette when given a colour. */
-export function Flame({ size, color }: { size: number; color?: string }) {
+export const Flame = memo(({ size, color }: { size: number; color?: string }) => {
   const gradientId = `flame${useId().replace(/\W/g, '')}`;
   return (
     <View aria-hidden>
@@ -27,4 +27,4 @@ export function Flame({ size, color }: { size: number; color?: string }) {
       </Svg>
     </View>
   );
-}
+});

@@ -20,6 +20,7 @@ import { selectCalculation } from './schedule';
 import { changePrayerSettings, selectPrayerSettings, selectSettingsKnown } from './settings';
 
 const FIRST_REMINDER_TIME = '20:00';
+const REPLAN_DELAY_MS = 200;
 
 const selectWishes = createSelector(
   [
@@ -70,8 +71,8 @@ export const keepRemindersPlanned: Task = ({ services, dispatch, getState, obser
     }
   }
 
-  // Waiting a turn lets the screen draw first, and makes one plan of a burst of changes.
-  const replanSoon = () => (due ??= setTimeout(replan));
+  // Waiting a moment lets the screen draw first, and makes one plan of a burst of changes.
+  const replanSoon = () => (due ??= setTimeout(replan, REPLAN_DELAY_MS));
 
   reminders.checkAccess().then(access => dispatch(reminderAccessRead(access)));
   return stopAll(

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '../../../libs/common/metrics';
 import { AppText, Button, Card, Row } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
+import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
 import { lastDateOf, logOn } from '../../../libs/domain/history';
 import { datesOfMonth, monthOf, type Month } from '../../../libs/domain/localDate';
 import { selectSummary } from '../../../libs/redux/journal/selectors';
@@ -20,7 +21,7 @@ const latest = (...months: Month[]) => months.reduce((a, b) => (a > b ? a : b));
 
 export function MonthCard() {
   const { t } = useTranslation();
-  const history = useAppSelector(selectHistory);
+  const history = useUnhurriedSelector(selectHistory);
   const today = useAppSelector(selectToday);
   const joinedOn = useAppSelector(selectJoinedOn);
   const writtenMonths = Object.keys(useAppSelector(selectSummary).months);

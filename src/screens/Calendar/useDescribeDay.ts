@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../libs/core/store';
+import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
 import { dayStatus } from '../../../libs/domain/history';
 import { formatDate, type LocalDate } from '../../../libs/domain/localDate';
 import { selectHistory } from '../../../libs/redux/practice/history';
@@ -8,7 +9,7 @@ import { selectJoinedOn, selectToday } from '../../../libs/redux/practice/member
 /** A date's standing in the member's history, and the same in words for a screen reader. */
 export function useDescribeDay() {
   const { t } = useTranslation();
-  const history = useAppSelector(selectHistory);
+  const history = useUnhurriedSelector(selectHistory);
   const today = useAppSelector(selectToday);
   const joinedOn = useAppSelector(selectJoinedOn);
   return (date: LocalDate) => {

@@ -1,4 +1,4 @@
-import { useCallback, type PropsWithChildren } from 'react';
+import { useCallback, useDeferredValue, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '../../../libs/common/metrics';
@@ -21,6 +21,7 @@ export function HoldPanel({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const done = useAppSelector(selectPrayedToday);
+  const settled = useDeferredValue(done);
   const streak = useAppSelector(selectStreak);
   const { height } = useWindowDimensions();
   const complete = useCallback(() => {
@@ -35,7 +36,7 @@ export function HoldPanel({ children }: PropsWithChildren) {
         </AppText>
         <AppText centered>{t(`today.hold.${done ? 'done' : invitation(streak)}`)}</AppText>
       </Column>
-      {done && children}
+      {settled && children}
     </Column>
   );
 }

@@ -3,18 +3,11 @@ import { View } from 'react-native';
 import { radius } from '../../../libs/common/metrics';
 import { withOpacity } from '../../../libs/common/palette';
 import { themedStyles, useTheme } from '../../../libs/common/theme';
-import {
-  AppText,
-  Column,
-  Flame,
-  HeroCard,
-  HeroFigure,
-  Icon,
-  SkeletonCard,
-} from '../../../libs/components';
+import { AppText, Column, Flame, HeroCard, HeroFigure, Icon } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
+import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
 import { addDays, formatDate } from '../../../libs/domain/localDate';
-import { selectHistoryKnown, selectStreak } from '../../../libs/redux/practice/history';
+import { selectStreak } from '../../../libs/redux/practice/history';
 import { selectToday } from '../../../libs/redux/practice/member';
 import { useDescribeDay } from '../Calendar/useDescribeDay';
 
@@ -51,10 +44,7 @@ function LastSevenDays() {
 export function StreakHero() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { current } = useAppSelector(selectStreak);
-  if (!useAppSelector(selectHistoryKnown)) {
-    return <SkeletonCard lines={5} />;
-  }
+  const { current } = useUnhurriedSelector(selectStreak);
   return (
     <HeroCard>
       <HeroFigure

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner, Screen } from '../../../libs/components';
+import { OfflineBanner, Screen, SkeletonCard } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
-import { selectPrayedToday, selectUnsentHolds } from '../../../libs/redux/practice/history';
+import {
+  selectHistoryKnown,
+  selectPrayedToday,
+  selectUnsentHolds,
+} from '../../../libs/redux/practice/history';
 import { selectOnline } from '../../../libs/redux/statusSlice';
 import { AddReflectionButton } from './AddReflectionButton';
 import { GraceNote } from './GraceNote';
@@ -27,11 +31,12 @@ function OfflineNote() {
 }
 
 export function TodayScreen() {
+  const known = useAppSelector(selectHistoryKnown);
   return (
     <Screen wash>
       <Greeting />
       <ZoneOfferCard />
-      <StreakHero />
+      {known ? <StreakHero /> : <SkeletonCard lines={5} />}
       <HoldPanel>
         <AddReflectionButton />
       </HoldPanel>
@@ -39,7 +44,7 @@ export function TodayScreen() {
       <OfflineNote />
       <NextPrayerTile />
       <QuoteCard />
-      <Totals />
+      {known && <Totals />}
     </Screen>
   );
 }

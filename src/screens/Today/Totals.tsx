@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Row, TintedIcon, type IconName } from '../../../libs/components';
-import { useAppSelector } from '../../../libs/core/store';
-import { selectHistoryKnown, selectStreak } from '../../../libs/redux/practice/history';
+import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
+import { selectStreak } from '../../../libs/redux/practice/history';
 
 function Total({ icon, label, days }: { icon: IconName; label: string; days: number }) {
   const { t } = useTranslation();
@@ -22,10 +22,7 @@ function Total({ icon, label, days }: { icon: IconName; label: string; days: num
 
 export function Totals() {
   const { t } = useTranslation();
-  const { longest, total } = useAppSelector(selectStreak);
-  if (!useAppSelector(selectHistoryKnown)) {
-    return null;
-  }
+  const { longest, total } = useUnhurriedSelector(selectStreak);
   return (
     <Row gap="md">
       <Total icon="star-four-points" label={t('today.longest')} days={longest} />
