@@ -13,8 +13,9 @@ import {
   SkeletonCard,
   Touchable,
 } from '../../../libs/components';
-import { useSession } from '../../../libs/core/store';
+import { useAppSelector, useSession } from '../../../libs/core/store';
 import type { Post, PostKey } from '../../../libs/domain/community/post';
+import { selectPost } from '../../../libs/redux/community/posts';
 import { EncourageButton } from './EncourageButton';
 import { SharedText } from './SharedText';
 import { useAgo } from './useAgo';
@@ -22,15 +23,19 @@ import { useLivePost } from './useLivePost';
 
 interface Props extends PostKey {
   lookedAt: boolean;
+  /** Read ahead, so that its card is recycled straight into a post rather than through a skeleton. */
+  next: PostKey | undefined;
   onReport(post: Post): void;
 }
 
-export const PostCard = memo(({ lookedAt, onReport, ...key }: Props) => {
+export const PostCard = memo(({ lookedAt, next, onReport, ...key }: Props) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { uid } = useSession().account;
   const agoOf = useAgo();
-  const post = useLivePost(key, lookedAt);
+  const post = useAppSelector(state => selectPost(state, key.shareId));
+  useLivePost(key, lookedAt);
+  useLivePost(next, false);
   if (!post) {
     return <SkeletonCard lines={4} />;
   }

@@ -14,8 +14,8 @@ import { PostCard } from './PostCard';
 import { ReportSheet } from './ReportSheet';
 
 const A_LOOK = { minimumViewTime: 1_000, itemVisiblePercentThreshold: 1 };
-/** How far beyond the screen posts are read ahead, in points. */
-const READ_AHEAD = 250;
+/** How far beyond the screen cards are drawn, in points. */
+const DRAW_AHEAD = 120;
 
 interface Props extends PropsWithChildren {
   posts: PostKey[];
@@ -47,13 +47,15 @@ export function PostList({ posts, live, footer, children }: Props) {
               <PostCard
                 postId={row.postId}
                 shareId={row.shareId}
+                // The header shifts each row by one.
+                next={posts[index]}
                 lookedAt={rowsLookedAt.includes(index)}
                 onReport={setReported}
               />
             )}
           </Column>
         )}
-        drawDistance={READ_AHEAD}
+        drawDistance={DRAW_AHEAD}
         viewabilityConfig={A_LOOK}
         onViewableItemsChanged={({ viewableItems }) =>
           setRowsLookedAt(viewableItems.map(row => row.index))
