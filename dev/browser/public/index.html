@@ -24,6 +24,11 @@
         display: flex;
         height: 100%;
       }
+      /* A covered screen keeps its layout, as on a phone. With none, a list takes every row to be in view. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #dev-controls {
         position: fixed;
         z-index: 9;

@@ -1,14 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../libs/common/metrics';
-import {
-  Column,
-  Screen,
-  usePagePadding,
-  usePullToRefresh,
-  type LoadState,
-} from '../../../libs/components';
+import { Column, LiveList, Screen, type LoadState } from '../../../libs/components';
 import type { Post, PostKey } from '../../../libs/domain/community/post';
 import { PostCard } from './PostCard';
 import { ReportSheet } from './ReportSheet';
@@ -26,8 +19,6 @@ interface Props extends PropsWithChildren {
 
 /** A page of posts under its children. */
 export function PostList({ posts, live, footer, children }: Props) {
-  const padding = usePagePadding();
-  const pullToRefresh = usePullToRefresh(live);
   const [reported, setReported] = useState<Post | null>(null);
   const [rowsLookedAt, setRowsLookedAt] = useState<(number | null)[]>([]);
   // The list holds its first visible row still. As a row, the header is not pushed away by a new post.
@@ -35,7 +26,8 @@ export function PostList({ posts, live, footer, children }: Props) {
   const ends = { header: children, footer };
   return (
     <Screen fixed>
-      <FlashList
+      <LiveList
+        live={live}
         data={rows}
         keyExtractor={row => (typeof row === 'string' ? row : row.shareId)}
         getItemType={row => (typeof row === 'string' ? row : 'post')}
@@ -55,13 +47,13 @@ export function PostList({ posts, live, footer, children }: Props) {
             )}
           </Column>
         )}
+        firstRows={2}
+        maintainVisibleContentPosition={{ disabled: false }}
         drawDistance={DRAW_AHEAD}
         viewabilityConfig={A_LOOK}
         onViewableItemsChanged={({ viewableItems }) =>
           setRowsLookedAt(viewableItems.map(row => row.index))
         }
-        contentContainerStyle={padding}
-        refreshControl={pullToRefresh}
       />
       {reported && (
         <ReportSheet

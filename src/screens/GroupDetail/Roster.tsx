@@ -7,6 +7,7 @@ import {
   Banner,
   Column,
   ConfirmSheet,
+  LiveList,
   Loadable,
   Screen,
   type LoadState,
@@ -15,7 +16,6 @@ import { useAppDispatch, useSession } from '../../../libs/core/store';
 import type { Group } from '../../../libs/domain/groups/group';
 import { tallyOf, type GroupMate } from '../../../libs/domain/groups/roster';
 import { removeGroupMember } from '../../../libs/redux/groups/membership';
-import { LiveList } from '../Groups/LiveList';
 import { useMates } from '../Groups/useMates';
 import { GroupHero } from './GroupHero';
 import { InviteCard } from './InviteCard';
@@ -30,6 +30,7 @@ export function Roster({ group, live }: { group: Group; live: LoadState }) {
   return (
     <Screen fixed>
       <LiveList
+        keyExtractor={person => person.uid}
         live={live}
         data={mates}
         renderItem={({ item: mate }) => (

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +7,11 @@ import {
   Card,
   Column,
   IconButton,
+  LiveList,
   Loadable,
   PromptCard,
   Screen,
   TextField,
-  usePagePadding,
-  usePullToRefresh,
   type LoadState,
 } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
@@ -33,8 +32,6 @@ const MAX_QUERY_LENGTH = 100;
 export function JournalList({ live }: { live: LoadState }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const padding = usePagePadding();
-  const pullToRefresh = usePullToRefresh(live);
   const listed = useAppSelector(selectListed);
   const { complete } = useAppSelector(selectListing);
   const list = useRef<FlashListRef<Reflection>>(null);
@@ -91,7 +88,8 @@ export function JournalList({ live }: { live: LoadState }) {
           }
         />
       </Card>
-      <FlashList
+      <LiveList
+        live={live}
         ref={list}
         data={found}
         keyExtractor={reflection => reflection.id}
@@ -108,11 +106,8 @@ export function JournalList({ live }: { live: LoadState }) {
           )
         }
         onEndReached={searching || older.error || live.status === 'offline' ? null : older.run}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={pullToRefresh}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={padding}
       />
     </Screen>
   );

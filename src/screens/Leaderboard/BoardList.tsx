@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../../libs/common/metrics';
 import {
   Column,
+  LiveList,
   Loadable,
   PromptCard,
   SkeletonCard,
@@ -12,7 +13,6 @@ import {
 import { useAppSelector } from '../../../libs/core/store';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
 import { selectRows } from '../../../libs/redux/leaderboard/selectors';
-import { LiveList } from '../Groups/LiveList';
 import { ListedMember } from './ListedMember';
 
 interface Props {
@@ -27,6 +27,7 @@ export function BoardList({ board, live, footer, onEndReached }: Props) {
   const rows = useAppSelector(state => selectRows(state, board));
   return (
     <LiveList
+      keyExtractor={person => person.uid}
       live={live}
       data={rows}
       renderItem={({ item }) => <ListedMember board={board} row={item} />}

@@ -12,6 +12,7 @@ import {
 } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { useAttempt } from '../../../libs/core/useAttempt';
+import { useFirstRowsFirst } from '../../../libs/core/useFirstRowsFirst';
 import { useLive } from '../../../libs/core/useLive';
 import type { PeopleList, Person } from '../../../libs/domain/community/people';
 import { loadPeople, selectPeople } from '../../../libs/redux/community/people';
@@ -47,15 +48,16 @@ export function PeopleListPage({ list, children }: PropsWithChildren<{ list: Peo
   const dispatch = useAppDispatch();
   const live = useLive(useMemo(() => loadOnce(loadPeople(list, null)), [list]));
   const page = useAppSelector(state => selectPeople(state, list));
+  const people = useFirstRowsFirst(page?.people ?? []);
   const more = useAttempt(() => dispatch(loadPeople(list, page?.next ?? null)));
   const { icon, actionFor } = LISTS[list];
   return (
     <Screen live={live}>
       {children}
       <Loadable state={live} saved={!!page}>
-        {page?.people.length ? (
+        {people.length > 0 ? (
           <RowGroup key={list} footnote={t(`community.people.${list}.note`)}>
-            {page.people.map(person => (
+            {people.map(person => (
               <PersonRow key={person.uid} person={person}>
                 {actionFor(person)}
               </PersonRow>
