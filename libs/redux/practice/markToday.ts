@@ -3,14 +3,17 @@ import { notify } from '../noticesSlice';
 import { clockRead } from '../statusSlice';
 import type { Thunk } from '../store';
 import { holdsLane, selectPrayedToday } from './history';
-import { selectTimeZone } from './member';
+import { selectTimeZone, selectToday } from './member';
 
 /** A finished hold. The day shows as done before this returns; the promise is for it reaching the disk. */
 export const markToday =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, { services: { clock, haptics }, saveNow }) => {
     const now = clock.now();
-    dispatch(clockRead({ now, phoneTimeZone: clock.timeZone() }));
+    const hold = holdAt(now, selectTimeZone(getState()));
+    if (hold.localDate !== selectToday(getState())) {
+      dispatch(clockRead({ now, phoneTimeZone: clock.timeZone() }));
+    }
     const state = getState();
     if (selectPrayedToday(state)) {
       return;
@@ -19,7 +22,6 @@ export const markToday =
       dispatch(notify({ text: 'today.checkClock', tone: 'error' }));
       return;
     }
-    const hold = holdAt(now, selectTimeZone(state));
     dispatch(holdsLane.queue(hold.localDate, hold));
     haptics.success();
     await saveNow();

@@ -4,12 +4,16 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '../../../libs/common/metrics';
 import { AppText, Column } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
-import type { Streak } from '../../../libs/domain/streak';
 import { selectPrayedToday, selectStreak } from '../../../libs/redux/practice/history';
 import { markToday } from '../../../libs/redux/practice/markToday';
+import type { RootState } from '../../../libs/redux/store';
 import { HoldRing } from './HoldRing';
 
-function invitation({ current, total }: Streak) {
+function selectMood(state: RootState) {
+  if (selectPrayedToday(state)) {
+    return 'done';
+  }
+  const { current, total } = selectStreak(state);
   if (total === 0) {
     return 'first';
   }
@@ -20,9 +24,9 @@ function invitation({ current, total }: Streak) {
 export function HoldPanel({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const done = useAppSelector(selectPrayedToday);
+  const mood = useAppSelector(selectMood);
+  const done = mood === 'done';
   const settled = useDeferredValue(done);
-  const streak = useAppSelector(selectStreak);
   const { height } = useWindowDimensions();
   const complete = useCallback(() => {
     dispatch(markToday());
@@ -34,7 +38,7 @@ export function HoldPanel({ children }: PropsWithChildren) {
         <AppText variant="prompt" centered>
           {t(done ? 'today.hold.doneTitle' : 'today.hold.title')}
         </AppText>
-        <AppText centered>{t(`today.hold.${done ? 'done' : invitation(streak)}`)}</AppText>
+        <AppText centered>{t(`today.hold.${mood}`)}</AppText>
       </Column>
       {settled && children}
     </Column>

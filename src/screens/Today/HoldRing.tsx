@@ -26,7 +26,7 @@ function isAssistive({ nativeEvent }: GestureResponderEvent) {
 interface Props {
   size: number;
   done: boolean;
-  /** Must keep its identity, or a render in mid-hold would restart the gesture. */
+  /** Also called when the day is already done. It must keep its identity, or a render in mid-hold would restart the gesture. */
   onComplete(): void;
 }
 
@@ -41,7 +41,6 @@ export function HoldRing({ size, done, onComplete }: Props) {
   const hold = useMemo(
     () =>
       Gesture.LongPress()
-        .enabled(!done)
         .minDuration(HOLD_DURATION_MS)
         // A thumb drifts in a second and a half.
         .maxDistance(60)
@@ -58,7 +57,7 @@ export function HoldRing({ size, done, onComplete }: Props) {
         })
         .onStart(() => scheduleOnRN(onComplete))
         .onFinalize(() => held.set(withTiming(0, { duration: 250 }))),
-    [done, held, onComplete],
+    [held, onComplete],
   );
 
   const progress = useDerivedValue(() => Math.max(held.get(), lit.get()));

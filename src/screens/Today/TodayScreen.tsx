@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner, Screen, SkeletonCard } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
+import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
 import {
   selectHistoryKnown,
   selectPrayedToday,
@@ -20,8 +21,8 @@ import { ZoneOfferCard } from './ZoneOfferCard';
 // It stands below the ring, so that losing signal never moves the button under a finger.
 function OfflineNote() {
   const { t } = useTranslation();
-  const unsent = useAppSelector(selectUnsentHolds);
-  const done = useAppSelector(selectPrayedToday);
+  const unsent = useUnhurriedSelector(selectUnsentHolds);
+  const done = useUnhurriedSelector(selectPrayedToday);
   if (useAppSelector(selectOnline) || (done && !unsent)) {
     return null;
   }
