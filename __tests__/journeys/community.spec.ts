@@ -110,6 +110,7 @@ test('acceptance 12: a shared reflection reaches a friend without its photo', as
   await his.tap('Your profile');
   await expect(his.text('1 encouragement')).toBeVisible();
   await his.inspect('profile-own');
+  await his.text('1 encouragement').scrollIntoViewIfNeeded();
   await app.tap('Encouraged Ben Levi, 1 encouragement');
   await expect(his.text('0 encouragements')).toBeVisible();
 });

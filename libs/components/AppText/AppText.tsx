@@ -26,4 +26,7 @@ export function AppText({ variant = 'body', tone = 'text', centered, style, ...t
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 }, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

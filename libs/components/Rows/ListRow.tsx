@@ -65,5 +65,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md, minHeight: 56 },
   // Keeps a right-to-left name beside its avatar.
-  title: { alignSelf: 'flex-start', maxWidth: '100%' },
+  title: { alignSelf: 'flex-start' },
 });

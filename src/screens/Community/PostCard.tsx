@@ -52,9 +52,7 @@ export const PostCard = memo(({ lookedAt, next, onReport, ...key }: Props) => {
           <Row gap="md">
             <Avatar name={name} />
             <Column fill style={styles.byline}>
-              <AppText variant="row" style={styles.name}>
-                {name}
-              </AppText>
+              <AppText variant="row">{name}</AppText>
               <AppText variant="caption" tone="muted">
                 {meta}
               </AppText>
@@ -88,7 +86,6 @@ const styles = StyleSheet.create({
   author: { flex: 1 },
   // Keeps a right-to-left name beside its avatar.
   byline: { alignItems: 'flex-start' },
-  name: { maxWidth: '100%' },
   foot: { justifyContent: 'flex-end' },
   streak: { flexGrow: 1, flexShrink: 1 },
 });

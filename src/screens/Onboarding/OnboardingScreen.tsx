@@ -31,7 +31,7 @@ export function OnboardingScreen() {
   );
   const { title, Step } = STEPS[index] ?? STEPS[0];
   return (
-    <Screen wash>
+    <Screen wash key={index}>
       <Row>
         {index === 0 ? (
           <IconButton
