@@ -1,4 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelectorCreator,
+  createSlice,
+  lruMemoize,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 export const statusSlice = createSlice({
   name: 'status',
@@ -46,3 +51,6 @@ export const {
   selectNow,
   selectPhoneTimeZone,
 } = statusSlice.selectors;
+
+/** For a selector that reads `selectNow`. The default kind would remember its answer for every minute. */
+export const createClockSelector = createSelectorCreator(lruMemoize);

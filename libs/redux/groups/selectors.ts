@@ -4,7 +4,7 @@ import type { Group } from '../../domain/groups/group';
 import { matesAt, rosterEntryOf } from '../../domain/groups/roster';
 import { selectHistory } from '../practice/history';
 import { selectMember } from '../practice/member';
-import { selectNow } from '../statusSlice';
+import { createClockSelector, selectNow } from '../statusSlice';
 import type { RootState } from '../store';
 
 export const selectGroupIds = createSelector([selectMember], member => member.groupIds, {
@@ -22,7 +22,7 @@ export const selectGroups = createSelector(
 const selectOwnEntry = createSelector([selectMember, selectHistory], rosterEntryOf);
 
 /** The member's own line comes from the phone, so an unsent hold already shows in it. */
-export const selectMates = createSelector(
+export const selectMates = createClockSelector(
   [
     (_state: RootState, group: Group) => group.roster,
     (_state: RootState, _group: Group, ownUid: string) => ownUid,

@@ -6,7 +6,7 @@ import { withGraces } from '../../domain/premium/grace';
 import { streakOf } from '../../domain/streak';
 import { zoneOffer } from '../../domain/travel';
 import { outboxLane } from '../outbox/outboxSlice';
-import { selectNow, selectPhoneTimeZone } from '../statusSlice';
+import { createClockSelector, selectNow, selectPhoneTimeZone } from '../statusSlice';
 import type { RootState } from '../store';
 import { selectMember, selectTimeZone, selectToday } from './member';
 
@@ -33,7 +33,7 @@ const selectHeldHistory = createSelector(
 );
 
 /** The server's record as it will be once it has heard of every hold, and of today's visit. */
-export const selectHistory = createSelector(
+export const selectHistory = createClockSelector(
   [selectHeldHistory, selectMember, selectToday, selectNow],
   (history, member, date, at) => withGraces(history, member, [{ date, at }]),
 );
@@ -52,7 +52,7 @@ export const selectPrayedToday = createSelector(
 
 export const selectUnsentHolds = (state: RootState) => holdsLane.selectEntries(state).length;
 
-export const selectZoneOffer = createSelector(
+export const selectZoneOffer = createClockSelector(
   [
     selectHistory,
     selectNow,

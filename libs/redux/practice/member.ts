@@ -8,7 +8,7 @@ import {
   type MemberChoices,
 } from '../../domain/member';
 import { outboxLane } from '../outbox/outboxSlice';
-import { selectNow } from '../statusSlice';
+import { createClockSelector, selectNow } from '../statusSlice';
 import type { RootState, Thunk } from '../store';
 
 export const choicesLane = outboxLane<Partial<MemberChoices>>('choices');
@@ -38,7 +38,7 @@ export const selectMember = createSelector(
 
 export const selectTimeZone = (state: RootState) => selectMember(state).timeZone;
 
-export const selectToday = createSelector([selectNow, selectTimeZone], localDateAt);
+export const selectToday = createClockSelector([selectNow, selectTimeZone], localDateAt);
 
 export const selectJoinedOn = createSelector([selectMember], member =>
   localDateAt(member.createdAt, member.timeZone),

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { localDateAt } from '../../domain/localDate';
 import { momentsAround, prayerTimesOn } from '../../domain/prayerTimes';
 import { customaryIn, type Calculation } from '../../domain/times/calculation';
-import { selectNow } from '../statusSlice';
+import { createClockSelector, selectNow } from '../statusSlice';
 import type { RootState } from '../store';
 import { selectPlace } from './place';
 import { selectPrayerSettings } from './settings';
@@ -23,7 +23,7 @@ export const selectCalculation = createSelector(
 );
 
 /** The date at the place, which need not be the member's own. */
-export const selectDateAtPlace = createSelector([selectNow, selectPlace], (now, place) =>
+export const selectDateAtPlace = createClockSelector([selectNow, selectPlace], (now, place) =>
   localDateAt(now, place?.timeZone ?? 'UTC'),
 );
 
