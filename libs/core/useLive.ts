@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Freshness, LoadState } from '../components';
 import { isRefusal } from '../ports/errors';
-import { refreshRequested, selectOnline, selectRefreshCount } from '../redux/statusSlice';
+import { refreshRequested, selectOnline } from '../redux/statusSlice';
 import type { LiveQuery } from '../redux/store';
 import { useAppDispatch, useAppSelector } from './store';
-import { useOnScreen } from './useOnScreen';
+import { useWhileOnScreen } from './useOnScreen';
 
 /** A server this slow is shown as offline until it answers. */
 const PATIENCE_MS = 6_000;
@@ -15,16 +15,11 @@ const PATIENCE_MS = 6_000;
  */
 export function useLive(query: LiveQuery): LoadState {
   const dispatch = useAppDispatch();
-  const onScreen = useOnScreen();
   const online = useAppSelector(selectOnline);
-  const refreshCount = useAppSelector(selectRefreshCount);
   const [outcome, setOutcome] = useState<{ query: LiveQuery; status: Freshness }>();
   const [pulled, setPulled] = useState(false);
 
-  useEffect(() => {
-    if (!onScreen) {
-      return;
-    }
+  const listen = useCallback(() => {
     let current = true;
     function settle(status: Freshness) {
       clearTimeout(patience);
@@ -47,7 +42,8 @@ export function useLive(query: LiveQuery): LoadState {
       clearTimeout(patience);
       stop();
     };
-  }, [dispatch, query, onScreen, refreshCount]);
+  }, [dispatch, query]);
+  useWhileOnScreen(listen);
 
   const status = outcome?.query === query ? outcome.status : 'loading';
   return {

@@ -28,17 +28,11 @@ interface Props extends PostKey {
   onReport(post: Post): void;
 }
 
-export const PostCard = memo(({ lookedAt, next, onReport, ...key }: Props) => {
+const PostBody = memo(({ post, onReport }: Pick<Props, 'onReport'> & { post: Post }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { uid } = useSession().account;
   const agoOf = useAgo();
-  const post = useAppSelector(state => selectPost(state, key.shareId));
-  useLivePost(key, lookedAt);
-  useLivePost(next, false);
-  if (!post) {
-    return <SkeletonCard lines={4} />;
-  }
   const { userId, authorName: name, type, text, streak } = post;
   const meta = t(`community.post.meta.${type}`, { ago: agoOf(post.createdAt, type === 'prayed') });
   return (
@@ -80,6 +74,13 @@ export const PostCard = memo(({ lookedAt, next, onReport, ...key }: Props) => {
       </Row>
     </Card>
   );
+});
+
+export const PostCard = memo(({ lookedAt, next, onReport, ...key }: Props) => {
+  const post = useAppSelector(state => selectPost(state, key.shareId));
+  useLivePost(key, lookedAt);
+  useLivePost(next, false);
+  return post ? <PostBody post={post} onReport={onReport} /> : <SkeletonCard lines={4} />;
 });
 
 const styles = StyleSheet.create({
