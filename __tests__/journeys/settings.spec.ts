@@ -51,6 +51,30 @@ test('a refused change rolls back, and says so', async ({ app, server }) => {
   await expect(app.page.getByRole('switch', { name: 'Private profile' })).toBeChecked();
 });
 
+test('the globe and leaderboard switches work from Settings', async ({ app, server }) => {
+  const member = await server.member({ premium: true });
+  const place = {
+    followsPhone: false,
+    manualCity: 'Suva',
+    lat: -18.14,
+    lon: 178.44,
+    country: 'FJ',
+    timeZone: 'Pacific/Fiji',
+  };
+  await server.db.doc(`prayerSettings/${member.uid}`).set({ userId: member.uid, ...place });
+  await app.signIn(member);
+  await app.tab('Settings');
+  await expect(app.button('Location, Suva')).toBeVisible();
+  for (const saved of [
+    { publicOnLeaderboard: true, coarseLat: -18.1 },
+    { publicOnLeaderboard: false, coarseLat: null },
+  ]) {
+    await app.toggle('Appear on the globe');
+    await app.toggle('Appear on the leaderboard');
+    await expect.poll(() => server.read(`users/${member.uid}`)).toMatchObject(saved);
+  }
+});
+
 test('mode, accent and text size apply at once and are remembered', async ({ app, server }) => {
   await app.signIn(await server.member());
   await app.tab('Settings');
@@ -76,6 +100,9 @@ test('About gives the version, a contact, credits and the terms', async ({ app, 
     await expect(app.text(words)).toBeVisible();
   }
   await app.inspect('about');
+  await app.page.evaluate(() => (window.open = address => (window.opened = address)));
+  await app.tap(/^Contact us/);
+  expect(await app.page.evaluate('opened')).toBe('mailto:hello@example.test');
   await app.tap('Terms');
   await expect(app.text('Your words stay yours')).toBeVisible();
 });
