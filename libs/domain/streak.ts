@@ -1,7 +1,7 @@
 import { lastDateOf, MARKS, type History } from './history';
 import { daysBetween, type LocalDate } from './localDate';
 
-export interface Streak {
+interface Streak {
   current: number;
   longest: number;
   /** Days prayed. A graced day keeps a streak going but is not a prayer. */
