@@ -9,6 +9,7 @@ export { PromptCard } from './Card/PromptCard';
 export { Chip } from './Chip/Chip';
 export { FormField } from './Field/FormField';
 export { InlineError } from './Field/InlineError';
+export { SearchField } from './Field/SearchField';
 export { TextField } from './Field/TextField';
 export { Flame } from './Flame/Flame';
 export { Icon, type IconName } from './Icon/Icon';

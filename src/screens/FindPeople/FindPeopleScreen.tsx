@@ -1,13 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  IconButton,
-  Loadable,
-  PromptCard,
-  RowGroup,
-  Screen,
-  TextField,
-} from '../../../libs/components';
+import { Loadable, PromptCard, RowGroup, Screen, SearchField } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { useAnnouncement } from '../../../libs/core/useAnnouncement';
 import { searchPrefixOf } from '../../../libs/domain/community/nameSearch';
@@ -62,27 +55,17 @@ export function FindPeopleScreen() {
   const prefix = searchPrefixOf(typed);
   return (
     <Screen>
-      <TextField
+      <SearchField
         label={t('community.search.label')}
         placeholder={t('community.search.placeholder')}
         value={typed}
         onChangeText={setTyped}
         maxLength={MAX_TYPED}
         autoFocus
-        autoCorrect={false}
         autoCapitalize="words"
         autoComplete="off"
         enterKeyHint="search"
-        trailing={
-          typed ? (
-            <IconButton
-              icon="close-circle"
-              tone="muted"
-              label={t('community.search.clear')}
-              onPress={() => setTyped('')}
-            />
-          ) : null
-        }
+        clearLabel={t('community.search.clear')}
       />
       {prefix ? (
         <Results prefix={prefix} />

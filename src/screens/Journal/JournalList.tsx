@@ -6,12 +6,11 @@ import { space } from '../../../libs/common/metrics';
 import {
   Card,
   Column,
-  IconButton,
   LiveList,
   Loadable,
   PromptCard,
   Screen,
-  TextField,
+  SearchField,
   type LoadState,
 } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
@@ -67,25 +66,15 @@ export function JournalList({ live }: { live: LoadState }) {
   return (
     <Screen fixed>
       <Card tile style={styles.search}>
-        <TextField
+        <SearchField
           label={t('journal.list.search')}
           placeholder={t('journal.list.searchHint')}
           value={query}
           onChangeText={search}
           maxLength={MAX_QUERY_LENGTH}
           autoCapitalize="none"
-          autoCorrect={false}
           enterKeyHint="search"
-          trailing={
-            query !== '' && (
-              <IconButton
-                icon="close-circle"
-                tone="muted"
-                label={t('journal.list.clear')}
-                onPress={() => search('')}
-              />
-            )
-          }
+          clearLabel={t('journal.list.clear')}
         />
       </Card>
       <LiveList

@@ -29,10 +29,10 @@ export function PlaceRow({ rank, name, title, detail, emphasis, trailing }: Prop
         <Avatar name={name} />
       </Column>
       <Column fill style={styles.words}>
-        <AppText variant="row" tone={tone} style={styles.line}>
+        <AppText variant="row" tone={tone}>
           {title}
         </AppText>
-        <AppText variant="caption" tone={filled ? 'onAccent' : 'muted'} style={styles.line}>
+        <AppText variant="caption" tone={filled ? 'onAccent' : 'muted'}>
           {detail}
         </AppText>
       </Column>
@@ -57,5 +57,4 @@ const useStyles = themedStyles(({ colors }) => ({
   // Keeps an avatar in the accent's own colour apart from a filled row.
   ring: { padding: 2, borderRadius: radius.round, backgroundColor: colors.card },
   words: { alignItems: 'flex-start' },
-  line: { maxWidth: '100%' },
 }));

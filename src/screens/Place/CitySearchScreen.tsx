@@ -3,12 +3,11 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  IconButton,
   ListRow,
   PromptCard,
   RowGroup,
   Screen,
-  TextField,
+  SearchField,
   TintedIcon,
 } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
@@ -49,27 +48,17 @@ export function CitySearchScreen() {
 
   return (
     <Screen>
-      <TextField
+      <SearchField
         label={t('times.search.label')}
         hint={typed ? undefined : t('times.search.hint')}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={() => pick(cities.search(typed)[0])}
         autoFocus
-        autoCorrect={false}
         autoCapitalize="words"
         enterKeyHint="done"
         maxLength={LONGEST_CITY_QUERY}
-        trailing={
-          typed ? (
-            <IconButton
-              icon="close-circle"
-              tone="muted"
-              label={t('times.search.clear')}
-              onPress={() => setTyped('')}
-            />
-          ) : null
-        }
+        clearLabel={t('times.search.clear')}
       />
       {notFound && (
         <PromptCard

@@ -1,6 +1,5 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText, Avatar, Card, Column, Flame, Icon, Row } from '../../../libs/components';
 import type { Practice } from '../../../libs/domain/community/people';
 
@@ -36,7 +35,7 @@ export function ProfileCard({ name, practice, followsViewer, children }: Props) 
     <Card>
       <Column gap="sm" centered>
         <Avatar large name={name} />
-        <AppText variant="prompt" role="heading" centered style={styles.name}>
+        <AppText variant="prompt" role="heading" centered>
           {name}
         </AppText>
         {facts.length > 0 && (
@@ -59,5 +58,3 @@ export function ProfileCard({ name, practice, followsViewer, children }: Props) 
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ name: { maxWidth: '100%' } });
