@@ -61,6 +61,11 @@ export function startOfDate(date: LocalDate, timeZone: string) {
   return Math.min(...candidates.filter(instant => localDateAt(instant, timeZone) >= date));
 }
 
+/** The zone's midnight that ends `date`. */
+export function endOfDate(date: LocalDate, timeZone: string) {
+  return startOfDate(addDays(date, 1), timeZone);
+}
+
 export function isTimeZone(name: string) {
   try {
     formatterFor(name);

@@ -21,9 +21,10 @@ export async function readData(ref: DocumentReference, transaction?: Transaction
 export async function drain(
   query: Query,
   work: (page: QueryDocumentSnapshot[]) => Promise<unknown>,
+  pageSize = PAGE_SIZE,
 ) {
   for (;;) {
-    const page = await query.limit(PAGE_SIZE).get();
+    const page = await query.limit(pageSize).get();
     if (page.empty) {
       return;
     }

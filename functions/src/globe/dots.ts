@@ -1,7 +1,7 @@
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { sharedPositionOf } from '../../../libs/domain/globe/sharing';
 import { logOn } from '../../../libs/domain/history';
-import { addDays, localDateAt, startOfDate, type LocalDate } from '../../../libs/domain/localDate';
+import { localDateAt, endOfDate, type LocalDate } from '../../../libs/domain/localDate';
 import type { Position } from '../../../libs/domain/times/place';
 import type { ServerContext } from '../core/context';
 import { readMember } from '../core/members';
@@ -25,7 +25,7 @@ export interface DotRecord {
 export const dotsIn = (db: Firestore) => db.collection('globeDots');
 
 export function dotFor(position: Position, today: LocalDate, timeZone: string): Dot {
-  return { ...position, until: Timestamp.fromMillis(startOfDate(addDays(today, 1), timeZone)) };
+  return { ...position, until: Timestamp.fromMillis(endOfDate(today, timeZone)) };
 }
 
 export function wantDot(db: Firestore, transaction: Transaction, uid: string, wanted: Dot | null) {

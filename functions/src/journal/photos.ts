@@ -8,6 +8,7 @@ import {
 import type { PhotoRef } from '../../../libs/domain/journal/photo';
 import { refused, unreachable } from '../../../libs/ports/errors';
 import type { ServerContext } from '../core/context';
+import { drain } from '../core/documents';
 import type { JournalContext } from './adapters';
 import { bareJpeg } from './jpeg';
 import { readReflection } from './records';
@@ -53,16 +54,15 @@ export async function runCheck({ db, photoStore }: JournalContext, { ref, photo 
   await ref.delete();
 }
 
-export async function runChecks(context: JournalContext, checks: Query) {
-  for (;;) {
-    const { docs } = await checks.limit(CHECKS_AT_ONCE).get();
-    if (docs.length === 0) {
-      return;
-    }
-    await Promise.all(
-      docs.map(check => runCheck(context, { ref: check.ref, photo: check.data() as OwnedPhoto })),
-    );
-  }
+export function runChecks(context: JournalContext, checks: Query) {
+  return drain(
+    checks,
+    page =>
+      Promise.all(
+        page.map(check => runCheck(context, { ref: check.ref, photo: check.data() as OwnedPhoto })),
+      ),
+    CHECKS_AT_ONCE,
+  );
 }
 
 function storeUnreachable(cause: unknown): never {

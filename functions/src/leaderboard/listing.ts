@@ -1,7 +1,7 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import type { History } from '../../../libs/domain/history';
 import { scoresOf, type LeaderboardEntry } from '../../../libs/domain/leaderboard/scores';
-import { addDays, localDateAt, startOfDate } from '../../../libs/domain/localDate';
+import { localDateAt, endOfDate } from '../../../libs/domain/localDate';
 import { isPremiumAt, type Member } from '../../../libs/domain/member';
 import { refused } from '../../../libs/ports/errors';
 import type { ServerContext } from '../core/context';
@@ -28,7 +28,7 @@ export function writeListing(
     return;
   }
   const today = localDateAt(now(), member.timeZone);
-  const midnight = startOfDate(addDays(today, 1), member.timeZone);
+  const midnight = endOfDate(today, member.timeZone);
   const entry: LeaderboardEntry = {
     displayName: member.displayName,
     ...scoresOf(member, history, today),

@@ -1,5 +1,5 @@
 import { lastDateOf, type History } from '../history';
-import { addDays, startOfDate } from '../localDate';
+import { addDays, endOfDate } from '../localDate';
 import type { Member } from '../member';
 import { streakOf } from '../streak';
 import { foldText } from '../text';
@@ -26,8 +26,8 @@ export function rosterEntryOf(
   return {
     displayName,
     streak: streakOf(history, lastDate).current,
-    prayedUntil: startOfDate(addDays(lastDate, 1), timeZone),
-    streakUntil: startOfDate(addDays(lastDate, 2), timeZone),
+    prayedUntil: endOfDate(lastDate, timeZone),
+    streakUntil: endOfDate(addDays(lastDate, 1), timeZone),
   };
 }
 

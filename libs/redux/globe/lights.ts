@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { lightsNear, unpackLights } from '../../domain/globe/lights';
+import { reporting } from '../liveQuery';
 import { selectPrayedToday } from '../practice/history';
 import type { LiveQuery, RootState } from '../store';
 import { lightsReceived } from './globeSlice';
@@ -8,13 +9,7 @@ import { selectSharedPosition } from './sharing';
 export const watchLights: LiveQuery =
   progress =>
   (dispatch, _getState, { backend }) =>
-    backend.globe.watchLights({
-      error: progress.error,
-      next(lights) {
-        dispatch(lightsReceived(lights));
-        progress.next();
-      },
-    });
+    backend.globe.watchLights(reporting(progress, lights => dispatch(lightsReceived(lights))));
 
 export const selectLightsKnown = (state: RootState) => state.globe.lights !== null;
 

@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
 import { coarsen } from '../../domain/globe/lights';
 import { choiceToShare, sharedPositionOf } from '../../domain/globe/sharing';
-import type { SessionTasks, Task } from '../session/tasks';
+import { untilNextResume, type SessionTasks, type Task } from '../session/tasks';
 import type { RootState } from '../store';
 import { selectPlace } from '../times/place';
 import { leaveGlobe, selectSharedPosition } from './sharing';
@@ -17,8 +17,7 @@ function selectPlaceToFollow(state: RootState) {
 const followPlace: Task = ({ backend, getState, observe }) =>
   observe(selectPlaceToFollow, place => {
     if (place && !shallowEqual(coarsen(place), selectSharedPosition(getState()))) {
-      // The next resume or reconnect tries again.
-      backend.globe.moveDot(choiceToShare(place)).catch(() => {});
+      backend.globe.moveDot(choiceToShare(place)).catch(untilNextResume);
     }
   });
 
