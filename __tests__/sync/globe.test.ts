@@ -43,3 +43,16 @@ test('a move on one phone does not undo leaving the globe on another', async () 
   await sleep(1000);
   expect(await world.read(`users/${member.uid}`)).toMatchObject({ coarseLat: null });
 });
+
+test('a move straight back is not lost, though the phone has not yet heard of the first', async () => {
+  const member = await world.member({ coarseLat: 51.5, coarseLon: -0.1 });
+  const phone = await world.phoneOf(member);
+  const user = world.db.doc(`users/${member.uid}`);
+  const before = (await user.get()).updateTime;
+
+  phone.dispatch(chooseCity(LAGOS));
+  phone.dispatch(chooseCity(LONDON));
+
+  await eventually(async () => expect((await user.get()).updateTime).not.toEqual(before));
+  await expectShared(member.uid, 51.5, -0.1);
+});

@@ -4,6 +4,6 @@ import type { Observer, Stop } from './listening';
 export interface GlobeBackend {
   /** Today's lights, still packed. */
   watchLights(observer: Observer<string>): Stop;
-  /** Does nothing for a member who has left the globe, perhaps on another phone. */
+  /** Writes nothing for a member who is there already, or has left the globe on another phone. */
   moveDot(choice: GlobeChoice): Promise<void>;
 }

@@ -1,25 +1,39 @@
 import { shallowEqual } from 'react-redux';
 import { coarsen } from '../../domain/globe/lights';
-import { choiceToShare, sharedPositionOf } from '../../domain/globe/sharing';
-import { untilNextResume, type SessionTasks, type Task } from '../session/tasks';
+import { choiceToShare } from '../../domain/globe/sharing';
+import type { Position } from '../../domain/times/place';
+import { choicesLane } from '../practice/member';
+import { selectForegroundRun } from '../session/phoneTasks';
+import { during, untilNextResume, type SessionTasks, type Task } from '../session/tasks';
 import type { RootState } from '../store';
 import { selectPlace } from '../times/place';
 import { leaveGlobe, selectSharedPosition } from './sharing';
 
-// An unsent choice to appear has to reach the server before there is a dot to move.
+// An unsent choice to appear or leave goes first, or it would land on top of the move.
 function selectPlaceToFollow(state: RootState) {
-  const saved = state.practice.member;
-  return saved && sharedPositionOf(saved) && selectSharedPosition(state) && selectPlace(state);
+  const choosing = choicesLane.selectWaiting(state).some(choices => 'coarseLat' in choices);
+  return !choosing && selectSharedPosition(state) && selectPlace(state);
 }
 
 // It answers to this phone's place, never to the shared position, so two phones do not tug at it.
 // Nor does it use the outbox, where a move could outwait a choice to leave made on another phone.
-const followPlace: Task = ({ backend, getState, observe }) =>
-  observe(selectPlaceToFollow, place => {
-    if (place && !shallowEqual(coarsen(place), selectSharedPosition(getState()))) {
-      backend.globe.moveDot(choiceToShare(place)).catch(untilNextResume);
+const followPlace: Task = context => {
+  const { backend, getState, observe } = context;
+  let moves: Promise<void> | undefined;
+
+  function moveTo(place: Position) {
+    // The phone's copy lags behind a move, so after the first only the server can tell that none is needed.
+    if (moves || !shallowEqual(coarsen(place), selectSharedPosition(getState()))) {
+      moves = Promise.resolve(moves)
+        .then(() => backend.globe.moveDot(choiceToShare(place)))
+        .catch(untilNextResume);
     }
-  });
+  }
+
+  return during(selectForegroundRun, () =>
+    observe(selectPlaceToFollow, place => place && moveTo(place)),
+  )(context);
+};
 
 // Having no place yet, as on a new phone, is not the same as asking for it to be forgotten.
 const leaveWithPlace: Task = ({ dispatch, getState, observe }) => {
@@ -32,4 +46,4 @@ const leaveWithPlace: Task = ({ dispatch, getState, observe }) => {
   });
 };
 
-export const globeTasks: SessionTasks = { always: [leaveWithPlace], inForeground: [followPlace] };
+export const globeTasks: SessionTasks = { always: [leaveWithPlace, followPlace] };

@@ -17,7 +17,11 @@ export function globeBackend({ db, uid }: Connection): GlobeBackend {
       request(
         runTransaction(db, async transaction => {
           const user = await transaction.get(doc(db, 'users', uid));
-          if (typeof user.get('coarseLat') === 'number') {
+          const { coarseLat = null, coarseLon } = user.data() ?? {};
+          if (
+            coarseLat !== null &&
+            (coarseLat !== choice.coarseLat || coarseLon !== choice.coarseLon)
+          ) {
             transaction.update(user.ref, choice);
           }
         }),
