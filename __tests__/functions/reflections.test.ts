@@ -84,11 +84,13 @@ describe('late and repeated changes', () => {
     ['a delete', (member, stale) => remove(member, edited(stale))],
   ])('%s from a stale device keeps newer words, but takes them off the feed', async (_, change) => {
     const [member, original] = await memberWith([{ shared: true }]);
-    await save(member, edited(original, { text: 'Newer.' }));
+    const newer = edited(original, { text: 'Newer.' });
+    await save(member, newer);
     await expectRefusal(save(member, edited(original, { text: 'Stale.' })), 'changedElsewhere');
     expect(await postedTexts(member)).toEqual(['Newer.']);
 
     await expectRefusal(change(member, original), 'changedElsewhere');
+    await expectRefusal(save(member, edited(newer, { text: 'Shared again?' })), 'changedElsewhere');
     expect([await savedTexts(server, member), await postedTexts(member)]).toEqual([['Newer.'], []]);
   });
 });

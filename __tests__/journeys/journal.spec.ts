@@ -148,14 +148,23 @@ test('a refused save returns as a draft, which outlasts the Paywall', async ({ a
   await expect.poll(() => savedTexts(server, member)).toContain('One too many.');
 });
 
-test('when two devices edit one reflection, the member can keep both', async ({ app, server }) => {
+test('when two devices edit one reflection, the member can keep both, and an unshare stands', async ({
+  app,
+  server,
+}) => {
   const member = await server.member();
-  const [first] = await giveReflections(server, member.uid, [{ text: 'First words.' }]);
+  const [first] = await giveReflections(server, member.uid, [
+    { text: 'First words.', shared: true },
+  ]);
   await app.signIn(member);
   await openToday(app, member);
   await app.tap('Edit reflection');
   await app.field('Your reflection').fill('From the phone.');
-  await server.call(member.uid, saveReflection, edited(first, { text: 'From the tablet.' }));
+  await server.call(
+    member.uid,
+    saveReflection,
+    edited(first, { text: 'From the tablet.', shared: false }),
+  );
   await app.button('Replace it with mine').scrollIntoViewIfNeeded();
   await app.inspect('editor-clash');
 
@@ -163,6 +172,10 @@ test('when two devices edit one reflection, the member can keep both', async ({ 
   await expect
     .poll(() => savedTexts(server, member))
     .toEqual(['From the phone.', 'From the tablet.']);
+  expect(await ownedIn(server, 'reflections', member)).toMatchObject([
+    { shared: false },
+    { shared: false },
+  ]);
   await expect(app.button('Keep writing')).toHaveCount(0);
 });
 
@@ -215,6 +228,7 @@ test('the calendar opens no future date, and reaches a reflection from before jo
   await app.page.getByRole('img', { name: `${tomorrow}, Still to come` }).click();
   await expect(app.button('Add reflection')).toHaveCount(0);
 
+  await expect(app.text('70 reflections')).toBeVisible();
   while (await app.button('Previous month').isEnabled()) {
     await app.tap('Previous month');
   }

@@ -7,15 +7,18 @@ import { loadOlder } from '../../libs/redux/journal/reading';
 import {
   selectDraft,
   selectDrafts,
+  selectIsLeavingFeed,
   selectJournalKnown,
   selectListed,
   selectRoomLeft,
+  selectSummary,
 } from '../../libs/redux/journal/selectors';
 import {
   draftFor,
   editOf,
   removeReflection,
   saveDraft,
+  tidyDrafts,
   unshare,
 } from '../../libs/redux/journal/writing';
 import { selectNotice } from '../../libs/redux/noticesSlice';
@@ -231,17 +234,66 @@ test('a launch that cannot read its storage costs no draft and no photo', async 
   expect([phone.draftTexts(), phone.files.size]).toEqual([['Unread.'], 1]);
 });
 
-test('on a full disk the draft stays until its save is safe', async () => {
-  const [, phone] = await memberWithPhone();
-  phone.setOnline(false);
-  const id = phone.type('No room.');
-  await eventually(() => expect([...phone.disk.values()].join()).toContain('No room.'));
+function fillDisk(phone) {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   phone.interceptStorage(async (_operation, _key, value) => {
     if (value) {
       throw new Error('The disk is full');
     }
   });
+}
+
+describe('refused words come back', () => {
+  async function withDoomedSave() {
+    const [member, phone] = await memberWithPhone();
+    phone.setOnline(false);
+    await phone.writeWithPhoto('One too many.');
+    await giveReflections(world, member.uid, daily(30));
+    return phone;
+  }
+
+  test('though an editor closes at that moment', async () => {
+    const phone = await withDoomedSave();
+    phone.interceptStorage(async (_operation, _key, value) => {
+      if (value?.includes('"returned":"limit"')) {
+        phone.dispatch(tidyDrafts());
+      }
+    });
+    phone.setOnline(true);
+    await phone.allSent();
+    expect([phone.draftTexts(), phone.files.size]).toEqual([['One too many.'], 1]);
+  });
+
+  test('though the disk is full and the app is then killed', async () => {
+    const phone = await withDoomedSave();
+    fillDisk(phone);
+    phone.setOnline(true);
+    await eventually(() => expect(phone.draftTexts()).toEqual(['One too many.']));
+    await phone.kill();
+    phone.interceptStorage();
+    await phone.launch();
+    await phone.allSent();
+    expect([phone.draftTexts(), phone.files.size]).toEqual([['One too many.'], 1]);
+  });
+});
+
+test('an unsent unshare beyond the saved page still says so after a restart, and counts once', async () => {
+  const [, phone] = await memberWithPhone([...daily(30), { daysAgo: 90, shared: true }]);
+  await phone.dispatch(loadOlder(1));
+  const oldest = phone.select(selectListed).at(-1);
+  phone.setOnline(false);
+  await phone.dispatch(unshare(oldest));
+  await phone.restart();
+  expect(phone.select(state => selectIsLeavingFeed(state, oldest.id))).toBe(true);
+  expect(phone.select(selectSummary).count).toBe(31);
+});
+
+test('on a full disk the draft stays until its save is safe', async () => {
+  const [, phone] = await memberWithPhone();
+  phone.setOnline(false);
+  const id = phone.type('No room.');
+  await eventually(() => expect([...phone.disk.values()].join()).toContain('No room.'));
+  fillDisk(phone);
   await phone.save(id);
   await phone.kill();
   phone.interceptStorage();

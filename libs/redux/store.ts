@@ -45,8 +45,8 @@ export interface ThunkTools {
   services: Services;
   backend: Backend;
   account: Account;
-  /** Writes pending changes to the phone's storage without waiting for the next tick. */
-  saveNow(): Promise<void>;
+  /** Writes pending changes to the phone's storage at once. False if a draft or unsent work did not fit. */
+  saveNow(): Promise<boolean>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;
@@ -60,13 +60,14 @@ export async function openStore(services: Services, account: Account) {
     services,
     account,
     backend: services.backendFor(account.uid),
-    saveNow: () => persistor.flush(),
+    saveNow: () => persistor.flush().then(persistence.isAllKept),
   };
   const reportFullStorage = (): void => {
     store.dispatch(notify({ text: 'common.storageFailed', tone: 'error' }));
   };
+  const persistence = accountPersistence(services.storage, account.uid, reportFullStorage);
   const store = configureStore({
-    reducer: rootReducer(accountPersistence(services.storage, account.uid, reportFullStorage)),
+    reducer: rootReducer(persistence),
     middleware: defaults =>
       defaults({
         thunk: { extraArgument: tools },

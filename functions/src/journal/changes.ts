@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import type { ChangeReceipt } from '../../../libs/domain/journal/endpoints';
 import { FREE_REFLECTIONS, type Reflection } from '../../../libs/domain/journal/reflection';
-import { hasSeen, type Revisions } from '../../../libs/domain/journal/revisions';
+import { hasSeen, revised, type Revisions } from '../../../libs/domain/journal/revisions';
 import { summaryAfter } from '../../../libs/domain/journal/summary';
 import { localDateAt } from '../../../libs/domain/localDate';
 import { isPremiumAt } from '../../../libs/domain/member';
@@ -89,9 +90,11 @@ async function replace(scene: Scene, subject: Reflection, after: Reflection | nu
 
 /** Words that the caller has not seen stay. A wish to leave the feed is granted all the same. */
 async function clash(scene: Scene, stored: Reflection, staysShared: boolean) {
+  // A version of its own, or the other device's next edit would share it again.
+  const revisions = revised(stored.revisions, randomUUID());
   const outcome =
     stored.shared && !staysShared
-      ? await replace(scene, stored, { ...stored, shared: false })
+      ? await replace(scene, stored, { ...stored, revisions, shared: false })
       : unchanged(scene);
   return { ...outcome, clashed: true };
 }

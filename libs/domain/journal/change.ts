@@ -7,6 +7,9 @@ export interface Change {
   reflection: Reflection;
   /** Whether its photo is still only on this phone. */
   newPhoto: boolean;
+  /** Whether the server had it, and the feed may have. A restart leaves only the newest page to tell by. */
+  wasSaved: boolean;
+  wasShared: boolean;
 }
 
 /** The journal as it will be once the changes have been sent. */

@@ -56,5 +56,6 @@ export function isWorthKeeping(draft: Draft, saved: Reflection | undefined) {
   const text = draft.text.trim();
   const differs =
     text !== saved?.text || draft.shared !== saved.shared || draft.photoKey !== saved.photoKey;
-  return draft.touched && differs && (text !== '' || draft.newPhoto);
+  // A returned draft matches its own refused save until that has left the outbox.
+  return draft.touched && (differs || draft.returned !== null) && (text !== '' || draft.newPhoto);
 }

@@ -48,10 +48,12 @@ export const selectSummary = createSelector(
   ],
   (summary, confirmed, reflections, changes) =>
     changes.reduce(
-      (shown, { kind, reflection: { id, localDate } }) =>
+      (shown, { kind, wasSaved, reflection: { id, localDate } }) =>
         summaryAfter(shown, {
           date: localDate,
-          gained: Number(kind !== 'delete') - Number(confirmed.some(saved => saved.id === id)),
+          gained:
+            Number(kind !== 'delete') -
+            Number(wasSaved || confirmed.some(saved => saved.id === id)),
           written: reflections.some(reflection => reflection.localDate === localDate),
         }),
       summary,
@@ -66,9 +68,10 @@ export const selectUnsentChange = (state: RootState, id: string) =>
   changesLane.selectWaiting(state).find(({ reflection }) => reflection.id === id);
 
 /** Unshared here, but still on the feed until the server hears of it. */
-export const selectIsLeavingFeed = (state: RootState, id: string) =>
-  selectUnsentChange(state, id)?.reflection.shared === false &&
-  selectConfirmed(state).some(saved => saved.id === id && saved.shared);
+export function selectIsLeavingFeed(state: RootState, id: string) {
+  const change = selectUnsentChange(state, id);
+  return !!change?.wasShared && !change.reflection.shared;
+}
 
 export const selectDraft = (state: RootState, id: string) => state.drafts.entries[id];
 

@@ -2,7 +2,7 @@ import type { Change } from '../../domain/journal/change';
 import { asNewReflection, draftOf, returnReason, type Draft } from '../../domain/journal/draft';
 import { deleteReflection, putPhoto, saveReflection } from '../../domain/journal/endpoints';
 import { formatDate } from '../../domain/localDate';
-import { isRefusal, refused } from '../../ports/errors';
+import { isRefusal, refused, unreachable } from '../../ports/errors';
 import { notify } from '../noticesSlice';
 import { sender } from '../outbox/sender';
 import type { SessionTasks } from '../session/tasks';
@@ -42,7 +42,7 @@ const sendChanges = sender(changesLane, {
     }
   },
 
-  onRefused(change, { dispatch, getState }, { reason }) {
+  async onRefused(change, { dispatch, getState, saveNow }, { reason }) {
     // A later change has taken this one's place, and will get an answer of its own.
     if (selectUnsentChange(getState(), change.reflection.id) !== change) {
       return;
@@ -51,6 +51,10 @@ const sendChanges = sender(changesLane, {
     const isOffFeed = reason === 'changedElsewhere' || reason === 'deleted';
     if (change.kind === 'save') {
       dispatch(draftReturned(returnedDraft(change, reason)));
+      // Until the draft is on disk, the outbox holds the only stored copy.
+      if (!(await saveNow())) {
+        throw unreachable('noSpace');
+      }
       dispatch(notify({ text: 'journal.notices.returned', values, tone: 'error' }));
     } else if (!isOffFeed) {
       dispatch(notify({ text: 'common.changeRefused', tone: 'error' }));

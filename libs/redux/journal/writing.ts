@@ -4,7 +4,6 @@ import type { PhotoRef } from '../../domain/journal/photo';
 import type { Reflection } from '../../domain/journal/reflection';
 import { revised } from '../../domain/journal/revisions';
 import type { LocalDate } from '../../domain/localDate';
-import { selectNotice } from '../noticesSlice';
 import { selectToday } from '../practice/member';
 import type { Thunk } from '../store';
 import { draftsDiscarded, draftStarted, draftsUnshared } from './draftsSlice';
@@ -46,9 +45,8 @@ export const editOf =
 /** A saved draft leaves the disk only once the outbox has its words there. */
 const discardWhenSafe =
   (drafts: Draft[]): Thunk<Promise<void>> =>
-  async (dispatch, getState, { saveNow }) => {
-    await saveNow();
-    if (selectNotice(getState())?.text !== 'common.storageFailed') {
+  async (dispatch, _getState, { saveNow }) => {
+    if (await saveNow()) {
       dispatch(draftsDiscarded(drafts));
       await saveNow();
     }
@@ -71,8 +69,17 @@ const queue =
       updatedAt: services.clock.now(),
       revisions: revised(reflection.revisions, services.newId()),
     };
-    const newPhoto = selectIsPhotoUnsent(getState(), next.photoKey);
-    dispatch(changesLane.queue(next.id, { kind, reflection: next, newPhoto }));
+    const state = getState();
+    const replaced = selectUnsentChange(state, next.id);
+    dispatch(
+      changesLane.queue(next.id, {
+        kind,
+        reflection: next,
+        newPhoto: selectIsPhotoUnsent(state, next.photoKey),
+        wasSaved: replaced?.wasSaved ?? reflection.revisions.length > 0,
+        wasShared: !!(replaced?.wasShared || selectReflection(state, next.id)?.shared),
+      }),
+    );
     return next;
   };
 
@@ -99,7 +106,7 @@ export const saveDraft =
   };
 
 export const unshare =
-  (reflection: Reflection): Thunk<Promise<void>> =>
+  (reflection: Reflection): Thunk<Promise<unknown>> =>
   (dispatch, getState, { saveNow }) => {
     const kind = selectUnsentChange(getState(), reflection.id)?.kind ?? 'unshare';
     dispatch(draftsUnshared(dispatch(queue(kind, { ...reflection, shared: false }))));
@@ -118,7 +125,7 @@ export const forgetPhoto =
 
 /** Takes its half-done edits with it. */
 export const removeReflection =
-  (reflection: Reflection): Thunk<Promise<void>> =>
+  (reflection: Reflection): Thunk<Promise<unknown>> =>
   (dispatch, getState, { saveNow }) => {
     dispatch(queue('delete', { ...reflection, text: '', photoKey: null }));
     const drafts = selectEveryDraft(getState());

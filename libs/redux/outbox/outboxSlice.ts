@@ -1,4 +1,4 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 export interface OutboxEntry {
@@ -25,7 +25,7 @@ export const outboxSlice = createSlice({
     },
     workSettled({ entries }, { payload }: PayloadAction<OutboxEntry>) {
       // An entry replaced while it was on its way still has to be sent.
-      if (entries[payload.id]?.order === payload.order) {
+      if (original(entries)?.[payload.id] === payload) {
         delete entries[payload.id];
       }
     },

@@ -9,8 +9,8 @@ const LONGEST_RETRY_MS = 60_000;
 interface Delivery<Payload> {
   /** Must be safe to repeat: the app can die between sending and noting that it sent. */
   send(payload: Payload, context: SessionContext): Promise<void>;
-  /** The server said no for good. The entry leaves the outbox, which rolls its change back. */
-  onRefused(payload: Payload, context: SessionContext, error: ServiceError): void;
+  /** The server said no for good. The entry leaves the outbox, which rolls its change back, unless this rejects. */
+  onRefused(payload: Payload, context: SessionContext, error: ServiceError): unknown;
 }
 
 /** The task that empties one lane. */
@@ -32,7 +32,7 @@ export function sender<Payload>(lane: Lane<Payload>, { send, onRefused }: Delive
         if (stopped || !isRefusal(error)) {
           throw error;
         }
-        onRefused(payload, context, error);
+        await onRefused(payload, context, error);
       }
       // Whatever takes the entry's place must be on disk before the entry leaves it.
       await saveNow();

@@ -25,9 +25,10 @@ interface StoredEntry {
  * Stores one slice's `entries` under a key each. An entry that could not be read is never
  * touched, new ones are still saved beside it, and no value nears Android's 2 MB read limit.
  */
-export function entriesEngine(storage: KeyValueStorage, version: number): Storage {
+export function entriesEngine(storage: KeyValueStorage, version: number) {
   const known = new Map<string, string>();
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  let lastWrite = Promise.resolve();
+  let writeLatest = async () => {};
 
   async function write(key: string, entries: Record<string, unknown>) {
     const wanted = new Map(
@@ -51,8 +52,8 @@ export function entriesEngine(storage: KeyValueStorage, version: number): Storag
   }
 
   function writeInTurn(key: string, entries: Record<string, unknown>) {
-    const next = () => write(key, entries);
-    lastWrite = lastWrite.then(next, next);
+    writeLatest = () => write(key, entries);
+    lastWrite = lastWrite.then(writeLatest, writeLatest);
     return lastWrite;
   }
 
@@ -83,5 +84,7 @@ export function entriesEngine(storage: KeyValueStorage, version: number): Storag
       return writeInTurn(key, JSON.parse(entries) as Record<string, unknown>);
     },
     removeItem: (key: string) => writeInTurn(key, {}),
+    /** Tries a failed write again, and rejects if the disk still lacks something. */
+    catchUp: () => (lastWrite = lastWrite.catch(writeLatest)),
   };
 }

@@ -33,15 +33,20 @@ export function accountPersistence(
   uid: string,
   writeFailHandler: () => void,
 ) {
+  const keepers: ReturnType<typeof entriesEngine>[] = [];
   return {
     cached: <State>(slice: Slice<State>) =>
       persisted(slice, { keyPrefix: cachePrefix(uid), storage: guardedEngine(storage) }),
-    kept: <State extends { entries: object }>(slice: Slice<State>) =>
-      persisted(slice, {
-        keyPrefix: keptPrefix(uid),
-        storage: entriesEngine(storage, STORED_FORMAT),
-        writeFailHandler,
-      }),
+    kept<State extends { entries: object }>(slice: Slice<State>) {
+      const keeper = entriesEngine(storage, STORED_FORMAT);
+      keepers.push(keeper);
+      return persisted(slice, { keyPrefix: keptPrefix(uid), storage: keeper, writeFailHandler });
+    },
+    isAllKept: () =>
+      Promise.all(keepers.map(keeper => keeper.catchUp())).then(
+        () => true,
+        () => false,
+      ),
   };
 }
 

@@ -1,8 +1,11 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, Row, TintedIcon } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
+import { useAppDispatch } from '../../../libs/core/store';
 import { asEditOf, asNewReflection, type Draft } from '../../../libs/domain/journal/draft';
 import type { Reflection } from '../../../libs/domain/journal/reflection';
+import { draftChanged } from '../../../libs/redux/journal/draftsSlice';
 import { PhotoPreview } from '../Photo/PhotoPreview';
 
 interface Props {
@@ -16,6 +19,13 @@ interface Props {
 export function NewerVersion({ draft, saved, disabled, onSave }: Props) {
   const { t } = useTranslation();
   const { newId } = useServices();
+  const dispatch = useAppDispatch();
+  // Another device may have unshared it, which settling the words must not undo.
+  useEffect(() => {
+    if (!saved.shared) {
+      dispatch(draftChanged({ id: draft.id, shared: false }));
+    }
+  }, [dispatch, draft.id, saved.shared]);
   return (
     <Card>
       <Row>

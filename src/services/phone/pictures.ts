@@ -38,7 +38,12 @@ export function createPictures(discard: (uri: string) => void): Pictures {
   return {
     // The system's own picker runs outside the app, so it needs no permission.
     async pickFromLibrary() {
-      const picked = await launchImageLibrary({ mediaType: 'photo', selectionLimit: 1 });
+      const picked = await launchImageLibrary({
+        mediaType: 'photo',
+        selectionLimit: 1,
+        // Or the picker would first turn a HEIC into a JPEG, at full size.
+        assetRepresentationMode: 'current',
+      });
       const uri = picked.assets?.[0]?.uri;
       if (!uri) {
         throw refused(picked.didCancel ? 'canceled' : 'notPicture', picked.errorMessage);
