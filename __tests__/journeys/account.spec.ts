@@ -78,10 +78,33 @@ test('a reply meant for one account does not reach the next', async ({ app, serv
   await app.signIn(next);
   await app.tab('Settings');
 
+  await app.everShown();
   await Promise.all(held.map(release => release()));
-  await app.resume();
-  await expect(app.button(/^Get Premium/)).toBeVisible();
+  await app.tap(/^Get Premium/);
+  await expect(app.text('Also included')).toBeVisible();
+  expect(await app.everShown()).not.toContain('Manage subscription');
   expect(await onPhone(app)).not.toContain(subscriber.uid);
+});
+
+test('screens built afresh, as Android does, leave nothing running after sign-out', async ({
+  app,
+  server,
+}) => {
+  const member = await server.member();
+  await server.db
+    .doc(`prayerSettings/${member.uid}`)
+    .set({ userId: member.uid, remindAt: '07:00' });
+  const planned = async () => (await app.happenings('reminders')).at(-1).length;
+  await app.signIn(member);
+  await expect.poll(planned).toBe(64);
+  await app.tab('Calendar');
+  await app.control('screens', 'built afresh');
+  await app.expectStreak(0);
+
+  await leave(app, 'Sign out');
+  await app.resume();
+  await app.page.waitForTimeout(500);
+  expect(await planned()).toBe(0);
 });
 
 test('a lapsed member exports everything, whole, as JSON and as a journal', async ({

@@ -1,11 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
+import { useSyncExternalStore } from 'react';
 import { App } from '../../App';
 import type { Signal } from '../../libs/ports/device';
 import type { Services } from '../../libs/ports/services';
 import { firebaseCloud } from '../../src/services/firebase';
 import { basics } from '../../src/services/phone/basics';
 import { withAirplaneMode } from '../airplaneMode';
+import { control } from '../controls';
 import { emulatedClients } from '../emulatedCloud';
 import { devOperator } from '../operator';
 import { standIns } from '../standIns';
@@ -24,6 +26,8 @@ const browserOnline: Signal = {
   },
 };
 
+const screens = control('screens', 'Screens (Android can rebuild them)', ['first', 'built afresh']);
+
 installControls();
 
 const device = {
@@ -36,4 +40,8 @@ const device = {
 const cloud = firebaseCloud(emulatedClients(ports, browserLocalPersistence), device);
 const services: Services = { ...device, ...devOperator(), ...withAirplaneMode(cloud) };
 
-registerRootComponent(() => <App services={services} />);
+function Root() {
+  return <App key={useSyncExternalStore(screens.watch, screens.get)} services={services} />;
+}
+
+registerRootComponent(Root);

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
 import {
   createDispatchHook,
@@ -13,11 +14,13 @@ const DeviceStoreContext = createContext<ReactReduxContextValue | null>(null);
 export const useDeviceSelector = createSelectorHook(DeviceStoreContext).withTypes<DeviceState>();
 export const useDeviceDispatch = createDispatchHook(DeviceStoreContext);
 
+const deviceStoreOn = weakMapMemoize(openDeviceStore);
+
 export function DeviceStoreProvider({ children }: PropsWithChildren) {
   const { storage } = useServices();
   const [store, setStore] = useState<DeviceStore>();
   useEffect(() => {
-    openDeviceStore(storage).then(setStore);
+    deviceStoreOn(storage).then(setStore);
   }, [storage]);
   return store ? (
     <Provider store={store} context={DeviceStoreContext}>

@@ -1,11 +1,7 @@
-import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
-import { useDeviceDispatch } from '../../libs/core/deviceStore';
-import { useServices } from '../../libs/core/services';
 import { SessionContext, useAppSelector } from '../../libs/core/store';
-import { emailForgotten } from '../../libs/redux/device/emailsSlice';
+import { useAccount } from '../../libs/core/useAccount';
 import { selectMembership } from '../../libs/redux/practice/member';
-import { followAccounts, type SessionState } from '../../libs/redux/session/followAccounts';
 import { ArrivingScreen } from '../screens/Launch/ArrivingScreen';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
@@ -34,14 +30,7 @@ function SignedIn() {
 
 /** The whole tree is keyed by account, so nothing on screen survives a switch. */
 export function AccountGate() {
-  const services = useServices();
-  const [session, setSession] = useState<SessionState>('opening');
-  const dispatch = useDeviceDispatch();
-  useEffect(
-    () => followAccounts(services, setSession, deleted => dispatch(emailForgotten(deleted.email))),
-    [services, dispatch],
-  );
-
+  const session = useAccount();
   if (session === 'opening') {
     return <LaunchScreen />;
   }
