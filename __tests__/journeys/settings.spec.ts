@@ -42,6 +42,22 @@ test('name, tradition, zone and privacy apply at once, offline too, and reach th
   });
 });
 
+test('a change of zone that would skip an unmarked day asks first', async ({ app, server }) => {
+  await app.signIn(await server.member({ timeZone: 'Pacific/Honolulu' }));
+  await app.tab('Settings');
+  for (const [answer, zone] of [
+    ['Cancel', 'Honolulu'],
+    ['Switch anyway', 'Kiritimati'],
+  ]) {
+    await app.tap(/^Time zone/);
+    await app.field('Search by city or country').fill('kiritimati');
+    await choose(app, 'Kiritimati');
+    await app.inspect('settings-zone-skips');
+    await app.page.getByRole('dialog').getByRole('button', { name: answer }).click();
+    await expect(app.button(`Time zone, ${zone}`)).toBeVisible();
+  }
+});
+
 test('a refused change rolls back, and says so', async ({ app, server }) => {
   // The rules accept no change to a record that holds a tradition they do not know.
   await app.signIn(await server.member({ tradition: 'unlisted' }));

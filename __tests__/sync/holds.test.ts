@@ -6,10 +6,15 @@ import {
   selectPrayedToday,
   selectStreak,
   selectUnsentHolds,
+  selectZoneOffer,
 } from '../../libs/redux/practice/history';
 import { markToday } from '../../libs/redux/practice/markToday';
 import { choose, selectMember } from '../../libs/redux/practice/member';
-import { serverTimeSeen } from '../../libs/redux/practice/practiceSlice';
+import {
+  deletionReached,
+  serverTimeSeen,
+  zoneDeclined,
+} from '../../libs/redux/practice/practiceSlice';
 import { eventually, testPhones } from '../support/phone';
 
 const world = testPhones();
@@ -120,7 +125,34 @@ test('signing out online sends what is waiting first', async () => {
   const [member, phone] = await memberWithPhone();
   phone.dispatch(markToday());
   await phone.signOut();
-  expect(await loggedDates(member)).toEqual([member.today]);
+  await eventually(async () => expect(await loggedDates(member)).toEqual([member.today]));
+});
+
+test('a deletion cut off by a kill does not make a later forced sign-out wipe unsent holds', async () => {
+  const [, phone] = await memberWithPhone();
+  phone.dispatch(deletionReached('requested'));
+  await eventually(() => expect([...phone.disk.values()].join()).toContain('requested'));
+  await phone.restart();
+  await eventually(() => expect(phone.select(state => state.practice.deletion)).toBe('none'));
+
+  phone.setOnline(false);
+  await phone.dispatch(markToday());
+  await phone.services.auth.signOut();
+  await eventually(() =>
+    expect([...phone.disk.keys()]).toEqual([expect.stringContaining('outbox:hold')]),
+  );
+});
+
+test('a zone that was declined is offered again on the next visit there', async () => {
+  const [, phone] = await memberWithPhone({ timeZone: 'Asia/Tokyo' });
+  phone.dispatch(zoneDeclined('UTC'));
+  phone.resume();
+  expect(phone.select(selectZoneOffer)).toBeNull();
+  for (const zone of ['Asia/Tokyo', 'UTC']) {
+    phone.setTimeZone(zone);
+    phone.resume();
+  }
+  expect(phone.select(selectZoneOffer)).toMatchObject({ to: 'UTC' });
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_HISTORY, logOn, type History } from '../../domain/history';
 import type { Member } from '../../domain/member';
 import type { Hold } from '../../domain/prayerLog';
+import { clockRead } from '../statusSlice';
 
 interface PracticeState {
   /** Undefined until the server has answered once; null before onboarding. */
@@ -61,6 +62,13 @@ export const practiceSlice = createSlice({
       state.declinedZone = payload;
     },
   },
+  extraReducers: builder =>
+    // A no holds for one stay, so that coming back is offered afresh.
+    builder.addCase(clockRead, (state, { payload }) => {
+      if (state.declinedZone !== payload.phoneTimeZone) {
+        state.declinedZone = null;
+      }
+    }),
 });
 
 export const {

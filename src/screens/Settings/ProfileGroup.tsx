@@ -15,10 +15,8 @@ import {
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { displayNameSchema } from '../../../libs/domain/member';
 import { choose, selectMember } from '../../../libs/redux/practice/member';
-import { zoneDeclined } from '../../../libs/redux/practice/practiceSlice';
-import { selectPhoneTimeZone } from '../../../libs/redux/statusSlice';
-import { TimeZoneRow } from '../Onboarding/TimeZoneRow';
 import { useTraditionOptions } from '../Onboarding/useTraditionOptions';
+import { ZoneRow } from './ZoneRow';
 
 const renameSchema = v.object({ displayName: displayNameSchema });
 
@@ -54,16 +52,9 @@ export function ProfileGroup() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const member = useAppSelector(selectMember);
-  const phoneZone = useAppSelector(selectPhoneTimeZone);
   const traditions = useTraditionOptions();
   const [sheet, setSheet] = useState<'name' | 'tradition' | null>(null);
   const close = () => setSheet(null);
-
-  function changeZone(timeZone: string) {
-    dispatch(choose({ timeZone }));
-    // Someone who picks another zone on purpose need not be offered the phone's.
-    dispatch(zoneDeclined(timeZone === phoneZone ? null : phoneZone));
-  }
 
   return (
     <>
@@ -82,7 +73,7 @@ export function ProfileGroup() {
           description={traditions.find(({ value }) => value === member.tradition)?.label}
           onPress={() => setSheet('tradition')}
         />
-        <TimeZoneRow value={member.timeZone} onChange={changeZone} />
+        <ZoneRow />
       </RowGroup>
       {sheet === 'name' && <NameSheet onClose={close} />}
       {sheet === 'tradition' && (
