@@ -92,6 +92,12 @@ test.each(['Production', 'Sandbox'])(
   },
 );
 
+test('a reviewer’s purchase goes through while production still turns the key away', async () => {
+  const { uid, receipt, path } = await buyer({ environment: 'Sandbox' });
+  books.set(path.replace('Sandbox', 'Production'), [401, {}]);
+  expect(await verify(uid, receipt)).toMatchObject({ premiumUntil: inDays(30) });
+});
+
 test.each([
   ['a renewal', { expiresDate: inDays(60) }, 'active', 60],
   ['a cancellation', { renewal: { autoRenewStatus: 0 } }, 'canceled', 30],

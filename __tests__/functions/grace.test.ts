@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+import { fakeReceipt } from '../../dev/fakeReceipt';
 import { openDay } from '../../libs/domain/openDay';
+import { verifySubscription } from '../../libs/domain/premium/subscription';
 import { testServer } from '../support/server';
 
 const server = testServer();
@@ -73,6 +75,31 @@ test('a late hold for the graced date gives the grace back', async () => {
   server.setTime('2027-01-21T09:00Z');
   await server.call(uid, openDay);
   expect(await standing(uid)).toMatchObject({ graced: ['2027-01-20'] });
+});
+
+test('a late hold that leaves one missed day earns that day its grace', async () => {
+  const { uid } = await premiumOn('2027-01-20', [3]);
+  await server.pray(uid);
+  await server.pray(uid, '2027-01-18T10:00Z');
+  expect(await standing(uid)).toEqual({ ...ONE_GRACE, days: 'ppgp' });
+});
+
+test('a hold that arrives before news of a renewal earns its grace all the same', async () => {
+  const { uid } = await premiumOn('2027-01-18', [0], { premium: false });
+  const paidOn = date =>
+    server.call(uid, verifySubscription, {
+      receipt: fakeReceipt({
+        id: uid,
+        plan: 'monthly',
+        status: 'active',
+        boughtAt: Date.parse(date),
+      }),
+    });
+  await paidOn('2026-12-20');
+  server.setTime('2027-01-21T09:00Z');
+  await server.pray(uid, '2027-01-20T10:00Z');
+  await paidOn('2027-01-19');
+  expect(await standing(uid)).toEqual({ ...ONE_GRACE, days: 'pgp' });
 });
 
 test('missing 31 January spends February’s grace', async () => {

@@ -111,11 +111,12 @@ test('a change of plan replaces the purchase that it links to, for the same acco
   });
 });
 
-test('a purchase that Play has forgotten has expired', async () => {
+test('a purchase that Play has forgotten has expired, but not while it is paid for', async () => {
   const { uid } = await server.member();
   const token = playSays({ days: 30 });
   await verify(uid, token);
   books.set(token, [410, {}]);
+  await expect(verify(uid)).rejects.toMatchObject({ failure: 'unreachable' });
   server.setTime(inDays(100));
   expect(await verify(uid)).toMatchObject({
     subscription: { status: 'expired' },

@@ -31,6 +31,29 @@ test('doubled and reordered triggers give the same streak', async () => {
   );
 });
 
+const postedStreaks = async uid =>
+  (await server.db.collection('feedPosts').where('userId', '==', uid).get()).docs.map(post =>
+    post.get('streak'),
+  );
+
+test('today’s post has the whole streak, though its trigger runs before those of earlier holds', async () => {
+  const { uid } = await server.member({ prayedDaysAgo: [3, 4] });
+  await server.writeHold(uid, Date.now() - 2 * DAY_MS);
+  await server.writeHold(uid, Date.now() - DAY_MS);
+  await server.pray(uid);
+  expect(await postedStreaks(uid)).toEqual([5]);
+});
+
+test('a hold just after midnight by a fast clock still makes its post and its light', async () => {
+  server.setTime('2027-01-20T23:58Z');
+  const { uid } = await server.member({ prayedDaysAgo: [0], coarseLat: 1, coarseLon: 2 });
+  await server.pray(uid, '2027-01-21T00:01Z');
+  expect(await postedStreaks(uid)).toEqual([2]);
+  expect((await server.read(`globeDots/${uid}`)).wanted.until.toDate()).toEqual(
+    new Date('2027-01-22'),
+  );
+});
+
 test('a trigger that arrives after the account is gone writes nothing', async () => {
   const { uid } = await server.member();
   const date = await server.writeHold(uid);

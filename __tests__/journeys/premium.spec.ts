@@ -111,6 +111,22 @@ test('Restore follows the store through a cancellation, a refund and a return', 
   }
 });
 
+test('what was changed or paid in the store shows on coming back', async ({ app, server }) => {
+  const member = await server.member();
+  await openPaywall(app, member);
+  await app.tap(/^Subscribe/);
+  await app.tap(/^Manage subscription/);
+  const { externalId } = await server.read(`subscriptions/${member.uid}`);
+  for (const [status, words] of [
+    ['past_due', /^Payment is overdue/],
+    ['active', /^Active/],
+  ]) {
+    await server.db.doc(`devStore/${externalId}`).update({ status });
+    await app.resume();
+    await expect(app.text(words)).toBeVisible();
+  }
+});
+
 test('Premium lapses on time, offline and with no write', async ({ app, server }) => {
   await app.signIn(await server.member({ premium: true }));
   await app.tab('Settings');

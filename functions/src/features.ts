@@ -8,6 +8,7 @@ import { journalFeature } from './journal';
 import { leaderboardFeature } from './leaderboard';
 import { premiumFeature } from './premium';
 import { streakFeature } from './streak';
+import { settleSince } from './streak/settleDay';
 import { timesFeature } from './times';
 import type { CommunityAdapters } from './community/adapters';
 import type { JournalAdapters } from './journal/adapters';
@@ -16,15 +17,19 @@ import type { PremiumAdapters } from './premium/adapters';
 export type ServerDeps = ServerContext & JournalAdapters & PremiumAdapters & CommunityAdapters;
 
 export function createFeatures(deps: ServerDeps): Feature[] {
-  const independent = [
-    journalFeature(deps),
-    premiumFeature(deps),
-    timesFeature(deps),
+  // A deleted member is erased in this order, so what others can see goes first.
+  const social = [
     communityFeature(deps),
     groupsFeature(deps),
     leaderboardFeature(deps),
     globeFeature(deps),
   ];
-  const erasable = [...independent, streakFeature(deps, independent)];
+  const erasable = [
+    ...social,
+    journalFeature(deps),
+    premiumFeature({ ...deps, onRenewed: (uid, from) => settleSince(deps, social, uid, from) }),
+    timesFeature(deps),
+    streakFeature(deps, social),
+  ];
   return [...erasable, accountFeature(deps, erasable)];
 }

@@ -15,7 +15,7 @@ export function accountFeature(context: ServerContext, features: Feature[]): Fea
   const { db, now } = context;
   return {
     handlers: [
-      // This one commit ends the account: every rule and function needs the users document.
+      // This one commit ends the account: nothing can be written or called without the users document.
       handle(deleteAccount, async (_input, { uid, signedInAt }) => {
         if (now() - signedInAt > RECENT_SIGN_IN_MS) {
           throw refused('signInAgain');

@@ -58,8 +58,8 @@ export function communityFeature(context: ServerContext & CommunityAdapters): Fe
         },
       ),
     },
-    onStreakChange(transaction, { uid, member, streak, prayedToday }) {
-      if (prayedToday) {
+    onStreakChange(transaction, { uid, member, streak, prayedOn }) {
+      if (prayedOn) {
         addPrayedPost(context, transaction, {
           userId: uid,
           authorName: member.displayName,

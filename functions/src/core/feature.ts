@@ -29,10 +29,8 @@ export interface StreakChange {
   uid: string;
   member: Member;
   streak: StreakRecord;
-  /** The member's own date now. */
-  today: LocalDate;
-  /** True exactly once a date: when this change is today's prayer arriving. */
-  prayedToday: boolean;
+  /** Set exactly once a date: when this change is today's prayer arriving. */
+  prayedOn: LocalDate | undefined;
 }
 
 export interface MemberChange {

@@ -14,10 +14,10 @@ export function globeFeature(context: ServerContext): Feature {
   return {
     jobs: { publishGlobe: { everyMinutes: 1, run: () => publishGlobe(context) } },
 
-    onStreakChange(transaction, { uid, member, today, prayedToday }) {
+    onStreakChange(transaction, { uid, member, prayedOn }) {
       const position = sharedPositionOf(member);
-      if (prayedToday && position) {
-        wantDot(db, transaction, uid, dotFor(position, today, member.timeZone));
+      if (prayedOn && position) {
+        wantDot(db, transaction, uid, dotFor(position, prayedOn, member.timeZone));
       }
     },
 

@@ -102,14 +102,24 @@ export function appStore({
       .setIssuedAt()
       .setExpirationTime('5m')
       .sign(await importPKCS8(privateKey, 'ES256'));
+    // Production turns every key away until the app's first release, which must not hide the sandbox.
+    let failure: unknown;
     for (const apiUrl of apiUrls) {
-      const response = await askStore(`${apiUrl}/inApps/v1/subscriptions/${externalId}`, token);
+      const response = await askStore(
+        `${apiUrl}/inApps/v1/subscriptions/${externalId}`,
+        token,
+      ).catch((error: unknown) => {
+        failure = error;
+      });
       if (response) {
         const groups = v.parse(statusesSchema, await response.json()).data;
         return groups
           .flatMap(group => group.lastTransactions)
           .find(latest => latest.originalTransactionId === externalId);
       }
+    }
+    if (failure) {
+      throw failure;
     }
   }
 

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { getBillingId, verifySubscription } from '../../../libs/domain/premium/subscription';
-import type { ServerContext } from '../core/context';
 import { deleteAll } from '../core/documents';
 import { handle, type Feature } from '../core/feature';
 import { readMember } from '../core/members';
-import type { PremiumAdapters } from './adapters';
-import { verify } from './verify';
+import { verify, type PremiumContext } from './verify';
 
-export function premiumFeature(deps: ServerContext & PremiumAdapters): Feature {
+export function premiumFeature(deps: PremiumContext): Feature {
   const { db } = deps;
   return {
     handlers: [

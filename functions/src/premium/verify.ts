@@ -1,15 +1,24 @@
 import { createHash } from 'node:crypto';
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { DAY_MS, localDateAt, type LocalDate } from '../../../libs/domain/localDate';
 import type { Member } from '../../../libs/domain/member';
 import type { Receipt, Subscription } from '../../../libs/domain/premium/subscription';
 import { fromStored } from '../../../libs/domain/stored';
-import { refused } from '../../../libs/ports/errors';
+import { refused, unreachable } from '../../../libs/ports/errors';
 import type { ServerContext } from '../core/context';
 import { readData } from '../core/documents';
 import type { Caller } from '../core/feature';
 import { readMember } from '../core/members';
 import type { PremiumAdapters } from './adapters';
 import type { Standing } from './store';
+
+export interface PremiumContext extends ServerContext, PremiumAdapters {
+  /** Premium turns out to have run on past `from`, the date on which it was due to end. */
+  onRenewed?(uid: string, from: LocalDate): Promise<void>;
+}
+
+/** Play forgets a purchase sixty days after it ends. Much sooner, "not found" is the store's own slip. */
+const FORGOTTEN_AFTER_MS = 30 * DAY_MS;
 
 interface Check {
   store: string;
@@ -100,11 +109,11 @@ function record(db: Firestore, uid: string, purchase: Standing & Check) {
 
 /** Sets Premium to what the store says now. It never adds time, so a replay extends nothing. */
 export async function verify(
-  { db, now, stores }: ServerContext & PremiumAdapters,
+  { db, now, stores, onRenewed }: PremiumContext,
   { uid, member }: Caller,
   receipt: Receipt | null,
 ) {
-  const saved = receipt ? null : await readSubscription(db, uid);
+  const saved = await readSubscription(db, uid);
   const source = receipt ?? saved;
   if (!source) {
     return { subscription: null, premiumUntil: member.premiumUntil };
@@ -115,9 +124,10 @@ export async function verify(
   }
   const externalId = 'data' in source ? await store.identify(source.data) : source.externalId;
   const checkedAt = now();
-  // Play forgets a purchase sixty days after it ends.
   const forgotten =
+    !receipt &&
     saved &&
+    checkedAt > saved.currentPeriodEnd + FORGOTTEN_AFTER_MS &&
     ({
       ...shown(saved),
       status: 'expired',
@@ -125,9 +135,9 @@ export async function verify(
       billingId: undefined,
       sandbox: false,
     } as const);
-  const standing: Standing | null = (await store.standingOf(externalId)) ?? forgotten;
+  const standing: Standing | false | null = (await store.standingOf(externalId)) ?? forgotten;
   if (!standing) {
-    throw refused('invalidReceipt');
+    throw receipt ? refused('invalidReceipt') : unreachable('storeUnreachable');
   }
   const outcome = await record(db, uid, {
     ...standing,
@@ -136,5 +146,12 @@ export async function verify(
     checkedAt,
   });
   await standing.acknowledge?.();
+  if (
+    saved?.status === 'active' &&
+    saved.externalId === externalId &&
+    standing.currentPeriodEnd > saved.currentPeriodEnd
+  ) {
+    await onRenewed?.(uid, localDateAt(saved.currentPeriodEnd, member.timeZone));
+  }
   return outcome;
 }

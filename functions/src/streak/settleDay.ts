@@ -1,36 +1,19 @@
-import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { lastDateOf, logOn, withLog } from '../../../libs/domain/history';
+import { Timestamp } from 'firebase-admin/firestore';
+import { lastDateOf, logOn } from '../../../libs/domain/history';
+import { addDays, localDateAt, type LocalDate } from '../../../libs/domain/localDate';
 import {
-  addDays,
-  daysBetween,
-  localDateAt,
-  monthOf,
-  type LocalDate,
-} from '../../../libs/domain/localDate';
-import { lastGraceMonth, withGraces, type Visit } from '../../../libs/domain/premium/grace';
-import { prayerLogId, type PrayerLog } from '../../../libs/domain/prayerLog';
-import { fromStored } from '../../../libs/domain/stored';
+  followsOneMiss,
+  lastGraceMonth,
+  withGraces,
+  type Visit,
+} from '../../../libs/domain/premium/grace';
+import { prayerLogId } from '../../../libs/domain/prayerLog';
 import { streakOf, type StreakRecord } from '../../../libs/domain/streak';
 import type { ServerContext } from '../core/context';
 import type { Feature } from '../core/feature';
 import { readMember } from '../core/members';
 import { readHistory } from './readHistory';
-
-async function readLogs(
-  db: Firestore,
-  transaction: Transaction,
-  uid: string,
-  from: LocalDate,
-  to: LocalDate,
-) {
-  const dates = Array.from({ length: daysBetween(from, to) + 1 }, (_, index) =>
-    addDays(from, index),
-  );
-  const found = await transaction.getAll(
-    ...dates.map(date => db.doc(`prayerLogs/${prayerLogId(uid, date)}`)),
-  );
-  return found.flatMap(log => log.data() ?? []).map(data => fromStored<PrayerLog>(data));
-}
+import { readLogs } from './readLogs';
 
 /**
  * Brings `streaks/uid` in line with one date's log, and gives a grace day where one is due.
@@ -53,26 +36,15 @@ export function settleDay(
       return;
     }
 
-    // Where a grace may be due, earlier logs whose triggers are still on their way have first claim on it.
-    const mayNeedGrace = member.premiumUntil !== null && !logOn(before, addDays(date, -1));
-    const logs = await readLogs(
-      db,
-      transaction,
+    const { logged, claimants } = await readLogs(db, transaction, {
       uid,
-      mayNeedGrace ? addDays(`${monthOf(date)}-01`, -2) : date,
       date,
-    );
-    const unseen = logs.filter(log => logOn(before, log.localDate) !== log.kind);
-    const visits: Visit[] = logs
-      .filter(
-        log =>
-          log.localDate === date ||
-          (unseen.includes(log) && monthOf(log.localDate) === monthOf(date)),
-      )
+      history: before,
+      mayHaveGrace: member.premiumUntil !== null,
+    });
+    const visits: Visit[] = claimants
       .flatMap(({ localDate, heldAt }) => (heldAt ? [{ date: localDate, at: heldAt }] : []))
       .concat(openedAt ? [{ date, at: openedAt }] : []);
-
-    const logged = unseen.reduce((built, log) => withLog(built, log.localDate, log.kind), before);
     const history = withGraces(logged, member, visits);
     if (history === before) {
       return;
@@ -99,10 +71,28 @@ export function settleDay(
     };
     transaction.set(db.doc(`streaks/${uid}`), streak);
 
+    // A fast clock, or a change of zone that is still on its way, dates today's hold tomorrow.
     const today = localDateAt(now(), member.timeZone);
-    const prayedToday = logOn(history, today) === 'prayed' && logOn(before, today) !== 'prayed';
+    const prayedOn = [addDays(today, 1), today].find(
+      day => logOn(history, day) === 'prayed' && logOn(before, day) !== 'prayed',
+    );
     for (const feature of features) {
-      feature.onStreakChange?.(transaction, { uid, member, streak, today, prayedToday });
+      feature.onStreakChange?.(transaction, { uid, member, streak, prayedOn });
     }
   });
+}
+
+/** Gives the grace that holds made since `from` went without, because they arrived before news of a renewal. */
+export async function settleSince(
+  context: ServerContext,
+  features: Feature[],
+  uid: string,
+  from: LocalDate,
+) {
+  const history = await readHistory(context.db, uid);
+  for (let date = from; date <= (lastDateOf(history) ?? ''); date = addDays(date, 1)) {
+    if (logOn(history, date) && followsOneMiss(history, date)) {
+      await settleDay(context, features, uid, date);
+    }
+  }
 }

@@ -18,6 +18,10 @@ export function lastGraceMonth({ start, days }: History): Month | null {
   return start && index >= 0 ? monthOf(addDays(start, index + 1)) : null;
 }
 
+export function followsOneMiss(history: History, date: LocalDate) {
+  return !logOn(history, addDays(date, -1)) && logOn(history, addDays(date, -2)) === 'prayed';
+}
+
 /** The one grace rule: once a month, a premium member's visit covers a single missed day before it. */
 export function withGraces(
   history: History,
@@ -25,12 +29,10 @@ export function withGraces(
   visits: Visit[],
 ) {
   return visits.reduce((graced, { date, at }) => {
-    const missed = addDays(date, -1);
     const isDue =
       isPremiumAt(member, at) &&
-      !logOn(graced, missed) &&
-      logOn(graced, addDays(date, -2)) === 'prayed' &&
+      followsOneMiss(graced, date) &&
       !isGraceSpent(graced, monthOf(date));
-    return isDue ? withLog(graced, missed, 'grace') : graced;
+    return isDue ? withLog(graced, addDays(date, -1), 'grace') : graced;
   }, history);
 }

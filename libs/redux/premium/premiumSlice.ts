@@ -12,9 +12,14 @@ const initialState: PremiumState = { subscription: null, checkedFor: null };
 export const premiumSlice = createSlice({
   name: 'premium',
   initialState,
-  reducers: { subscriptionChecked: (_state, { payload }: PayloadAction<PremiumState>) => payload },
+  reducers: {
+    subscriptionChecked: (_state, { payload }: PayloadAction<PremiumState>) => payload,
+    checkOutdated(state) {
+      state.checkedFor = null;
+    },
+  },
   selectors: { selectSubscription: state => state.subscription },
 });
 
-export const { subscriptionChecked } = premiumSlice.actions;
+export const { subscriptionChecked, checkOutdated } = premiumSlice.actions;
 export const { selectSubscription } = premiumSlice.selectors;

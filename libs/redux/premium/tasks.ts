@@ -1,4 +1,5 @@
 import { untilNextResume, type SessionTasks, type Task } from '../session/tasks';
+import { checkOutdated, selectSubscription } from './premiumSlice';
 import { checkSubscription, selectCheckOccasion } from './purchases';
 
 const finishPurchases: Task = ({ services, dispatch }) => {
@@ -20,4 +21,14 @@ const followRenewals: Task = ({ dispatch, getState, observe }) =>
     }
   });
 
-export const premiumTasks: SessionTasks = { inForeground: [finishPurchases, followRenewals] };
+// The member may be back from paying in the store.
+const recheckOverdue: Task = ({ dispatch, getState }) => {
+  if (selectSubscription(getState())?.status === 'past_due') {
+    dispatch(checkOutdated());
+  }
+  return () => {};
+};
+
+export const premiumTasks: SessionTasks = {
+  inForeground: [finishPurchases, recheckOverdue, followRenewals],
+};

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Column, ListRow, RowGroup } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
-import { useAppSelector } from '../../../libs/core/store';
+import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { monthOf, wallClockAt } from '../../../libs/domain/localDate';
 import { isGraceSpent } from '../../../libs/domain/premium/grace';
 import type { Subscription } from '../../../libs/domain/premium/subscription';
 import { selectHistory } from '../../../libs/redux/practice/history';
 import { selectIsPremium, selectMember, selectToday } from '../../../libs/redux/practice/member';
-import { selectSubscription } from '../../../libs/redux/premium/premiumSlice';
+import { checkOutdated, selectSubscription } from '../../../libs/redux/premium/premiumSlice';
 import { RestoreButton } from '../Paywall/RestoreButton';
 
 /** Premium ends on time, whatever the store last said. */
@@ -34,6 +34,7 @@ function GraceRow() {
 export function PremiumGroup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const { billing } = useServices();
   const { premiumUntil, timeZone } = useAppSelector(selectMember);
   const isPremium = useAppSelector(selectIsPremium);
@@ -72,7 +73,10 @@ export function PremiumGroup() {
             hue="blue"
             title={t('premium.settings.manage')}
             description={t('premium.settings.manageBody')}
-            onPress={billing.openManagement}
+            onPress={() => {
+              dispatch(checkOutdated());
+              billing.openManagement();
+            }}
           />
         )}
       </RowGroup>

@@ -1,0 +1,52 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { logOn, withLog, type History } from '../../../libs/domain/history';
+import { addDays, daysBetween, monthOf, type LocalDate } from '../../../libs/domain/localDate';
+import { prayerLogId, type PrayerLog } from '../../../libs/domain/prayerLog';
+import { followsOneMiss } from '../../../libs/domain/premium/grace';
+import { fromStored } from '../../../libs/domain/stored';
+
+interface Settling {
+  uid: string;
+  date: LocalDate;
+  history: History;
+  mayHaveGrace: boolean;
+}
+
+/**
+ * The history with every log that bears on a date, since the triggers of logs sent back to back run
+ * in any order. `claimants` are the logs that may earn a grace day, first claim first.
+ */
+export async function readLogs(
+  db: Firestore,
+  transaction: Transaction,
+  { uid, date, history, mayHaveGrace }: Settling,
+) {
+  async function read(from: LocalDate, to = from) {
+    const refs = Array.from({ length: daysBetween(from, to) + 1 }, (_, index) =>
+      db.doc(`prayerLogs/${prayerLogId(uid, addDays(from, index))}`),
+    );
+    const found = await transaction.getAll(...refs);
+    return found.flatMap(log => log.data() ?? []).map(data => fromStored<PrayerLog>(data));
+  }
+
+  const mayNeedGrace = mayHaveGrace && !logOn(history, addDays(date, -1));
+  let from = mayNeedGrace ? addDays(`${monthOf(date)}-01`, -2) : date;
+  const logs = await read(from, date);
+  while (logs[0]?.localDate === from && !logOn(history, from)) {
+    from = addDays(from, -1);
+    logs.unshift(...(logOn(history, from) ? [] : await read(from)));
+  }
+
+  const unseen = logs.filter(log => logOn(history, log.localDate) !== log.kind);
+  const claimants = logs.filter(
+    log =>
+      log.localDate === date || (unseen.includes(log) && monthOf(log.localDate) === monthOf(date)),
+  );
+  const logged = unseen.reduce((built, log) => withLog(built, log.localDate, log.kind), history);
+  // A late log can leave just one missed day before a later one.
+  const later = addDays(date, 2);
+  if (mayHaveGrace && logOn(logged, later) && followsOneMiss(logged, later)) {
+    claimants.push(...(await read(later)));
+  }
+  return { logged, claimants };
+}
