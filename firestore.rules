@@ -147,20 +147,25 @@ service cloud.firestore {
         return value == null || (value is string && value.matches(pattern));
       }
 
-      function isOffset(minutes) {
-        return minutes is int && math.abs(minutes) <= 60;
+      function validFor(prayer) {
+        let minutes = incoming().get(['offsets', prayer], 0);
+        return minutes is int && math.abs(minutes) <= 60
+          && incoming().get(['alerts', prayer], false) is bool;
+      }
+
+      function validForEachPrayer() {
+        return incoming().get('offsets', {}).keys().hasOnly(prayers())
+          && incoming().get('alerts', {}).keys().hasOnly(prayers())
+          && validFor('fajr') && validFor('dhuhr') && validFor('asr')
+          && validFor('maghrib') && validFor('isha');
       }
 
       function validCalculation() {
-        let offsets = setting('offsets');
         return setting('method') in [null, 'MWL', 'ISNA', 'Egypt', 'Makkah', 'Karachi', 'Dubai',
             'Kuwait', 'Moonsighting', 'Qatar', 'Singapore', 'Tehran', 'Turkey']
           && setting('asr') in [null, 'Shafi', 'Hanafi']
           && incoming().get('highLatitudeRule', 'TwilightAngle')
-            in ['TwilightAngle', 'SeventhOfTheNight', 'MiddleOfTheNight']
-          && (!('offsets' in incoming()) || (offsets.keys().hasOnly(prayers())
-            && isOffset(offsets.fajr) && isOffset(offsets.dhuhr) && isOffset(offsets.asr)
-            && isOffset(offsets.maghrib) && isOffset(offsets.isha)));
+            in ['TwilightAngle', 'SeventhOfTheNight', 'MiddleOfTheNight'];
       }
 
       function validCity() {
@@ -172,12 +177,6 @@ service cloud.firestore {
           && isUnsetOr(setting('timeZone'), '[A-Za-z][A-Za-z0-9_+/-]{1,63}');
       }
 
-      function validReminders() {
-        let alerts = incoming().get('alerts', []);
-        return isUnsetOr(setting('remindAt'), '([01][0-9]|2[0-3]):[0-5][0-9]')
-          && alerts is list && alerts.size() <= 5 && alerts.hasOnly(prayers());
-      }
-
       allow get: if isMe(uid);
       allow create, update: if isMe(uid) && isMember()
         && incoming().keys().hasOnly(['userId', 'method', 'asr', 'highLatitudeRule', 'offsets',
@@ -186,7 +185,8 @@ service cloud.firestore {
         && incoming().userId == uid
         && incoming().get('followsPhone', true) is bool
         && incoming().get('showOnToday', true) is bool
-        && validCalculation() && validCity() && validReminders();
+        && isUnsetOr(setting('remindAt'), '([01][0-9]|2[0-3]):[0-5][0-9]')
+        && validCalculation() && validCity() && validForEachPrayer();
     }
 
     // Quotes and guides

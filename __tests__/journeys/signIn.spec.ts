@@ -4,7 +4,7 @@ import { expect, test } from '../support/journey';
 
 test('a newcomer signs up, is introduced and starts a streak', async ({ app, server }) => {
   const email = `${randomUUID()}@example.test`;
-  await app.open();
+  await app.open({ locationAccess: 'granted' });
   await expect(app.button('Create account')).toBeVisible();
   await app.inspect('welcome');
   await app.tap('Create account');
@@ -47,6 +47,11 @@ test('a newcomer signs up, is introduced and starts a streak', async ({ app, ser
     timeZone: 'Atlantic/Reykjavik',
     isPrivate: true,
   });
+  // "Not now" holds, though someone before had allowed location on this phone.
+  await expect
+    .poll(() => server.read(`prayerSettings/${uid}`))
+    .toMatchObject({ followsPhone: false });
+  expect(await app.everShown()).not.toContain('Islamic prayer time ·');
 });
 
 test('a refused or unreachable sign-in keeps the form', async ({ app, server }) => {

@@ -8,7 +8,7 @@ import {
   NO_OFFSETS,
   PRAYERS,
 } from '../../libs/domain/times/calculation';
-import { DEFAULT_PRAYER_SETTINGS } from '../../libs/domain/times/settings';
+import { NO_CITY } from '../../libs/domain/times/settings';
 import { testRules, userRecord } from '../support/rules';
 
 const rules = testRules();
@@ -22,13 +22,14 @@ const save = (fields, asUid = 'ana') =>
 test('the owner can save everything that the app offers', async () => {
   for (const fields of [
     { remindAt: '23:59' },
+    ...PRAYERS.map(prayer => ({ alerts: { [prayer]: true }, offsets: { [prayer]: 1 } })),
     { manualCity: 'Łódź', lat: 51.77, lon: 19.47, country: 'PL', timeZone: 'Europe/Warsaw' },
     { offsets: { ...NO_OFFSETS, fajr: -LARGEST_OFFSET_MINUTES, isha: LARGEST_OFFSET_MINUTES } },
-    { alerts: PRAYERS, showOnToday: false, followsPhone: false },
+    { showOnToday: false, followsPhone: false },
     ...METHODS.map(method => ({ method })),
     ...ASR_SCHOOLS.map(asr => ({ asr })),
     ...HIGH_LATITUDE_RULES.map(highLatitudeRule => ({ highLatitudeRule })),
-    DEFAULT_PRAYER_SETTINGS,
+    { ...NO_CITY, method: null, asr: null, remindAt: null },
   ]) {
     await assertSucceeds(save(fields));
   }
@@ -58,12 +59,14 @@ test.each([
   { asr: 'shafi' },
   { highLatitudeRule: null },
   { offsets: null },
-  { offsets: { fajr: 1 } },
+  { offsets: { sunrise: 1 } },
   { offsets: { ...NO_OFFSETS, asr: LARGEST_OFFSET_MINUTES + 1 } },
   { manualCity: 'x'.repeat(101) },
   { country: 'Poland' },
   { remindAt: '24:00' },
-  { alerts: ['sunrise'] },
+  { alerts: { sunrise: true } },
+  { alerts: { isha: 'yes' } },
+  { alerts: ['fajr'] },
   { showOnToday: 'no' },
   { premiumUntil: 1 },
 ])('%j is refused', fields => assertFails(save(fields)));

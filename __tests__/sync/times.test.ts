@@ -4,12 +4,13 @@ import { selectUnsentCount } from '../../libs/redux/outbox/outboxSlice';
 import { markToday } from '../../libs/redux/practice/markToday';
 import {
   chooseCity,
+  enableLocation,
   forgetPlace,
   selectPlace,
   selectPlaceSource,
 } from '../../libs/redux/times/place';
 import { switchAlert, switchDailyReminder } from '../../libs/redux/times/reminders';
-import { selectSettingsKnown } from '../../libs/redux/times/settings';
+import { changePrayerSettings, selectSettingsKnown } from '../../libs/redux/times/settings';
 import { cities } from '../../src/services/cities';
 import { eventually, testPhones } from '../support/phone';
 
@@ -48,7 +49,7 @@ test('a position is kept to two decimals on the phone, and not sent at all', asy
   expect([...phone.disk.values()].join()).not.toMatch(/51\.501|0\.131/);
   expect(await world.read(`prayerSettings/${member.uid}`)).toEqual({
     userId: member.uid,
-    alerts: ['fajr'],
+    alerts: { fajr: true },
   });
 });
 
@@ -85,13 +86,61 @@ test('a forgotten location is not picked up again at the next sign-in', async ()
   await placeBecomes(phone, 'London');
   phone.dispatch(forgetPlace());
   await allSent(phone);
+  // An unsent change to something else must not make the defaults pass for the member's settings.
+  phone.setOnline(false);
+  phone.dispatch(switchDailyReminder(true));
   await phone.signOut();
+  phone.setOnline(true);
   location.readPosition.mockClear();
   await phone.signIn(member);
   await eventually(() => expect(phone.select(selectSettingsKnown)).toBe(true));
 
   expect(phone.select(selectPlace)).toBeNull();
   expect(location.readPosition).not.toHaveBeenCalled();
+});
+
+test('saying no to the location prompt leaves the chosen city in use on every phone', async () => {
+  const { member, phone, location } = await memberWithPhone();
+  phone.dispatch(chooseCity(cities.search('Cairo')[0]));
+  location.requestAccess = async () => 'denied';
+  await phone.dispatch(enableLocation());
+  await allSent(phone);
+  expect(await world.read(`prayerSettings/${member.uid}`)).toMatchObject({ followsPhone: false });
+});
+
+test('two phones that change different prayers keep each other’s changes', async () => {
+  const { member, phone, reminders } = await memberWithPhone();
+  const tablet = await world.phoneOf(member, { reminders });
+  tablet.setOnline(false);
+  for (const [device, prayer] of [
+    [phone, 'fajr'],
+    [tablet, 'asr'],
+    [tablet, 'isha'],
+  ]) {
+    device.dispatch(switchAlert(prayer, true));
+    device.dispatch(changePrayerSettings({ offsets: { [prayer]: 2 } }));
+  }
+  tablet.setOnline(true);
+  await Promise.all([phone, tablet].map(allSent));
+  expect(await world.read(`prayerSettings/${member.uid}`)).toMatchObject({
+    alerts: { fajr: true, asr: true, isha: true },
+    offsets: { fajr: 2, asr: 2, isha: 2 },
+  });
+});
+
+test('a new phone asks once for the permission that saved reminders need', async () => {
+  const member = await world.member();
+  await world.db.doc(`prayerSettings/${member.uid}`).set({ userId: member.uid, remindAt: '07:00' });
+  const withheld = async () => ({ daily: false, prayer: false, exact: true });
+  const reminders = {
+    checkAccess: withheld,
+    requestAccess: jest.fn(withheld),
+    replaceAll: async () => {},
+  };
+  const phone = await world.phoneOf(member, { reminders });
+  await eventually(() => expect(reminders.requestAccess).toHaveBeenCalled());
+  phone.resume();
+  expect(reminders.requestAccess).toHaveBeenCalledTimes(1);
 });
 
 test('offline, a hold silences the day, and a resume refills the plan in the phone’s new zone', async () => {

@@ -1,15 +1,15 @@
 import type { ServerDeps } from '../../functions/src/features';
-import type { PrayerSettings } from '../../libs/domain/times/settings';
+import type { ChosenSettings } from '../../libs/domain/times/settings';
 import { LOGINS } from './logins';
 
-export const IN_ISTANBUL: Partial<PrayerSettings> = {
+export const IN_ISTANBUL: ChosenSettings = {
   followsPhone: false,
   manualCity: 'Istanbul',
   lat: 41.01,
   lon: 28.95,
   country: 'TR',
   timeZone: 'Europe/Istanbul',
-  alerts: ['fajr', 'maghrib'],
+  alerts: { fajr: true, maghrib: true },
 };
 
 export async function sampleTimes({ db }: ServerDeps) {

@@ -58,12 +58,12 @@ export function placeAt(position: Position, nearby: City[], phoneZone: string, n
     return { ...position, name, country: null, timeZone: phoneZone };
   }
   const { name, country, timeZone } = closest.city;
+  const zones = [...new Set(nearby.map(city => city.timeZone))];
   const agreesWithPhone = (zone: string) =>
     isTimeZone(zone) && utcOffsetMinutesAt(now, zone) === utcOffsetMinutesAt(now, phoneZone);
   // In open country or beside a border, the closest town may keep another time, and the phone knows better.
   const phoneKnowsBetter =
-    !agreesWithPhone(timeZone) &&
-    (closest.score > OUTSKIRTS_KM ||
-      [...new Set(nearby.map(city => city.timeZone))].some(agreesWithPhone));
+    zones.includes(phoneZone) ||
+    (!agreesWithPhone(timeZone) && (closest.score > OUTSKIRTS_KM || zones.some(agreesWithPhone)));
   return { ...position, name, country, timeZone: phoneKnowsBetter ? phoneZone : timeZone };
 }

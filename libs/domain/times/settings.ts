@@ -1,5 +1,6 @@
 import {
   NO_OFFSETS,
+  PRAYERS,
   type AsrSchool,
   type HighLatitudeRule,
   type Method,
@@ -7,7 +8,7 @@ import {
   type Prayer,
 } from './calculation';
 
-/** The `prayerSettings/uid` document. The phone's own position is no part of it. */
+/** The phone's own position is no part of these. */
 export interface PrayerSettings {
   /** Null follows the custom of the place's country, as it does for `asr`. */
   method: Method | null;
@@ -28,9 +29,18 @@ export interface PrayerSettings {
   alerts: Prayer[];
 }
 
+/**
+ * The `prayerSettings/uid` document, or a change to it. Each prayer has a field of its own,
+ * so that a phone with an old copy changes only what the member touched.
+ */
+export interface ChosenSettings extends Partial<Omit<PrayerSettings, 'offsets' | 'alerts'>> {
+  offsets?: Partial<Offsets>;
+  alerts?: Partial<Record<Prayer, boolean>>;
+}
+
 export const NO_CITY = { manualCity: null, lat: null, lon: null, country: null, timeZone: null };
 
-export const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
+const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
   ...NO_CITY,
   method: null,
   asr: null,
@@ -41,3 +51,21 @@ export const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
   remindAt: null,
   alerts: [],
 };
+
+export function withChanges(chosen: ChosenSettings, changes: ChosenSettings): ChosenSettings {
+  return {
+    ...chosen,
+    ...changes,
+    offsets: { ...chosen.offsets, ...changes.offsets },
+    alerts: { ...chosen.alerts, ...changes.alerts },
+  };
+}
+
+export function settingsFrom({ offsets, alerts, ...chosen }: ChosenSettings): PrayerSettings {
+  return {
+    ...DEFAULT_PRAYER_SETTINGS,
+    ...chosen,
+    offsets: { ...NO_OFFSETS, ...offsets },
+    alerts: PRAYERS.filter(prayer => alerts?.[prayer]),
+  };
+}

@@ -12,14 +12,19 @@ import { NO_CITY } from '../../domain/times/settings';
 import { selectTimeZone } from '../practice/member';
 import type { RootState, Thunk } from '../store';
 import { locationAnswered, selectLocationObstacle } from './accessSlice';
-import { changePrayerSettings, selectPrayerSettings, selectSettingsKnown } from './settings';
+import {
+  changePrayerSettings,
+  selectChosenSettings,
+  selectPrayerSettings,
+  selectSettingsKnown,
+} from './settings';
 import { fixChanged } from './timesSlice';
 
 /** A move this short shifts prayer times by seconds. */
 const SAME_PLACE_KM = 3;
 
 export const selectFollowsPhone = (state: RootState) =>
-  selectSettingsKnown(state) && selectPrayerSettings(state).followsPhone;
+  selectChosenSettings(state).followsPhone ?? selectSettingsKnown(state);
 
 const selectPhonePlace = (state: RootState) =>
   selectFollowsPhone(state) ? (state.times.fix?.place ?? null) : null;
@@ -90,7 +95,11 @@ export const enableLocation =
   async (dispatch, getState, { services: { location } }) => {
     const before = selectLocationObstacle(getState());
     const access = await location.requestAccess();
-    dispatch(changePrayerSettings({ followsPhone: true }));
+    const saidNo = access === 'denied' || (access === 'blocked' && before !== 'blocked');
+    // A no on this phone must not make another give up the chosen city.
+    if (!saidNo || !selectPlace(getState())) {
+      dispatch(changePrayerSettings({ followsPhone: true }));
+    }
     if (access === 'granted') {
       await dispatch(locate());
     } else {
@@ -98,7 +107,7 @@ export const enableLocation =
     }
     const after = selectLocationObstacle(getState());
     // Someone who has only just said no is not sent on to the settings.
-    if (after === 'off' || (after === 'blocked' && before === 'blocked')) {
+    if (after === 'off' || (after === 'blocked' && !saidNo)) {
       await location.openSettings(after);
     }
   };

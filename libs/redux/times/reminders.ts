@@ -17,7 +17,13 @@ import type { RootState, Thunk } from '../store';
 import { reminderAccessRead, selectReminderAccess } from './accessSlice';
 import { selectPlace } from './place';
 import { selectCalculation } from './schedule';
-import { changePrayerSettings, selectPrayerSettings, selectSettingsKnown } from './settings';
+import {
+  changePrayerSettings,
+  selectPrayerSettings,
+  selectSettingsKnown,
+  settingsLane,
+} from './settings';
+import { reminderAccessAsked } from './timesSlice';
 
 const FIRST_REMINDER_TIME = '20:00';
 const REPLAN_DELAY_MS = 200;
@@ -64,7 +70,7 @@ export const keepRemindersPlanned: Task = ({ services, dispatch, getState, obser
   function replan() {
     clearTimeout(due);
     due = undefined;
-    if (selectSettingsKnown(getState())) {
+    if (selectSettingsKnown(getState()) || settingsLane.selectEntries(getState()).length > 0) {
       reminders
         .replaceAll(wordedPlan(selectWishes(getState()), clock.now()))
         .catch(() => dispatch(notify({ text: 'times.reminders.failed', tone: 'error' })));
@@ -95,26 +101,34 @@ export function selectReminderObstacle(state: RootState) {
 const askToRemind =
   (): Thunk<Promise<void>> =>
   async (dispatch, _getState, { services }) => {
+    dispatch(reminderAccessAsked());
     dispatch(reminderAccessRead(await services.reminders.requestAccess()));
   };
+
+/** Reminders that were switched on with another phone need this one's permission too. */
+export const askOnNewPhone: Task = ({ dispatch, getState, observe }) =>
+  observe(selectReminderObstacle, obstacle => {
+    if (obstacle && obstacle !== 'exact' && !getState().times.askedToRemind) {
+      dispatch(askToRemind());
+    }
+  });
 
 export const switchDailyReminder =
   (on: boolean): Thunk =>
   dispatch => {
-    dispatch(changePrayerSettings({ remindAt: on ? FIRST_REMINDER_TIME : null }));
     if (on) {
       dispatch(askToRemind());
     }
+    dispatch(changePrayerSettings({ remindAt: on ? FIRST_REMINDER_TIME : null }));
   };
 
 export const switchAlert =
   (switched: Prayer, on: boolean): Thunk =>
-  (dispatch, getState) => {
-    const others = selectPrayerSettings(getState()).alerts.filter(prayer => prayer !== switched);
-    dispatch(changePrayerSettings({ alerts: on ? [...others, switched] : others }));
+  dispatch => {
     if (on) {
       dispatch(askToRemind());
     }
+    dispatch(changePrayerSettings({ alerts: { [switched]: on } }));
   };
 
 /** Asks once more, and leads to the phone's settings if that changes nothing. */

@@ -1,10 +1,11 @@
 import { notify } from '../noticesSlice';
 import { sender } from '../outbox/sender';
-import type { SessionTasks, Task } from '../session/tasks';
+import { selectMembership } from '../practice/member';
+import { during, type SessionTasks, type Task } from '../session/tasks';
 import { selectPhoneTimeZone } from '../statusSlice';
 import type { RootState } from '../store';
 import { locate, selectFollowsPhone } from './place';
-import { keepRemindersPlanned } from './reminders';
+import { askOnNewPhone, keepRemindersPlanned } from './reminders';
 import { settingsLane } from './settings';
 import { fixChanged, settingsReceived, settingsUpdated } from './timesSlice';
 
@@ -28,7 +29,8 @@ const followPhone: Task = ({ dispatch, observe }) =>
   observe(selectZoneToFollow, zone => (zone ? dispatch(locate()) : dispatch(fixChanged(null))));
 
 export const timesTasks: SessionTasks = {
-  always: [sendSettings],
-  inForeground: [watchSettings, followPhone, keepRemindersPlanned],
+  // A choice made during onboarding has to wait for the member's record.
+  always: [during(state => (selectMembership(state) === 'member' ? 1 : null), sendSettings)],
+  inForeground: [watchSettings, followPhone, keepRemindersPlanned, askOnNewPhone],
   afterSignOut: ({ services }) => services.reminders.replaceAll([]),
 };

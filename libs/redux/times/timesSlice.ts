@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Place } from '../../domain/times/place';
-import type { PrayerSettings } from '../../domain/times/settings';
+import { withChanges, type ChosenSettings } from '../../domain/times/settings';
 
 interface Fix {
   place: Place;
@@ -10,28 +10,33 @@ interface Fix {
 
 interface TimesState {
   /** Undefined until the server has answered once. */
-  settings: Partial<PrayerSettings> | undefined;
+  settings: ChosenSettings | undefined;
   /** Where this phone last found itself. It is never sent anywhere. */
   fix: Fix | null;
+  askedToRemind: boolean;
 }
 
-const initialState: TimesState = { settings: undefined, fix: null };
+const initialState: TimesState = { settings: undefined, fix: null, askedToRemind: false };
 
 export const timesSlice = createSlice({
   name: 'times',
   initialState,
   reducers: {
-    settingsReceived(state, { payload }: PayloadAction<Partial<PrayerSettings>>) {
+    settingsReceived(state, { payload }: PayloadAction<ChosenSettings>) {
       state.settings = payload;
     },
     /** Bridges the moment between a confirmed write and its echo from the listener. */
-    settingsUpdated(state, { payload }: PayloadAction<Partial<PrayerSettings>>) {
-      state.settings = { ...state.settings, ...payload };
+    settingsUpdated(state, { payload }: PayloadAction<ChosenSettings>) {
+      state.settings &&= withChanges(state.settings, payload);
     },
     fixChanged(state, { payload }: PayloadAction<Fix | null>) {
       state.fix = payload;
     },
+    reminderAccessAsked(state) {
+      state.askedToRemind = true;
+    },
   },
 });
 
-export const { settingsReceived, settingsUpdated, fixChanged } = timesSlice.actions;
+export const { settingsReceived, settingsUpdated, fixChanged, reminderAccessAsked } =
+  timesSlice.actions;

@@ -26,6 +26,7 @@ export function CalculationScreen() {
   const methods = t('times.calculation.methods', { returnObjects: true });
   const schools = t('times.calculation.schools', { returnObjects: true });
   const rules = t('times.calculation.rules', { returnObjects: true });
+  const hasOwnSummerRule = (settings.method ?? customary.method) === 'Moonsighting';
   const automatic = ({ name }: { name: string }) => ({
     value: null,
     label: t('times.calculation.automatic', { name }),
@@ -49,15 +50,17 @@ export function CalculationScreen() {
           value={settings.asr}
           onChoose={asr => dispatch(changePrayerSettings({ asr }))}
         />
-        <ChoiceRow
-          {...SKY_BADGES.isha}
-          title={t('times.calculation.highLatitudeRule')}
-          options={optionsFrom(HIGH_LATITUDE_RULES, rules)}
-          value={settings.highLatitudeRule}
-          onChoose={highLatitudeRule => dispatch(changePrayerSettings({ highLatitudeRule }))}
-        >
-          <AppText tone="muted">{t('times.calculation.highLatitudeHint')}</AppText>
-        </ChoiceRow>
+        {!hasOwnSummerRule && (
+          <ChoiceRow
+            {...SKY_BADGES.isha}
+            title={t('times.calculation.highLatitudeRule')}
+            options={optionsFrom(HIGH_LATITUDE_RULES, rules)}
+            value={settings.highLatitudeRule}
+            onChoose={highLatitudeRule => dispatch(changePrayerSettings({ highLatitudeRule }))}
+          >
+            <AppText tone="muted">{t('times.calculation.highLatitudeHint')}</AppText>
+          </ChoiceRow>
+        )}
       </RowGroup>
       <OffsetsGroup />
     </Screen>

@@ -26,7 +26,7 @@ function OffsetRow({ prayer }: { prayer: Prayer }) {
     });
 
   function moveTo(minutes: number) {
-    dispatch(changePrayerSettings({ offsets: { ...offsets, [prayer]: minutes } }));
+    dispatch(changePrayerSettings({ offsets: { [prayer]: minutes } }));
     AccessibilityInfo.announceForAccessibility(spell(minutes));
   }
 

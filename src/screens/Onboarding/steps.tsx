@@ -12,8 +12,10 @@ import {
   RowGroup,
 } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
+import { useAppDispatch } from '../../../libs/core/store';
 import { useAttempt } from '../../../libs/core/useAttempt';
 import type { Introduction } from '../../../libs/domain/member';
+import { changePrayerSettings } from '../../../libs/redux/times/settings';
 import { TimeZoneRow } from './TimeZoneRow';
 import { useTraditionOptions } from './useTraditionOptions';
 
@@ -67,9 +69,18 @@ export function PlaceStep({ control, onDone }: StepProps) {
   const { t } = useTranslation();
   const { location } = useServices();
   const { field } = useController({ control, name: 'timeZone' });
-  const skip = useAttempt(onDone);
-  // Whatever the phone answers, onboarding goes on.
-  const allow = useAttempt(() => location.requestAccess().then(onDone, onDone));
+  const dispatch = useAppDispatch();
+  function finish(followsPhone: boolean) {
+    dispatch(changePrayerSettings({ followsPhone }));
+    return onDone();
+  }
+  // The phone may already allow location, for someone who used it before.
+  const skip = useAttempt(() => finish(false));
+  const allow = useAttempt(async () => {
+    // Whatever the phone answers, onboarding goes on.
+    await location.requestAccess().catch(() => {});
+    await finish(true);
+  });
   return (
     <>
       <AppText>{t('account.timeZone.hint')}</AppText>

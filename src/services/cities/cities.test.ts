@@ -105,6 +105,17 @@ test.each([
   expect(place).toMatchObject({ lat, lon, name, timeZone });
 });
 
+test('beside a border the phone’s zone wins, even in the months when both sides agree', () => {
+  const tweedHeads = { lat: -28.18, lon: 153.54 };
+  const place = placeAt(
+    tweedHeads,
+    cities.near(tweedHeads),
+    'Australia/Sydney',
+    Date.parse('2027-09-01'),
+  );
+  expect(place.timeZone).toBe('Australia/Sydney');
+});
+
 test('the list is not evaluated until something is looked for', () => {
   const evaluate = jest.fn(() => jest.requireActual('./cities.generated.json'));
   jest.isolateModules(() => {

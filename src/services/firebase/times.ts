@@ -1,5 +1,5 @@
 import { doc, setDoc } from 'firebase/firestore';
-import type { PrayerSettings } from '../../../libs/domain/times/settings';
+import type { ChosenSettings } from '../../../libs/domain/times/settings';
 import type { TimesBackend } from '../../../libs/ports/times';
 import type { Connection } from './connection';
 import { watchDocument } from './documents';
@@ -9,7 +9,7 @@ export function timesBackend({ db, uid }: Connection): TimesBackend {
   const ref = doc(db, 'prayerSettings', uid);
   return {
     watchSettings: observer =>
-      watchDocument<Partial<PrayerSettings>>(ref, {
+      watchDocument<ChosenSettings>(ref, {
         ...observer,
         next: settings => observer.next(settings ?? {}),
       }),
