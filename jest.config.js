@@ -25,6 +25,7 @@ module.exports = {
       ...shared,
       displayName: 'emulated',
       roots: ['__tests__'],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/emulated.ts'],
       testMatch: ['**/{rules,functions,sync,simulation}/**/*.test.ts'],
     },
     {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
@@ -66,10 +67,10 @@ export function appOn(page) {
     /** A real press, for a given time or else until the day is marked. */
     async hold(milliseconds) {
       await app.button('Mark today’s prayer').hover();
-      await page.mouse.down();
-      await (milliseconds
-        ? page.waitForTimeout(milliseconds)
-        : expect(app.text('You prayed today')).toBeVisible());
+      await Promise.all([
+        page.mouse.down(),
+        milliseconds ? sleep(milliseconds) : expect(app.text('You prayed today')).toBeVisible(),
+      ]);
       await page.mouse.up();
     },
 

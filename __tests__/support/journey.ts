@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { appOn } from './app';
 import { expectIndexesDeclared } from './indexes';
+import { waitOutMidnight } from './midnight';
 import { liveProject } from './project';
 
 // The browser itself logs each refused or cut-off request; those are not the app's errors.
@@ -20,6 +21,7 @@ export const test = base.extend({
 
   /** Opens another phone. A console error or a request beyond loopback on any of them fails the journey. */
   newApp: async ({ browser, appearance }, provide) => {
+    await waitOutMidnight();
     const contexts = [];
     const faults = [];
     await provide(async options => {

@@ -1,0 +1,4 @@
+import { waitOutMidnight } from './midnight';
+
+beforeAll(waitOutMidnight);
+beforeEach(waitOutMidnight);
