@@ -35,6 +35,7 @@ test('a private member shows only a name until they accept, and then their recen
   expect(await profile(ana, bea)).toEqual({
     uid: bea.uid,
     displayName: 'Bea',
+    followed: false,
     isPrivate: true,
     incoming: 'none',
     practice: null,

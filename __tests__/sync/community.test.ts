@@ -3,14 +3,16 @@ import { makeFollower } from '../../dev/sample/ties';
 import { searchPrefixOf } from '../../libs/domain/community/nameSearch';
 import { removeFollower, setBlocked, setFollowing } from '../../libs/domain/community/people';
 import {
+  recheckEncouragement,
   selectEncourageCount,
   selectEncouraged,
   toggleEncouragement,
 } from '../../libs/redux/community/encourage';
 import { selectFeed, watchFeed } from '../../libs/redux/community/feed';
 import { selectFollowStatus, toggleFollow } from '../../libs/redux/community/follows';
-import { searchPeople } from '../../libs/redux/community/people';
+import { loadPeople, searchPeople, selectPeople } from '../../libs/redux/community/people';
 import { selectPost, watchPost } from '../../libs/redux/community/posts';
+import { loadProfile, selectProfile, watchProfile } from '../../libs/redux/community/profile';
 import { selectNotice } from '../../libs/redux/noticesSlice';
 import { selectUnsentCount } from '../../libs/redux/outbox/outboxSlice';
 import { shareReflection } from '../support/community';
@@ -59,12 +61,14 @@ test.each([
     await eventually(() => expect(phone.select(selectFeed)).toHaveLength(1));
     await glanceAt(phone, post);
     await eventually(() => expect(diskOf(phone)).toContain('Between us.'));
+    await phone.dispatch(loadProfile(scene.author.uid));
     leaveFeed();
 
     await revoke(scene);
     openFeed(phone);
     await eventually(() => expect(diskOf(phone)).not.toContain('Between us.'));
     expect(phone.select(selectFeed)).toEqual([]);
+    expect(phone.select(JSON.stringify)).not.toContain('Between us.');
     await glanceAt(phone, post, null);
   },
 );
@@ -79,6 +83,7 @@ test.each([
   ]);
   const post = await shareReflection(world, author, 'Between us.');
   const phone = await world.phoneOf(viewer);
+  await phone.dispatch(loadProfile(author.uid));
   await glanceAt(phone, post);
   await world.db.doc(`users/${author.uid}`).update(after);
   expect(diskOf(phone)).not.toContain('Between us.');
@@ -122,6 +127,37 @@ test('Encourage shows at once, the last tap wins, and a second phone learns of i
   openFeed(second);
   await glanceAt(second, post);
   await eventually(() => expect(shownOn(second)).toEqual([true, 1]));
+
+  phone.dispatch(toggleEncouragement(post));
+  await allSent(phone);
+  await second.dispatch(recheckEncouragement(post.shareId));
+  expect(shownOn(second)[0]).toBe(false);
+});
+
+test('a profile that opens while an unfollow is on its way ends up closed', async () => {
+  const { phone, author } = await followedPost();
+  const practice = () => phone.select(state => selectProfile(state, author.uid)).practice;
+  await phone.dispatch(loadPeople('following', null));
+  phone.dispatch(watchProfile(author.uid)({ next() {} }));
+  phone.dispatch(toggleFollow(author.uid));
+  await allSent(phone);
+  await eventually(() => expect(practice()).toBeNull());
+});
+
+test('refreshing a list of people covers every page on show', async () => {
+  const member = await world.member();
+  const ids = Array.from({ length: 23 }, (_, index) => `${member.uid}x${10 + index}`);
+  await Promise.all(ids.map(id => world.db.doc(`profiles/${id}`).set({ displayName: 'Someone' })));
+  const block = blockedIds => world.db.doc(`users/${member.uid}`).update({ blockedIds });
+  await block(ids.slice(0, -1));
+  const phone = await world.phoneOf(member);
+  const listed = () => phone.select(state => selectPeople(state, 'blocked'));
+  await phone.dispatch(loadPeople('blocked', null));
+  await phone.dispatch(loadPeople('blocked', listed().next));
+
+  await block(ids.toSpliced(21, 1));
+  await phone.dispatch(loadPeople('blocked', null));
+  expect(listed().people.map(({ uid }) => uid)).toEqual(ids.toSpliced(21, 1));
 });
 
 test('Follow shows at once, the last tap wins, and a refusal rolls it back', async () => {
@@ -159,7 +195,7 @@ test('search finds either end of a name in any script, and tells only the name',
   expect(await search(`${tag}/nobody`)).toEqual([]);
 });
 
-test('sign-out detaches this phone’s push token, and leaves another phone’s alone', async () => {
+test('the phone last opened holds the push token, and only its own sign-out detaches it', async () => {
   const member = await world.member();
   const tokenOnRecord = async () => (await world.read(`users/${member.uid}`)).pushToken;
   async function phoneWithToken() {
@@ -174,14 +210,20 @@ test('sign-out detaches this phone’s push token, and leaves another phone’s 
       unregister: jest.fn(),
     };
     const phone = await world.phoneOf(member, { push });
-    await eventually(async () => expect(await tokenOnRecord()).toBe(token));
+    await eventually(() =>
+      expect(phone.select(state => state.practice.member.pushToken)).toBe(token),
+    );
+    phone.setForeground(false);
     return { ...phone, push, token };
   }
   const older = await phoneWithToken();
   const newer = await phoneWithToken();
-  await eventually(() =>
-    expect(older.select(state => state.practice.member.pushToken)).toBe(newer.token),
-  );
+  // Each comes back from the background believing that the token on record is its own.
+  for (const phone of [older, newer]) {
+    phone.setForeground(true);
+    await eventually(async () => expect(await tokenOnRecord()).toBe(phone.token));
+    phone.setForeground(false);
+  }
 
   await older.signOut();
   expect(await tokenOnRecord()).toBe(newer.token);

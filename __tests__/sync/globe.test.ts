@@ -56,3 +56,14 @@ test('a move straight back is not lost, though the phone has not yet heard of th
   await eventually(async () => expect((await user.get()).updateTime).not.toEqual(before));
   await expectShared(member.uid, 51.5, -0.1);
 });
+
+test('forgetting the place leaves a globe that was joined on another phone', async () => {
+  const member = await world.member();
+  const phone = await world.phoneOf(member);
+  phone.setOnline(false);
+  await world.db.doc(`users/${member.uid}`).update({ coarseLat: 51.5, coarseLon: -0.1 });
+  phone.dispatch(chooseCity(LONDON));
+  phone.dispatch(forgetPlace());
+  phone.setOnline(true);
+  await expectShared(member.uid, null, null);
+});

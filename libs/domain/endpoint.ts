@@ -8,6 +8,8 @@ interface Limits {
   maxBytes: number;
   /** Calls a minute for one member, on one server instance. */
   perMinute: number;
+  /** For a switch, whose last call must win: the app sends one at a time. */
+  ordered?: true;
 }
 
 const DEFAULT_LIMITS: Limits = { maxBytes: 2_000, perMinute: 60 };

@@ -13,6 +13,7 @@ test.each([
   ['أحمد', 'احمد'],
   ['שָׁלוֹם', 'שלום'],
   ['Ｓａｍ', 'sam'],
+  ['Sa’id', "sa'id"],
 ])('%s matches %s', (written, typed) => {
   expect(foldText(written)).toBe(foldText(typed));
 });

@@ -23,12 +23,16 @@ const UNDECOMPOSED = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g')
 // Latin, Greek and Cyrillic accents and Hebrew and Arabic vowel points. Indic vowel signs are letters, and stay.
 const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05c1-\u05c2]|[\u064b-\u065f]|\u0670/g;
 
+// An iPhone's keyboard curls the one that Android's leaves straight.
+const APOSTROPHES = /[‘’ʼʻ]/g;
+
 /** The form in which text is compared when case and accents should not matter. */
 export function foldText(text: string) {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
+    .replace(APOSTROPHES, "'")
     .replace(UNDECOMPOSED, letter => PLAIN_LETTERS[letter] ?? letter);
 }
 

@@ -15,6 +15,7 @@ export interface CommunityBackend {
   watchPost(key: PostKey, observer: Observer<Post | null>): Stop;
   /** The member's own latest encouragements since an instant, newest first. */
   readEncouragements(since: number): Promise<Encouragement[]>;
+  hasEncouraged(shareId: string): Promise<boolean>;
   /** Resolves to whether that changed anything. */
   setEncouraged(key: PostKey, given: boolean): Promise<boolean>;
   watchActivity(observer: Observer<ActivityEntry[]>): Stop;

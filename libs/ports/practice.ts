@@ -16,6 +16,8 @@ export interface PracticeBackend {
   watchMember(observer: Observer<Member | null>): Stop;
   createMember(introduction: Introduction): Promise<void>;
   updateMember(choices: Partial<MemberChoices>): Promise<void>;
+  /** For a change that rests on the server's record, which the phone's copy lags. Calls run in order. */
+  amendMember(decide: (saved: Member) => Partial<MemberChoices> | false): Promise<void>;
   watchHistory(observer: Observer<History>): Stop;
   /** Resolves once the day is logged, whether by this hold or an earlier one. */
   sendHold(hold: Hold): Promise<void>;

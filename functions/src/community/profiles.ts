@@ -14,17 +14,16 @@ async function follows(db: Firestore, followerId: string, followeeId: string) {
   return follow.get('status') === 'accepted';
 }
 
-/** The same test as the rule on `feedPosts`. */
-export async function maySeePosts(db: Firestore, viewer: Caller, authorId: string, author: Member) {
-  if (author.blockedIds.includes(viewer.uid) || viewer.member.blockedIds.includes(authorId)) {
-    return false;
-  }
-  return (
+/** `maySee` is the same test as the rule on `feedPosts`. */
+export async function readAccess(db: Firestore, viewer: Caller, authorId: string, author: Member) {
+  const followed = await follows(db, viewer.uid, authorId);
+  const blocked =
+    author.blockedIds.includes(viewer.uid) || viewer.member.blockedIds.includes(authorId);
+  const welcome =
     viewer.uid === authorId ||
     !author.isPrivate ||
-    author.groupIds.some(id => viewer.member.groupIds.includes(id)) ||
-    follows(db, viewer.uid, authorId)
-  );
+    author.groupIds.some(id => viewer.member.groupIds.includes(id));
+  return { followed, maySee: !blocked && (followed || welcome) };
 }
 
 async function incomingStatus(
@@ -52,8 +51,9 @@ export async function readProfile(
   if (!member) {
     return null;
   }
-  const person = { uid, displayName: member.displayName, incoming };
-  if (!(await maySeePosts(db, viewer, uid, member))) {
+  const { followed, maySee } = await readAccess(db, viewer, uid, member);
+  const person = { uid, displayName: member.displayName, incoming, followed };
+  if (!maySee) {
     return { ...person, isPrivate: true, practice: null, posts: [] };
   }
   const [history, posts] = await Promise.all([readHistory(db, uid), readRecentPosts(db, uid)]);

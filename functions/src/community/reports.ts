@@ -5,7 +5,7 @@ import type { ServerContext } from '../core/context';
 import type { Caller } from '../core/feature';
 import { readMember } from '../core/members';
 import { postIn } from './posts';
-import { maySeePosts } from './profiles';
+import { readAccess } from './profiles';
 
 /** A member has one open report for each person or post; a second replaces the first. */
 export function fileReport(
@@ -19,7 +19,10 @@ export function fileReport(
       throw refused('personNotFound');
     }
     const post = postId ? postIn(await transaction.get(db.doc(`feedPosts/${postId}`))) : null;
-    if (postId && (post?.userId !== uid || !(await maySeePosts(db, reporter, uid, reported)))) {
+    if (
+      postId &&
+      (post?.userId !== uid || !(await readAccess(db, reporter, uid, reported)).maySee)
+    ) {
       throw refused('postNotFound');
     }
     transaction.set(db.doc(`reports/${reporter.uid}_${postId ?? uid}`), {

@@ -94,6 +94,18 @@ test('scrolling reaches every post once, and never puts a newer one above those 
   );
 });
 
+test('a restart keeps the newest posts on show', () => {
+  fc.assert(
+    fc.property(histories, fc.integer({ min: 1, max: 60 }), (history, count) => {
+      const { feed, restart, scroll } = openedAfter(history);
+      scroll();
+      const before = shown(feed());
+      restart(count);
+      expect(shown(feed())).toEqual(before.slice(0, count));
+    }),
+  );
+});
+
 test('an empty answer leaves the saved feed as it was', () => {
   const feed = withLatest(null, [item('a', 5)]);
   expect(withLatest(feed, [])).toEqual(feed);

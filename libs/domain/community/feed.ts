@@ -24,11 +24,13 @@ export interface FeedItem extends FeedCursor {
 
 /** What a phone knows of its feed: every change from `newest` back to `readTo`. */
 export interface Feed {
-  /** Latest change first, and none of them empty. */
+  /** Newest post first, and none of them empty. */
   items: FeedItem[];
   newest: number;
   /** Null once there is nothing older to read. */
   readTo: FeedCursor | null;
+  /** It also holds every post made since this, wherever its change lies. */
+  wholeSince?: number;
 }
 
 const postedAt = (item: FeedItem) => item.postedAt ?? item.changedAt;
@@ -37,7 +39,7 @@ function applied(items: FeedItem[], changes: FeedItem[]) {
   const byId = new Map([...items, ...changes].map(item => [item.id, item]));
   return [...byId.values()]
     .filter(item => item.post)
-    .sort((a, b) => b.changedAt - a.changedAt || (a.id < b.id ? 1 : -1));
+    .sort((a, b) => postedAt(b) - postedAt(a) || (a.id < b.id ? 1 : -1));
 }
 
 function cursorAt(items: FeedItem[], count: number): FeedCursor | null {
@@ -48,12 +50,11 @@ function cursorAt(items: FeedItem[], count: number): FeedCursor | null {
 /** Takes in the latest page of changes. If it does not reach back to what is known, the feed starts over from it. */
 export function withLatest(feed: Feed | null, page: FeedItem[]): Feed {
   const end = cursorAt(page, FEED_PAGE_SIZE);
-  const { items, readTo } =
-    feed && (!end || end.changedAt <= feed.newest) ? feed : { items: [], readTo: end };
+  const known = feed && (!end || end.changedAt <= feed.newest) ? feed : { items: [], readTo: end };
   return {
-    items: applied(items, page),
+    ...known,
+    items: applied(known.items, page),
     newest: Math.max(feed?.newest ?? 0, page[0]?.changedAt ?? 0),
-    readTo,
   };
 }
 
@@ -62,20 +63,32 @@ export function withOlder(feed: Feed, page: FeedItem[]): Feed {
   return { ...feed, items: applied(feed.items, page), readTo: cursorAt(page, FEED_PAGE_SIZE) };
 }
 
-/** Forgets what has expired, and all past the first `count` items, which paging can read again. */
+const shownSince = ({ readTo, wholeSince = Infinity }: Feed) =>
+  Math.min(readTo?.changedAt ?? 0, wholeSince);
+
+/** Forgets what has expired, and all but the newest `count` posts. Paging can read those again. */
 export function trimmed(feed: Feed, count: number, now: number): Feed {
   const items = feed.items.filter(item => postedAt(item) > now - FEED_LIFETIME_MS);
+  const [oldestKept, ...dropped] = items.slice(count - 1);
+  if (!oldestKept || dropped.length === 0) {
+    return { ...feed, items };
+  }
+  const latestGap = Math.max(feed.readTo?.changedAt ?? 0, ...dropped.map(item => item.changedAt));
   return {
     ...feed,
     items: items.slice(0, count),
-    readTo: items.length > count ? cursorAt(items, count) : feed.readTo,
+    readTo: { id: oldestKept.id, changedAt: latestGap + 1 },
+    wholeSince: Math.max(shownSince(feed), postedAt(oldestKept)),
   };
 }
 
-/** Newest first. A post older than `readTo` waits for its page, so that no later page lands above it. */
-export function referencesOf({ items, readTo }: Feed) {
-  return items
-    .filter(item => postedAt(item) >= (readTo?.changedAt ?? 0))
-    .sort((a, b) => postedAt(b) - postedAt(a))
+/** Newest first. A post waits while one newer than it may be unread, so that no later page lands above it. */
+export function referencesOf(feed: Feed) {
+  return feed.items
+    .filter(item => postedAt(item) >= shownSince(feed))
     .flatMap(item => item.post ?? []);
 }
+
+/** An emptied item still has its post's `shareId`, after the owner's uid in its id. */
+export const recalledIn = (page: FeedItem[], uid: string) =>
+  page.filter(item => !item.post).map(({ id }) => id.slice(uid.length + 1));

@@ -38,6 +38,8 @@ export interface Profile extends Person {
   isPrivate: boolean;
   /** Their follow of the viewer. */
   incoming: FollowStatus;
+  /** Whether the viewer was an accepted follower when this was read. */
+  followed: boolean;
   practice: Practice | null;
   posts: Post[];
 }
@@ -61,6 +63,7 @@ export interface PeoplePage {
 export const setFollowing = endpoint<FollowStatus>()(
   'setFollowing',
   v.object({ uid: idSchema, following: v.boolean() }),
+  { ordered: true },
 );
 
 export const answerRequest = endpoint()(
@@ -73,6 +76,7 @@ export const removeFollower = endpoint()('removeFollower', v.object({ uid: idSch
 export const setBlocked = endpoint()(
   'setBlocked',
   v.object({ uid: idSchema, blocked: v.boolean() }),
+  { ordered: true },
 );
 
 /** Gives null for an account that is gone. */

@@ -2,7 +2,7 @@ import type { MemberChoices } from '../member';
 import type { Position } from '../times/place';
 import { coarsen } from './lights';
 
-export type GlobeChoice = Pick<MemberChoices, 'coarseLat' | 'coarseLon'>;
+type GlobeChoice = Pick<MemberChoices, 'coarseLat' | 'coarseLon'>;
 
 /** Null for a member who has not chosen to appear. */
 export function sharedPositionOf({ coarseLat, coarseLon }: GlobeChoice): Position | null {

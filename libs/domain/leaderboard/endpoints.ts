@@ -9,4 +9,6 @@ export const getStandings = endpoint<{ top: BoardRow[]; own: Place }>()(
   v.object({ board: v.picklist(BOARDS) }),
 );
 
-export const setListing = endpoint()('setListing', v.object({ listed: v.boolean() }));
+export const setListing = endpoint()('setListing', v.object({ listed: v.boolean() }), {
+  ordered: true,
+});

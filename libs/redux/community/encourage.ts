@@ -43,6 +43,19 @@ export const catchUpOnEncouragements =
     );
   };
 
+/** Catching up cannot tell of one that was taken back on another phone. */
+export const recheckEncouragement =
+  (shareId: string): Thunk<Promise<void>> =>
+  async (dispatch, getState, { backend }) => {
+    const { shareIds } = getState().encouraged;
+    const isGone =
+      shareIds.includes(shareId) &&
+      !(await backend.community.hasEncouraged(shareId).catch(() => true));
+    if (isGone && getState().encouraged.shareIds === shareIds) {
+      dispatch(encouragementSettled({ shareId, given: false, countBefore: null }));
+    }
+  };
+
 export const sendEncouragements = sender(lane, {
   async send({ given, ...key }, { backend, dispatch, getState }) {
     const count = selectPost(getState(), key.shareId)?.encourageCount ?? null;

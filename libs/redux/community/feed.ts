@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { referencesOf, type FeedCursor } from '../../domain/community/feed';
+import { recalledIn, referencesOf, type FeedCursor } from '../../domain/community/feed';
 import { reporting } from '../liveQuery';
 import type { LiveQuery, RootState, Thunk } from '../store';
 import { catchUpOnEncouragements } from './encourage';
 import { latestReceived, olderReceived } from './feedSlice';
 import { followLane } from './follows';
+import { postsRecalled } from './peopleSlice';
 import { selectPost } from './posts';
 
 /** A write's timestamp is taken just before it commits, so two can become visible out of order. */
@@ -30,11 +31,14 @@ export const selectFeedAtHand = (state: RootState) =>
 /** Reads only what has changed since the saved feed. */
 export const watchFeed: LiveQuery =
   progress =>
-  (dispatch, getState, { backend }) => {
+  (dispatch, getState, { backend, account }) => {
     dispatch(catchUpOnEncouragements());
     return backend.community.watchFeed(
       (getState().feed.known?.newest ?? 0) - OVERLAP_MS,
-      reporting(progress, page => dispatch(latestReceived(page))),
+      reporting(progress, page => {
+        dispatch(latestReceived(page));
+        dispatch(postsRecalled(recalledIn(page, account.uid)));
+      }),
     );
   };
 

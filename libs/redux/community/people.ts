@@ -25,10 +25,15 @@ export const searchPeople =
     return people;
   };
 
+/** Reads a page, and those after it that are already on show. */
 export const loadPeople =
   (list: PeopleList, from: string | null): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { backend }) => {
-    dispatch(pageReceived({ list, from, ...(await backend.call(listPeople, { list, from })) }));
+  async (dispatch, getState, { backend }) => {
+    const { people, next } = await backend.call(listPeople, { list, from });
+    dispatch(pageReceived({ list, from, people, next }));
+    if (next && selectPeople(getState(), list)?.people.some(({ uid }) => uid >= next)) {
+      await dispatch(loadPeople(list, next));
+    }
   };
 
 /** Shows a change that the server has made. If their profile cannot be read again now, its next visit does it. */

@@ -37,6 +37,14 @@ export const peopleSlice = createSlice({
     profileReceived(state, { payload }: PayloadAction<{ uid: string; profile: Profile | null }>) {
       state.profiles[payload.uid] = payload.profile;
     },
+    /** Whatever ended the access may have closed the whole profile, so it is read afresh. */
+    postsRecalled({ profiles }, { payload: shareIds }: PayloadAction<string[]>) {
+      for (const [uid, profile] of Object.entries(profiles)) {
+        if (profile?.posts.some(post => shareIds.includes(post.shareId))) {
+          delete profiles[uid];
+        }
+      }
+    },
     /** A page replaces only its own stretch, so that a long list keeps its place through a refresh. */
     pageReceived(
       state,
@@ -61,5 +69,11 @@ export const peopleSlice = createSlice({
   },
 });
 
-export const { followReceived, peopleFound, profileReceived, pageReceived, personUnlisted } =
-  peopleSlice.actions;
+export const {
+  followReceived,
+  peopleFound,
+  profileReceived,
+  postsRecalled,
+  pageReceived,
+  personUnlisted,
+} = peopleSlice.actions;

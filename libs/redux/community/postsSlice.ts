@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Post } from '../../domain/community/post';
-import { profileReceived } from './peopleSlice';
+import { postsRecalled, profileReceived } from './peopleSlice';
 
 interface PostsState {
   /** By `shareId`; null for one that may no longer be seen. */
@@ -41,11 +41,15 @@ export const postsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(profileReceived, (state, { payload }) => {
-      for (const post of payload.profile?.posts ?? []) {
-        state.live[post.shareId] = post;
-      }
-    }),
+    builder
+      .addCase(profileReceived, (state, { payload }) => {
+        for (const post of payload.profile?.posts ?? []) {
+          state.live[post.shareId] = post;
+        }
+      })
+      .addCase(postsRecalled, ({ live }, { payload }) =>
+        payload.forEach(shareId => delete live[shareId]),
+      ),
 });
 
 export const { postReceived, postLost, encouragementSettled } = postsSlice.actions;

@@ -1,4 +1,4 @@
-import { getProfile, type FollowStatus } from '../../domain/community/people';
+import { getProfile } from '../../domain/community/people';
 import { selectMember } from '../practice/member';
 import type { LiveQuery, RootState, Thunk } from '../store';
 import { catchUpOnEncouragements } from './encourage';
@@ -26,19 +26,17 @@ export const loadProfile =
 export const watchProfile =
   (uid: string): LiveQuery =>
   progress =>
-  (dispatch, _getState, { backend }) => {
+  (dispatch, getState, { backend }) => {
     const load = () => dispatch(loadProfile(uid)).then(progress.next, progress.error);
     // In turn, so that an earlier answer never lands on a later one.
     let loading = load();
-    let heard: FollowStatus | undefined;
     dispatch(catchUpOnEncouragements());
     return backend.community.watchFollow(uid, {
       next(status) {
         dispatch(followReceived({ uid, status }));
-        if (heard && heard !== status) {
-          loading = loading.then(load);
-        }
-        heard = status;
+        const isCurrent = () =>
+          selectProfile(getState(), uid)?.followed === (status === 'accepted');
+        loading = loading.then(() => (isCurrent() ? undefined : load()));
       },
     });
   };

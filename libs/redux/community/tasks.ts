@@ -1,4 +1,3 @@
-import { selectMember } from '../practice/member';
 import { untilNextResume, type SessionTasks, type Task } from '../session/tasks';
 import { watchActivity } from './activitySlice';
 import { sendEncouragements } from './encourage';
@@ -14,12 +13,12 @@ const trimFeed: Task = ({ dispatch, services }) => {
 
 const keepUnreadMark: Task = ({ dispatch }) => dispatch(watchActivity({ next() {} }));
 
-const attachPushToken: Task = ({ services: { push }, backend, dispatch, getState }) => {
+const attachPushToken: Task = ({ services: { push }, backend, dispatch }) => {
   const stop = push.onToken(pushToken => {
     dispatch(tokenReceived(pushToken));
-    if (pushToken !== selectMember(getState()).pushToken) {
-      backend.practice.updateMember({ pushToken }).catch(untilNextResume);
-    }
+    backend.practice
+      .amendMember(saved => saved.pushToken !== pushToken && { pushToken })
+      .catch(untilNextResume);
   });
   push.register().catch(untilNextResume);
   return stop;
@@ -30,9 +29,8 @@ export const communityTasks: SessionTasks = {
   inForeground: [keepUnreadMark, attachPushToken],
   async beforeSignOut({ backend, getState }) {
     const { token } = getState().push;
-    // With no token on record, this phone's may still be on its way there.
-    if (token && token === (selectMember(getState()).pushToken ?? token)) {
-      await backend.practice.updateMember({ pushToken: null });
+    if (token) {
+      await backend.practice.amendMember(saved => saved.pushToken === token && { pushToken: null });
     }
   },
   // Covers a sign-out that could not reach the server.

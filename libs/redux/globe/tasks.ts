@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import { coarsen } from '../../domain/globe/lights';
-import { choiceToShare } from '../../domain/globe/sharing';
+import { choiceToShare, sharedPositionOf } from '../../domain/globe/sharing';
 import type { Position } from '../../domain/times/place';
 import { choicesLane } from '../practice/member';
 import { selectForegroundRun } from '../session/phoneTasks';
@@ -19,13 +19,16 @@ function selectPlaceToFollow(state: RootState) {
 // Nor does it use the outbox, where a move could outwait a choice to leave made on another phone.
 const followPlace: Task = context => {
   const { backend, getState, observe } = context;
-  let moves: Promise<void> | undefined;
+  let hasMoved = false;
 
   function moveTo(place: Position) {
+    const isElsewhere = (shared: Position | null) =>
+      !!shared && !shallowEqual(shared, coarsen(place));
     // The phone's copy lags behind a move, so after the first only the server can tell that none is needed.
-    if (moves || !shallowEqual(coarsen(place), selectSharedPosition(getState()))) {
-      moves = Promise.resolve(moves)
-        .then(() => backend.globe.moveDot(choiceToShare(place)))
+    hasMoved ||= isElsewhere(selectSharedPosition(getState()));
+    if (hasMoved) {
+      backend.practice
+        .amendMember(saved => isElsewhere(sharedPositionOf(saved)) && choiceToShare(place))
         .catch(untilNextResume);
     }
   }
@@ -36,10 +39,11 @@ const followPlace: Task = context => {
 };
 
 // Having no place yet, as on a new phone, is not the same as asking for it to be forgotten.
-const leaveWithPlace: Task = ({ dispatch, getState, observe }) => {
+const leaveWithPlace: Task = ({ dispatch, observe }) => {
   let hadPlace = false;
   return observe(selectPlace, place => {
-    if (hadPlace && !place && selectSharedPosition(getState())) {
+    // Whatever this phone believes: the member may have joined on another.
+    if (hadPlace && !place) {
       dispatch(leaveGlobe());
     }
     hadPlace = place !== null;

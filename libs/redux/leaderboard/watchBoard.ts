@@ -8,8 +8,11 @@ import { fullAccessEnded, placeReceived, rowsReceived } from './slices';
 
 /** The member's own rank and, for a free member, the top rows. */
 export const loadStandings = (board: Board) =>
-  loadOnce(async (dispatch, getState, { backend }) => {
+  loadOnce(async (dispatch, getState, { backend }, isStopped) => {
     const { top, own } = await backend.call(getStandings, { board });
+    if (isStopped()) {
+      return;
+    }
     dispatch(placeReceived({ board, place: own }));
     if (!selectIsPremium(getState())) {
       dispatch(rowsReceived({ board, rows: top }));

@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { useSession } from '../../../libs/core/store';
 import { useWhileOnScreen } from '../../../libs/core/useOnScreen';
 import type { PostKey } from '../../../libs/domain/community/post';
+import { recheckEncouragement } from '../../../libs/redux/community/encourage';
 import { selectPost, watchPost } from '../../../libs/redux/community/posts';
 
 /** Listens to a post. One that the phone already has costs nothing to scroll past: it goes live once it is looked at. */
@@ -13,9 +14,11 @@ export function useLivePost(key: PostKey | undefined, lookedAt: boolean) {
     [store, shareId],
   );
   const live = cameUnread || lookedAt;
-  const listen = useCallback(
-    () => (live && postId && shareId ? store.dispatch(watchPost({ postId, shareId })) : undefined),
-    [store, postId, shareId, live],
-  );
+  const listen = useCallback(() => {
+    if (live && postId && shareId) {
+      store.dispatch(recheckEncouragement(shareId));
+      return store.dispatch(watchPost({ postId, shareId }));
+    }
+  }, [store, postId, shareId, live]);
   useWhileOnScreen(listen);
 }

@@ -26,12 +26,17 @@ import { fromStored } from '../../../libs/domain/stored';
 import type { CommunityBackend } from '../../../libs/ports/community';
 import { isRefusal } from '../../../libs/ports/errors';
 import type { Connection } from './connection';
-import { readQuery, watchDocument, watchQuery } from './documents';
-import { request } from './requests';
+import { readDocument, readQuery, watchDocument, watchQuery } from './documents';
+import { orderedRequests } from './requests';
 
 const LAST_CODE_POINT = '\u{10ffff}';
 
 export function communityBackend({ db, uid }: Connection): CommunityBackend {
+  const inOrder = orderedRequests();
+
+  const encouragementOf = (shareId: string) =>
+    doc(db, 'encouragements', encouragementId(shareId, uid));
+
   const feedPage = (bound: QueryConstraint) =>
     query(
       collection(db, 'feedItems'),
@@ -108,10 +113,12 @@ export function communityBackend({ db, uid }: Connection): CommunityBackend {
         ),
       ),
 
+    hasEncouraged: async shareId => (await readDocument(encouragementOf(shareId))) !== null,
+
     setEncouraged: ({ postId, shareId }, given) =>
-      request(
+      inOrder(() =>
         runTransaction(db, async transaction => {
-          const ref = doc(db, 'encouragements', encouragementId(shareId, uid));
+          const ref = encouragementOf(shareId);
           if ((await transaction.get(ref)).exists() === given) {
             return false;
           }

@@ -2,7 +2,7 @@ import type { Firestore } from 'firebase/firestore';
 import { httpsCallable, type Functions } from 'firebase/functions';
 import { API_FUNCTION, type ApiRequest } from '../../../libs/domain/endpoint';
 import type { Call } from '../../../libs/ports/practice';
-import { request } from './requests';
+import { orderedRequests, request } from './requests';
 
 /** What each feature's backend is built from. */
 export interface Connection {
@@ -15,10 +15,19 @@ export interface Connection {
 const timeoutFor = (maxBytes: number) => 15_000 + maxBytes / 20;
 
 export function callAs(functions: Functions, uid: string): Call {
+  const inOrder = orderedRequests();
   return async (endpoint, input) => {
+    const send = (timeout?: number) =>
+      httpsCallable<ApiRequest, never>(functions, API_FUNCTION, { timeout })({
+        endpoint: endpoint.name,
+        uid,
+        input,
+      });
     const timeout = timeoutFor(endpoint.maxBytes);
-    const api = httpsCallable<ApiRequest, never>(functions, API_FUNCTION, { timeout });
-    const { data } = await request(api({ endpoint: endpoint.name, uid, input }), timeout);
+    // The library's own 70 seconds outlast the function, so an ordered call has ended before the next.
+    const { data } = await (endpoint.ordered
+      ? inOrder(() => send())
+      : request(send(timeout), timeout));
     return data;
   };
 }

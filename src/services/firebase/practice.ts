@@ -1,4 +1,11 @@
-import { doc, serverTimestamp, setDoc, Timestamp, writeBatch } from 'firebase/firestore';
+import {
+  doc,
+  runTransaction,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+  writeBatch,
+} from 'firebase/firestore';
 import { listingOf } from '../../../libs/domain/community/nameSearch';
 import { EMPTY_HISTORY, type History } from '../../../libs/domain/history';
 import { MEMBER_DEFAULTS, memberFromStored } from '../../../libs/domain/member';
@@ -7,10 +14,11 @@ import { isRefusal, unreachable } from '../../../libs/ports/errors';
 import type { PracticeBackend } from '../../../libs/ports/practice';
 import type { Connection } from './connection';
 import { readDocument, watchDocument } from './documents';
-import { request } from './requests';
+import { orderedRequests, request } from './requests';
 
 export function practiceBackend({ db, uid }: Connection): PracticeBackend {
   const userRef = doc(db, 'users', uid);
+  const inOrder = orderedRequests();
 
   function batchNaming(displayName: string | undefined) {
     const batch = writeBatch(db);
@@ -39,6 +47,17 @@ export function practiceBackend({ db, uid }: Connection): PracticeBackend {
 
     updateMember: choices =>
       request(batchNaming(choices.displayName).update(userRef, choices).commit()),
+
+    amendMember: decide =>
+      inOrder(() =>
+        runTransaction(db, async transaction => {
+          const saved = (await transaction.get(userRef)).data();
+          const choices = saved && decide(memberFromStored(saved));
+          if (choices) {
+            transaction.update(userRef, choices);
+          }
+        }),
+      ),
 
     watchHistory: observer =>
       watchDocument<History>(doc(db, 'streaks', uid), {

@@ -46,3 +46,13 @@ export function request<Result>(pending: Promise<Result>, milliseconds = TIMEOUT
     },
   );
 }
+
+/** Like `request`, but one at a time. One that was given up on may yet land, and must not land last. */
+export function orderedRequests() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <Result>(start: () => Promise<Result>) => {
+    const pending = last.then(start, start);
+    last = pending;
+    return request(pending);
+  };
+}
