@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Group } from '../../domain/groups/group';
 
 const initialState: { byId: Record<string, Group> } = { byId: {} };
@@ -9,7 +9,10 @@ export const groupsSlice = createSlice({
   initialState,
   reducers: {
     groupReceived({ byId }, { payload: group }: PayloadAction<Group>) {
-      byId[group.id] = group;
+      // Each screen's listener begins with the same copy, which should not redraw 200 rows.
+      if (JSON.stringify(original(byId)?.[group.id]) !== JSON.stringify(group)) {
+        byId[group.id] = group;
+      }
     },
     groupDropped({ byId }, { payload: groupId }: PayloadAction<string>) {
       delete byId[groupId];
