@@ -26,7 +26,13 @@ export function launch(command: string, args: string[], options: SpawnOptions = 
     env: { ...process.env, ...LOOPBACK_ONLY, ...options.env },
   });
   const exited = once(child, 'exit').then(() => child.exitCode ?? 1);
-  onExit(() => child.kill('SIGINT') && exited);
+  onExit(() => {
+    if (child.pid && child.exitCode === null && child.signalCode === null) {
+      // npm's shell passes no signal on, so the whole group gets it. The Firebase CLI stops its own.
+      process.kill(command === 'firebase' ? child.pid : -child.pid, 'SIGINT');
+      return exited;
+    }
+  });
   return { child, exited };
 }
 

@@ -1,4 +1,5 @@
 import type { ServerDeps } from '../../functions/src/features';
+import { SetupError } from '../run/prerequisites';
 import { sampleCommunity } from './community';
 import { sampleContent } from './content';
 import { sampleGlobe } from './globe';
@@ -15,8 +16,12 @@ export async function loadSample(deps: ServerDeps) {
   await sampleContent(deps);
   await sampleGlobe(deps);
   const loaded = deps.db.doc('server/sample');
-  if ((await loaded.get()).exists) {
+  const earlier = await loaded.get();
+  if (earlier.get('whole')) {
     return;
+  }
+  if (earlier.exists) {
+    throw new SetupError('The sample data was only half loaded. Delete .dev-data and start again.');
   }
   await loaded.set({});
   await Promise.all(Object.values(LOGINS).map(login => createMember(deps, login)));
@@ -30,4 +35,5 @@ export async function loadSample(deps: ServerDeps) {
   ]) {
     await load(deps);
   }
+  await loaded.set({ whole: true });
 }
