@@ -84,6 +84,14 @@ test('a late hold that leaves one missed day earns that day its grace', async ()
   expect(await standing(uid)).toEqual({ ...ONE_GRACE, days: 'ppgp' });
 });
 
+test('two late holds that fill a gap spend no grace', async () => {
+  const { uid } = await premiumOn('2027-01-20', [0, 3]);
+  const second = await server.writeHold(uid, '2027-01-19T10:00Z');
+  await server.pray(uid, '2027-01-18T10:00Z');
+  await server.deliverLog(uid, second);
+  expect(await standing(uid)).toEqual({ days: 'pppp', month: null, graced: [] });
+});
+
 test('a hold that arrives before news of a renewal earns its grace all the same', async () => {
   const { uid } = await premiumOn('2027-01-18', [0], { premium: false });
   const paidOn = date =>

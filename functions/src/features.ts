@@ -19,10 +19,10 @@ export type ServerDeps = ServerContext & JournalAdapters & PremiumAdapters & Com
 export function createFeatures(deps: ServerDeps): Feature[] {
   // A deleted member is erased in this order, so what others can see goes first.
   const social = [
-    communityFeature(deps),
-    groupsFeature(deps),
     leaderboardFeature(deps),
     globeFeature(deps),
+    groupsFeature(deps),
+    communityFeature(deps),
   ];
   const erasable = [
     ...social,

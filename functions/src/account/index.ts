@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { error } from 'firebase-functions/logger';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { deleteAccount } from '../../../libs/domain/account/deletion';
 import { HOUR_MS, MINUTE_MS } from '../../../libs/domain/localDate';
@@ -43,8 +44,10 @@ export function accountFeature(context: ServerContext, features: Feature[]): Fea
             .where('requestedAt', '<=', Timestamp.fromMillis(now() - TOMBSTONE_MS))
             .get();
           for (const tombstone of due.docs) {
-            await purge(context, features, tombstone.id);
-            await tombstone.ref.delete();
+            await purge(context, features, tombstone.id).then(
+              () => tombstone.ref.delete(),
+              failure => error('A deletion is left for the next sweep', failure),
+            );
           }
         },
       },

@@ -25,6 +25,7 @@ export async function eraseMember(context: ServerContext, uid: string) {
 
   // First, because a follow is all that still lets anyone read the member's posts.
   await deleteAll(naming('follows', 'followeeId'));
+  await refreshMentions(db, uid);
   await deleteAll(naming('followRequests', 'followeeId'));
   await deleteAll(chunksOf(db, uid));
   await inTurn<Follow>(naming('follows', 'followerId'), ({ followeeId }) =>
@@ -48,7 +49,6 @@ export async function eraseMember(context: ServerContext, uid: string) {
   );
 
   await db.doc(`activity/${uid}`).delete();
-  await refreshMentions(db, uid);
   await deleteAll(naming('reports', 'reporterId'));
   await deleteAll(naming('reports', 'reportedId'));
   await updateAll(db.collection('users').where('blockedIds', 'array-contains', uid), {

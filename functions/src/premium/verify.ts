@@ -145,13 +145,10 @@ export async function verify(
     externalId,
     checkedAt,
   });
-  await standing.acknowledge?.();
-  if (
-    saved?.status === 'active' &&
-    saved.externalId === externalId &&
-    standing.currentPeriodEnd > saved.currentPeriodEnd
-  ) {
+  const wasRunning = saved?.externalId === externalId && saved.currentPeriodEnd > saved.checkedAt;
+  if (wasRunning && standing.currentPeriodEnd > saved.currentPeriodEnd) {
     await onRenewed?.(uid, localDateAt(saved.currentPeriodEnd, member.timeZone));
   }
+  await standing.acknowledge?.();
   return outcome;
 }

@@ -46,7 +46,10 @@ export async function readLogs(
   // A late log can leave just one missed day before a later one.
   const later = addDays(date, 2);
   if (mayHaveGrace && logOn(logged, later) && followsOneMiss(logged, later)) {
-    claimants.push(...(await read(later)));
+    const [next] = await read(addDays(date, 1), later);
+    if (next?.localDate === later) {
+      claimants.push(next);
+    }
   }
   return { logged, claimants };
 }
