@@ -1,7 +1,7 @@
 import { logOn, type History } from './history';
 import { addDays, localDateAt, utcOffsetMinutesAt, type LocalDate } from './localDate';
 
-interface ZoneOffer {
+export interface ZoneOffer {
   from: string;
   to: string;
   /** The unmarked date that switching now would jump over, if any. */

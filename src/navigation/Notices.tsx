@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow, space } from '../../libs/common/metrics';
 import { themedStyles } from '../../libs/common/theme';
@@ -11,7 +11,7 @@ import { noticeDismissed, selectNotice } from '../../libs/redux/noticesSlice';
 
 const GOOD_NEWS_MS = 4_000;
 
-export function Notices() {
+function Notice() {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -48,11 +48,19 @@ export function Notices() {
   );
 }
 
+/** It stays mounted, so that it knows of a keyboard that opened before the notice came. */
+export function Notices() {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, useStyles().layer]}>
+      <Notice />
+    </KeyboardAvoidingView>
+  );
+}
+
 const useStyles = themedStyles(({ colors }) => ({
+  layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   notice: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    marginHorizontal: space.lg,
     // Above the tab bar, and clear of the header's buttons.
     bottom: 72,
     borderRadius: radius.field,

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { radius, space } from '../../libs/common/metrics';
 import { themedStyles } from '../../libs/common/theme';
 import { AppText, Icon, Touchable } from '../../libs/components';
@@ -31,7 +31,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            // VoiceOver has no tab role, and would read one as a plain label.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={selected}
             label={marked ? t('community.activity.unreadTab', { label }) : label}
             onPress={open}

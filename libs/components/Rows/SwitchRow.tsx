@@ -20,7 +20,8 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
         {...row}
         trailing={
           <Switch
-            aria-label={row.title}
+            // The native switch ignores `aria-label`.
+            accessibilityLabel={row.title}
             accessibilityHint={row.description}
             value={value}
             onValueChange={onChange}

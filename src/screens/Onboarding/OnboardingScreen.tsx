@@ -1,7 +1,8 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import { IconButton, PageTitle, Row, Screen } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAppDispatch, useSession } from '../../../libs/core/store';
@@ -29,6 +30,14 @@ export function OnboardingScreen() {
   const advance = handleSubmit(introduction =>
     index < STEPS.length - 1 ? setIndex(index + 1) : dispatch(introduce(introduction)),
   );
+  useEffect(() => {
+    if (Platform.OS === 'android' && index > 0) {
+      return BackHandler.addEventListener('hardwareBackPress', () => {
+        setIndex(index - 1);
+        return true;
+      }).remove;
+    }
+  }, [index]);
   const { title, Step } = STEPS[index] ?? STEPS[0];
   return (
     <Screen wash key={index}>

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '../../../libs/common/metrics';
 import { AppText, Column } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
+import { useAnnouncement } from '../../../libs/core/useAnnouncement';
 import { selectPrayedToday, selectStreak } from '../../../libs/redux/practice/history';
 import { markToday } from '../../../libs/redux/practice/markToday';
 import type { RootState } from '../../../libs/redux/store';
@@ -27,6 +28,7 @@ export function HoldPanel({ children }: PropsWithChildren) {
   const mood = useAppSelector(selectMood);
   const done = mood === 'done';
   const settled = useDeferredValue(done);
+  useAnnouncement(settled ? t('today.hold.doneTitle') : null);
   const { height } = useWindowDimensions();
   const complete = useCallback(() => {
     dispatch(markToday());
@@ -34,7 +36,7 @@ export function HoldPanel({ children }: PropsWithChildren) {
   return (
     <Column gap="lg" centered style={styles.panel}>
       <HoldRing size={height < 700 ? 156 : 200} done={done} onComplete={complete} />
-      <Column gap="xs" aria-live="polite">
+      <Column gap="xs">
         <AppText variant="prompt" centered>
           {t(done ? 'today.hold.doneTitle' : 'today.hold.title')}
         </AppText>

@@ -71,8 +71,6 @@ export function HoldRing({ size, done, onComplete }: Props) {
         <Pressable
           role="button"
           aria-label={t(done ? 'today.hold.doneLabel' : 'today.hold.label')}
-          // Not `disabled`, which would take the keyboard's focus away.
-          accessibilityState={{ disabled: done }}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={onComplete}
           onAccessibilityTap={onComplete}
