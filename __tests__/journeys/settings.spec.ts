@@ -46,14 +46,14 @@ test('a change of zone that would skip an unmarked day asks first', async ({ app
   await app.signIn(await server.member({ timeZone: 'Pacific/Honolulu' }));
   await app.tab('Settings');
   for (const [answer, zone] of [
-    ['Cancel', 'Honolulu'],
+    ['Keep Honolulu', 'Honolulu'],
     ['Switch anyway', 'Kiritimati'],
   ]) {
     await app.tap(/^Time zone/);
     await app.field('Search by city or country').fill('kiritimati');
     await choose(app, 'Kiritimati');
     await app.inspect('settings-zone-skips');
-    await app.page.getByRole('dialog').getByRole('button', { name: answer }).click();
+    await app.tap(answer);
     await expect(app.button(`Time zone, ${zone}`)).toBeVisible();
   }
 });

@@ -9,7 +9,7 @@ import {
   toggleEncouragement,
 } from '../../libs/redux/community/encourage';
 import { selectFeed, watchFeed } from '../../libs/redux/community/feed';
-import { selectFollowStatus, toggleFollow } from '../../libs/redux/community/follows';
+import { followLane, selectFollowStatus, toggleFollow } from '../../libs/redux/community/follows';
 import { loadPeople, searchPeople, selectPeople } from '../../libs/redux/community/people';
 import { selectPost, watchPost } from '../../libs/redux/community/posts';
 import { loadProfile, selectProfile, watchProfile } from '../../libs/redux/community/profile';
@@ -137,10 +137,13 @@ test('Encourage shows at once, the last tap wins, and a second phone learns of i
 test('a profile that opens while an unfollow is on its way ends up closed', async () => {
   const { phone, author } = await followedPost();
   const practice = () => phone.select(state => selectProfile(state, author.uid)).practice;
-  await phone.dispatch(loadPeople('following', null));
+  const { community } = phone.dispatch((_dispatch, _getState, { backend }) => backend);
+  const slowListener = jest.spyOn(community, 'watchFollow').mockImplementationOnce(() => {});
   phone.dispatch(watchProfile(author.uid)({ next() {} }));
-  phone.dispatch(toggleFollow(author.uid));
+  await eventually(() => expect(practice()).not.toBeNull());
+  phone.dispatch(followLane.queue(author.uid, { uid: author.uid, following: false }));
   await allSent(phone);
+  community.watchFollow(...slowListener.mock.lastCall);
   await eventually(() => expect(practice()).toBeNull());
 });
 

@@ -78,7 +78,7 @@ test('losing access keeps the last place, and a late position does not override 
   phone.dispatch(chooseCity(cities.search('Cairo')[0]));
   await allSent(phone);
   expect(phone.select(selectPlace).name).toBe('Cairo');
-  expect([...phone.disk.values()].join()).not.toContain('London');
+  await eventually(() => expect([...phone.disk.values()].join()).not.toContain('London'));
 });
 
 test('a forgotten location is not picked up again at the next sign-in', async () => {
@@ -97,6 +97,23 @@ test('a forgotten location is not picked up again at the next sign-in', async ()
 
   expect(phone.select(selectPlace)).toBeNull();
   expect(location.readPosition).not.toHaveBeenCalled();
+});
+
+test('a city that is sent before the saved settings have arrived stays in use', async () => {
+  const { member, phone } = await memberWithPhone();
+  phone.setOnline(false);
+  phone.dispatch(chooseCity(cities.search('Cairo')[0]));
+  await phone.signOut();
+  const { backendFor } = phone.services;
+  phone.services.backendFor = uid => {
+    const backend = backendFor(uid);
+    backend.times.watchSettings = () => () => {};
+    return backend;
+  };
+  phone.setOnline(true);
+  await phone.signIn(member);
+  await allSent(phone);
+  expect(phone.select(selectPlace)).toMatchObject({ name: 'Cairo' });
 });
 
 test('saying no to the location prompt leaves the chosen city in use on every phone', async () => {

@@ -8,15 +8,12 @@ const CONTEXT = 30;
 const foldedTexts = new WeakMap<Reflection, string>();
 
 function foldedTextOf(reflection: Reflection) {
-  const folded = foldedTexts.get(reflection) ?? fold(reflection.text);
+  const folded = foldedTexts.get(reflection) ?? foldText(reflection.text);
   foldedTexts.set(reflection, folded);
   return folded;
 }
 
-// A phone's keyboard may curl an apostrophe in one field and not in another.
-const fold = (text: string) => foldText(text).replace(/[‘’]/g, "'");
-
-export const searchTerms = (query: string) => fold(query).split(/\s+/).filter(Boolean);
+export const searchTerms = (query: string) => foldText(query).split(/\s+/).filter(Boolean);
 
 export function matches(reflection: Reflection, terms: string[]) {
   return terms.every(term => foldedTextOf(reflection).includes(term));
@@ -32,7 +29,7 @@ export function excerptOf(reflection: Reflection, [term]: string[]) {
   const characters = Array.from(reflection.text);
   let passed = 0;
   const start = characters.findIndex(
-    character => (passed += fold(character).length) > foldedIndex - CONTEXT,
+    character => (passed += foldText(character).length) > foldedIndex - CONTEXT,
   );
   const rest = characters.slice(start).join('');
   return `…${rest.replace(/^\S{0,15}\s+/u, '')}`;

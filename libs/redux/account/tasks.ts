@@ -1,4 +1,3 @@
-import { deletionReached } from '../practice/practiceSlice';
 import type { SessionTasks, Task } from '../session/tasks';
 
 const nameInCrashReports: Task = ({ services: { crashReports }, account }) => {
@@ -12,21 +11,7 @@ const signOutOnceDeleted: Task = ({ services, observe }) =>
     deletion => deletion === 'done' && services.auth.signOut(),
   );
 
-// A request that a kill cut off must not make some later sign-out pass for a deletion.
-const forgetLostRequest: Task = ({ backend, dispatch, getState }) => {
-  if (getState().practice.deletion !== 'requested') {
-    return () => {};
-  }
-  const stop = backend.practice.watchMember({
-    next(member) {
-      stop();
-      dispatch(deletionReached(member ? 'none' : 'done'));
-    },
-  });
-  return stop;
-};
-
 export const accountTasks: SessionTasks = {
-  always: [nameInCrashReports, signOutOnceDeleted, forgetLostRequest],
+  always: [nameInCrashReports, signOutOnceDeleted],
   afterSignOut: ({ services }) => services.files.clear(),
 };

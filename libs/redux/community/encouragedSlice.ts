@@ -5,7 +5,7 @@ import { encouragementSettled } from './postsSlice';
 const remembered = (shareIds: string[]) =>
   [...new Set(shareIds)].slice(0, REMEMBERED_ENCOURAGEMENTS);
 
-/** The posts that the member has encouraged, latest first, so that no post needs a read of its own to tell. */
+/** The posts that the member has encouraged, latest first, so that no other post needs a read to tell. */
 export const encouragedSlice = createSlice({
   name: 'encouraged',
   initialState: { shareIds: [] as string[], readTo: 0 },

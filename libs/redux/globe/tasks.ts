@@ -19,16 +19,18 @@ function selectPlaceToFollow(state: RootState) {
 // Nor does it use the outbox, where a move could outwait a choice to leave made on another phone.
 const followPlace: Task = context => {
   const { backend, getState, observe } = context;
-  let hasMoved = false;
+  let last: { to: Position; landed: boolean } | undefined;
 
   function moveTo(place: Position) {
     const isElsewhere = (shared: Position | null) =>
       !!shared && !shallowEqual(shared, coarsen(place));
-    // The phone's copy lags behind a move, so after the first only the server can tell that none is needed.
-    hasMoved ||= isElsewhere(selectSharedPosition(getState()));
-    if (hasMoved) {
+    // The phone's copy lags behind a move, so its agreeing with the place may prove nothing.
+    const copyMayLag = last && (!last.landed || isElsewhere(last.to));
+    if (copyMayLag || isElsewhere(selectSharedPosition(getState()))) {
+      const move = (last = { to: coarsen(place), landed: false });
       backend.practice
         .amendMember(saved => isElsewhere(sharedPositionOf(saved)) && choiceToShare(place))
+        .then(() => Object.assign(move, { landed: true }))
         .catch(untilNextResume);
     }
   }

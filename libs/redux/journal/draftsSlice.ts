@@ -18,6 +18,12 @@ export const draftsSlice = createSlice({
         Object.assign(draft, payload, { touched: true });
       }
     },
+    /** Not the member's own doing, so it does not count as touching the draft. */
+    draftKeptPrivate({ entries }, { payload: id }: PayloadAction<string>) {
+      if (entries[id]) {
+        entries[id].shared = false;
+      }
+    },
     draftReturned({ entries }, { payload }: PayloadAction<Draft>) {
       entries[payload.id] ??= payload;
       // An edit begun meanwhile took this photo for one that the server would have.
@@ -42,5 +48,11 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { draftStarted, draftChanged, draftReturned, draftsUnshared, draftsDiscarded } =
-  draftsSlice.actions;
+export const {
+  draftStarted,
+  draftChanged,
+  draftKeptPrivate,
+  draftReturned,
+  draftsUnshared,
+  draftsDiscarded,
+} = draftsSlice.actions;

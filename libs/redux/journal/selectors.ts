@@ -42,22 +42,22 @@ export const selectListed = createSelector(
 export const selectSummary = createSelector(
   [
     (state: RootState) => state.journal.summary ?? EMPTY_SUMMARY,
+    selectListing,
     selectConfirmed,
     selectReflections,
     changesLane.selectWaiting,
   ],
-  (summary, confirmed, reflections, changes) =>
-    changes.reduce(
-      (shown, { kind, wasSaved, reflection: { id, localDate } }) =>
-        summaryAfter(shown, {
-          date: localDate,
-          gained:
-            Number(kind !== 'delete') -
-            Number(wasSaved || confirmed.some(saved => saved.id === id)),
-          written: reflections.some(reflection => reflection.localDate === localDate),
-        }),
-      summary,
-    ),
+  (summary, listing, confirmed, reflections, changes) =>
+    changes.reduce((shown, { kind, wasSaved, reflection }) => {
+      const isCounted =
+        confirmed.some(({ id }) => id === reflection.id) ||
+        (wasSaved && !reaches(listing, reflection));
+      return summaryAfter(shown, {
+        date: reflection.localDate,
+        gained: Number(kind !== 'delete') - Number(isCounted),
+        written: reflections.some(({ localDate }) => localDate === reflection.localDate),
+      });
+    }, summary),
 );
 
 /** How many more the member may save. */

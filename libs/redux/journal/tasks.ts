@@ -44,15 +44,17 @@ const sendChanges = sender(changesLane, {
 
   async onRefused(change, { dispatch, getState, saveNow }, { reason }) {
     // A later change has taken this one's place, and will get an answer of its own.
-    if (selectUnsentChange(getState(), change.reflection.id) !== change) {
+    const isReplaced = () => selectUnsentChange(getState(), change.reflection.id) !== change;
+    if (isReplaced()) {
       return;
     }
     const values = { date: formatDate(change.reflection.localDate, 'D MMMM') };
     const isOffFeed = reason === 'changedElsewhere' || reason === 'deleted';
     if (change.kind === 'save') {
       dispatch(draftReturned(returnedDraft(change, reason)));
-      // Until the draft is on disk, the outbox holds the only stored copy.
-      if (!(await saveNow())) {
+      // Until the draft is on disk, the outbox holds the only stored copy. It waits behind the others.
+      if (!(await saveNow()) && !isReplaced()) {
+        dispatch(changesLane.queue(change.reflection.id, change));
         throw unreachable('noSpace');
       }
       dispatch(notify({ text: 'journal.notices.returned', values, tone: 'error' }));

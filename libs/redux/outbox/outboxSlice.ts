@@ -35,8 +35,8 @@ export const outboxSlice = createSlice({
   },
 });
 
-const { workQueued, workWithdrawn } = outboxSlice.actions;
-export const { workSettled } = outboxSlice.actions;
+const { workWithdrawn } = outboxSlice.actions;
+export const { workQueued, workSettled } = outboxSlice.actions;
 
 export const selectUnsentCount = (state: WithOutbox) => Object.keys(state.outbox.entries).length;
 

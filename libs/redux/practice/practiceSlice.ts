@@ -1,7 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_HISTORY, logOn, type History } from '../../domain/history';
 import type { Member } from '../../domain/member';
 import type { Hold } from '../../domain/prayerLog';
+import { draftChanged } from '../journal/draftsSlice';
+import { workQueued } from '../outbox/outboxSlice';
 import { clockRead } from '../statusSlice';
 
 interface PracticeState {
@@ -63,12 +65,19 @@ export const practiceSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    // A no holds for one stay, so that coming back is offered afresh.
-    builder.addCase(clockRead, (state, { payload }) => {
-      if (state.declinedZone !== payload.phoneTimeZone) {
-        state.declinedZone = null;
-      }
-    }),
+    builder
+      // A no holds for one stay, so that coming back is offered afresh.
+      .addCase(clockRead, (state, { payload }) => {
+        if (state.declinedZone !== payload.phoneTimeZone) {
+          state.declinedZone = null;
+        }
+      })
+      // Someone who carries on after a kill cut their deletion off must not lose that work at a sign-out.
+      .addMatcher(isAnyOf(workQueued, draftChanged), state => {
+        if (state.deletion === 'requested') {
+          state.deletion = 'none';
+        }
+      }),
 });
 
 export const {

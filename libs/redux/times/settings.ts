@@ -6,7 +6,7 @@ import type { RootState } from '../store';
 export const settingsLane = outboxLane<ChosenSettings>('prayerSettings');
 
 /** Until this is true, a setting that the member has not just changed is only a default. */
-export const selectSettingsKnown = (state: RootState) => state.times.settings !== undefined;
+export const selectSettingsKnown = (state: RootState) => state.times.settingsKnown;
 
 /** The server's record with the member's unsent changes laid over it. */
 export const selectChosenSettings = createSelector(

@@ -9,14 +9,20 @@ interface Fix {
 }
 
 interface TimesState {
-  /** Undefined until the server has answered once. */
-  settings: ChosenSettings | undefined;
+  settings: ChosenSettings;
+  /** Until the server has answered once, `settings` holds only what this phone has sent. */
+  settingsKnown: boolean;
   /** Where this phone last found itself. It is never sent anywhere. */
   fix: Fix | null;
   askedToRemind: boolean;
 }
 
-const initialState: TimesState = { settings: undefined, fix: null, askedToRemind: false };
+const initialState: TimesState = {
+  settings: {},
+  settingsKnown: false,
+  fix: null,
+  askedToRemind: false,
+};
 
 export const timesSlice = createSlice({
   name: 'times',
@@ -24,10 +30,11 @@ export const timesSlice = createSlice({
   reducers: {
     settingsReceived(state, { payload }: PayloadAction<ChosenSettings>) {
       state.settings = payload;
+      state.settingsKnown = true;
     },
     /** Bridges the moment between a confirmed write and its echo from the listener. */
     settingsUpdated(state, { payload }: PayloadAction<ChosenSettings>) {
-      state.settings &&= withChanges(state.settings, payload);
+      state.settings = withChanges(state.settings, payload);
     },
     fixChanged(state, { payload }: PayloadAction<Fix | null>) {
       state.fix = payload;

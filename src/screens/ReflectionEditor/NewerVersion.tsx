@@ -5,7 +5,7 @@ import { useServices } from '../../../libs/core/services';
 import { useAppDispatch } from '../../../libs/core/store';
 import { asEditOf, asNewReflection, type Draft } from '../../../libs/domain/journal/draft';
 import type { Reflection } from '../../../libs/domain/journal/reflection';
-import { draftChanged } from '../../../libs/redux/journal/draftsSlice';
+import { draftKeptPrivate } from '../../../libs/redux/journal/draftsSlice';
 import { PhotoPreview } from '../Photo/PhotoPreview';
 
 interface Props {
@@ -23,7 +23,7 @@ export function NewerVersion({ draft, saved, disabled, onSave }: Props) {
   // Another device may have unshared it, which settling the words must not undo.
   useEffect(() => {
     if (!saved.shared) {
-      dispatch(draftChanged({ id: draft.id, shared: false }));
+      dispatch(draftKeptPrivate(draft.id));
     }
   }, [dispatch, draft.id, saved.shared]);
   return (

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Firestore } from 'firebase/firestore';
 import { httpsCallable, type Functions } from 'firebase/functions';
 import { API_FUNCTION, type ApiRequest } from '../../../libs/domain/endpoint';
@@ -15,7 +16,7 @@ export interface Connection {
 const timeoutFor = (maxBytes: number) => 15_000 + maxBytes / 20;
 
 export function callAs(functions: Functions, uid: string): Call {
-  const inOrder = orderedRequests();
+  const queueOf = weakMapMemoize((_endpoint: string) => orderedRequests());
   return async (endpoint, input) => {
     const send = (timeout?: number) =>
       httpsCallable<ApiRequest, never>(functions, API_FUNCTION, { timeout })({
@@ -26,7 +27,7 @@ export function callAs(functions: Functions, uid: string): Call {
     const timeout = timeoutFor(endpoint.maxBytes);
     // The library's own 70 seconds outlast the function, so an ordered call has ended before the next.
     const { data } = await (endpoint.ordered
-      ? inOrder(() => send())
+      ? queueOf(endpoint.name)(() => send())
       : request(send(timeout), timeout));
     return data;
   };

@@ -51,8 +51,10 @@ export function request<Result>(pending: Promise<Result>, milliseconds = TIMEOUT
 export function orderedRequests() {
   let last: Promise<unknown> = Promise.resolve();
   return <Result>(start: () => Promise<Result>) => {
-    const pending = last.then(start, start);
+    let givenUp = false;
+    const takeTurn = () => (givenUp ? Promise.reject(unreachable('timeout')) : start());
+    const pending = last.then(takeTurn, takeTurn);
     last = pending;
-    return request(pending);
+    return request(pending).finally(() => (givenUp = true));
   };
 }
