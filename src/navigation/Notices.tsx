@@ -51,14 +51,17 @@ function Notice() {
 /** It stays mounted, so that it knows of a keyboard that opened before the notice came. */
 export function Notices() {
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, useStyles().layer]}>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, layer]}>
       <Notice />
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const { layer } = StyleSheet.create({
   layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});
+
+const useStyles = themedStyles(({ colors }) => ({
   notice: {
     marginHorizontal: space.lg,
     // Above the tab bar, and clear of the header's buttons.
