@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { DEMO_PROJECT } from '../project';
 import { communityFakes } from './community';
 import { journalFakes } from './journal';
+import { retryingLockTimeouts } from './lockTimeouts';
 import { premiumFakes } from './premium';
 
 /** The server's dependencies on the emulators, with stand-ins for everything outside them. */
@@ -13,6 +14,6 @@ export function devServerDeps(projectId = DEMO_PROJECT, now = Date.now) {
     { projectId, serviceAccountId: 'dev@example.test' },
     projectId === DEMO_PROJECT ? undefined : projectId,
   );
-  const context = { db: getFirestore(app), auth: getAuth(app), now };
+  const context = { db: retryingLockTimeouts(getFirestore(app)), auth: getAuth(app), now };
   return { ...context, ...journalFakes(context), ...premiumFakes(context), ...communityFakes() };
 }
