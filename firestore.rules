@@ -178,7 +178,7 @@ service cloud.firestore {
       }
 
       allow get: if isMe(uid);
-      allow create, update: if isMe(uid) && isMember()
+      allow create, update: if isMe(uid) && existsAfter(userPath(uid))
         && incoming().keys().hasOnly(['userId', 'method', 'asr', 'highLatitudeRule', 'offsets',
           'followsPhone', 'manualCity', 'lat', 'lon', 'country', 'timeZone', 'showOnToday',
           'remindAt', 'alerts'])

@@ -52,6 +52,7 @@ export async function createMember({ db, auth, now }: ServerContext, sketch: Mem
     ...rest,
   });
   batch.set(db.doc(`profiles/${uid}`), listingOf(displayName));
+  batch.set(db.doc(`prayerSettings/${uid}`), { userId: uid });
   if (dates.length > 0) {
     // Written before the logs, so that their triggers find nothing left to do.
     batch.set(db.doc(`streaks/${uid}`), {

@@ -14,7 +14,7 @@ export type Call = <Schema extends v.GenericSchema, Output>(
 export interface PracticeBackend {
   /** Gives null for an account that has not finished onboarding. */
   watchMember(observer: Observer<Member | null>): Stop;
-  createMember(introduction: Introduction): Promise<void>;
+  createMember(introduction: Introduction, followsPhone: boolean): Promise<void>;
   updateMember(choices: Partial<MemberChoices>): Promise<void>;
   /** For a change that rests on the server's record, which the phone's copy lags. Calls run in order. */
   amendMember(decide: (saved: Member) => Partial<MemberChoices> | false): Promise<void>;

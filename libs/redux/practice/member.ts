@@ -52,6 +52,6 @@ export const choose = (choices: Partial<MemberChoices>) =>
   choicesLane.queue(Object.keys(choices).sort().join(), choices);
 
 export const introduce =
-  (introduction: Introduction): Thunk<Promise<void>> =>
+  (introduction: Introduction, followsPhone: boolean): Thunk<Promise<void>> =>
   (_dispatch, _getState, { backend }) =>
-    backend.practice.createMember(introduction);
+    backend.practice.createMember(introduction, followsPhone);

@@ -1,7 +1,6 @@
 import { notify } from '../noticesSlice';
 import { sender } from '../outbox/sender';
-import { selectMembership } from '../practice/member';
-import { during, type SessionTasks, type Task } from '../session/tasks';
+import type { SessionTasks, Task } from '../session/tasks';
 import { selectPhoneTimeZone } from '../statusSlice';
 import type { RootState } from '../store';
 import { locate, selectFollowsPhone } from './place';
@@ -29,8 +28,7 @@ const followPhone: Task = ({ dispatch, observe }) =>
   observe(selectZoneToFollow, zone => (zone ? dispatch(locate()) : dispatch(fixChanged(null))));
 
 export const timesTasks: SessionTasks = {
-  // A choice made during onboarding has to wait for the member's record.
-  always: [during(state => (selectMembership(state) === 'member' ? 1 : null), sendSettings)],
+  always: [sendSettings],
   inForeground: [watchSettings, followPhone, keepRemindersPlanned, askOnNewPhone],
   afterSignOut: ({ services }) => services.reminders.replaceAll([]),
 };

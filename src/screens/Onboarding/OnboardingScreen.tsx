@@ -27,9 +27,9 @@ export function OnboardingScreen() {
     resolver: standardSchemaResolver(introductionSchema),
     defaultValues: { displayName: '', tradition: null, timeZone: clock.timeZone() },
   });
-  const advance = handleSubmit(introduction =>
-    index < STEPS.length - 1 ? setIndex(index + 1) : dispatch(introduce(introduction)),
-  );
+  const advance = handleSubmit(() => setIndex(index + 1));
+  const finish = (usesLocation: boolean) =>
+    handleSubmit(introduction => dispatch(introduce(introduction, usesLocation)))();
   useEffect(() => {
     if (Platform.OS === 'android' && index > 0) {
       return BackHandler.addEventListener('hardwareBackPress', () => {
@@ -60,7 +60,7 @@ export function OnboardingScreen() {
         <StepDots current={index} steps={STEPS.length} />
       </Row>
       <PageTitle title={t(title)} />
-      <Step control={control} onDone={() => advance()} />
+      <Step control={control} onDone={() => advance()} onFinish={finish} />
     </Screen>
   );
 }

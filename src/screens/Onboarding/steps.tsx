@@ -12,16 +12,16 @@ import {
   RowGroup,
 } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
-import { useAppDispatch } from '../../../libs/core/store';
 import { useAttempt } from '../../../libs/core/useAttempt';
 import type { Introduction } from '../../../libs/domain/member';
-import { changePrayerSettings } from '../../../libs/redux/times/settings';
 import { TimeZoneRow } from './TimeZoneRow';
 import { useTraditionOptions } from './useTraditionOptions';
 
 interface StepProps {
   control: Control<Introduction>;
   onDone(): Promise<void>;
+  /** Location stays off without a yes, even where the phone allowed it for someone before. */
+  onFinish(usesLocation: boolean): Promise<void>;
 }
 
 export function NameStep({ control, onDone }: StepProps) {
@@ -65,22 +65,15 @@ export function TraditionStep({ control, onDone }: StepProps) {
   );
 }
 
-export function PlaceStep({ control, onDone }: StepProps) {
+export function PlaceStep({ control, onFinish }: StepProps) {
   const { t } = useTranslation();
   const { location } = useServices();
   const { field } = useController({ control, name: 'timeZone' });
-  const dispatch = useAppDispatch();
-  function finish(followsPhone: boolean) {
-    dispatch(changePrayerSettings({ followsPhone }));
-    return onDone();
-  }
-  // The phone may already allow location, for someone who used it before.
-  const skip = useAttempt(() => finish(false));
-  const allow = useAttempt(async () => {
-    // Whatever the phone answers, onboarding goes on.
-    await location.requestAccess().catch(() => {});
-    await finish(true);
-  });
+  const skip = useAttempt(() => onFinish(false));
+  // Whatever the phone answers, onboarding goes on.
+  const allow = useAttempt(() =>
+    Promise.allSettled([location.requestAccess()]).then(() => onFinish(true)),
+  );
   return (
     <>
       <AppText>{t('account.timeZone.hint')}</AppText>

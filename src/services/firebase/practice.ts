@@ -34,7 +34,7 @@ export function practiceBackend({ db, uid }: Connection): PracticeBackend {
         next: data => observer.next(data && memberFromStored(data)),
       }),
 
-    createMember: introduction =>
+    createMember: (introduction, followsPhone) =>
       request(
         batchNaming(introduction.displayName)
           .set(userRef, {
@@ -42,6 +42,7 @@ export function practiceBackend({ db, uid }: Connection): PracticeBackend {
             isPrivate: MEMBER_DEFAULTS.isPrivate,
             createdAt: serverTimestamp(),
           })
+          .set(doc(db, 'prayerSettings', uid), { userId: uid, followsPhone })
           .commit(),
       ),
 
