@@ -32,6 +32,12 @@ const shown = ({ plan, status, currentPeriodEnd }: Subscription) => ({
   currentPeriodEnd,
 });
 
+function expiredLongAgo(saved: Subscription, now: number): Standing | null {
+  return now > saved.currentPeriodEnd + FORGOTTEN_AFTER_MS
+    ? { ...shown(saved), status: 'expired', entitled: false, billingId: undefined, sandbox: false }
+    : null;
+}
+
 /** Names the one account that a purchase serves. */
 const claimRef = (db: Firestore, store: string, externalId: string) =>
   db.doc(`receipts/${createHash('sha256').update(`${store}:${externalId}`).digest('hex')}`);
@@ -124,18 +130,8 @@ export async function verify(
   }
   const externalId = 'data' in source ? await store.identify(source.data) : source.externalId;
   const checkedAt = now();
-  const forgotten =
-    !receipt &&
-    saved &&
-    checkedAt > saved.currentPeriodEnd + FORGOTTEN_AFTER_MS &&
-    ({
-      ...shown(saved),
-      status: 'expired',
-      entitled: false,
-      billingId: undefined,
-      sandbox: false,
-    } as const);
-  const standing: Standing | false | null = (await store.standingOf(externalId)) ?? forgotten;
+  const forgotten = saved && !receipt ? expiredLongAgo(saved, checkedAt) : null;
+  const standing = (await store.standingOf(externalId)) ?? forgotten;
   if (!standing) {
     throw receipt ? refused('invalidReceipt') : unreachable('storeUnreachable');
   }

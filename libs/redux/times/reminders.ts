@@ -6,6 +6,7 @@ import {
   type ReminderKind,
   type ReminderWishes,
 } from '../../domain/times/reminders';
+import type { ChosenSettings } from '../../domain/times/settings';
 import '../../localization';
 import type { Reminder } from '../../ports/times';
 import { notify } from '../noticesSlice';
@@ -113,23 +114,21 @@ export const askOnNewPhone: Task = ({ dispatch, getState, observe }) =>
     }
   });
 
-export const switchDailyReminder =
-  (on: boolean): Thunk =>
+const switchReminder =
+  (on: boolean, changes: ChosenSettings): Thunk =>
   dispatch => {
+    // Before the change, or `askOnNewPhone` would hear of it and ask as well.
     if (on) {
       dispatch(askToRemind());
     }
-    dispatch(changePrayerSettings({ remindAt: on ? FIRST_REMINDER_TIME : null }));
+    dispatch(changePrayerSettings(changes));
   };
 
-export const switchAlert =
-  (switched: Prayer, on: boolean): Thunk =>
-  dispatch => {
-    if (on) {
-      dispatch(askToRemind());
-    }
-    dispatch(changePrayerSettings({ alerts: { [switched]: on } }));
-  };
+export const switchDailyReminder = (on: boolean) =>
+  switchReminder(on, { remindAt: on ? FIRST_REMINDER_TIME : null });
+
+export const switchAlert = (prayer: Prayer, on: boolean) =>
+  switchReminder(on, { alerts: { [prayer]: on } });
 
 /** Asks once more, and leads to the phone's settings if that changes nothing. */
 export const unblockReminders =

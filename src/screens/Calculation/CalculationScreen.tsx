@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, RowGroup, Screen } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { ASR_SCHOOLS, HIGH_LATITUDE_RULES, METHODS } from '../../../libs/domain/times/calculation';
-import { selectCustomary } from '../../../libs/redux/times/schedule';
+import { selectCalculation, selectCustomary } from '../../../libs/redux/times/schedule';
 import { changePrayerSettings, selectPrayerSettings } from '../../../libs/redux/times/settings';
 import { SKY_BADGES } from '../PrayerTimes/skyBadges';
 import { ChoiceRow } from './ChoiceRow';
@@ -26,7 +26,7 @@ export function CalculationScreen() {
   const methods = t('times.calculation.methods', { returnObjects: true });
   const schools = t('times.calculation.schools', { returnObjects: true });
   const rules = t('times.calculation.rules', { returnObjects: true });
-  const hasOwnSummerRule = (settings.method ?? customary.method) === 'Moonsighting';
+  const hasOwnSummerRule = useAppSelector(selectCalculation).method === 'Moonsighting';
   const automatic = ({ name }: { name: string }) => ({
     value: null,
     label: t('times.calculation.automatic', { name }),
