@@ -125,7 +125,7 @@ test('signing out online sends what is waiting first', async () => {
   const [member, phone] = await memberWithPhone();
   phone.dispatch(markToday());
   await phone.signOut();
-  await eventually(async () => expect(await loggedDates(member)).toEqual([member.today]));
+  expect(await loggedDates(member)).toEqual([member.today]);
 });
 
 test('a deletion cut off by a kill does not make a later forced sign-out wipe unsent holds', async () => {
