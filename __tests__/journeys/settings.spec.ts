@@ -58,6 +58,23 @@ test('a change of zone that would skip an unmarked day asks first', async ({ app
   }
 });
 
+test('once that day is marked, the warning gives way to a plain switch', async ({
+  app,
+  server,
+}) => {
+  const timeZone = 'Pacific/Honolulu';
+  await app.signIn(await server.member({ timeZone }), { timeZone });
+  await app.tab('Settings');
+  await app.tap(/^Time zone/);
+  await app.field('Search by city or country').fill('kiritimati');
+  await choose(app, 'Kiritimati');
+  await app.tab('Today');
+  await app.hold();
+  await app.tab('Settings');
+  await app.tap('Switch to Kiritimati');
+  await expect(app.button('Time zone, Kiritimati')).toBeVisible();
+});
+
 test('a refused change rolls back, and says so', async ({ app, server }) => {
   // The rules accept no change to a record that holds a tradition they do not know.
   await app.signIn(await server.member({ tradition: 'unlisted' }));

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../libs/common/metrics';
 import { Column } from '../../../libs/components';
-import { useAppDispatch, useAppSelector, useSession } from '../../../libs/core/store';
-import { zoneOffer, type ZoneOffer } from '../../../libs/domain/travel';
+import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
+import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
+import { zoneOffer } from '../../../libs/domain/travel';
 import { selectHistory } from '../../../libs/redux/practice/history';
 import { choose, selectTimeZone } from '../../../libs/redux/practice/member';
 import { zoneDeclined } from '../../../libs/redux/practice/practiceSlice';
@@ -14,23 +15,23 @@ import { ZoneQuestion } from '../Today/ZoneQuestion';
 /** Asks first when the change would jump over an unmarked day. */
 export function ZoneRow() {
   const dispatch = useAppDispatch();
-  const { store } = useSession();
   const current = useAppSelector(selectTimeZone);
   const phoneZone = useAppSelector(selectPhoneTimeZone);
-  const [move, setMove] = useState<ZoneOffer | null>(null);
+  const history = useUnhurriedSelector(selectHistory);
+  const now = useAppSelector(selectNow);
+  const [picked, setPicked] = useState<string | null>(null);
+  const move = picked === null ? null : zoneOffer(history, now, current, picked);
 
   function switchTo(timeZone: string) {
-    setMove(null);
+    setPicked(null);
     dispatch(choose({ timeZone }));
     // Someone who picks another zone on purpose need not be offered the phone's.
     dispatch(zoneDeclined(timeZone === phoneZone ? null : phoneZone));
   }
 
   function pick(timeZone: string) {
-    const state = store.getState();
-    const offer = zoneOffer(selectHistory(state), selectNow(state), current, timeZone);
-    if (offer?.skips) {
-      setMove(offer);
+    if (zoneOffer(history, now, current, timeZone)?.skips) {
+      setPicked(timeZone);
     } else {
       switchTo(timeZone);
     }
@@ -44,7 +45,7 @@ export function ZoneRow() {
           <ZoneQuestion
             offer={move}
             onSwitch={() => switchTo(move.to)}
-            onKeep={() => setMove(null)}
+            onKeep={() => setPicked(null)}
           />
         </Column>
       )}
