@@ -7,7 +7,9 @@ const shared = {
     ],
   },
   // These ship only as ES modules.
-  transformIgnorePatterns: ['/node_modules/(?!(p-timeout|d3-[a-z]+|internmap|adhan)/)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(p-timeout|p-limit|yocto-queue|d3-[a-z]+|internmap|adhan)/)',
+  ],
   setupFiles: ['<rootDir>/__tests__/support/seed.ts'],
 };
 

@@ -2,7 +2,7 @@ import { fakeReceipt } from '../../dev/fakeReceipt';
 import { DAY_MS } from '../../libs/domain/localDate';
 import { verifySubscription } from '../../libs/domain/premium/subscription';
 import { draftChanged } from '../../libs/redux/journal/draftsSlice';
-import { selectDraft, selectDrafts, selectListed } from '../../libs/redux/journal/selectors';
+import { selectDraft, selectDrafts, selectJournal } from '../../libs/redux/journal/selectors';
 import { draftFor, editOf, removeReflection, saveDraft } from '../../libs/redux/journal/writing';
 import { selectUnsentCount } from '../../libs/redux/outbox/outboxSlice';
 import { selectPrayedToday, selectStreak } from '../../libs/redux/practice/history';
@@ -82,7 +82,7 @@ export async function liveThrough(days, random) {
         continue;
       }
       const today = dateIn(selectTimeZone(state), server.now());
-      const reflection = pick(selectListed(state).slice(0, 3));
+      const reflection = pick(selectJournal(state).slice(0, 3));
       const [saved, accept] =
         act({ store: session.store, model, today, reflection, zone: pick(ZONES) }) ?? [];
       await saved;

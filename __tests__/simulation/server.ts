@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { createApi } from '../../functions/src/core/api';
 import { readMember } from '../../functions/src/core/members';
 import { EMPTY_HISTORY } from '../../libs/domain/history';
-import { PAGE_SIZE } from '../../libs/domain/journal/listing';
+import { PAGE_SIZE } from '../../libs/domain/journal/paging';
 import { reflectionFromStored } from '../../libs/domain/journal/reflection';
 import { EMPTY_SUMMARY } from '../../libs/domain/journal/summary';
 import { isolatedProject } from '../support/project';

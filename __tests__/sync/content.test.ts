@@ -3,7 +3,7 @@ import { range } from '../../dev/sample/members';
 import { addDays, DAY_MS } from '../../libs/domain/localDate';
 import { TRADITIONS } from '../../libs/domain/member';
 import { loadCatalogue } from '../../libs/redux/content/catalogue';
-import { loadGuide, selectListing, selectSavedGuide } from '../../libs/redux/content/guides';
+import { loadGuide, selectGuideSummary, selectSavedGuide } from '../../libs/redux/content/guides';
 import { loadQuotes, selectQuote } from '../../libs/redux/content/quotes';
 import { contentTasks } from '../../libs/redux/content/tasks';
 import { selectIsPremium, selectToday } from '../../libs/redux/practice/member';
@@ -124,7 +124,7 @@ test('removing quotes leaves no hole, though the phone asks for a place that has
 test('a free phone gets locked titles but no premium text, even when it believes it has paid', async () => {
   const phone = await phoneOf('free', 30);
   await expect(phone.dispatch(loadGuide('prayers'))).rejects.toThrow('refused');
-  expect(phone.select(selectListing, 'prayers')).toMatchObject({
+  expect(phone.select(selectGuideSummary, 'prayers')).toMatchObject({
     title: 'Quiet sitting',
     premium: true,
   });

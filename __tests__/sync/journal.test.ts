@@ -9,7 +9,7 @@ import {
   selectDrafts,
   selectIsLeavingFeed,
   selectJournalKnown,
-  selectListed,
+  selectJournal,
   selectRoomLeft,
   selectSummary,
 } from '../../libs/redux/journal/selectors';
@@ -63,7 +63,7 @@ async function writerOf(member) {
       await phone.dispatch(attachPhoto(id, 'picked'));
       await save(id);
     },
-    newest: () => phone.select(selectListed)[0],
+    newest: () => phone.select(selectJournal)[0],
     draftTexts: () =>
       phone
         .select(selectDrafts)
@@ -127,7 +127,7 @@ test.each([
   deliver();
   await phone.allSent();
   expect(await savedTexts(world, member)).toEqual(expected);
-  expect(phone.select(selectListed).map(({ text }) => text)).toEqual(expected);
+  expect(phone.select(selectJournal).map(({ text }) => text)).toEqual(expected);
   expect(phone.select(selectNotice)).toBeUndefined();
   await eventually(() => expect(phone.files.size).toBe(0));
 });
@@ -211,7 +211,7 @@ test('sign-out clears what was cached, and keeps drafts and unsent photos for th
   expect([...phone.disk.values()].join()).not.toContain('Cached words.');
 
   await phone.signIn(await world.member());
-  expect([phone.draftTexts(), phone.select(selectListed)]).toEqual([[], []]);
+  expect([phone.draftTexts(), phone.select(selectJournal)]).toEqual([[], []]);
   await phone.signOut();
   await phone.signIn(member);
   await phone.save(phone.select(selectDrafts)[0].id);
@@ -266,7 +266,7 @@ describe('refused words come back', () => {
 
   test('through a full disk and a kill, holding up no other change', async () => {
     const phone = await withDoomedSave();
-    const posted = phone.select(selectListed).at(-1);
+    const posted = phone.select(selectJournal).at(-1);
     await phone.dispatch(unshare(posted));
     fillDisk(phone);
     phone.setOnline(true);
@@ -284,7 +284,7 @@ describe('refused words come back', () => {
 test('an unsent unshare beyond the saved page still says so after a restart, and counts once', async () => {
   const [, phone] = await memberWithPhone([...daily(30), { daysAgo: 90, shared: true }]);
   await phone.dispatch(loadOlder(1));
-  const oldest = phone.select(selectListed).at(-1);
+  const oldest = phone.select(selectJournal).at(-1);
   phone.setOnline(false);
   await phone.dispatch(unshare(oldest));
   await phone.restart();
@@ -327,13 +327,13 @@ test('paging misses and repeats nothing, through ties and a save between pages',
   await phone.dispatch(loadOlder(5));
   expect(
     phone
-      .select(selectListed)
+      .select(selectJournal)
       .map(({ text }) => text)
       .sort(),
   ).toEqual(await savedTexts(world, member));
 
   phone.setOnline(false);
   await phone.restart();
-  expect(phone.select(selectListed)).toHaveLength(30);
+  expect(phone.select(selectJournal)).toHaveLength(30);
   expect(phone.newest().text).toBe('Between pages.');
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../functions/src/core/context';
-import { listingOf } from '../../libs/domain/community/nameSearch';
+import { searchProfileOf } from '../../libs/domain/community/nameSearch';
 import { EMPTY_HISTORY, lastDateOf, withLog } from '../../libs/domain/history';
 import { addDays, DAY_MS, HOUR_MS, localDateAt, startOfDate } from '../../libs/domain/localDate';
 import type { Member } from '../../libs/domain/member';
@@ -51,7 +51,7 @@ export async function createMember({ db, auth, now }: ServerContext, sketch: Mem
     createdAt: Timestamp.fromMillis(createdAt),
     ...rest,
   });
-  batch.set(db.doc(`profiles/${uid}`), listingOf(displayName));
+  batch.set(db.doc(`profiles/${uid}`), searchProfileOf(displayName));
   batch.set(db.doc(`prayerSettings/${uid}`), { userId: uid });
   if (dates.length > 0) {
     // Written before the logs, so that their triggers find nothing left to do.

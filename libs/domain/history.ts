@@ -1,11 +1,11 @@
-import { addDays, daysBetween, type LocalDate } from './localDate';
+import * as v from 'valibot';
+import { addDays, daysBetween, localDateSchema, type LocalDate } from './localDate';
 import type { LogKind } from './prayerLog';
 
 /** A member's whole history at one character a day, from `start` to the latest log. */
-export interface History {
-  start: LocalDate | null;
-  days: string;
-}
+export const historySchema = v.object({ start: v.nullable(localDateSchema), days: v.string() });
+
+export type History = v.InferOutput<typeof historySchema>;
 
 export const EMPTY_HISTORY: History = { start: null, days: '' };
 

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import * as v from 'valibot';
 
 dayjs.extend(utc);
 
@@ -74,6 +75,10 @@ export function isTimeZone(name: string) {
     return false;
   }
 }
+
+export const timeZoneSchema = v.pipe(v.string(), v.check(isTimeZone));
+
+export const localDateSchema = v.pipe(v.string(), v.isoDate());
 
 export function addDays(date: LocalDate, days: number): LocalDate {
   return dayjs.utc(date).add(days, 'day').format(DATE_FORMAT);

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { isTimeZone } from './localDate';
-import { fromStored } from './stored';
+import { collection, instant, orNull, parseRecord, type RecordOf } from './collection';
+import { chosenAtSchema } from './choices';
+import { localDateSchema, timeZoneSchema } from './localDate';
 import { nameSchema } from './text';
 
 export const TRADITIONS = [
@@ -18,56 +19,58 @@ export const TRADITIONS = [
 
 export type Tradition = (typeof TRADITIONS)[number];
 
-/** The fields of `users/uid` that the member writes. */
-export interface MemberChoices {
-  displayName: string;
-  tradition: Tradition | null;
-  timeZone: string;
-  isPrivate: boolean;
-  coarseLat: number | null;
-  coarseLon: number | null;
-  pushToken: string | null;
-}
+export const traditionSchema = v.picklist(TRADITIONS);
 
-/** The `users/uid` document. Only the server writes the fields added here. */
-export interface Member extends MemberChoices {
-  premiumUntil: number | null;
-  publicOnLeaderboard: boolean;
-  graceMonthUsed: string | null;
-  billingId: string | null;
-  groupIds: string[];
-  blockedIds: string[];
-  createdAt: number;
-}
+/** The fields that the member writes. */
+const choicesSchema = v.object({
+  displayName: v.string(),
+  tradition: orNull(traditionSchema),
+  // Rules cannot tell a real zone from a made-up one, and no date can be worked out without one.
+  timeZone: v.fallback(timeZoneSchema, 'UTC'),
+  /** The member's date when they last changed zone. Earlier dates had ended, and stay ended. */
+  zoneChangedOn: orNull(localDateSchema),
+  isPrivate: v.optional(v.boolean(), true),
+  coarseLat: orNull(v.number()),
+  coarseLon: orNull(v.number()),
+  pushToken: orNull(v.string()),
+});
+
+export type MemberChoices = v.InferOutput<typeof choicesSchema>;
+
+export const memberSchema = v.object({
+  ...choicesSchema.entries,
+  chosenAt: chosenAtSchema,
+  createdAt: instant,
+  // Only the server writes the rest.
+  premiumUntil: orNull(instant),
+  publicOnLeaderboard: v.optional(v.boolean(), false),
+  graceMonthUsed: orNull(v.string()),
+  billingId: orNull(v.string()),
+  groupIds: v.optional(v.array(v.string()), []),
+  blockedIds: v.optional(v.array(v.string()), []),
+});
+
+export const users = collection('users', memberSchema);
+
+export type Member = RecordOf<typeof users>;
 
 export const displayNameSchema = nameSchema(2, 30, 'account.invalid.displayName');
 
-export const introductionSchema = v.object({
+export const onboardingSchema = v.object({
   displayName: displayNameSchema,
-  tradition: v.nullable(v.picklist(TRADITIONS)),
+  tradition: v.nullable(traditionSchema),
   timeZone: v.string(),
 });
 
-export type Introduction = v.InferOutput<typeof introductionSchema>;
+export type OnboardingAnswers = v.InferOutput<typeof onboardingSchema>;
 
-export const MEMBER_DEFAULTS: Omit<Member, keyof Introduction | 'createdAt'> = {
-  isPrivate: true,
-  coarseLat: null,
-  coarseLon: null,
-  pushToken: null,
-  premiumUntil: null,
-  publicOnLeaderboard: false,
-  graceMonthUsed: null,
-  billingId: null,
-  groupIds: [],
-  blockedIds: [],
-};
+export const MEMBER_DEFAULTS = v.parse(memberSchema, {
+  displayName: '',
+  timeZone: 'UTC',
+  createdAt: 0,
+});
 
-export function memberFromStored(data: object): Member {
-  const member = { ...MEMBER_DEFAULTS, ...fromStored<Member>(data) };
-  // Rules cannot tell a real zone from a made-up one, and no date can be worked out without one.
-  return isTimeZone(member.timeZone) ? member : { ...member, timeZone: 'UTC' };
-}
+export const memberFromStored = (data: object) => parseRecord(users, '', data);
 
 export function isPremiumAt(member: Pick<Member, 'premiumUntil'>, now: number) {
   return (member.premiumUntil ?? 0) > now;

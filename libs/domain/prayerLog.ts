@@ -1,22 +1,37 @@
-import { HOUR_MS, localDateAt, utcOffsetMinutesAt, type LocalDate } from './localDate';
+import * as v from 'valibot';
+import { collection, instant, type RecordOf } from './collection';
+import {
+  HOUR_MS,
+  localDateAt,
+  localDateSchema,
+  utcOffsetMinutesAt,
+  type LocalDate,
+} from './localDate';
 
 export const HOLD_DURATION_MS = 1500;
 
-export type LogKind = 'prayed' | 'grace';
-
 /** A finished hold, as the phone saw it. The rules check that its parts agree. */
-export interface Hold {
-  localDate: LocalDate;
-  heldAt: number;
-  utcOffsetMinutes: number;
-}
+export const holdSchema = v.object({
+  localDate: localDateSchema,
+  heldAt: instant,
+  utcOffsetMinutes: v.number(),
+});
 
-export interface PrayerLog extends Partial<Hold> {
-  userId: string;
-  localDate: LocalDate;
-  kind: LogKind;
-  createdAt: number;
-}
+export type Hold = v.InferOutput<typeof holdSchema>;
+
+/** A grace day has no hold behind it. */
+export const prayerLogs = collection(
+  'prayerLogs',
+  v.object({
+    ...v.partial(holdSchema, ['heldAt', 'utcOffsetMinutes']).entries,
+    userId: v.string(),
+    kind: v.picklist(['prayed', 'grace']),
+    createdAt: instant,
+  }),
+);
+
+export type PrayerLog = RecordOf<typeof prayerLogs>;
+export type LogKind = PrayerLog['kind'];
 
 export function prayerLogId(uid: string, date: LocalDate) {
   return `${uid}_${date}`;

@@ -1,18 +1,25 @@
-import { lastDateOf, MARKS, type History } from './history';
-import { daysBetween, type LocalDate } from './localDate';
+import * as v from 'valibot';
+import { collection, type RecordOf } from './collection';
+import { historySchema, lastDateOf, MARKS, type History } from './history';
+import { daysBetween, localDateSchema, type LocalDate } from './localDate';
 
-interface Streak {
-  current: number;
-  longest: number;
+const streakSchema = v.object({
+  current: v.number(),
+  longest: v.number(),
   /** Days prayed. A graced day keeps a streak going but is not a prayer. */
-  total: number;
-  lastDate: LocalDate | null;
-}
+  total: v.number(),
+  lastDate: v.nullable(localDateSchema),
+});
 
-/** The `streaks/uid` document. Its `current` is as of the latest log. */
-export interface StreakRecord extends History, Streak {
-  userId: string;
-}
+type Streak = v.InferOutput<typeof streakSchema>;
+
+/** By uid. Its `current` is as of the latest log. */
+export const streaks = collection(
+  'streaks',
+  v.object({ userId: v.string(), ...historySchema.entries, ...streakSchema.entries }),
+);
+
+export type StreakRecord = RecordOf<typeof streaks>;
 
 /** The one streak rule, for the app and the functions alike. */
 export function streakOf(history: History, today: LocalDate): Streak {

@@ -1,7 +1,7 @@
 import type * as v from 'valibot';
 import type { Endpoint } from '../domain/endpoint';
 import type { History } from '../domain/history';
-import type { Introduction, Member, MemberChoices } from '../domain/member';
+import type { OnboardingAnswers, Member, MemberChoices } from '../domain/member';
 import type { Hold } from '../domain/prayerLog';
 import type { Observer, Stop } from './listening';
 
@@ -14,7 +14,7 @@ export type Call = <Schema extends v.GenericSchema, Output>(
 export interface PracticeBackend {
   /** Gives null for an account that has not finished onboarding. */
   watchMember(observer: Observer<Member | null>): Stop;
-  createMember(introduction: Introduction, followsPhone: boolean): Promise<void>;
+  createMember(introduction: OnboardingAnswers, followsPhone: boolean): Promise<void>;
   updateMember(choices: Partial<MemberChoices>): Promise<void>;
   /** For a change that rests on the server's record, which the phone's copy lags. Calls run in order. */
   amendMember(decide: (saved: Member) => Partial<MemberChoices> | false): Promise<void>;

@@ -2,7 +2,7 @@ import { getStandings, setListing } from '../../../libs/domain/leaderboard/endpo
 import type { ServerContext } from '../core/context';
 import { handle, type Feature } from '../core/feature';
 import { chooseListing, relist, turnOver, writeListing } from './listing';
-import { readPlace, readTop } from './standings';
+import { readOwnRank, readTop } from './standings';
 
 const ENTRY_DEPENDS_ON = [
   'publicOnLeaderboard',
@@ -17,7 +17,7 @@ export function leaderboardFeature(context: ServerContext): Feature {
       handle(getStandings, async ({ board }, caller) => {
         const [top, own] = await Promise.all([
           readTop(context.db, board),
-          readPlace(context, caller, board),
+          readOwnRank(context, caller, board),
         ]);
         return { top, own };
       }),

@@ -4,7 +4,7 @@ import {
   earnsRank,
   FREE_ROWS,
   rowOf,
-  type Place,
+  type OwnRank,
 } from '../../../libs/domain/leaderboard/ranking';
 import {
   scoresOf,
@@ -26,11 +26,11 @@ export async function readTop(db: Firestore, board: Board) {
   return top.docs.map(entry => rowOf(board, entry.id, entry.data() as LeaderboardEntry));
 }
 
-export async function readPlace(
+export async function readOwnRank(
   { db, now }: ServerContext,
   { uid, member }: Caller,
   board: Board,
-): Promise<Place> {
+): Promise<OwnRank> {
   const today = localDateAt(now(), member.timeZone);
   const score = scoresOf(member, await readHistory(db, uid), today)[board];
   if (!earnsRank(board, score)) {

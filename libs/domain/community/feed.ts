@@ -1,37 +1,45 @@
-import { FEED_LIFETIME_MS, type PostKey } from './post';
+import * as v from 'valibot';
+import { collection, instant } from '../collection';
+import { FEED_LIFETIME_MS, postKeySchema } from './post';
 
 export const FEED_PAGE_SIZE = 20;
 
-/** A place in a member's `feedItems`, which are read latest change first. */
-export interface FeedCursor {
-  id: string;
-  changedAt: number;
-}
+/** A position in a member's `feedItems`, which are read latest change first. */
+const cursorSchema = v.object({ id: v.string(), changedAt: instant });
 
-export interface PostReference extends PostKey {
-  authorId: string;
-}
+const referenceSchema = v.object({ ...postKeySchema.entries, authorId: v.string() });
+
+const itemSchema = v.object({
+  ...cursorSchema.entries,
+  post: v.nullable(referenceSchema),
+  /** When the post was made, if it came to this feed much later, as with a new follow. */
+  postedAt: v.optional(instant),
+});
 
 /**
- * A `feedItems` document. When access to its post ends it is emptied rather than deleted, so that
- * a phone which reads only what has changed still learns to drop its copy.
+ * When access to its post ends, an item is emptied rather than deleted, so that a phone which
+ * reads only what has changed still learns to drop its copy.
  */
-export interface FeedItem extends FeedCursor {
-  post: PostReference | null;
-  /** When the post was made, if it came to this feed much later, as with a new follow. */
-  postedAt?: number;
-}
+export const feedItems = collection(
+  'feedItems',
+  v.object({ ...itemSchema.entries, ownerId: v.string(), expiresAt: instant }),
+);
 
 /** What a phone knows of its feed: every change from `newest` back to `readTo`. */
-export interface Feed {
+export const feedSchema = v.object({
   /** Newest post first, and none of them empty. */
-  items: FeedItem[];
-  newest: number;
+  items: v.array(itemSchema),
+  newest: v.number(),
   /** Null once there is nothing older to read. */
-  readTo: FeedCursor | null;
+  readTo: v.nullable(cursorSchema),
   /** It also holds every post made since this, wherever its change lies. */
-  wholeSince?: number;
-}
+  wholeSince: v.optional(v.number()),
+});
+
+export type FeedCursor = v.InferOutput<typeof cursorSchema>;
+export type PostReference = v.InferOutput<typeof referenceSchema>;
+export type FeedItem = v.InferOutput<typeof itemSchema>;
+export type Feed = v.InferOutput<typeof feedSchema>;
 
 const postedAt = (item: FeedItem) => item.postedAt ?? item.changedAt;
 

@@ -1,7 +1,19 @@
+import * as v from 'valibot';
+import { collection } from '../collection';
 import { foldText } from '../text';
 
-/** The `profiles/uid` document: a name, and the two folded forms of it whose starts can be searched. */
-export function listingOf(displayName: string) {
+/** By uid: a name, and the two folded forms of it whose starts can be searched. */
+export const profiles = collection(
+  'profiles',
+  v.object({
+    id: v.string(),
+    displayName: v.string(),
+    nameLower: v.optional(v.string(), ''),
+    lastNameLower: v.optional(v.string(), ''),
+  }),
+);
+
+export function searchProfileOf(displayName: string) {
   const nameLower = foldText(displayName);
   return { displayName, nameLower, lastNameLower: nameLower.slice(nameLower.lastIndexOf(' ') + 1) };
 }
@@ -14,6 +26,6 @@ export function searchPrefixOf(typed: string) {
 }
 
 export function matchesName(displayName: string, prefix: string) {
-  const listing = listingOf(displayName);
-  return SEARCHED_FIELDS.some(field => listing[field].startsWith(prefix));
+  const profile = searchProfileOf(displayName);
+  return SEARCHED_FIELDS.some(field => profile[field].startsWith(prefix));
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { collection, instant, type RecordOf } from '../collection';
 import { endpoint } from '../endpoint';
 import type { Tradition } from '../member';
 import { idSchema } from '../text';
@@ -15,12 +16,19 @@ export interface Person {
 /** A request that was declined, or sent to someone who blocks its sender, stays `pending`. */
 export type FollowStatus = 'none' | 'pending' | 'accepted';
 
-export interface Follow {
-  followerId: string;
-  followeeId: string;
-  status: Exclude<FollowStatus, 'none'>;
-  createdAt: number;
-}
+export const follows = collection(
+  'follows',
+  v.object({
+    followerId: v.string(),
+    followeeId: v.string(),
+    status: v.picklist(['pending', 'accepted']),
+    createdAt: instant,
+    /** The `followerChunks` document that lists an accepted follower. */
+    chunkId: v.optional(v.string()),
+  }),
+);
+
+export type Follow = RecordOf<typeof follows>;
 
 export function followId(followerId: string, followeeId: string) {
   return `${followerId}_${followeeId}`;

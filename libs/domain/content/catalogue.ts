@@ -1,10 +1,19 @@
-import type { GuideListing } from './guide';
-import type { Rotation } from './quote';
+import * as v from 'valibot';
+import { collection, type RecordOf } from '../collection';
+import { guideSummarySchema } from './guide';
+import { rotationSchema } from './quote';
 
+/** It has one document. */
+export const catalogues = collection(
+  'catalogue',
+  v.object({
+    rotation: rotationSchema,
+    /** In reading order. */
+    guides: v.array(guideSummarySchema),
+  }),
+);
+
+export const CATALOGUE_ID = 'content';
 export const CATALOGUE_PATH = 'catalogue/content';
 
-export interface Catalogue {
-  rotation: Rotation;
-  /** In reading order. */
-  guides: GuideListing[];
-}
+export type Catalogue = RecordOf<typeof catalogues>;

@@ -1,31 +1,35 @@
+import * as v from 'valibot';
+import { collection, type RecordOf } from '../collection';
 import { daysBetween, type LocalDate } from '../localDate';
-import type { Tradition } from '../member';
+import { traditionSchema } from '../member';
 
 const FIRST_DAY = '2024-01-01';
 
-export interface Passage {
-  tradition: Tradition;
-  source: string;
-  text: string;
-  premium: boolean;
-}
-
-/** The `quotes/dayIndex` document. Free quotes are numbered first, from 0, and premium ones after them. */
-export interface Quote extends Passage {
-  dayIndex: number;
+export const quoteSchema = v.object({
+  tradition: traditionSchema,
+  source: v.string(),
+  text: v.string(),
+  premium: v.boolean(),
+  dayIndex: v.number(),
   /** The rotation's edition, so that reading any one quote tells a phone whether its others are stale. */
-  edition: string;
-}
+  edition: v.string(),
+});
 
-export interface QuoteCounts {
-  free: number;
-  premium: number;
-}
+/** By `dayIndex`. Free quotes are numbered first, from 0, and premium ones after them. */
+export const quotes = collection('quotes', quoteSchema);
 
-export interface Rotation extends QuoteCounts {
+export type Quote = RecordOf<typeof quotes>;
+export type Passage = Omit<Quote, 'dayIndex' | 'edition'>;
+
+export const rotationSchema = v.object({
+  free: v.number(),
+  premium: v.number(),
   /** Changes whenever any quote does. */
-  edition: string;
-}
+  edition: v.string(),
+});
+
+export type Rotation = v.InferOutput<typeof rotationSchema>;
+export type QuoteCounts = Omit<Rotation, 'edition'>;
 
 /** How far into a cycle of `length` days a date falls. */
 export function turnOn(date: LocalDate, length: number) {

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+import { collection, type RecordOf } from '../collection';
 import { kilometresBetween, type Position } from '../times/place';
 
 /** One person, or the middle of several who are too close to draw apart. */
@@ -5,11 +7,12 @@ export interface Light extends Position {
   count: number;
 }
 
-/** The `globe/today` document. Its one string is far smaller on the wire than Firestore's arrays. */
-export interface GlobeRecord {
-  lights: string;
-}
+/** It has one document, whose one string is far smaller on the wire than Firestore's arrays. */
+export const globes = collection('globe', v.object({ lights: v.string() }));
 
+export type GlobeRecord = RecordOf<typeof globes>;
+
+export const GLOBE_ID = 'today';
 export const GLOBE_PATH = 'globe/today';
 
 const NEAR_KM = 500;

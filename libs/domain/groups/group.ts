@@ -1,23 +1,23 @@
-import { fromStored } from '../stored';
-import type { RosterEntry } from './roster';
+import * as v from 'valibot';
+import { collection, instant, parseRecord, type RecordOf } from '../collection';
+import { rosterEntrySchema } from './roster';
 
 export const MAX_GROUP_MEMBERS = 200;
 export const MAX_GROUPS_EACH = 20;
 
-/** The `groups/id` document. It holds the whole roster, so a group of any size is one read. */
-export interface Group {
-  id: string;
-  name: string;
-  ownerId: string;
-  inviteCode: string;
-  createdAt: number;
-  roster: Record<string, RosterEntry>;
-}
+/** A group holds its whole roster, so one of any size is one read. */
+export const groups = collection(
+  'groups',
+  v.object({
+    id: v.string(),
+    name: v.string(),
+    ownerId: v.string(),
+    inviteCode: v.string(),
+    createdAt: instant,
+    roster: v.record(v.string(), rosterEntrySchema),
+  }),
+);
 
-export function groupFromStored(id: string, data: object): Group {
-  const group = fromStored<Group>(data);
-  const entries = Object.entries(group.roster).map(
-    ([uid, entry]) => [uid, fromStored<RosterEntry>(entry)] as const,
-  );
-  return { ...group, id, roster: Object.fromEntries(entries) };
-}
+export type Group = RecordOf<typeof groups>;
+
+export const groupFromStored = (id: string, data: object) => parseRecord(groups, id, data);

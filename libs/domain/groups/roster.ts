@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+import { instant } from '../collection';
 import { lastDateOf, type History } from '../history';
 import { addDays, endOfDate } from '../localDate';
 import type { Member } from '../member';
@@ -8,12 +10,14 @@ import { foldText } from '../text';
  * What a group knows of one member. The two instants are that member's own midnights,
  * so an entry turns over with no write, and names no time zone.
  */
-export interface RosterEntry {
-  displayName: string;
-  streak: number;
-  prayedUntil: number;
-  streakUntil: number;
-}
+export const rosterEntrySchema = v.object({
+  displayName: v.string(),
+  streak: v.number(),
+  prayedUntil: instant,
+  streakUntil: instant,
+});
+
+export type RosterEntry = v.InferOutput<typeof rosterEntrySchema>;
 
 export function rosterEntryOf(
   { displayName, timeZone }: Pick<Member, 'displayName' | 'timeZone'>,

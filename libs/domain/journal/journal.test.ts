@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addDays } from '../localDate';
-import { EMPTY_LISTING, firstPageOf, PAGE_SIZE, withPage, withReflection } from './listing';
+import { NOTHING_LOADED, firstPageOf, PAGE_SIZE, withPage, withReflection } from './paging';
 import { keptSize } from './photo';
 import { newestFirst } from './reflection';
 import { hasSeen, MAX_REVISIONS, revised } from './revisions';
@@ -36,14 +36,14 @@ test('through any saves and deletes, the kept page is the start of the journal w
   fc.assert(
     fc.property(anyJournal, anyChanges, (start, changes) => {
       let journal = [...start].sort(newestFirst);
-      let listing = withPage(EMPTY_LISTING, journal.slice(0, PAGE_SIZE), journal.length);
+      let loaded = withPage(NOTHING_LOADED, journal.slice(0, PAGE_SIZE), journal.length);
       for (const [reflection, deleted] of changes) {
         const others = journal.filter(({ id }) => id !== reflection.id);
         journal = deleted ? others : [...others, reflection].sort(newestFirst);
-        listing = firstPageOf(withReflection(listing, reflection.id, deleted ? null : reflection));
+        loaded = firstPageOf(withReflection(loaded, reflection.id, deleted ? null : reflection));
       }
-      const length = listing.complete ? journal.length : listing.reflections.length;
-      expect(listing.reflections).toEqual(journal.slice(0, length));
+      const length = loaded.complete ? journal.length : loaded.reflections.length;
+      expect(loaded.reflections).toEqual(journal.slice(0, length));
     }),
   );
 });

@@ -1,25 +1,29 @@
 import * as v from 'valibot';
-import type { LocalDate } from '../localDate';
-import { fromStored } from '../stored';
+import { collection, instant, parseRecord, type RecordOf } from '../collection';
+import { localDateSchema } from '../localDate';
 import { characterCount } from '../text';
-import type { Revisions } from './revisions';
 
 export const MAX_CHARACTERS = 5_000;
 export const FREE_REFLECTIONS = 30;
 
-export interface Reflection {
-  id: string;
-  userId: string;
-  localDate: LocalDate;
-  text: string;
-  /** Random, so that nothing on a feed post leads to it. */
-  photoKey: string | null;
-  shared: boolean;
-  /** When it was written, which may be long before it reached the server. */
-  createdAt: number;
-  updatedAt: number;
-  revisions: Revisions;
-}
+export const reflections = collection(
+  'reflections',
+  v.object({
+    id: v.string(),
+    userId: v.string(),
+    localDate: localDateSchema,
+    text: v.string(),
+    /** Random, so that nothing on a feed post leads to it. */
+    photoKey: v.nullable(v.string()),
+    shared: v.boolean(),
+    /** When it was written, which may be long before it reached the server. */
+    createdAt: instant,
+    updatedAt: instant,
+    revisions: v.optional(v.array(v.string()), []),
+  }),
+);
+
+export type Reflection = RecordOf<typeof reflections>;
 
 export const reflectionTextSchema = v.pipe(
   v.string(),
@@ -29,7 +33,7 @@ export const reflectionTextSchema = v.pipe(
 );
 
 export function reflectionFromStored(id: string, data: object) {
-  return fromStored<Reflection>({ revisions: [], ...data, id });
+  return parseRecord(reflections, id, data);
 }
 
 const descending = (a: string, b: string) => Number(a < b) - Number(a > b);

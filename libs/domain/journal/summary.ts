@@ -1,13 +1,20 @@
-import { monthOf, type LocalDate, type Month } from '../localDate';
+import * as v from 'valibot';
+import { collection, type RecordOf } from '../collection';
+import { monthOf, type LocalDate } from '../localDate';
 
-/** The `journals/uid` document: what the calendar and the free limit need, in one read. */
-export interface JournalSummary {
-  count: number;
-  /** One bit for each day that has a reflection. A month with none is left out. */
-  months: Record<Month, number>;
-  /** Goes up with every change, so that a phone can tell whether its copy is current. */
-  version: number;
-}
+/** By uid: what the calendar and the free limit need, in one read. */
+export const journals = collection(
+  'journals',
+  v.object({
+    count: v.number(),
+    /** By month, one bit for each day that has a reflection. A month with none is left out. */
+    months: v.record(v.string(), v.number()),
+    /** Goes up with every change, so that a phone can tell whether its copy is current. */
+    version: v.number(),
+  }),
+);
+
+export type JournalSummary = RecordOf<typeof journals>;
 
 export const EMPTY_SUMMARY: JournalSummary = { count: 0, months: {}, version: 0 };
 

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { endpoint } from '../endpoint';
-import type { BoardRow, Place } from './ranking';
+import type { BoardRow, OwnRank } from './ranking';
 import { BOARDS } from './scores';
 
 /** All that a free member can learn of a board. It takes no cursor, limit or score. */
-export const getStandings = endpoint<{ top: BoardRow[]; own: Place }>()(
+export const getStandings = endpoint<{ top: BoardRow[]; own: OwnRank }>()(
   'getStandings',
   v.object({ board: v.picklist(BOARDS) }),
 );

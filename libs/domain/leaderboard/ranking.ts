@@ -22,7 +22,7 @@ export interface RankedRow extends BoardRow {
 }
 
 /** Where a member stands among those listed, whether or not they are listed themselves. */
-export interface Place {
+export interface OwnRank {
   score: number;
   rank: number | null;
 }

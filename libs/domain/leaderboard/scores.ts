@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+import { collection, type RecordOf } from '../collection';
 import { logOn, type History } from '../history';
 import { addDays, daysBetween, localDateAt, type LocalDate } from '../localDate';
 import type { Member } from '../member';
@@ -9,10 +11,19 @@ export type Board = (typeof BOARDS)[number];
 
 type Scores = Record<Board, number>;
 
-/** The `leaderboard/uid` document. Premium members read all of it, so it holds nothing more. */
-export interface LeaderboardEntry extends Scores {
-  displayName: string;
-}
+/** By uid. Premium members read all of an entry, so it holds nothing more. */
+export const leaderboard = collection(
+  'leaderboard',
+  v.object({
+    id: v.string(),
+    displayName: v.string(),
+    today: v.number(),
+    week: v.number(),
+    allTime: v.number(),
+  }),
+);
+
+export type LeaderboardEntry = Omit<RecordOf<typeof leaderboard>, 'id'>;
 
 export function scoresOf(
   { createdAt, timeZone }: Pick<Member, 'createdAt' | 'timeZone'>,

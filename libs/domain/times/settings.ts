@@ -1,41 +1,53 @@
+import * as v from 'valibot';
+import { chosenAtSchema } from '../choices';
+import { collection } from '../collection';
 import {
+  ASR_SCHOOLS,
+  HIGH_LATITUDE_RULES,
+  METHODS,
   NO_OFFSETS,
   PRAYERS,
-  type AsrSchool,
-  type HighLatitudeRule,
-  type Method,
   type Offsets,
   type Prayer,
 } from './calculation';
 
 /** The phone's own position is no part of these. */
-export interface PrayerSettings {
-  /** Null follows the custom of the place's country, as it does for `asr`. */
-  method: Method | null;
-  asr: AsrSchool | null;
-  highLatitudeRule: HighLatitudeRule;
-  offsets: Offsets;
+const settingsSchema = v.object({
+  /** Null takes the custom of the place's country, as it does for `asr`. */
+  method: v.nullable(v.picklist(METHODS)),
+  asr: v.nullable(v.picklist(ASR_SCHOOLS)),
+  highLatitudeRule: v.picklist(HIGH_LATITUDE_RULES),
   /** Whether to use the phone's position where it is allowed. */
-  followsPhone: boolean;
+  followsPhone: v.boolean(),
   /** A city chosen by name. The next four fields describe it. */
-  manualCity: string | null;
-  lat: number | null;
-  lon: number | null;
-  country: string | null;
-  timeZone: string | null;
-  showOnToday: boolean;
+  manualCity: v.nullable(v.string()),
+  lat: v.nullable(v.number()),
+  lon: v.nullable(v.number()),
+  country: v.nullable(v.string()),
+  timeZone: v.nullable(v.string()),
+  showOnToday: v.boolean(),
   /** The daily reminder's time, `HH:mm`. */
-  remindAt: string | null;
-  alerts: Prayer[];
-}
+  remindAt: v.nullable(v.string()),
+  // Each prayer has a field of its own, so that a phone with an old copy changes only what the member touched.
+  offsets: v.record(v.picklist(PRAYERS), v.number()),
+  alerts: v.record(v.picklist(PRAYERS), v.boolean()),
+});
 
-/**
- * The `prayerSettings/uid` document, or a change to it. Each prayer has a field of its own,
- * so that a phone with an old copy changes only what the member touched.
- */
-export interface ChosenSettings extends Partial<Omit<PrayerSettings, 'offsets' | 'alerts'>> {
-  offsets?: Partial<Offsets>;
-  alerts?: Partial<Record<Prayer, boolean>>;
+/** By uid. It holds only what the member has set. */
+export const prayerSettings = collection(
+  'prayerSettings',
+  v.object({
+    ...v.partial(settingsSchema).entries,
+    userId: v.optional(v.string()),
+    chosenAt: chosenAtSchema,
+  }),
+);
+
+export type ChosenSettings = Partial<v.InferOutput<typeof settingsSchema>>;
+
+export interface PrayerSettings extends Required<Omit<ChosenSettings, 'offsets' | 'alerts'>> {
+  offsets: Offsets;
+  alerts: Prayer[];
 }
 
 export const NO_CITY = { manualCity: null, lat: null, lon: null, country: null, timeZone: null };

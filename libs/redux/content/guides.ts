@@ -5,12 +5,12 @@ import type { RootState, Thunk } from '../store';
 import { loadCatalogue, selectCatalogue } from './catalogue';
 import { guideReceived } from './contentSlice';
 
-export const selectListingsOf = createSelector(
+export const selectGuidesOf = createSelector(
   [selectCatalogue, (_state: RootState, tradition: Tradition | null) => tradition],
   (catalogue, tradition) => catalogue?.guides.filter(guide => guide.tradition === tradition) ?? [],
 );
 
-export const selectListing = (state: RootState, id: string) =>
+export const selectGuideSummary = (state: RootState, id: string) =>
   selectCatalogue(state)?.guides.find(guide => guide.id === id);
 
 export const selectSavedGuide = (state: RootState, id: string) =>
@@ -20,7 +20,7 @@ export const selectSavedGuide = (state: RootState, id: string) =>
 export const loadGuide =
   (id: string): Thunk<Promise<void>> =>
   async (dispatch, getState, { backend }) => {
-    if (selectSavedGuide(getState(), id)?.revision === selectListing(getState(), id)?.revision) {
+    if (selectSavedGuide(getState(), id)?.revision === selectGuideSummary(getState(), id)?.revision) {
       return;
     }
     const guide = await backend.content.readGuide(id);

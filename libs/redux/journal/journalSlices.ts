@@ -1,11 +1,11 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ChangeReceipt } from '../../domain/journal/endpoints';
 import {
-  EMPTY_LISTING,
+  NOTHING_LOADED,
   firstPageOf,
   withReflection,
-  type Listing,
-} from '../../domain/journal/listing';
+  type LoadedReflections,
+} from '../../domain/journal/paging';
 import type { Reflection } from '../../domain/journal/reflection';
 import type { JournalSummary } from '../../domain/journal/summary';
 import type { LocalDate } from '../../domain/localDate';
@@ -14,21 +14,21 @@ const MAX_VISITED = 200;
 
 export const changeConfirmed = createAction<ChangeReceipt & { id: string }>('journal/confirmed');
 
-export const caughtUp = createAction<{ listing: Listing; summary: JournalSummary }>(
+export const caughtUp = createAction<{ loaded: LoadedReflections; summary: JournalSummary }>(
   'journal/caughtUp',
 );
 
-export const pagesReceived = createAction<Listing>('journal/pagesReceived');
+export const pagesReceived = createAction<LoadedReflections>('journal/pagesReceived');
 
 interface JournalState {
   /** Null until the server has answered once. */
   summary: JournalSummary | null;
-  recent: Listing;
+  recent: LoadedReflections;
   /** The version of the journal that `recent` was taken from. */
   recentVersion: number | null;
 }
 
-const unknownJournal: JournalState = { summary: null, recent: EMPTY_LISTING, recentVersion: null };
+const unknownJournal: JournalState = { summary: null, recent: NOTHING_LOADED, recentVersion: null };
 
 /** What reads offline. */
 export const journalSlice = createSlice({
@@ -37,9 +37,9 @@ export const journalSlice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(caughtUp, (_state, { payload: { listing, summary } }) => ({
+      .addCase(caughtUp, (_state, { payload: { loaded, summary } }) => ({
         summary,
-        recent: listing,
+        recent: loaded,
         recentVersion: summary.version,
       }))
       .addCase(pagesReceived, (state, { payload }) => {
@@ -58,7 +58,7 @@ interface BrowsingState {
   /** The newest summary heard of, which `journal` may not have caught up with. */
   latest: JournalSummary | null;
   /** The journal as far as it has been paged. */
-  paged: Listing | null;
+  paged: LoadedReflections | null;
   /** Reflections met on days beyond that. */
   visited: Reflection[];
 }

@@ -1,11 +1,11 @@
-import { EMPTY_LISTING, withPage } from '../../domain/journal/listing';
+import { NOTHING_LOADED, withPage } from '../../domain/journal/paging';
 import type { LocalDate } from '../../domain/localDate';
 import { reporting } from '../liveQuery';
 import { during, type Task } from '../session/tasks';
 import type { LiveQuery, RootState, Thunk } from '../store';
 import { caughtUp, dayReceived, pagesReceived, summaryHeard } from './journalSlices';
 import { changesLane } from './lanes';
-import { selectJournalKnown, selectListing } from './selectors';
+import { selectJournalKnown, selectLoaded } from './selectors';
 
 export const liveSummary: LiveQuery =
   progress =>
@@ -42,10 +42,10 @@ export const catchUp = during(selectMissedVersion, ({ backend, dispatch, getStat
     next(page) {
       const { latest } = getState().journalBrowsing;
       if (latest) {
-        const listing = withPage(EMPTY_LISTING, page, latest.count);
+        const loaded = withPage(NOTHING_LOADED, page, latest.count);
         // The page can be a moment ahead of the summary.
         const count = Math.max(latest.count, page.length);
-        dispatch(caughtUp({ listing, summary: { ...latest, count } }));
+        dispatch(caughtUp({ loaded, summary: { ...latest, count } }));
       }
     },
   }),
@@ -54,17 +54,17 @@ export const catchUp = during(selectMissedVersion, ({ backend, dispatch, getStat
 export const loadOlder =
   (pages: number): Thunk<Promise<void>> =>
   async (dispatch, getState, { backend }) => {
-    for (let loaded = 0; loaded < pages;) {
-      const before = selectListing(getState());
+    for (let read = 0; read < pages;) {
+      const before = selectLoaded(getState());
       const { summary } = getState().journal;
       if (before.complete || !summary) {
         return;
       }
       const page = await backend.journal.readPage(before.reflections.at(-1));
       // A page read across a change could bring back what was just edited or deleted.
-      if (selectListing(getState()) === before) {
+      if (selectLoaded(getState()) === before) {
         dispatch(pagesReceived(withPage(before, page, summary.count)));
-        loaded++;
+        read++;
       }
     }
   };

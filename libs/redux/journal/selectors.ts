@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { withUnsent } from '../../domain/journal/change';
 import { isWorthKeeping } from '../../domain/journal/draft';
-import { reaches } from '../../domain/journal/listing';
+import { reaches } from '../../domain/journal/paging';
 import { FREE_REFLECTIONS, newestFirst } from '../../domain/journal/reflection';
 import { EMPTY_SUMMARY, summaryAfter } from '../../domain/journal/summary';
 import type { LocalDate } from '../../domain/localDate';
@@ -12,14 +12,14 @@ import { changesLane, photosLane } from './lanes';
 
 export const selectJournalKnown = (state: RootState) => state.journal.recentVersion !== null;
 
-export const selectListing = (state: RootState) =>
+export const selectLoaded = (state: RootState) =>
   state.journalBrowsing.paged ?? state.journal.recent;
 
 const selectConfirmed = createSelector(
-  [selectListing, (state: RootState) => state.journalBrowsing.visited],
-  (listing, visited) => [
-    ...listing.reflections,
-    ...visited.filter(reflection => !reaches(listing, reflection)).sort(newestFirst),
+  [selectLoaded, (state: RootState) => state.journalBrowsing.visited],
+  (loaded, visited) => [
+    ...loaded.reflections,
+    ...visited.filter(reflection => !reaches(loaded, reflection)).sort(newestFirst),
   ],
 );
 
@@ -33,25 +33,25 @@ export const selectReflectionsOn = createSelector(
   (reflections, date) => reflections.filter(({ localDate }) => localDate === date),
 );
 
-export const selectListed = createSelector(
-  [selectListing, changesLane.selectWaiting],
-  (listing, changes) => withUnsent(listing.reflections, changes),
+export const selectJournal = createSelector(
+  [selectLoaded, changesLane.selectWaiting],
+  (loaded, changes) => withUnsent(loaded.reflections, changes),
 );
 
 /** The server's summary, as it will be once unsent changes have arrived. */
 export const selectSummary = createSelector(
   [
     (state: RootState) => state.journal.summary ?? EMPTY_SUMMARY,
-    selectListing,
+    selectLoaded,
     selectConfirmed,
     selectReflections,
     changesLane.selectWaiting,
   ],
-  (summary, listing, confirmed, reflections, changes) =>
+  (summary, loaded, confirmed, reflections, changes) =>
     changes.reduce((shown, { kind, wasSaved, reflection }) => {
       const isCounted =
         confirmed.some(({ id }) => id === reflection.id) ||
-        (wasSaved && !reaches(listing, reflection));
+        (wasSaved && !reaches(loaded, reflection));
       return summaryAfter(shown, {
         date: reflection.localDate,
         gained: Number(kind !== 'delete') - Number(isCounted),

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { EMPTY_HISTORY } from '../../domain/history';
-import { earnsRank, ranked, rankWithin, type Place } from '../../domain/leaderboard/ranking';
+import { earnsRank, ranked, rankWithin, type OwnRank } from '../../domain/leaderboard/ranking';
 import { scoresOf, type Board } from '../../domain/leaderboard/scores';
 import { selectHistory } from '../practice/history';
 import { selectMember, selectToday } from '../practice/member';
@@ -18,13 +18,13 @@ export const selectRows = createSelector(
 const selectOwnScores = createSelector([selectMember, selectHistory, selectToday], scoresOf);
 
 /** The member's scores without their unsent holds: those that the server would rank. */
-export const selectSettledScores = createSelector(
+export const selectConfirmedScores = createSelector(
   [selectMember, (state: RootState) => state.practice.history ?? EMPTY_HISTORY, selectToday],
   scoresOf,
 );
 
 /** The score is the phone's own, so a rank that was counted for another score is set aside. */
-export const selectOwnPlace = createSelector(
+export const selectOwnRank = createSelector(
   [
     selectRows,
     (state: RootState, board: Board) => state.leaderboard.places[board],
@@ -32,7 +32,7 @@ export const selectOwnPlace = createSelector(
     (_state: RootState, board: Board) => board,
     (_state: RootState, _board: Board, ownUid: string) => ownUid,
   ],
-  (rows = [], counted, score, board, ownUid): Place => {
+  (rows = [], counted, score, board, ownUid): OwnRank => {
     const rank = rankWithin(rows, ownUid, score, counted?.score === score ? counted.rank : null);
     return { score, rank: earnsRank(board, score) ? rank : null };
   },

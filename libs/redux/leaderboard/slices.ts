@@ -1,5 +1,5 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { FREE_ROWS, type BoardRow, type Place } from '../../domain/leaderboard/ranking';
+import { FREE_ROWS, type BoardRow, type OwnRank } from '../../domain/leaderboard/ranking';
 import { BOARDS, type Board } from '../../domain/leaderboard/scores';
 
 /** The first page of a full board, which is also as much of it as the phone saves. */
@@ -12,7 +12,7 @@ export const rowsReceived = createAction<{ board: Board; rows: BoardRow[] }>(
 );
 export const fullAccessEnded = createAction('leaderboard/fullAccessEnded');
 
-const initialState: { rows: ByBoard<BoardRow[]>; places: ByBoard<Place> } = {
+const initialState: { rows: ByBoard<BoardRow[]>; places: ByBoard<OwnRank> } = {
   rows: {},
   places: {},
 };
@@ -21,7 +21,7 @@ export const leaderboardSlice = createSlice({
   name: 'leaderboard',
   initialState,
   reducers: {
-    placeReceived({ places }, { payload }: PayloadAction<{ board: Board; place: Place }>) {
+    ownRankReceived({ places }, { payload }: PayloadAction<{ board: Board; place: OwnRank }>) {
       places[payload.board] = payload.place;
     },
   },
@@ -48,4 +48,4 @@ export const laterRowsSlice = createSlice({
       .addCase(fullAccessEnded, () => ({})),
 });
 
-export const { placeReceived } = leaderboardSlice.actions;
+export const { ownRankReceived } = leaderboardSlice.actions;

@@ -4,7 +4,7 @@ import { isRefusal } from '../../ports/errors';
 import { loadOnce } from '../liveQuery';
 import { selectIsPremium } from '../practice/member';
 import type { LiveQuery } from '../store';
-import { fullAccessEnded, placeReceived, rowsReceived } from './slices';
+import { fullAccessEnded, ownRankReceived, rowsReceived } from './slices';
 
 /** The member's own rank and, for a free member, the top rows. */
 export const loadStandings = (board: Board) =>
@@ -13,7 +13,7 @@ export const loadStandings = (board: Board) =>
     if (isStopped()) {
       return;
     }
-    dispatch(placeReceived({ board, place: own }));
+    dispatch(ownRankReceived({ board, place: own }));
     if (!selectIsPremium(getState())) {
       dispatch(rowsReceived({ board, rows: top }));
     }

@@ -3,7 +3,7 @@ import { localDateAt } from '../../domain/localDate';
 import {
   isPremiumAt,
   MEMBER_DEFAULTS,
-  type Introduction,
+  type OnboardingAnswers,
   type Member,
   type MemberChoices,
 } from '../../domain/member';
@@ -52,6 +52,6 @@ export const choose = (choices: Partial<MemberChoices>) =>
   choicesLane.queue(Object.keys(choices).sort().join(), choices);
 
 export const introduce =
-  (introduction: Introduction, followsPhone: boolean): Thunk<Promise<void>> =>
+  (introduction: OnboardingAnswers, followsPhone: boolean): Thunk<Promise<void>> =>
   (_dispatch, _getState, { backend }) =>
     backend.practice.createMember(introduction, followsPhone);

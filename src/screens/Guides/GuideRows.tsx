@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, TintedIcon } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
-import type { GuideListing } from '../../../libs/domain/content/guide';
+import type { GuideSummary } from '../../../libs/domain/content/guide';
 import { selectIsPremium } from '../../../libs/redux/practice/member';
 import { EMBLEMS, KIND_ICONS } from './emblems';
 
-function GuideRow({ guide }: { guide: GuideListing }) {
+function GuideRow({ guide }: { guide: GuideSummary }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const isPremium = useAppSelector(selectIsPremium);
@@ -38,7 +38,7 @@ function GuideRow({ guide }: { guide: GuideListing }) {
   );
 }
 
-export function GuideRows({ title, guides }: { title?: string; guides: GuideListing[] }) {
+export function GuideRows({ title, guides }: { title?: string; guides: GuideSummary[] }) {
   return guides.length > 0 ? (
     <RowGroup title={title}>
       {guides.map(guide => (

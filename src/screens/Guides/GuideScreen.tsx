@@ -11,11 +11,11 @@ import {
 } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { useLive } from '../../../libs/core/useLive';
-import type { GuideListing } from '../../../libs/domain/content/guide';
+import type { GuideSummary } from '../../../libs/domain/content/guide';
 import {
   loadGuide,
-  selectListing,
-  selectListingsOf,
+  selectGuideSummary,
+  selectGuidesOf,
   selectSavedGuide,
 } from '../../../libs/redux/content/guides';
 import { loadOnce } from '../../../libs/redux/liveQuery';
@@ -58,11 +58,11 @@ function LockedPrompt() {
 function Reader({
   listing: { id, tradition, title, summary, premium },
 }: {
-  listing: GuideListing;
+  listing: GuideSummary;
 }) {
   const { t } = useTranslation();
   const isPremium = useAppSelector(selectIsPremium);
-  const shelf = useAppSelector(state => selectListingsOf(state, tradition));
+  const shelf = useAppSelector(state => selectGuidesOf(state, tradition));
   return (
     <>
       <TraditionHero
@@ -80,7 +80,7 @@ function Reader({
 export function GuideScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
   const { t } = useTranslation();
-  const listing = useAppSelector(state => selectListing(state, id));
+  const listing = useAppSelector(state => selectGuideSummary(state, id));
   return (
     // The key starts the next guide at its top.
     <Screen key={id}>

@@ -12,7 +12,7 @@ import { useAppSelector } from '../../../libs/core/store';
 import { useLive } from '../../../libs/core/useLive';
 import { TRADITIONS } from '../../../libs/domain/member';
 import { loadCatalogue, selectCatalogue } from '../../../libs/redux/content/catalogue';
-import { selectListingsOf } from '../../../libs/redux/content/guides';
+import { selectGuidesOf } from '../../../libs/redux/content/guides';
 import { loadOnce } from '../../../libs/redux/liveQuery';
 import { selectMember } from '../../../libs/redux/practice/member';
 import { EMBLEMS } from './emblems';
@@ -25,7 +25,7 @@ export function GuidesScreen() {
   const { navigate } = useNavigation();
   const live = useLive(catalogueQuery);
   const own = useAppSelector(state => selectMember(state).tradition);
-  const ownGuides = useAppSelector(state => selectListingsOf(state, own));
+  const ownGuides = useAppSelector(state => selectGuidesOf(state, own));
   const guides = useAppSelector(selectCatalogue)?.guides ?? [];
   const others = TRADITIONS.filter(
     tradition => tradition !== own && guides.some(guide => guide.tradition === tradition),

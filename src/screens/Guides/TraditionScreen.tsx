@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import type { Tradition } from '../../../libs/domain/member';
-import { selectListingsOf } from '../../../libs/redux/content/guides';
+import { selectGuidesOf } from '../../../libs/redux/content/guides';
 import { GuideRows } from './GuideRows';
 import { TraditionHero } from './TraditionHero';
 
 export function TraditionScreen({ route }: StaticScreenProps<{ tradition: Tradition }>) {
   const { tradition } = route.params;
   const { t } = useTranslation();
-  const guides = useAppSelector(state => selectListingsOf(state, tradition));
+  const guides = useAppSelector(state => selectGuidesOf(state, tradition));
   return (
     <Screen>
       <TraditionHero

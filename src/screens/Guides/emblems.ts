@@ -1,6 +1,6 @@
 import type { BadgeHue } from '../../../libs/common/palette';
 import type { IconName } from '../../../libs/components';
-import type { GuideListing } from '../../../libs/domain/content/guide';
+import type { GuideSummary } from '../../../libs/domain/content/guide';
 import type { Tradition } from '../../../libs/domain/member';
 
 export const EMBLEMS: Record<Tradition, { icon: IconName; hue: BadgeHue }> = {
@@ -16,7 +16,7 @@ export const EMBLEMS: Record<Tradition, { icon: IconName; hue: BadgeHue }> = {
   seekers: { icon: 'compass-rose', hue: 'violet' },
 };
 
-export const KIND_ICONS: Record<GuideListing['kind'], IconName> = {
+export const KIND_ICONS: Record<GuideSummary['kind'], IconName> = {
   beginner: 'sprout',
   experienced: 'tree',
   prayers: 'book-open-page-variant',

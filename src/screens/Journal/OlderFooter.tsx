@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Column, InlineError } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
-import { selectListed, selectSummary } from '../../../libs/redux/journal/selectors';
+import { selectJournal, selectSummary } from '../../../libs/redux/journal/selectors';
 import { selectOnline } from '../../../libs/redux/statusSlice';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 export function OlderFooter({ searching, busy, error, onPress }: Props) {
   const { t } = useTranslation();
   const online = useAppSelector(selectOnline);
-  const count = useAppSelector(selectListed).length;
+  const count = useAppSelector(selectJournal).length;
   const total = useAppSelector(selectSummary).count;
   return (
     <Column gap="md">

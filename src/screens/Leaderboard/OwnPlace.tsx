@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAppSelector, useSession } from '../../../libs/core/store';
 import { earnsRank } from '../../../libs/domain/leaderboard/ranking';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
-import { selectOwnPlace } from '../../../libs/redux/leaderboard/selectors';
+import { selectOwnRank } from '../../../libs/redux/leaderboard/selectors';
 import { selectIsPremium, selectMember } from '../../../libs/redux/practice/member';
 import { PlaceRow } from './PlaceRow';
 
@@ -13,7 +13,7 @@ export function OwnPlace({ board }: { board: Board }) {
   const { displayName, publicOnLeaderboard } = useAppSelector(selectMember);
   // The server's word, not an unsent choice: "Not listed" has to be true when it is said.
   const listed = useAppSelector(selectIsPremium) && publicOnLeaderboard;
-  const { score, rank } = useAppSelector(state => selectOwnPlace(state, board, uid));
+  const { score, rank } = useAppSelector(state => selectOwnRank(state, board, uid));
   const title = t('leaderboard.own.title');
   const details = earnsRank(board, score)
     ? [

@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import { useAppSelector } from '../../../libs/core/store';
 import { useLive } from '../../../libs/core/useLive';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
-import { selectSettledScores } from '../../../libs/redux/leaderboard/selectors';
+import { selectConfirmedScores } from '../../../libs/redux/leaderboard/selectors';
 import { loadStandings } from '../../../libs/redux/leaderboard/watchBoard';
 
 /** Asks for the member's rank, and again when a prayer or their midnight changes their score. */
 export function useStandings(board: Board) {
-  const score = useAppSelector(selectSettledScores)[board];
+  const score = useAppSelector(selectConfirmedScores)[board];
   const request = useMemo(() => ({ score, query: loadStandings(board) }), [board, score]);
   return useLive(request.query);
 }

@@ -6,7 +6,7 @@ import { BackHandler, Platform } from 'react-native';
 import { IconButton, PageTitle, Row, Screen } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAppDispatch, useSession } from '../../../libs/core/store';
-import { introductionSchema, type Introduction } from '../../../libs/domain/member';
+import { onboardingSchema, type OnboardingAnswers } from '../../../libs/domain/member';
 import { introduce } from '../../../libs/redux/practice/member';
 import { StepDots } from './StepDots';
 import { NameStep, PlaceStep, TraditionStep } from './steps';
@@ -23,8 +23,8 @@ export function OnboardingScreen() {
   const session = useSession();
   const { clock } = useServices();
   const [index, setIndex] = useState(0);
-  const { control, handleSubmit } = useForm<Introduction>({
-    resolver: standardSchemaResolver(introductionSchema),
+  const { control, handleSubmit } = useForm<OnboardingAnswers>({
+    resolver: standardSchemaResolver(onboardingSchema),
     defaultValues: { displayName: '', tradition: null, timeZone: clock.timeZone() },
   });
   const advance = handleSubmit(() => setIndex(index + 1));

@@ -13,12 +13,12 @@ import {
 } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAttempt } from '../../../libs/core/useAttempt';
-import type { Introduction } from '../../../libs/domain/member';
+import type { OnboardingAnswers } from '../../../libs/domain/member';
 import { TimeZoneRow } from './TimeZoneRow';
 import { useTraditionOptions } from './useTraditionOptions';
 
 interface StepProps {
-  control: Control<Introduction>;
+  control: Control<OnboardingAnswers>;
   onDone(): Promise<void>;
   /** Location stays off without a yes, even where the phone allowed it for someone before. */
   onFinish(usesLocation: boolean): Promise<void>;

@@ -12,7 +12,7 @@ import {
   where,
   type Query,
 } from 'firebase/firestore';
-import { PAGE_SIZE } from '../../../libs/domain/journal/listing';
+import { PAGE_SIZE } from '../../../libs/domain/journal/paging';
 import { reflectionFromStored, type Reflection } from '../../../libs/domain/journal/reflection';
 import { EMPTY_SUMMARY, type JournalSummary } from '../../../libs/domain/journal/summary';
 import type { JournalBackend } from '../../../libs/ports/journal';

@@ -6,7 +6,7 @@ import {
   Timestamp,
   writeBatch,
 } from 'firebase/firestore';
-import { listingOf } from '../../../libs/domain/community/nameSearch';
+import { searchProfileOf } from '../../../libs/domain/community/nameSearch';
 import { EMPTY_HISTORY, type History } from '../../../libs/domain/history';
 import { MEMBER_DEFAULTS, memberFromStored } from '../../../libs/domain/member';
 import { prayerLogId, type PrayerLog } from '../../../libs/domain/prayerLog';
@@ -24,7 +24,7 @@ export function practiceBackend({ db, uid }: Connection): PracticeBackend {
     const batch = writeBatch(db);
     return displayName === undefined
       ? batch
-      : batch.set(doc(db, 'profiles', uid), listingOf(displayName));
+      : batch.set(doc(db, 'profiles', uid), searchProfileOf(displayName));
   }
 
   return {

@@ -5,25 +5,25 @@ import { FREE_REFLECTIONS, newestFirst, type Reflection } from './reflection';
 export const PAGE_SIZE = FREE_REFLECTIONS;
 
 /** The journal from its newest reflection back, with no gaps. */
-export interface Listing {
+export interface LoadedReflections {
   reflections: Reflection[];
   /** Whether it runs to the oldest. */
   complete: boolean;
 }
 
-export const EMPTY_LISTING: Listing = { reflections: [], complete: false };
+export const NOTHING_LOADED: LoadedReflections = { reflections: [], complete: false };
 
-export function reaches({ reflections, complete }: Listing, reflection: Reflection) {
+export function reaches({ reflections, complete }: LoadedReflections, reflection: Reflection) {
   const last = reflections.at(-1);
   return complete || (last !== undefined && newestFirst(reflection, last) <= 0);
 }
 
-export function holdsAllOf({ reflections, complete }: Listing, date: LocalDate) {
+export function holdsAllOf({ reflections, complete }: LoadedReflections, date: LocalDate) {
   const last = reflections.at(-1);
   return complete || (last !== undefined && last.localDate < date);
 }
 
-export function firstPageOf({ reflections, complete }: Listing): Listing {
+export function firstPageOf({ reflections, complete }: LoadedReflections): LoadedReflections {
   return {
     reflections: reflections.slice(0, PAGE_SIZE),
     complete: complete && reflections.length <= PAGE_SIZE,
@@ -31,16 +31,24 @@ export function firstPageOf({ reflections, complete }: Listing): Listing {
 }
 
 /** `total` saves asking for an empty page when the last one was exactly full. */
-export function withPage(listing: Listing, page: Reflection[], total: number): Listing {
-  const reflections = [...listing.reflections, ...page];
+export function withPage(
+  loaded: LoadedReflections,
+  page: Reflection[],
+  total: number,
+): LoadedReflections {
+  const reflections = [...loaded.reflections, ...page];
   return { reflections, complete: page.length < PAGE_SIZE || reflections.length === total };
 }
 
 /** Saves, or with null deletes. A reflection beyond the end stays out, as it would hide a gap. */
-export function withReflection(listing: Listing, id: string, saved: Reflection | null): Listing {
-  const others = listing.reflections.filter(reflection => reflection.id !== id);
+export function withReflection(
+  loaded: LoadedReflections,
+  id: string,
+  saved: Reflection | null,
+): LoadedReflections {
+  const others = loaded.reflections.filter(reflection => reflection.id !== id);
   return {
-    complete: listing.complete,
-    reflections: saved && reaches(listing, saved) ? [...others, saved].sort(newestFirst) : others,
+    complete: loaded.complete,
+    reflections: saved && reaches(loaded, saved) ? [...others, saved].sort(newestFirst) : others,
   };
 }
