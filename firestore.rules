@@ -38,15 +38,26 @@ service cloud.firestore {
       return value is string && value.size() >= min && value.size() <= max;
     }
 
+    function isUnsetOr(value, pattern) {
+      return value == null || (value is string && value.matches(pattern));
+    }
+
     // True for a coordinate within ±limit that has no finer step than 1 / steps.
     function isRounded(value, limit, steps) {
       return value is number && math.abs(value) <= limit
         && math.abs(value * steps - math.round(value * steps)) < 0.000000001;
     }
 
+    // When each setting was last chosen, so that the later of two choices wins.
+    function validChosenAt() {
+      let chosenAt = incoming().get('chosenAt', {});
+      return chosenAt is map && chosenAt.size() <= 60;
+    }
+
     match /users/{uid} {
       function choices() {
-        return ['displayName', 'tradition', 'timeZone', 'isPrivate', 'coarseLat', 'coarseLon', 'pushToken'];
+        return ['displayName', 'tradition', 'timeZone', 'zoneChangedOn', 'isPrivate',
+          'coarseLat', 'coarseLon', 'pushToken', 'chosenAt'];
       }
 
       function validChoices(user) {
@@ -56,6 +67,8 @@ service cloud.firestore {
           && user.tradition in [null, 'christianity', 'judaism', 'islam', 'hinduism', 'buddhism',
             'sikhism', 'shinto', 'taoism', 'chinese', 'seekers']
           && user.timeZone is string && user.timeZone.matches('[A-Za-z][A-Za-z0-9_+/-]{1,63}')
+          && isUnsetOr(user.get('zoneChangedOn', null), '[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+          && validChosenAt()
           && user.isPrivate is bool
           && ((lat == null && lon == null) || (isRounded(lat, 90, 10) && isRounded(lon, 180, 10)))
           && (user.get('pushToken', null) == null || isText(user.pushToken, 1, 4096));
@@ -143,10 +156,6 @@ service cloud.firestore {
         return incoming().get(name, null);
       }
 
-      function isUnsetOr(value, pattern) {
-        return value == null || (value is string && value.matches(pattern));
-      }
-
       function validFor(prayer) {
         let minutes = incoming().get(['offsets', prayer], 0);
         return minutes is int && math.abs(minutes) <= 60
@@ -181,12 +190,12 @@ service cloud.firestore {
       allow create, update: if isMe(uid) && existsAfter(userPath(uid))
         && incoming().keys().hasOnly(['userId', 'method', 'asr', 'highLatitudeRule', 'offsets',
           'followsPhone', 'manualCity', 'lat', 'lon', 'country', 'timeZone', 'showOnToday',
-          'remindAt', 'alerts'])
+          'remindAt', 'alerts', 'chosenAt'])
         && incoming().userId == uid
         && incoming().get('followsPhone', true) is bool
         && incoming().get('showOnToday', true) is bool
         && isUnsetOr(setting('remindAt'), '([01][0-9]|2[0-3]):[0-5][0-9]')
-        && validCalculation() && validCity() && validForEachPrayer();
+        && validCalculation() && validCity() && validForEachPrayer() && validChosenAt();
     }
 
     // Quotes and guides

@@ -1,10 +1,21 @@
+import { error as logError } from 'firebase-functions/logger';
+import * as v from 'valibot';
+import { createApi, rethrowForClient } from '../../functions/src/core/api';
+import { handle } from '../../functions/src/core/feature';
+import { endpoint as declareEndpoint } from '../../libs/domain/endpoint';
 import { openDay } from '../../libs/domain/openDay';
+import { getServerTime } from '../../libs/domain/serverTime';
+import { failed, refused, unreachable } from '../../libs/ports/errors';
 import { testServer } from '../support/server';
 
+jest.mock('firebase-functions/logger');
+
 const server = testServer();
-const endpoints = server.features
-  .flatMap(feature => feature.handlers ?? [])
-  .map(handler => handler.endpoint);
+const handlers = server.features.flatMap(feature => feature.handlers ?? []);
+const endpoints = handlers.map(handler => handler.endpoint);
+
+const callOn = (api, { name }, input) =>
+  api({ endpoint: name, uid: 'ana', input }, { uid: 'ana', token: {} });
 
 describe.each(endpoints)('$name', endpoint => {
   const request = uid => ({ endpoint: endpoint.name, uid, input: {} });
@@ -49,4 +60,49 @@ test('a token without an account is refused', async () => {
 
 test('no two endpoints share a name', () => {
   expect(new Set(endpoints.map(({ name }) => name)).size).toBe(endpoints.length);
+});
+
+test('an unknown endpoint is a failure, neither a refusal nor a lost connection', () =>
+  expect(callOn(server.api, { name: 'notDeployedYet' }, {})).rejects.toMatchObject({
+    failure: 'failed',
+    reason: 'unknownEndpoint',
+  }));
+
+test.each([
+  [refused('limit'), 'failed-precondition'],
+  [unreachable('photoStore'), 'unavailable'],
+  [failed('unknownEndpoint'), 'internal'],
+])('%s reaches the app with its kind and reason', (error, code) =>
+  expect(Promise.reject(error).catch(rethrowForClient)).rejects.toMatchObject({
+    code,
+    details: { failure: error.failure, reason: error.reason },
+  }),
+);
+
+test('a bug is logged, and the app learns only that the server failed', async () => {
+  const bug = new TypeError('private words');
+  const sent = await Promise.reject(bug)
+    .catch(rethrowForClient)
+    .catch(error => error);
+  expect(sent).toMatchObject({
+    code: 'internal',
+    details: { failure: 'failed', reason: 'serverError' },
+  });
+  expect(JSON.stringify(sent)).not.toContain('private words');
+  expect(logError).toHaveBeenCalledWith(expect.any(String), bug);
+});
+
+test('the server’s time needs no member record, and no database', async () => {
+  server.setTime('2027-01-20T09:00Z');
+  const api = createApi({ ...server, db: null }, handlers);
+  expect(await callOn(api, getServerTime, {})).toBe(Date.parse('2027-01-20T09:00Z'));
+});
+
+test('no handler is given half an emoji, whatever its schema', async () => {
+  await server.member({ uid: 'ana' });
+  const echo = declareEndpoint()('echo', v.object({ lines: v.array(v.string()) }));
+  const api = createApi(server, [handle(echo, async input => input)]);
+  expect(await callOn(api, echo, { lines: ['Amen 🙏\ud83d'] })).toEqual({
+    lines: ['Amen 🙏\ufffd'],
+  });
 });

@@ -112,6 +112,18 @@ test('an encouragement counts and notifies once, through doubled triggers and se
   ]);
 });
 
+test('each count is dated later than the last, even an unchanged one, until the post is unshared', async () => {
+  server.setTime('2027-01-20T09:00Z');
+  const [author, follower] = await authorAndFollower();
+  const post = await shareReflection(server, author);
+  const given = await encourage(server, follower, post);
+  expect(await post.read()).toMatchObject({ encourageCount: 1, countedAt: server.now() });
+  await settleEncouragement(server, given);
+  expect(await post.read()).toMatchObject({ encourageCount: 1, countedAt: server.now() + 1 });
+  await post.edit({ shared: false });
+  expect(await server.read(`feedPosts/${post.postId}`)).toEqual({ userId: author.uid });
+});
+
 test('an encouragement overtaken by a block tells its author nothing', async () => {
   const [author, follower] = await authorAndFollower();
   const given = await giveEncouragement(

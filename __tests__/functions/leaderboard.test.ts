@@ -84,6 +84,32 @@ describe('an entry', () => {
   });
 });
 
+describe('of two choices', () => {
+  const choose = ({ uid }, isListed, chosenAt) =>
+    server.call(uid, setListing, { listed: isListed, chosenAt });
+
+  test('the later wins, whichever arrives last', async () => {
+    const ana = await server.member({ premium: true, chosenAt: { isPrivate: 7 } });
+    await choose(ana, false, server.now() - HOUR_MS);
+    await choose(ana, true, server.now() - 2 * HOUR_MS);
+    expect(await entryOf(ana)).toBeNull();
+    expect(await server.read(`users/${ana.uid}`)).toMatchObject({
+      publicOnLeaderboard: false,
+      chosenAt: { isPrivate: 7, publicOnLeaderboard: server.now() - HOUR_MS },
+    });
+  });
+
+  test('one dated in the future does not outrank one made now', async () => {
+    const ana = await server.member({ premium: true });
+    await choose(ana, true, server.now() + HOUR_MS);
+    await choose(ana, false);
+    expect(await entryOf(ana)).toBeNull();
+    expect((await server.read(`users/${ana.uid}`)).chosenAt).toEqual({
+      publicOnLeaderboard: server.now(),
+    });
+  });
+});
+
 describe('with nobody opening the app', () => {
   test.each([
     ['Pacific/Kiritimati', '2026-06-21T10:00Z'],

@@ -137,3 +137,11 @@ test('blank text and impossible or future dates are refused', async () => {
   const ahead = written(member, { localDate: addDays(member.today, 3) });
   await expectRefusal(save(member, ahead), 'futureDate');
 });
+
+test('text that ends in half an emoji is saved well-formed', async () => {
+  const member = await server.member();
+  const { reflection } = await save(member, written(member, { text: 'Amen \ud83d', shared: true }));
+  expect(reflection.text).toBe('Amen \ufffd');
+  expect(await savedTexts(server, member)).toEqual(['Amen \ufffd']);
+  expect(await postedTexts(member)).toEqual(['Amen \ufffd']);
+});

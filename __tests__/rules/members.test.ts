@@ -89,6 +89,26 @@ test('the owner, and only the owner, changes their choices', async () => {
   await assertFails(change({ isPrivate: 'no' }));
 });
 
+const stamps = count => Object.fromEntries(Array.from({ length: count }, (_, n) => [`s${n}`, n]));
+
+test.each([{ chosenAt: stamps(60) }, { zoneChangedOn: '2027-01-31' }, { zoneChangedOn: null }])(
+  'only the owner records when they chose (%#)',
+  async fields => {
+    await assertSucceeds(join('new', fields));
+    await assertFails(change(fields, 'ben'));
+    await assertSucceeds(change(fields));
+  },
+);
+
+test.each([
+  { chosenAt: stamps(61) },
+  { chosenAt: 'now' },
+  { chosenAt: null },
+  { zoneChangedOn: '2027-13-01' },
+  { zoneChangedOn: '2027-01-32' },
+  { zoneChangedOn: 20270131 },
+])('a malformed record of when they chose is refused (%#)', fields => assertFails(change(fields)));
+
 test('the public name cannot drift from the member’s own, or carry more', async () => {
   const profile = doc(rules.as('ana'), 'profiles/ana');
   await assertFails(change({ displayName: 'Anna' }));

@@ -22,6 +22,7 @@ const save = (fields, asUid = 'ana') =>
 test('the owner can save everything that the app offers', async () => {
   for (const fields of [
     { remindAt: '23:59' },
+    { chosenAt: { remindAt: Date.now(), 'offsets.fajr': Date.now() } },
     ...PRAYERS.map(prayer => ({ alerts: { [prayer]: true }, offsets: { [prayer]: 1 } })),
     { manualCity: 'Łódź', lat: 51.77, lon: 19.47, country: 'PL', timeZone: 'Europe/Warsaw' },
     { offsets: { ...NO_OFFSETS, fajr: -LARGEST_OFFSET_MINUTES, isha: LARGEST_OFFSET_MINUTES } },
@@ -69,4 +70,5 @@ test.each([
   { alerts: ['fajr'] },
   { showOnToday: 'no' },
   { premiumUntil: 1 },
+  { chosenAt: 'now' },
 ])('%j is refused', fields => assertFails(save(fields)));

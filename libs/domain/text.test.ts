@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { signInSchema } from './credentials';
+import { reflectionTextSchema } from './journal/reflection';
 import { displayNameSchema } from './member';
 import { foldText, idSchema } from './text';
 
@@ -27,6 +28,7 @@ test.each([
   ['李明', '李明'],
   ['\u202eSam', 'Sam'],
   ['🙏'.repeat(30), '🙏'.repeat(30)],
+  ['Sam \ud83d', 'Sam \ufffd'],
   ['🙏', undefined],
   ['\u200b\u200b\u200b', undefined],
   ['x'.repeat(31), undefined],
@@ -44,4 +46,8 @@ test('spaces and capitals around an email do not matter, but a password is left 
 
 test.each(['', 'a/b', '..', '__id__'])('%j is no id', id => {
   expect(v.is(idSchema, id)).toBe(false);
+});
+
+test('each half of a broken emoji in a reflection becomes a replacement character', () => {
+  expect(v.parse(reflectionTextSchema, '\ude4f\ud83d🙏\ude4f')).toBe('\ufffd\ufffd🙏\ufffd');
 });

@@ -5,6 +5,13 @@ export function characterCount(text: string) {
   return Array.from(text).length;
 }
 
+const SURROGATE_PAIR_OR_HALF = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+/** Replaces half an emoji, which Firestore rejects, with U+FFFD. Hermes may lack the built-in. */
+export function toWellFormed(text: string) {
+  return text.replace(SURROGATE_PAIR_OR_HALF, match => (match.length === 2 ? match : '\ufffd'));
+}
+
 // Letters that Unicode does not decompose into a base and a mark.
 const PLAIN_LETTERS: Record<string, string> = {
   ł: 'l',
@@ -43,6 +50,7 @@ const SPACES_AND_CONTROLS = /[\s\p{Cc}\u200b\u202a-\u202e\u2066-\u2069]+/gu;
 export function nameSchema(min: number, max: number, message: string) {
   return v.pipe(
     v.string(),
+    v.transform(toWellFormed),
     v.transform(text => text.normalize('NFC').replace(SPACES_AND_CONTROLS, ' ').trim()),
     v.check(text => characterCount(text) >= min && characterCount(text) <= max, message),
   );

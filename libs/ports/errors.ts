@@ -1,8 +1,9 @@
 /**
  * `refused` is final: asking again would get the same answer.
- * `unreachable` covers everything that may pass later, so unsent work stays queued.
+ * `unreachable` means that no answer came, so unsent work stays queued.
+ * `failed` is a server error or a bug. The work is kept, but the app is not offline.
  */
-type Failure = 'refused' | 'unreachable';
+type Failure = 'refused' | 'unreachable' | 'failed';
 
 export class ServiceError extends Error {
   readonly failure: Failure;
@@ -22,6 +23,13 @@ export const refused = (reason: string, cause?: unknown) =>
 
 export const unreachable = (reason = 'network', cause?: unknown) =>
   new ServiceError('unreachable', reason, cause);
+
+export const failed = (reason: string, cause?: unknown) =>
+  new ServiceError('failed', reason, cause);
+
+export function isUnreachable(error: unknown) {
+  return error instanceof ServiceError && error.failure === 'unreachable';
+}
 
 export function isRefusal(error: unknown): error is ServiceError {
   return error instanceof ServiceError && error.failure === 'refused';

@@ -3,9 +3,10 @@ import { error } from 'firebase-functions/logger';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { deleteAccount } from '../../../libs/domain/account/deletion';
 import { HOUR_MS, MINUTE_MS } from '../../../libs/domain/localDate';
+import { getServerTime } from '../../../libs/domain/serverTime';
 import { refused } from '../../../libs/ports/errors';
 import type { ServerContext } from '../core/context';
-import { handle, type Feature } from '../core/feature';
+import { handle, handleWithoutMember, type Feature } from '../core/feature';
 import { purge } from './purge';
 
 const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
@@ -16,6 +17,7 @@ export function accountFeature(context: ServerContext, features: Feature[]): Fea
   const { db, now } = context;
   return {
     handlers: [
+      handleWithoutMember(getServerTime, async () => now()),
       // This one commit ends the account: nothing can be written or called without the users document.
       handle(deleteAccount, async (_input, { uid, signedInAt }) => {
         if (now() - signedInAt > RECENT_SIGN_IN_MS) {

@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { withEntry, type ActivityEntry } from '../../../libs/domain/community/activity';
 import {
   encouragementId,
@@ -12,7 +12,11 @@ import type { CommunityAdapters } from './adapters';
 import { postIn } from './posts';
 
 /** Null once this sharing of the post has ended. Counting afresh leaves nothing to drift. */
-async function openCount(db: Firestore, transaction: Transaction, { postId, shareId }: PostKey) {
+async function openCount(
+  { db, now }: ServerContext,
+  transaction: Transaction,
+  { postId, shareId }: PostKey,
+) {
   const snapshot = await transaction.get(db.doc(`feedPosts/${postId}`));
   const post = postIn(snapshot);
   if (post?.shareId !== shareId) {
@@ -23,9 +27,11 @@ async function openCount(db: Firestore, transaction: Transaction, { postId, shar
   return {
     post,
     save(change = 0) {
-      if (count + change !== post.encourageCount) {
-        transaction.update(snapshot.ref, { encourageCount: count + change });
-      }
+      // Also when the count is unchanged: a phone waits for a later `countedAt` to know that its tap was seen.
+      transaction.update(snapshot.ref, {
+        encourageCount: count + change,
+        countedAt: Timestamp.fromMillis(Math.max(now(), (post.countedAt ?? 0) + 1)),
+      });
     },
   };
 }
@@ -38,13 +44,14 @@ const refOf = (db: Firestore, { shareId, userId }: Encouragement) =>
  * back. Only the run that first adds the entry sends a notification.
  */
 export async function settleEncouragement(
-  { db, push }: ServerContext & CommunityAdapters,
+  context: ServerContext & CommunityAdapters,
   encouragement: Encouragement,
 ) {
+  const { db, push } = context;
   const { userId: actorId, createdAt } = encouragement;
   const ref = refOf(db, encouragement);
   const news = await db.runTransaction(async transaction => {
-    const count = await openCount(db, transaction, encouragement);
+    const count = await openCount(context, transaction, encouragement);
     if (!count) {
       return null;
     }
@@ -90,9 +97,10 @@ export async function settleEncouragement(
 }
 
 /** Deletes an encouragement and lowers its post's count in one commit. */
-export function eraseEncouragement(db: Firestore, encouragement: Encouragement) {
+export function eraseEncouragement(context: ServerContext, encouragement: Encouragement) {
+  const { db } = context;
   return db.runTransaction(async transaction => {
-    const count = await openCount(db, transaction, encouragement);
+    const count = await openCount(context, transaction, encouragement);
     const { ref, exists } = await transaction.get(refOf(db, encouragement));
     count?.save(exists ? -1 : 0);
     transaction.delete(ref);

@@ -45,7 +45,7 @@ export async function eraseMember(context: ServerContext, uid: string) {
     ),
   );
   await inTurn<Encouragement>(naming('encouragements', 'userId'), given =>
-    eraseEncouragement(db, given),
+    eraseEncouragement(context, given),
   );
 
   await db.doc(`activity/${uid}`).delete();

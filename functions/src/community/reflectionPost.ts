@@ -48,14 +48,15 @@ export function syncReflectionPost(
     createdAt: Timestamp.fromMillis(now()),
   };
   // Merging keeps an operator's `takenDown` mark through every edit, unsharing and sharing again.
-  const merge = (fields: object) =>
-    transaction.set(ref, { ...fields, userId: uid }, { merge: true });
+  const merge = (changes: object) =>
+    transaction.set(ref, { ...changes, userId: uid }, { merge: true });
 
   if (after.shared && !before?.shared) {
     merge(sharing);
   } else if (after.shared && after.text !== before?.text) {
     merge({ text: after.text });
   } else if (!after.shared && before?.shared) {
-    merge(Object.fromEntries(Object.keys(sharing).map(field => [field, FieldValue.delete()])));
+    const fields = [...Object.keys(sharing), 'countedAt'];
+    merge(Object.fromEntries(fields.map(field => [field, FieldValue.delete()])));
   }
 }

@@ -1,7 +1,9 @@
+import { error as logError } from 'firebase-functions/logger';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import * as v from 'valibot';
-import { refused, ServiceError, unreachable } from '../../../libs/ports/errors';
+import { toWellFormed } from '../../../libs/domain/text';
+import { failed, refused, ServiceError, unreachable } from '../../../libs/ports/errors';
 import type { ServerContext } from './context';
 import type { Handler } from './feature';
 import { readMember } from './members';
@@ -12,6 +14,11 @@ interface SignedIn {
   uid: string;
   token: { auth_time: number };
 }
+
+const parseWellFormed = (json: string): unknown =>
+  JSON.parse(json, (_key, value: unknown) =>
+    typeof value === 'string' ? toWellFormed(value) : value,
+  );
 
 /** The checks that every call passes, cheapest first: who, how much, how often, what. */
 export function createApi({ db }: ServerContext, handlers: Handler[]) {
@@ -35,17 +42,21 @@ export function createApi({ db }: ServerContext, handlers: Handler[]) {
     const route = routes.get(request.endpoint);
     if (!route) {
       // An app can be released ahead of its server; its work should wait, not be thrown away.
-      throw unreachable('unknownEndpoint');
+      throw failed('unknownEndpoint');
     }
-    if (Buffer.byteLength(JSON.stringify(request.input ?? null)) > route.endpoint.maxBytes) {
+    const json = JSON.stringify(request.input ?? null);
+    if (Buffer.byteLength(json) > route.endpoint.maxBytes) {
       throw refused('tooLarge');
     }
     await route.limiter.consume(auth.uid).catch(() => {
       throw unreachable('tooManyRequests');
     });
-    const input = v.safeParse(route.endpoint.input, request.input);
+    const input = v.safeParse(route.endpoint.input, parseWellFormed(json));
     if (!input.success) {
       throw refused('invalidInput');
+    }
+    if (!route.needsMember) {
+      return route.run(input.output);
     }
     // An ID token outlives a deleted account by up to an hour.
     const member = await readMember(db, auth.uid);
@@ -60,14 +71,18 @@ export function createApi({ db }: ServerContext, handlers: Handler[]) {
   };
 }
 
-/** Carries a ServiceError to the app. Anything else stays an opaque, logged `internal`. */
+const STATUS_CODES = {
+  refused: 'failed-precondition',
+  unreachable: 'unavailable',
+  failed: 'internal',
+} as const;
+
+/** Sends a ServiceError's kind and reason to the app. Any other error is logged, and its text stays here. */
 export function rethrowForClient(error: unknown): never {
-  if (error instanceof ServiceError) {
-    const { failure, reason, message } = error;
-    throw new HttpsError(failure === 'refused' ? 'failed-precondition' : 'unavailable', message, {
-      failure,
-      reason,
-    });
+  const isExpected = error instanceof ServiceError;
+  if (!isExpected) {
+    logError('An endpoint failed', error);
   }
-  throw error;
+  const { failure, reason, message } = isExpected ? error : failed('serverError');
+  throw new HttpsError(STATUS_CODES[failure], message, { failure, reason });
 }

@@ -13,16 +13,24 @@ export interface Caller {
   signedInAt: number;
 }
 
-export interface Handler {
-  endpoint: Endpoint<v.GenericSchema, unknown>;
-  run(input: unknown, caller: Caller): Promise<unknown>;
-}
+export type Handler = { endpoint: Endpoint<v.GenericSchema, unknown> } & (
+  | { needsMember: true; run(input: unknown, caller: Caller): Promise<unknown> }
+  | { needsMember: false; run(input: unknown): Promise<unknown> }
+);
 
 export function handle<Schema extends v.GenericSchema, Output>(
   endpoint: Endpoint<Schema, Output>,
   run: (input: v.InferOutput<Schema>, caller: Caller) => Promise<NoInfer<Output>>,
 ): Handler {
-  return { endpoint, run };
+  return { endpoint, needsMember: true, run };
+}
+
+/** For an endpoint that anyone signed in may call, even before onboarding. */
+export function handleWithoutMember<Schema extends v.GenericSchema, Output>(
+  endpoint: Endpoint<Schema, Output>,
+  run: (input: v.InferOutput<Schema>) => Promise<NoInfer<Output>>,
+): Handler {
+  return { endpoint, needsMember: false, run };
 }
 
 export interface StreakChange {

@@ -21,7 +21,9 @@ export function leaderboardFeature(context: ServerContext): Feature {
         ]);
         return { top, own };
       }),
-      handle(setListing, ({ listed }, { uid }) => chooseListing(context, uid, listed)),
+      handle(setListing, ({ listed, chosenAt }, { uid }) =>
+        chooseListing(context, uid, listed, chosenAt),
+      ),
     ],
 
     jobs: { turnOverLeaderboard: { everyMinutes: 5, run: () => turnOver(context) } },

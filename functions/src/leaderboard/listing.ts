@@ -1,7 +1,7 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import type { History } from '../../../libs/domain/history';
 import { scoresOf, type LeaderboardEntry } from '../../../libs/domain/leaderboard/scores';
-import { localDateAt, endOfDate } from '../../../libs/domain/localDate';
+import { localDateAt, endOfDate, MINUTE_MS } from '../../../libs/domain/localDate';
 import { isPremiumAt, type Member } from '../../../libs/domain/member';
 import { refused } from '../../../libs/ports/errors';
 import type { ServerContext } from '../core/context';
@@ -9,6 +9,8 @@ import { readMember } from '../core/members';
 import { readHistory } from '../streak/readHistory';
 
 const RESCORED_AT_ONCE = 50;
+/** A choice dated further ahead than this came from a wrong clock, and must not block later ones. */
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 /**
  * Writes or removes a member's entry. When it next needs a look is kept in a document apart,
@@ -49,18 +51,30 @@ export function relist(context: ServerContext, uid: string) {
 }
 
 /** The choice and the entry change in one commit, so opting out takes effect at the next read. */
-export function chooseListing(context: ServerContext, uid: string, publicOnLeaderboard: boolean) {
+export function chooseListing(
+  context: ServerContext,
+  uid: string,
+  publicOnLeaderboard: boolean,
+  chosenAt = context.now(),
+) {
   const { db, now } = context;
   return db.runTransaction(async transaction => {
     const member = await readMember(db, uid, transaction);
     if (!member) {
       throw refused('noAccount');
     }
+    const savedAt = member.chosenAt.publicOnLeaderboard;
+    if (savedAt !== undefined && savedAt > chosenAt && savedAt <= now() + CLOCK_TOLERANCE_MS) {
+      return;
+    }
     if (publicOnLeaderboard && !isPremiumAt(member, now())) {
       throw refused('premiumRequired');
     }
     const history = await readHistory(db, uid, transaction);
-    transaction.update(db.doc(`users/${uid}`), { publicOnLeaderboard });
+    transaction.update(db.doc(`users/${uid}`), {
+      publicOnLeaderboard,
+      'chosenAt.publicOnLeaderboard': chosenAt,
+    });
     writeListing(context, transaction, uid, { ...member, publicOnLeaderboard }, history);
   });
 }

@@ -6,6 +6,7 @@ import type { PrayerLog } from '../../../libs/domain/prayerLog';
 import type { ServerContext } from '../core/context';
 import { deleteAll } from '../core/documents';
 import { handle, type Feature } from '../core/feature';
+import { applyMissedLogs } from './missedLogs';
 import { settleDay } from './settleDay';
 
 /** `listeners` are the features that hear of each change to a streak. */
@@ -14,6 +15,7 @@ export function streakFeature(context: ServerContext, listeners: Feature[]): Fea
   return {
     handlers: [
       handle(openDay, async (_input, { uid, member }) => {
+        await applyMissedLogs(context, listeners, uid);
         const serverTime = now();
         if (isPremiumAt(member, serverTime)) {
           await settleDay(

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { collection, instant, parseRecord, type RecordOf } from '../collection';
 import { localDateSchema } from '../localDate';
-import { characterCount } from '../text';
+import { characterCount, toWellFormed } from '../text';
 
 export const MAX_CHARACTERS = 5_000;
 export const FREE_REFLECTIONS = 30;
@@ -27,6 +27,7 @@ export type Reflection = RecordOf<typeof reflections>;
 
 export const reflectionTextSchema = v.pipe(
   v.string(),
+  v.transform(toWellFormed),
   v.trim(),
   v.minLength(1, 'journal.invalid.empty'),
   v.check(text => characterCount(text) <= MAX_CHARACTERS, 'journal.invalid.tooLong'),

@@ -9,6 +9,9 @@ export const getStandings = endpoint<{ top: BoardRow[]; own: OwnRank }>()(
   v.object({ board: v.picklist(BOARDS) }),
 );
 
-export const setListing = endpoint()('setListing', v.object({ listed: v.boolean() }), {
-  ordered: true,
-});
+/** Joins or leaves the leaderboard, unless a later choice is saved. `chosenAt` defaults to now. */
+export const setListing = endpoint()(
+  'setListing',
+  v.object({ listed: v.boolean(), chosenAt: v.optional(v.number()) }),
+  { ordered: true },
+);

@@ -1,0 +1,45 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { logOn, MARKS } from '../../../libs/domain/history';
+import { addDays, type LocalDate } from '../../../libs/domain/localDate';
+import type { ServerContext } from '../core/context';
+import type { Feature } from '../core/feature';
+import { readHistory } from './readHistory';
+import { settleDay } from './settleDay';
+
+// The usual cause is the latest log's trigger still being on its way, so the first page is small.
+const FIRST_PAGE_SIZE = 2;
+const PAGE_GROWTH = 4;
+
+/** The dates of prayed logs that the history lacks, oldest first. With none, this reads no log. */
+async function findMissedDates(db: Firestore, uid: string) {
+  const prayed = db
+    .collection('prayerLogs')
+    .where('userId', '==', uid)
+    .where('kind', '==', 'prayed')
+    .orderBy('localDate', 'desc');
+  const [history, total] = await Promise.all([readHistory(db, uid), prayed.count().get()]);
+  const shortfall = total.data().count - (history.days.split(MARKS.prayed).length - 1);
+
+  const dates: LocalDate[] = [];
+  let older = prayed;
+  for (let size = FIRST_PAGE_SIZE; dates.length < shortfall; size *= PAGE_GROWTH) {
+    const page = (await older.limit(size).get()).docs.map(log => log.data().localDate);
+    dates.push(...page.filter(date => logOn(history, date) !== 'prayed'));
+    if (page.length < size) {
+      break;
+    }
+    older = prayed.startAfter(page.at(-1));
+  }
+  return { history, dates: dates.reverse() };
+}
+
+/** Does the work of each `onPrayerLog` trigger that has not run. */
+export async function applyMissedLogs(context: ServerContext, features: Feature[], uid: string) {
+  const { history, dates } = await findMissedDates(context.db, uid);
+  const blank = new Set(dates.filter(date => !logOn(history, date)));
+  // The update for the last of several days in a row takes in the days between its ends.
+  const isInsideRun = (date: LocalDate) => [-1, 0, 1].every(n => blank.has(addDays(date, n)));
+  for (const date of dates.filter(missed => !isInsideRun(missed))) {
+    await settleDay(context, features, uid, date);
+  }
+}
