@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { NotConfigured } from './src/screens/NotConfigured/NotConfigured';
+import { NotConfigured } from './src/screens/account/launch/NotConfigured';
 import { readConfiguration } from './src/services/configuration';
 import { releaseServices } from './src/services/release';
 

@@ -1,16 +1,16 @@
 import { Provider } from 'react-redux';
+import { route } from '../../libs/core/route';
 import { SessionContext, useAppSelector } from '../../libs/core/store';
 import { useAccount } from '../../libs/core/useAccount';
 import { selectMembership } from '../../libs/redux/practice/member';
-import { ArrivingScreen } from '../screens/Launch/ArrivingScreen';
-import { LaunchScreen } from '../screens/Launch/LaunchScreen';
-import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { ArrivingScreen } from '../screens/account/launch/ArrivingScreen';
+import { LaunchScreen } from '../screens/account/launch/LaunchScreen';
+import { OnboardingScreen } from '../screens/account/onboarding/OnboardingScreen';
+import { signedOutRoutes } from '../screens/account/routes';
 import { MemberTabs } from './MemberTabs';
 import { Navigator } from './Navigator';
 import { Notices } from './Notices';
-import { route } from './route';
 import { modalRoutes } from './routes';
-import { entranceRoutes } from './routes/entrance';
 
 const ROUTES_BY_MEMBERSHIP = {
   unknown: { Arriving: route(ArrivingScreen) },
@@ -35,7 +35,7 @@ export function AccountGate() {
     return <LaunchScreen />;
   }
   if (session === 'signedOut') {
-    return <Navigator routes={entranceRoutes} />;
+    return <Navigator routes={signedOutRoutes} />;
   }
   return (
     <SessionContext key={session.account.uid} value={session}>

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { route } from './route';
+import { route } from '../../libs/core/route';
 import { pushedRoutes } from './routes';
 import { RouteStack } from './RouteStack';
 import { TabBar } from './TabBar';

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTheme } from '../../libs/common/theme';
-import type { Routes } from './route';
+import type { Routes } from '../../libs/core/route';
 import { RouteStack } from './RouteStack';
 
 export function Navigator({ routes }: { routes: Routes }) {

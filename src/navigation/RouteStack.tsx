@@ -4,8 +4,8 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../libs/common/theme';
 import { IconButton } from '../../libs/components';
+import type { Routes } from '../../libs/core/route';
 import { CrashBoundary } from './CrashBoundary';
-import type { Routes } from './route';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,11 +1,11 @@
 import type { FunctionComponent } from 'react';
 import type { IconName } from '../../libs/components';
 import type { en } from '../../libs/localization/en';
-import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
-import { CommunityScreen } from '../screens/Community/CommunityScreen';
-import { ExploreScreen } from '../screens/Explore/ExploreScreen';
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
-import { TodayScreen } from '../screens/Today/TodayScreen';
+import { CalendarScreen } from '../screens/tabs/CalendarScreen';
+import { CommunityScreen } from '../screens/tabs/CommunityScreen';
+import { ExploreScreen } from '../screens/tabs/ExploreScreen';
+import { SettingsScreen } from '../screens/tabs/SettingsScreen';
+import { TodayScreen } from '../screens/tabs/TodayScreen';
 
 interface Tab {
   name: keyof typeof en.common.tabs;

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '../../common/metrics';
+import { addMonths, formatDate, type Month } from '../../domain/localDate';
+import { AppText } from '../AppText/AppText';
+import { IconButton } from '../Button/IconButton';
+import { Icon } from '../Icon/Icon';
+import { Row } from '../Layout/Layout';
+import { ChoiceSheet } from '../Sheet/ChoiceSheet';
+import { Touchable } from '../Touchable/Touchable';
+
+interface Props {
+  month: Month;
+  first: Month;
+  last: Month;
+  onChange(month: Month): void;
+}
+
+const yearOf = (month: Month) => Number(month.slice(0, 4));
+
+/** Arrows for the months, and a list of years so that a long history is two taps away. */
+export function MonthPicker({ month, first, last, onChange }: Props) {
+  const { t } = useTranslation();
+  const [choosingYear, setChoosingYear] = useState(false);
+  const name = formatDate(month, 'MMMM YYYY');
+  const years = Array.from(
+    { length: yearOf(last) - yearOf(first) + 1 },
+    (_, back) => yearOf(last) - back,
+  );
+  return (
+    <Row gap="xs" style={styles.picker}>
+      <IconButton
+        tinted
+        icon="chevron-left"
+        label={t('calendar.previousMonth')}
+        disabled={month <= first}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <Touchable
+        label={t('calendar.chooseYear', { month: name })}
+        onPress={() => setChoosingYear(true)}
+        style={styles.name}
+      >
+        <AppText variant="heading" centered>
+          {name}
+        </AppText>
+        <Icon name="menu-down" tone="muted" />
+      </Touchable>
+      <IconButton
+        tinted
+        icon="chevron-right"
+        label={t('calendar.nextMonth')}
+        disabled={month >= last}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
+      {choosingYear && (
+        <ChoiceSheet
+          title={t('calendar.year')}
+          options={years.map(year => ({ value: year, label: String(year) }))}
+          value={yearOf(month)}
+          onChoose={year => onChange(addMonths(month, 12 * (year - yearOf(month))))}
+          onClose={() => setChoosingYear(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { paddingHorizontal: space.md },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../domain/localDate';
+import { zoneCity, type ZoneOffer } from '../../domain/travel';
+import { AppText } from '../AppText/AppText';
+import { Button } from '../Button/Button';
+import { Row } from '../Layout/Layout';
+
+interface Props {
+  offer: ZoneOffer;
+  onSwitch(): void;
+  onKeep(): void;
+}
+
+export function ZoneQuestion({ offer, onSwitch, onKeep }: Props) {
+  const { t } = useTranslation();
+  const cities = { from: zoneCity(offer.from), to: zoneCity(offer.to) };
+  return (
+    <>
+      <AppText tone="muted">
+        {offer.skips
+          ? t('today.zone.skips', { ...cities, day: formatDate(offer.skips, 'dddd') })
+          : t('today.zone.body', cities)}
+      </AppText>
+      <Row wrap>
+        <Button
+          compact
+          kind={offer.skips ? 'secondary' : 'primary'}
+          label={offer.skips ? t('today.zone.switchAnyway') : t('today.zone.switch', cities)}
+          onPress={onSwitch}
+        />
+        <Button compact kind="quiet" label={t('today.zone.keep', cities)} onPress={onKeep} />
+      </Row>
+    </>
+  );
+}

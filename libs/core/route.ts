@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+import type { TextKey } from '../localization';
+
+interface RouteOptions {
+  /** The header's title. A screen without one has no header. */
+  title?: TextKey;
+  /** Rises over the tab bar, instead of being pushed inside the current tab. */
+  modal?: boolean;
+}
+
+export interface Route<Params> extends RouteOptions {
+  component: ComponentType;
+  /** Carries the parameters' type; never set. */
+  params?: [Params];
+}
+
+/** A screen's parameters are read from its own `StaticScreenProps`. */
+export function route<Params = undefined>(
+  component: ComponentType<{ route: { params: Params } }>,
+  options: RouteOptions = {},
+): Route<Params> {
+  return { component: component as ComponentType, ...options };
+}
+
+export type Routes = Record<string, Route<unknown>>;
+
+export type ParamsOf<Table> = {
+  [Name in keyof Table]: Table[Name] extends Route<infer Params> ? Params : never;
+};

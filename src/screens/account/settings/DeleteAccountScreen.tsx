@@ -1,0 +1,93 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import {
+  AppText,
+  Button,
+  Card,
+  ConfirmSheet,
+  FormField,
+  InlineError,
+  ListRow,
+  RowGroup,
+  Screen,
+} from '../../../../libs/components';
+import { useAppDispatch, useSession } from '../../../../libs/core/store';
+import { useAttempt } from '../../../../libs/core/useAttempt';
+import { signInSchema } from '../../../../libs/domain/credentials';
+import { deleteOwnAccount } from '../../../../libs/redux/account/deletion';
+
+const CONSEQUENCES = [
+  { name: 'records', icon: 'notebook-remove', hue: 'coral' },
+  { name: 'groups', icon: 'account-group', hue: 'violet' },
+  { name: 'subscription', icon: 'storefront-outline', hue: 'amber' },
+] as const;
+
+const passwordSchema = v.pick(signInSchema, ['password']);
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const hasPassword = useSession().account.provider === 'password';
+  const [confirming, setConfirming] = useState(false);
+  const { control, handleSubmit, getValues } = useForm({
+    resolver: hasPassword ? standardSchemaResolver(passwordSchema) : undefined,
+    defaultValues: { password: '' },
+  });
+  const deletion = useAttempt(() => dispatch(deleteOwnAccount(getValues('password'))), {
+    wrongCredentials: hasPassword
+      ? 'settings.deletion.wrongPassword'
+      : 'settings.deletion.wrongAppleId',
+  });
+  return (
+    <Screen>
+      <RowGroup footnote={t('settings.deletion.exportFirst')}>
+        {CONSEQUENCES.map(({ name, ...badge }) => (
+          <ListRow
+            key={name}
+            {...badge}
+            title={t(`settings.deletion.${name}.title`)}
+            description={t(`settings.deletion.${name}.body`)}
+          />
+        ))}
+      </RowGroup>
+      <Card>
+        {hasPassword ? (
+          <FormField
+            control={control}
+            name="password"
+            label={t('account.password')}
+            hint={t('settings.deletion.passwordHint')}
+            secureTextEntry
+            autoComplete="current-password"
+            autoCapitalize="none"
+          />
+        ) : (
+          <AppText tone="muted">{t('settings.deletion.appleHint')}</AppText>
+        )}
+        <InlineError message={deletion.error} />
+        <Button
+          kind="danger"
+          label={t('settings.deletion.action')}
+          onPress={handleSubmit(() => setConfirming(true))}
+          busy={deletion.busy}
+        />
+      </Card>
+      {confirming && (
+        <ConfirmSheet
+          destructive
+          title={t('settings.deletion.question')}
+          body={t('settings.deletion.warning')}
+          confirmLabel={t('settings.deletion.confirm')}
+          // The sheet closes at once, so that a wrong password is shown beside its field.
+          onConfirm={() => {
+            deletion.run();
+          }}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { radius, space } from '../../../../libs/common/metrics';
+import { withOpacity } from '../../../../libs/common/palette';
+import { themedStyles } from '../../../../libs/common/theme';
+import {
+  AppText,
+  Button,
+  Column,
+  Flame,
+  InlineError,
+  LegalLinks,
+  Screen,
+} from '../../../../libs/components';
+import { useServices } from '../../../../libs/core/services';
+import { useAttempt } from '../../../../libs/core/useAttempt';
+import { RememberedEmails } from './RememberedEmails';
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { auth, apple } = useServices();
+  const appleSignIn = useAttempt(auth.signInWithApple);
+  return (
+    <Screen wash>
+      <Column gap="sm" centered style={styles.introduction}>
+        <View style={styles.halo}>
+          <View style={styles.halo}>
+            <Flame size={88} />
+          </View>
+        </View>
+        <AppText variant="hero" role="heading">
+          {t('common.appName')}
+        </AppText>
+        <AppText variant="heading" centered>
+          {t('account.welcome.tagline')}
+        </AppText>
+        <AppText centered>{t('account.welcome.body')}</AppText>
+      </Column>
+      <Column gap="md">
+        <RememberedEmails />
+        <InlineError message={appleSignIn.error} />
+        <Button label={t('account.signUp')} onPress={() => navigation.navigate('SignUp')} />
+        {apple.isSupported && (
+          <Button
+            kind="monochrome"
+            icon="apple"
+            label={t('account.welcome.apple')}
+            onPress={appleSignIn.run}
+            busy={appleSignIn.busy}
+          />
+        )}
+        <Button
+          kind="secondary"
+          label={t('account.signIn')}
+          onPress={() => navigation.navigate('SignIn', { email: '' })}
+        />
+        <LegalLinks />
+      </Column>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  introduction: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.lg },
+  halo: {
+    padding: space.xl,
+    borderRadius: radius.round,
+    backgroundColor: withOpacity(colors.card, 0.5),
+  },
+}));

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, ChoiceSheet, ListRow, TextField } from '../../../../libs/components';
+import { useServices } from '../../../../libs/core/services';
+import { useClockTime } from '../../../../libs/core/useClockTime';
+import { zoneCity } from '../../../../libs/domain/travel';
+import { searchZones } from './searchZones';
+
+interface Props {
+  value: string;
+  onChange(timeZone: string): void;
+}
+
+function TimeZoneSheet({ value, onChange, onClose }: Props & { onClose(): void }) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const clockTime = useClockTime();
+  const [query, setQuery] = useState('');
+  const zones = query.trim() ? searchZones(query) : [...new Set([value, clock.timeZone()])];
+  const options = zones.map(zone => ({
+    value: zone,
+    label: zoneCity(zone),
+    description: `${clockTime(clock.now(), zone)} · ${zone}`,
+  }));
+  return (
+    <ChoiceSheet
+      tall
+      title={t('account.timeZone.title')}
+      options={options}
+      value={value}
+      onChoose={onChange}
+      onClose={onClose}
+    >
+      <TextField
+        label={t('account.timeZone.search')}
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+        maxLength={60}
+      />
+      {zones.length === 0 && <AppText tone="muted">{t('account.timeZone.none')}</AppText>}
+    </ChoiceSheet>
+  );
+}
+
+export function TimeZoneRow(props: Props) {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="clock-outline"
+        hue="blue"
+        title={t('account.timeZone.title')}
+        description={zoneCity(props.value)}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && <TimeZoneSheet {...props} onClose={() => setChoosing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../../libs/components';
+import type { ActivityEntry } from '../../../../libs/domain/community/activity';
+import { PersonRow } from '../people/PersonRow';
+import { RequestButtons } from '../people/RequestButtons';
+import { useAgo } from '../useAgo';
+
+export function ActivityRow({
+  entry: { kind, actorId, actorName, createdAt },
+}: {
+  entry: ActivityEntry;
+}) {
+  const { t } = useTranslation();
+  const agoOf = useAgo();
+  const description = `${t(`community.activity.kinds.${kind}`)} · ${agoOf(createdAt)}`;
+  if (kind === 'takedown') {
+    return (
+      <ListRow
+        icon="shield-alert"
+        hue="amber"
+        title={t('community.activity.takedownTitle')}
+        description={description}
+      />
+    );
+  }
+  const person = { uid: actorId, displayName: actorName };
+  return (
+    <PersonRow person={person} description={description}>
+      {kind === 'request' && <RequestButtons person={person} />}
+    </PersonRow>
+  );
+}

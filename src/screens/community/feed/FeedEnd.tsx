@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Icon, Loadable, Row } from '../../../../libs/components';
+import { useLive } from '../../../../libs/core/useLive';
+import type { FeedCursor } from '../../../../libs/domain/community/feed';
+import { loadOlderPosts } from '../../../../libs/redux/community/feed';
+import { loadOnce } from '../../../../libs/redux/liveQuery';
+
+/** Reads the next page for as long as it is in view. */
+export function OlderPosts({ after }: { after: FeedCursor }) {
+  const live = useLive(useMemo(() => loadOnce(loadOlderPosts(after)), [after]));
+  return <Loadable state={live} saved={false} />;
+}
+
+export function CaughtUp() {
+  const { t } = useTranslation();
+  return (
+    <Row centered>
+      <Icon name="check-circle-outline" tone="muted" />
+      <AppText variant="label" tone="muted">
+        {t('community.feed.end')}
+      </AppText>
+    </Row>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Avatar,
+  Card,
+  Column,
+  Flame,
+  IconButton,
+  Row,
+  SkeletonCard,
+  Touchable,
+} from '../../../../libs/components';
+import { useAppSelector, useSession } from '../../../../libs/core/store';
+import type { Post, PostKey } from '../../../../libs/domain/community/post';
+import { selectPost } from '../../../../libs/redux/community/posts';
+import { useAgo } from '../useAgo';
+import { EncourageButton } from './EncourageButton';
+import { SharedText } from './SharedText';
+import { useLivePost } from './useLivePost';
+
+interface Props extends PostKey {
+  lookedAt: boolean;
+  /** Read ahead, so that its card is recycled straight into a post rather than through a skeleton. */
+  next: PostKey | undefined;
+  onReport(post: Post): void;
+}
+
+const PostBody = memo(({ post, onReport }: Pick<Props, 'onReport'> & { post: Post }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { uid } = useSession().account;
+  const agoOf = useAgo();
+  const { userId, authorName: name, type, text, streak } = post;
+  const meta = t(`community.post.meta.${type}`, { ago: agoOf(post.createdAt, type === 'prayed') });
+  return (
+    <Card role="article" aria-label={t(`community.post.label.${type}`, { name })}>
+      <Row>
+        <Touchable
+          label={`${name}, ${meta}`}
+          onPress={() => navigate('Profile', { uid: userId, displayName: name })}
+          style={styles.author}
+        >
+          <Row gap="md">
+            <Avatar name={name} />
+            <Column fill style={styles.byline}>
+              <AppText variant="row">{name}</AppText>
+              <AppText variant="caption" tone="muted">
+                {meta}
+              </AppText>
+            </Column>
+          </Row>
+        </Touchable>
+        {type === 'reflection' && userId !== uid && (
+          <IconButton
+            icon="flag-outline"
+            tone="muted"
+            label={t('community.report.postSpoken', { name })}
+            onPress={() => onReport(post)}
+          />
+        )}
+      </Row>
+      {text !== null && <SharedText shareId={post.shareId} text={text} />}
+      <Row wrap style={styles.foot}>
+        {streak !== null && (
+          <Row gap="xs" style={styles.streak}>
+            <Flame size={26} />
+            <AppText variant="row">{t('community.post.streak', { count: streak })}</AppText>
+          </Row>
+        )}
+        <EncourageButton post={post} />
+      </Row>
+    </Card>
+  );
+});
+
+export const PostCard = memo(({ lookedAt, next, onReport, ...key }: Props) => {
+  const post = useAppSelector(state => selectPost(state, key.shareId));
+  useLivePost(key, lookedAt);
+  useLivePost(next, false);
+  return post ? <PostBody post={post} onReport={onReport} /> : <SkeletonCard lines={4} />;
+});
+
+const styles = StyleSheet.create({
+  author: { flex: 1 },
+  // Keeps a right-to-left name beside its avatar.
+  byline: { alignItems: 'flex-start' },
+  foot: { justifyContent: 'flex-end' },
+  streak: { flexGrow: 1, flexShrink: 1 },
+});

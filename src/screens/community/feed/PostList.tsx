@@ -1,0 +1,69 @@
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../../libs/common/metrics';
+import { Column, LiveList, Screen, type LoadState } from '../../../../libs/components';
+import type { Post, PostKey } from '../../../../libs/domain/community/post';
+import { ReportSheet } from '../ReportSheet';
+import { PostCard } from './PostCard';
+
+const A_LOOK = { minimumViewTime: 1_000, itemVisiblePercentThreshold: 1 };
+/** How far beyond the screen cards are drawn, in points. */
+const DRAW_AHEAD = 120;
+
+interface Props extends PropsWithChildren {
+  posts: PostKey[];
+  live: LoadState;
+  /** Mounted only once the reader nears it. */
+  footer: ReactNode;
+}
+
+/** A page of posts under its children. */
+export function PostList({ posts, live, footer, children }: Props) {
+  const [reported, setReported] = useState<Post | null>(null);
+  const [rowsLookedAt, setRowsLookedAt] = useState<(number | null)[]>([]);
+  // The list holds its first visible row still. As a row, the header is not pushed away by a new post.
+  const rows = useMemo(() => ['header' as const, ...posts, 'footer' as const], [posts]);
+  const ends = { header: children, footer };
+  return (
+    <Screen fixed>
+      <LiveList
+        live={live}
+        data={rows}
+        keyExtractor={row => (typeof row === 'string' ? row : row.shareId)}
+        getItemType={row => (typeof row === 'string' ? row : 'post')}
+        renderItem={({ item: row, index }) => (
+          <Column gap="lg" style={styles.row}>
+            {typeof row === 'string' ? (
+              ends[row]
+            ) : (
+              <PostCard
+                postId={row.postId}
+                shareId={row.shareId}
+                // The header shifts each row by one.
+                next={posts[index]}
+                lookedAt={rowsLookedAt.includes(index)}
+                onReport={setReported}
+              />
+            )}
+          </Column>
+        )}
+        firstRows={2}
+        maintainVisibleContentPosition={{ disabled: false }}
+        drawDistance={DRAW_AHEAD}
+        viewabilityConfig={A_LOOK}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setRowsLookedAt(viewableItems.map(row => row.index))
+        }
+      />
+      {reported && (
+        <ReportSheet
+          person={{ uid: reported.userId, displayName: reported.authorName }}
+          postId={reported.postId}
+          onClose={() => setReported(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: space.lg } });

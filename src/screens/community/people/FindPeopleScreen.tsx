@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loadable, PromptCard, RowGroup, Screen, SearchField } from '../../../../libs/components';
+import { useAppSelector } from '../../../../libs/core/store';
+import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
+import { searchPrefixOf } from '../../../../libs/domain/community/nameSearch';
+import { PEOPLE_PAGE_SIZE } from '../../../../libs/domain/community/people';
+import { selectMember } from '../../../../libs/redux/practice/member';
+import { FollowButton } from './FollowButton';
+import { PersonRow } from './PersonRow';
+import { StepButton } from './StepSheet';
+import { usePeopleSearch } from './usePeopleSearch';
+
+/** The longest name, in UTF-16 units. */
+const MAX_TYPED = 60;
+
+function Results({ prefix }: { prefix: string }) {
+  const { t } = useTranslation();
+  const { blockedIds } = useAppSelector(selectMember);
+  const { live, people } = usePeopleSearch(prefix);
+  useAnnouncement(
+    live.status === 'ready' ? t('community.search.found', { count: people.length }) : null,
+  );
+  return (
+    <Loadable state={live} saved={people.length > 0}>
+      {people.length > 0 ? (
+        <RowGroup
+          footnote={people.length >= PEOPLE_PAGE_SIZE - 1 ? t('community.search.more') : undefined}
+        >
+          {people.map(person => (
+            <PersonRow key={person.uid} person={person}>
+              {blockedIds.includes(person.uid) ? (
+                <StepButton step="unblock" person={person} />
+              ) : (
+                <FollowButton compact person={person} />
+              )}
+            </PersonRow>
+          ))}
+        </RowGroup>
+      ) : (
+        <PromptCard
+          icon="account-question-outline"
+          title={t('community.search.noneTitle')}
+          body={t('community.search.noneBody')}
+        />
+      )}
+    </Loadable>
+  );
+}
+
+export function FindPeopleScreen() {
+  const { t } = useTranslation();
+  const { displayName } = useAppSelector(selectMember);
+  const [typed, setTyped] = useState('');
+  const prefix = searchPrefixOf(typed);
+  return (
+    <Screen>
+      <SearchField
+        label={t('community.search.label')}
+        placeholder={t('community.search.placeholder')}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={MAX_TYPED}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="search"
+        clearLabel={t('community.search.clear')}
+      />
+      {prefix ? (
+        <Results prefix={prefix} />
+      ) : (
+        <PromptCard
+          icon="account-search-outline"
+          title={t('community.search.startTitle')}
+          body={t('community.search.startBody', { name: displayName })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { AppText, Column, HeroCard, Icon, Row } from '../../../../libs/components';
+import type { Tradition } from '../../../../libs/domain/member';
+import { EMBLEMS } from './emblems';
+
+interface Props {
+  tradition: Tradition;
+  label?: string;
+  title: string;
+  summary: string;
+}
+
+export function TraditionHero({ tradition, label, title, summary }: Props) {
+  return (
+    <HeroCard>
+      <Row>
+        <Icon name={EMBLEMS[tradition].icon} size={28} tone="onAccent" />
+        {label ? (
+          <AppText variant="label" tone="onAccent">
+            {label}
+          </AppText>
+        ) : null}
+      </Row>
+      <Column gap="sm">
+        <AppText variant="title" tone="onAccent" role="heading">
+          {title}
+        </AppText>
+        <AppText tone="onAccent">{summary}</AppText>
+      </Column>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,10 @@
+import { route } from '../../../libs/core/route';
+import { GuideScreen } from './guides/GuideScreen';
+import { GuidesScreen } from './guides/GuidesScreen';
+import { TraditionScreen } from './guides/TraditionScreen';
+
+export const routes = {
+  Guides: route(GuidesScreen, { title: 'content.guides.title' }),
+  TraditionGuides: route(TraditionScreen, { title: 'content.guides.title' }),
+  Guide: route(GuideScreen, { title: 'content.guide.title' }),
+};

@@ -1,0 +1,82 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { AppText, Card, Column, Loadable, RowGroup, Screen } from '../../../libs/components';
+import { useAppSelector } from '../../../libs/core/store';
+import { useLive } from '../../../libs/core/useLive';
+import { lightsNear, peopleIn } from '../../../libs/domain/globe/lights';
+import {
+  selectLights,
+  selectLightsKnown,
+  selectOwnLight,
+  watchLights,
+} from '../../../libs/redux/globe/lights';
+import { selectSharedPosition } from '../../../libs/redux/globe/sharing';
+import { selectTimeZone } from '../../../libs/redux/practice/member';
+import { selectNow } from '../../../libs/redux/statusSlice';
+import type { RootState } from '../../../libs/redux/store';
+import { selectPlace } from '../../../libs/redux/times/place';
+import { positionOfZone } from './drawing/earth';
+import { Globe } from './drawing/Globe';
+import { GlobeSwitch } from './GlobeSwitch';
+
+const selectWhereabouts = (state: RootState) => selectPlace(state) ?? selectSharedPosition(state);
+
+const selectHome = (state: RootState) =>
+  selectWhereabouts(state) ?? positionOfZone(selectTimeZone(state), selectNow(state));
+
+export function GlobeScreen() {
+  const { t } = useTranslation();
+  const live = useLive(watchLights);
+  const known = useAppSelector(selectLightsKnown);
+  const lights = useAppSelector(selectLights);
+  const ownLight = useAppSelector(selectOwnLight);
+  const sharing = useAppSelector(selectSharedPosition) !== null;
+  const whereabouts = useAppSelector(selectWhereabouts);
+  const home = useAppSelector(selectHome, shallowEqual);
+
+  const count = peopleIn(lights);
+  const near = useMemo(
+    () => (whereabouts ? peopleIn(lightsNear(lights, whereabouts)) : 0),
+    [lights, whereabouts],
+  );
+  const othersNear = near - Number(ownLight !== null);
+
+  const figure = count > 0 ? t('globe.figure', { people: count }) : t('globe.emptyTitle');
+  const caption = count > 0 ? t('globe.prayed', { count }) : t('globe.emptyBody');
+  const aboutYou = [
+    sharing && t(ownLight ? 'globe.lit' : 'globe.unlit'),
+    othersNear > 0 && t('globe.near', { count: othersNear }),
+  ].filter(line => line !== false);
+  const summary = known ? [t('globe.summary', { count }), ...aboutYou].join(' ') : t('globe.title');
+
+  return (
+    <Screen live={live}>
+      <Globe lights={lights} home={home} ownLight={ownLight} summary={summary} />
+      <Loadable state={live} saved={known}>
+        <Card>
+          <Column accessible centered>
+            <AppText variant={count > 0 ? 'hero' : 'prompt'} testID="globe-total">
+              {figure}
+            </AppText>
+            <AppText tone="muted" centered>
+              {caption}
+            </AppText>
+          </Column>
+          {aboutYou.length > 0 && (
+            <Column accessible>
+              {aboutYou.map(line => (
+                <AppText key={line} variant="label" tone="accent" centered>
+                  {line}
+                </AppText>
+              ))}
+            </Column>
+          )}
+        </Card>
+      </Loadable>
+      <RowGroup footnote={t('globe.key')}>
+        <GlobeSwitch />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SwitchRow } from '../../../libs/components';
+import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
+import { joinGlobe, leaveGlobe, selectSharedPosition } from '../../../libs/redux/globe/sharing';
+import { selectPlace } from '../../../libs/redux/times/place';
+import { PlacePrompt } from '../shared/PlacePrompt';
+
+/** Switched on without a place, it asks for one, and joins the globe when that arrives. */
+export function GlobeSwitch() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const place = useAppSelector(selectPlace);
+  const sharing = useAppSelector(selectSharedPosition) !== null;
+  const [joining, setJoining] = useState(false);
+  const needsPlace = joining && !place;
+
+  useEffect(() => {
+    if (joining && place) {
+      dispatch(joinGlobe(place));
+      setJoining(false);
+    }
+  }, [dispatch, joining, place]);
+
+  function change(on: boolean) {
+    setJoining(on);
+    if (!on && sharing) {
+      dispatch(leaveGlobe());
+    }
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon="earth"
+        hue="night"
+        title={t('globe.switch.title')}
+        description={t(needsPlace ? 'globe.switch.placeFirst' : 'globe.switch.description')}
+        value={sharing || joining}
+        onChange={change}
+      />
+      {needsPlace && <PlacePrompt body={t('globe.switch.needsPlace')} />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { memo, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedProps,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import Svg, { Path, type PathProps } from 'react-native-svg';
+import { GLOBE_COLORS } from '../../../../libs/common/globeColors';
+import type { Light } from '../../../../libs/domain/globe/lights';
+import { tiersOf, type Tier } from './brightness';
+import { loadCoasts } from './earth';
+import { CENTER, dotsPath, landPath, RADIUS } from './frame';
+import { MOVING_LAYER, type GlobeView } from './Pin';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+function LivePath({ outline, ...paint }: PathProps & { outline: DerivedValue<string> }) {
+  const animated = useAnimatedProps(() => ({ d: outline.get() }));
+  return <AnimatedPath {...paint} animatedProps={animated} />;
+}
+
+function Lights({ camera, points, discs }: Tier & Pick<GlobeView, 'camera'>) {
+  const dots = useDerivedValue(() => dotsPath(points, camera.get()));
+  return discs.map(([width, color, opacity], index) => (
+    <LivePath
+      key={width}
+      testID={index === 0 ? 'globe-lights' : undefined}
+      outline={dots}
+      fill="none"
+      stroke={color}
+      strokeOpacity={opacity}
+      strokeWidth={width}
+      strokeLinecap="round"
+    />
+  ));
+}
+
+/** All that turns with the earth but its labels. */
+export const Surface = memo(({ camera, radius, lights }: GlobeView & { lights: Light[] }) => {
+  const [coasts] = useState(loadCoasts);
+  const land = useDerivedValue(() => landPath(coasts, camera.get()));
+  const tiers = useMemo(() => tiersOf(lights), [lights]);
+  const size = (2 * CENTER * radius) / RADIUS;
+  return (
+    <View style={MOVING_LAYER}>
+      <Svg width={size} height={size} viewBox={`0 0 ${2 * CENTER} ${2 * CENTER}`}>
+        <LivePath testID="globe-land" outline={land} fill={GLOBE_COLORS.land} />
+        {tiers.map((tier, index) => (
+          <Lights key={index} camera={camera} {...tier} />
+        ))}
+      </Svg>
+    </View>
+  );
+});

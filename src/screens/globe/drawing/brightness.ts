@@ -1,0 +1,63 @@
+import { GLOBE_COLORS } from '../../../../libs/common/globeColors';
+import type { Light } from '../../../../libs/domain/globe/lights';
+import { vectorOf } from '../../../../libs/domain/globe/sphere';
+import { toPoints } from './frame';
+
+const { glow, ember, core } = GLOBE_COLORS;
+
+/** One of the discs that make up a light, in the drawing's units. */
+type Disc = [width: number, color: string, opacity: number];
+
+const candle = (width: number): Disc[] => [
+  [width * 4.6, glow, 0.1],
+  [width * 3.2, glow, 0.16],
+  [width * 2.2, glow, 0.3],
+  [width * 1.5, glow, 0.85],
+  [width, core, 1],
+];
+const lamp = (width: number): Disc[] => [
+  [width * 2.8, glow, 0.22],
+  [width * 1.6, glow, 0.75],
+  [width, core, 1],
+];
+const beacon = (width: number): Disc[] => [[width * 5.5, glow, 0.11], ...lamp(width)];
+const spark = (width: number): Disc[] => [
+  [width * 2.2, glow, 0.35],
+  [width, ember, 1],
+];
+const speck = (width: number): Disc[] => [[width, ember, 0.7]];
+
+// The more lights, the smaller and plainer each is. Land stays in sight, and a frame's cost stays level.
+// Each tier takes the lights up to its share of them all, the most crowded first.
+const SKIES = [
+  { mostLights: 60, tiers: [{ share: 1, discs: candle(26) }] },
+  {
+    mostLights: 600,
+    tiers: [
+      { share: 0.15, discs: beacon(19) },
+      { share: 1, discs: spark(15) },
+    ],
+  },
+  {
+    mostLights: Infinity,
+    tiers: [
+      { share: 0.07, discs: beacon(19) },
+      { share: 0.33, discs: spark(14) },
+      { share: 1, discs: speck(10) },
+    ],
+  },
+];
+
+/** The lights in a few tiers of brightness, dimmest first. Each tier is drawn as one path. */
+export function tiersOf(lights: Light[]) {
+  const { tiers } = SKIES.find(sky => lights.length <= sky.mostLights)!;
+  const waiting = [...lights].sort((a, b) => b.count - a.count).map(vectorOf);
+  return tiers
+    .map(({ share, discs }, index) => {
+      const from = Math.ceil((tiers[index - 1]?.share ?? 0) * lights.length);
+      return { discs, points: toPoints(waiting.slice(from, Math.ceil(share * lights.length))) };
+    })
+    .reverse();
+}
+
+export type Tier = ReturnType<typeof tiersOf>[number];

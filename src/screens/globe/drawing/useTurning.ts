@@ -1,0 +1,80 @@
+import { useCallback, useEffect, useMemo } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  clamp,
+  Easing,
+  useDerivedValue,
+  useReducedMotion,
+  useSharedValue,
+  withDecay,
+  withTiming,
+} from 'react-native-reanimated';
+import { useOnScreen } from '../../../../libs/core/useOnScreen';
+import { DEGREE } from '../../../../libs/domain/globe/sphere';
+import type { Position } from '../../../../libs/domain/times/place';
+import { cameraOver } from './frame';
+
+const MOST_TILT = 80;
+/** Home sits a little off centre, towards its pole, as on the globes that people know. */
+const HOME_TILT = 0.65;
+const ARRIVAL_DEGREES = 40;
+const GLIDE = { duration: 1200, easing: Easing.out(Easing.cubic) };
+const DECELERATION = 0.9996;
+const RESTED_MS = 250;
+
+/**
+ * Which way the globe faces, and the ways to turn it. None of them renders React.
+ * Under reduced motion Reanimated ends each glide and coast at once.
+ */
+export function useTurning(home: Position, radius: number) {
+  const homeLat = home.lat * HOME_TILT;
+  const homeLon = home.lon;
+  const lat = useSharedValue(homeLat);
+  const lon = useSharedValue(homeLon + (useReducedMotion() ? 0 : ARRIVAL_DEGREES));
+  const movedAt = useSharedValue(0);
+  const camera = useDerivedValue(() => cameraOver(lat.get(), lon.get()));
+
+  const stop = useCallback(() => {
+    'worklet';
+    cancelAnimation(lat);
+    cancelAnimation(lon);
+  }, [lat, lon]);
+
+  const turnBy = (degrees: number) => lon.set(withTiming(lon.get() + degrees, GLIDE));
+
+  const turnHome = useCallback(() => {
+    const wholeTurns = Math.round((lon.get() - homeLon) / 360);
+    lat.set(withTiming(homeLat, GLIDE));
+    lon.set(withTiming(homeLon + 360 * wholeTurns, GLIDE));
+  }, [lat, lon, homeLat, homeLon]);
+
+  const onScreen = useOnScreen();
+  useEffect(() => (onScreen ? turnHome() : stop()), [onScreen, turnHome, stop]);
+
+  const drag = useMemo(() => {
+    const degreesPerPoint = 1 / (radius * DEGREE);
+    const coast = { deceleration: DECELERATION, velocityFactor: degreesPerPoint };
+    return (
+      Gesture.Pan()
+        // Scrolling and the back swipe wait for about ten points of travel, so this claims a touch first.
+        .minDistance(0)
+        .onBegin(stop)
+        .onChange(({ changeX, changeY }) => {
+          movedAt.set(Date.now());
+          lon.set(lon.get() - changeX * degreesPerPoint);
+          lat.set(clamp(lat.get() + changeY * degreesPerPoint, -MOST_TILT, MOST_TILT));
+        })
+        .onEnd(({ velocityX, velocityY }) => {
+          // The velocity may be that of the last movement, however long the finger has rested since.
+          if (Date.now() - movedAt.get() > RESTED_MS) {
+            return;
+          }
+          lon.set(withDecay({ ...coast, velocity: -velocityX }));
+          lat.set(withDecay({ ...coast, velocity: velocityY, clamp: [-MOST_TILT, MOST_TILT] }));
+        })
+    );
+  }, [lat, lon, movedAt, radius, stop]);
+
+  return { camera, drag, turnBy, turnHome };
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { radius, space, TOUCH_TARGET } from '../../../../libs/common/metrics';
+import { themedStyles, useTheme } from '../../../../libs/common/theme';
+import {
+  AppText,
+  Avatar,
+  Card,
+  Column,
+  Flame,
+  Icon,
+  IconButton,
+  ListRow,
+} from '../../../../libs/components';
+import type { GroupMate } from '../../../../libs/domain/groups/roster';
+
+interface Props {
+  mate: GroupMate;
+  own: boolean;
+  owner: boolean;
+  onRemove?(mate: GroupMate): void;
+}
+
+export function MateRow({ mate, own, owner, onRemove }: Props) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { uid, displayName, status, streak } = mate;
+  const prayed = status === 'prayedToday';
+  const showsStreak = status !== 'blocked';
+  const details = [
+    t(`groups.detail.${status}`),
+    own && t('groups.detail.you'),
+    owner && t('groups.detail.owner'),
+  ].filter(Boolean);
+  const spoken = [
+    displayName,
+    ...details,
+    showsStreak && t('groups.detail.streak', { count: streak }),
+  ];
+  return (
+    <Card tile style={styles.card}>
+      <Column fill>
+        <ListRow
+          leading={
+            <View>
+              <Avatar name={displayName} />
+              {prayed && (
+                <View style={styles.tick}>
+                  <Icon name="check-circle" size={18} tone="success" />
+                </View>
+              )}
+            </View>
+          }
+          title={displayName}
+          description={details.join(' · ')}
+          spokenLabel={spoken.filter(Boolean).join(', ')}
+          trailing={
+            showsStreak && (
+              <Column centered>
+                <Flame size={22} color={prayed ? undefined : colors.outline} />
+                <AppText variant="label">{t('groups.detail.streakFigure', { streak })}</AppText>
+              </Column>
+            )
+          }
+          onPress={() => navigate('Profile', { uid, displayName })}
+        />
+      </Column>
+      {own && owner && (
+        <View style={styles.end}>
+          <Icon name="crown-outline" size={24} tone="muted" />
+        </View>
+      )}
+      {onRemove && (
+        <View style={styles.end}>
+          <IconButton
+            icon="account-minus-outline"
+            tone="muted"
+            label={t('groups.remove.action', { name: displayName })}
+            onPress={() => onRemove(mate)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', marginTop: space.sm, padding: 0, gap: 0 },
+  tick: {
+    position: 'absolute',
+    end: -space.xs,
+    bottom: -space.xs,
+    padding: 1,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
+  end: { width: TOUCH_TARGET, alignItems: 'center', marginStart: -space.sm, marginEnd: space.xs },
+}));

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Column, Row } from '../../../../libs/components';
+import { MAX_CHARACTERS } from '../../../../libs/domain/journal/reflection';
+import { characterCount } from '../../../../libs/domain/text';
+
+export function Counter({ text }: { text: string }) {
+  const { t } = useTranslation();
+  const figures = { count: characterCount(text.trim()), max: MAX_CHARACTERS };
+  const excess = figures.count - MAX_CHARACTERS;
+  const tone = excess > 0 ? 'error' : 'muted';
+  return (
+    <Row>
+      <Column fill>
+        <AppText variant="caption" tone={tone}>
+          {excess > 0 ? t('journal.editor.over', { count: excess }) : t('journal.editor.kept')}
+        </AppText>
+      </Column>
+      <Column accessible role="group" aria-label={t('journal.editor.counterSpoken', figures)}>
+        <AppText variant="caption" tone={tone}>
+          {t('journal.editor.counter', figures)}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}

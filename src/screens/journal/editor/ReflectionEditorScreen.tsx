@@ -1,0 +1,19 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Screen } from '../../../../libs/components';
+import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
+import { selectDraft } from '../../../../libs/redux/journal/selectors';
+import { tidyDrafts } from '../../../../libs/redux/journal/writing';
+import { EditorForm } from './EditorForm';
+
+/** Every keystroke is kept in the draft, so leaving needs no question. */
+export function ReflectionEditorScreen({ route }: StaticScreenProps<{ draftId: string }>) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector(state => selectDraft(state, route.params.draftId));
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => dispatch(tidyDrafts())),
+    [navigation, dispatch],
+  );
+  return <Screen>{draft && <EditorForm key={draft.id} draft={draft} />}</Screen>;
+}

@@ -1,0 +1,17 @@
+import { useAppDispatch } from '../../../../libs/core/store';
+import { useAttempt } from '../../../../libs/core/useAttempt';
+import { attachPhoto } from '../../../../libs/redux/journal/photos';
+
+/** Puts the picture that `source` gives on a draft. */
+export function useAttachPhoto(draftId: string, source: () => Promise<string>, then?: () => void) {
+  const dispatch = useAppDispatch();
+  return useAttempt(
+    async () => {
+      await dispatch(attachPhoto(draftId, await source()));
+      then?.();
+    },
+    { notPicture: 'journal.photo.notPicture', noSpace: 'journal.photo.noSpace' },
+  );
+}
+
+export type PhotoAttempt = ReturnType<typeof useAttachPhoto>;

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { space } from '../../../../libs/common/metrics';
+import { useTheme } from '../../../../libs/common/theme';
+import { AppText, Button, Column, Icon } from '../../../../libs/components';
+import { useAppSelector } from '../../../../libs/core/store';
+import { selectOnline } from '../../../../libs/redux/statusSlice';
+import type { Photo } from './usePhoto';
+
+/** What stands in a photo's place until it shows. */
+export function PhotoPlaceholder({ photo }: { photo: Photo }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const online = useAppSelector(selectOnline);
+  if (photo.loaded) {
+    return null;
+  }
+  if (!photo.failed) {
+    return (
+      <ActivityIndicator
+        aria-label={t('journal.photo.loading')}
+        color={colors.accent}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
+  return (
+    <Column gap="xs" centered style={styles.notice}>
+      <Icon name={online ? 'image-off-outline' : 'cloud-off-outline'} size={28} tone="muted" />
+      <AppText variant="caption" tone="muted" centered>
+        {t(online ? 'journal.photo.failed' : 'journal.photo.offline')}
+      </AppText>
+      {online && (
+        <Button
+          compact
+          kind="quiet"
+          label={t('common.tryAgain')}
+          spokenLabel={t('journal.photo.reload')}
+          onPress={photo.retry}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexGrow: 1, justifyContent: 'center', padding: space.md },
+});

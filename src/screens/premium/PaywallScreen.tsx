@@ -1,0 +1,71 @@
+import { useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, LegalLinks, Loadable, PromptCard, Screen } from '../../../libs/components';
+import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
+import { useLive } from '../../../libs/core/useLive';
+import type { Benefit } from '../../../libs/domain/premium/benefits';
+import { reasonOf } from '../../../libs/ports/errors';
+import type { Plan } from '../../../libs/ports/premium';
+import { loadOnce } from '../../../libs/redux/liveQuery';
+import { notify } from '../../../libs/redux/noticesSlice';
+import { selectIsPremium } from '../../../libs/redux/practice/member';
+import { Benefits } from './Benefits';
+import { Checkout } from './Checkout';
+import { RestoreButton } from './RestoreButton';
+
+/** Prices come fresh from the store each time. None at all means that nothing can be bought here. */
+function usePlans() {
+  const [plans, setPlans] = useState<Plan[]>();
+  const [query] = useState(() =>
+    loadOnce((_dispatch, _getState, { services }) =>
+      services.billing
+        .getPlans()
+        .catch((error: unknown) =>
+          reasonOf(error) === 'purchasesUnavailable' ? [] : Promise.reject(error),
+        )
+        .then(setPlans),
+    ),
+  );
+  return { plans, live: useLive(query) };
+}
+
+// However Premium arrives (a purchase, a restore, a delayed confirmation), the member goes back to what they came for.
+function useLeaveOncePremium() {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isPremium = useAppSelector(selectIsPremium);
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (isPremium && focused) {
+      dispatch(notify({ text: 'premium.welcome', tone: 'success' }));
+      navigation.goBack();
+    }
+  }, [dispatch, navigation, isPremium, focused]);
+}
+
+export function PaywallScreen({ route }: StaticScreenProps<{ benefit: Benefit }>) {
+  const { t } = useTranslation();
+  const { plans, live } = usePlans();
+  useLeaveOncePremium();
+  return (
+    <Screen>
+      <Benefits lead={route.params.benefit} />
+      {plans?.length === 0 ? (
+        <PromptCard
+          icon="store-off-outline"
+          title={t('premium.unavailableTitle')}
+          body={t('premium.errors.purchasesUnavailable')}
+        />
+      ) : plans ? (
+        <Checkout plans={plans} />
+      ) : (
+        <Loadable state={live} saved={false} />
+      )}
+      <Column>
+        {plans?.length !== 0 && <RestoreButton />}
+        <LegalLinks />
+      </Column>
+    </Screen>
+  );
+}

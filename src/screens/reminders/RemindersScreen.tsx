@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '../../../libs/common/theme';
+import { Button, ListRow, RowGroup, Screen, SKY_BADGES, SwitchRow } from '../../../libs/components';
+import { useServices } from '../../../libs/core/services';
+import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
+import { useClockTime } from '../../../libs/core/useClockTime';
+import { PRAYERS } from '../../../libs/domain/times/calculation';
+import { selectPlace } from '../../../libs/redux/times/place';
+import { switchAlert, switchDailyReminder } from '../../../libs/redux/times/reminders';
+import { selectTimesToday } from '../../../libs/redux/times/schedule';
+import { changePrayerSettings, selectPrayerSettings } from '../../../libs/redux/times/settings';
+import { PlacePrompt } from '../shared/PlacePrompt';
+import { AccessBanner } from './AccessBanner';
+import { useTimeOfDay } from './useTimeOfDay';
+
+function DailyGroup() {
+  const { t } = useTranslation();
+  const { TimePicker } = useServices();
+  const { scheme } = useTheme();
+  const dispatch = useAppDispatch();
+  const timeOfDay = useTimeOfDay();
+  const { remindAt } = useAppSelector(selectPrayerSettings);
+  const label = t('times.reminders.time');
+  return (
+    <RowGroup footnote={t('times.reminders.dailyHint')}>
+      <SwitchRow
+        icon="candle"
+        title={t('times.reminders.daily')}
+        description={t('times.reminders.dailyDescription')}
+        value={remindAt !== null}
+        onChange={on => dispatch(switchDailyReminder(on))}
+      />
+      {remindAt && (
+        <ListRow
+          title={label}
+          trailing={
+            <TimePicker
+              label={label}
+              value={remindAt}
+              onChange={time => dispatch(changePrayerSettings({ remindAt: time }))}
+              scheme={scheme}
+              renderButton={open => (
+                <Button
+                  compact
+                  kind="secondary"
+                  label={timeOfDay(remindAt)}
+                  spokenLabel={`${label} ${timeOfDay(remindAt)}`}
+                  onPress={open}
+                />
+              )}
+            />
+          }
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+function AlertsGroup() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const clockTime = useClockTime();
+  const { alerts } = useAppSelector(selectPrayerSettings);
+  const place = useAppSelector(selectPlace);
+  const day = useAppSelector(selectTimesToday);
+  if (!place || !day) {
+    return <PlacePrompt body={t('times.reminders.alertsNeedPlace')} />;
+  }
+  return (
+    <RowGroup
+      title={t('times.reminders.alerts')}
+      footnote={t('times.reminders.alertsHint', { place: place.name })}
+    >
+      {PRAYERS.map(prayer => (
+        <SwitchRow
+          key={prayer}
+          {...SKY_BADGES[prayer]}
+          title={t(`times.prayers.${prayer}`)}
+          description={clockTime(day[prayer], day.timeZone)}
+          value={alerts.includes(prayer)}
+          onChange={on => dispatch(switchAlert(prayer, on))}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function RemindersScreen() {
+  return (
+    <Screen>
+      <AccessBanner />
+      <DailyGroup />
+      <AlertsGroup />
+    </Screen>
+  );
+}

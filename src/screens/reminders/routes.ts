@@ -1,0 +1,6 @@
+import { route } from '../../../libs/core/route';
+import { RemindersScreen } from './RemindersScreen';
+
+export const routes = {
+  Reminders: route(RemindersScreen, { title: 'times.reminders.title' }),
+};

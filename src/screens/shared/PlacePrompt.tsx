@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, InlineError, PromptCard } from '../../../libs/components';
+import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
+import { useAnnouncement } from '../../../libs/core/useAnnouncement';
+import { useAttempt } from '../../../libs/core/useAttempt';
+import { selectLocationObstacle } from '../../../libs/redux/times/accessSlice';
+import { enableLocation, selectIsLocating } from '../../../libs/redux/times/place';
+
+/** The button, under a line on whatever stands in its way. */
+export function EnableLocationButton() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const obstacle = useAppSelector(selectLocationObstacle);
+  const locating = useAppSelector(selectIsLocating);
+  const [asked, setAsked] = useState(false);
+  const enable = useAttempt(() => dispatch(enableLocation()).then(() => setAsked(true)));
+  // A phone that was never asked also says "denied".
+  const note =
+    obstacle && (asked || obstacle !== 'denied') ? t(`times.place.obstacles.${obstacle}`) : null;
+  useAnnouncement(asked ? note : null);
+  return (
+    <>
+      {note && (
+        <AppText variant="caption" tone="warning" centered>
+          {note}
+        </AppText>
+      )}
+      <InlineError message={enable.error} />
+      <Button
+        icon="crosshairs-gps"
+        label={t('times.place.enable')}
+        onPress={enable.run}
+        busy={enable.busy || locating}
+      />
+    </>
+  );
+}
+
+export function EnterCityButton() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Button
+      kind="secondary"
+      icon="magnify"
+      label={t('times.place.enterCity')}
+      onPress={() => navigate('CitySearch')}
+    />
+  );
+}
+
+/** Stands where something needs a place and there is none. `body` says what it is needed for. */
+export function PlacePrompt({ body }: { body: string }) {
+  const { t } = useTranslation();
+  return (
+    <PromptCard icon="map-marker-outline" title={t('times.place.promptTitle')} body={body}>
+      <EnableLocationButton />
+      <EnterCityButton />
+    </PromptCard>
+  );
+}

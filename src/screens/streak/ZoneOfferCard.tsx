@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Card, Row, TintedIcon, ZoneQuestion } from '../../../libs/components';
+import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
+import { zoneCity } from '../../../libs/domain/travel';
+import { selectZoneOffer } from '../../../libs/redux/practice/history';
+import { choose } from '../../../libs/redux/practice/member';
+import { zoneDeclined } from '../../../libs/redux/practice/practiceSlice';
+
+/** After travel. The profile's zone changes only when the member says so. */
+export function ZoneOfferCard() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const offer = useAppSelector(selectZoneOffer);
+  if (!offer) {
+    return null;
+  }
+  return (
+    <Card>
+      <Row gap="md">
+        <TintedIcon icon="airplane" />
+        <AppText variant="heading" role="heading">
+          {t('today.zone.title', { to: zoneCity(offer.to) })}
+        </AppText>
+      </Row>
+      <ZoneQuestion
+        offer={offer}
+        onSwitch={() => dispatch(choose({ timeZone: offer.to }))}
+        onKeep={() => dispatch(zoneDeclined(offer.to))}
+      />
+    </Card>
+  );
+}

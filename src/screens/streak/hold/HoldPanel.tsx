@@ -1,0 +1,50 @@
+import { useCallback, useDeferredValue, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { space } from '../../../../libs/common/metrics';
+import { AppText, Column } from '../../../../libs/components';
+import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
+import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
+import { selectPrayedToday, selectStreak } from '../../../../libs/redux/practice/history';
+import { markToday } from '../../../../libs/redux/practice/markToday';
+import type { RootState } from '../../../../libs/redux/store';
+import { HoldRing } from './HoldRing';
+
+function selectMood(state: RootState) {
+  if (selectPrayedToday(state)) {
+    return 'done';
+  }
+  const { current, total } = selectStreak(state);
+  if (total === 0) {
+    return 'first';
+  }
+  return current === 0 ? 'returning' : 'continuing';
+}
+
+/** The ring and its words. Its children are offered once the day is marked. */
+export function HoldPanel({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const mood = useAppSelector(selectMood);
+  const done = mood === 'done';
+  const settled = useDeferredValue(done);
+  useAnnouncement(settled ? t('today.hold.doneTitle') : null);
+  const { height } = useWindowDimensions();
+  const complete = useCallback(() => {
+    dispatch(markToday());
+  }, [dispatch]);
+  return (
+    <Column gap="lg" centered style={styles.panel}>
+      <HoldRing size={height < 700 ? 156 : 200} done={done} onComplete={complete} />
+      <Column gap="xs">
+        <AppText variant="prompt" centered>
+          {t(done ? 'today.hold.doneTitle' : 'today.hold.title')}
+        </AppText>
+        <AppText centered>{t(`today.hold.${mood}`)}</AppText>
+      </Column>
+      {settled && children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { padding: space.md } });

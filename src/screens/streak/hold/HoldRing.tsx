@@ -1,0 +1,94 @@
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useDerivedValue,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { radius, shadow } from '../../../../libs/common/metrics';
+import { useTheme } from '../../../../libs/common/theme';
+import { HOLD_DURATION_MS } from '../../../../libs/domain/prayerLog';
+import { RingFace } from './RingFace';
+
+/** A press with no finger or mouse behind it comes from a keyboard, a switch or a screen reader. */
+function isAssistive({ nativeEvent }: GestureResponderEvent) {
+  const event: object = nativeEvent;
+  return !('changedTouches' in event) && !('detail' in event && event.detail);
+}
+
+interface Props {
+  size: number;
+  done: boolean;
+  /** Also called when the day is already done. It must keep its identity, or a render in mid-hold would restart the gesture. */
+  onComplete(): void;
+}
+
+export function HoldRing({ size, done, onComplete }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const still = useReducedMotion();
+  const held = useSharedValue(0);
+  const lit = useSharedValue(Number(done));
+  useEffect(() => lit.set(Number(done)), [lit, done]);
+
+  const hold = useMemo(
+    () =>
+      Gesture.LongPress()
+        .minDuration(HOLD_DURATION_MS)
+        // A thumb drifts in a second and a half.
+        .maxDistance(60)
+        .onBegin(() => {
+          // The ring tells how long is left, so it fills under reduced motion too.
+          held.set(0);
+          held.set(
+            withTiming(1, {
+              duration: HOLD_DURATION_MS,
+              easing: Easing.linear,
+              reduceMotion: ReduceMotion.Never,
+            }),
+          );
+        })
+        .onStart(() => scheduleOnRN(onComplete))
+        .onFinalize(() => held.set(withTiming(0, { duration: 250 }))),
+    [held, onComplete],
+  );
+
+  const progress = useDerivedValue(() => Math.max(held.get(), lit.get()));
+  const pressing = useAnimatedStyle(() => ({
+    transform: [{ scale: still ? 1 : 1 - 0.04 * Math.min(1, held.get() * 10) }],
+  }));
+
+  return (
+    <GestureDetector gesture={hold}>
+      <Animated.View style={pressing}>
+        <Pressable
+          role="button"
+          aria-label={t(done ? 'today.hold.doneLabel' : 'today.hold.label')}
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={onComplete}
+          onAccessibilityTap={onComplete}
+          onPress={event => isAssistive(event) && onComplete()}
+          style={[styles.disc, { width: size, height: size, backgroundColor: colors.card }]}
+        >
+          <RingFace size={size} progress={progress} />
+        </Pressable>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    borderRadius: radius.round,
+    boxShadow: shadow.raised,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,25 @@
+import { useState, type ComponentProps } from 'react';
+import { ChoiceSheet, ListRow } from '../../../../libs/components';
+
+type Props<Value extends string | null> = Omit<
+  ComponentProps<typeof ChoiceSheet<Value>>,
+  'onClose'
+> &
+  Pick<ComponentProps<typeof ListRow>, 'icon' | 'hue'>;
+
+/** A row that names the present choice, and opens a sheet of the others. */
+export function ChoiceRow<Value extends string | null>({ icon, hue, ...sheet }: Props<Value>) {
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        hue={hue}
+        title={sheet.title}
+        description={sheet.options.find(option => option.value === sheet.value)?.label}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && <ChoiceSheet {...sheet} onClose={() => setChoosing(false)} />}
+    </>
+  );
+}

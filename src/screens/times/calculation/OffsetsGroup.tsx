@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { Button, IconButton, ListRow, Row, RowGroup } from '../../../../libs/components';
+import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
+import { useClockTime } from '../../../../libs/core/useClockTime';
+import {
+  LARGEST_OFFSET_MINUTES,
+  NO_OFFSETS,
+  PRAYERS,
+  type Prayer,
+} from '../../../../libs/domain/times/calculation';
+import { selectTimesToday } from '../../../../libs/redux/times/schedule';
+import { changePrayerSettings, selectPrayerSettings } from '../../../../libs/redux/times/settings';
+
+function OffsetRow({ prayer }: { prayer: Prayer }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const clockTime = useClockTime();
+  const { offsets } = useAppSelector(selectPrayerSettings);
+  const day = useAppSelector(selectTimesToday);
+  const name = t(`times.prayers.${prayer}`);
+  const offset = offsets[prayer];
+  const spell = (minutes: number) =>
+    t('times.calculation.offsets.minutes', {
+      minutes: `${minutes < 0 ? '−' : '+'}${Math.abs(minutes)}`,
+    });
+
+  function moveTo(minutes: number) {
+    dispatch(changePrayerSettings({ offsets: { [prayer]: minutes } }));
+    AccessibilityInfo.announceForAccessibility(spell(minutes));
+  }
+
+  const details = [day && clockTime(day[prayer], day.timeZone), offset && spell(offset)];
+  return (
+    <ListRow
+      title={name}
+      description={details.filter(Boolean).join(' · ')}
+      trailing={
+        <Row>
+          <IconButton
+            tinted
+            icon="minus"
+            label={t('times.calculation.offsets.earlier', { prayer: name })}
+            disabled={offset <= -LARGEST_OFFSET_MINUTES}
+            onPress={() => moveTo(offset - 1)}
+          />
+          <IconButton
+            tinted
+            icon="plus"
+            label={t('times.calculation.offsets.later', { prayer: name })}
+            disabled={offset >= LARGEST_OFFSET_MINUTES}
+            onPress={() => moveTo(offset + 1)}
+          />
+        </Row>
+      }
+    />
+  );
+}
+
+export function OffsetsGroup() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { offsets } = useAppSelector(selectPrayerSettings);
+  return (
+    <>
+      <RowGroup
+        title={t('times.calculation.offsets.title')}
+        footnote={t('times.calculation.offsets.hint')}
+      >
+        {PRAYERS.map(prayer => (
+          <OffsetRow key={prayer} prayer={prayer} />
+        ))}
+      </RowGroup>
+      {PRAYERS.some(prayer => offsets[prayer] !== 0) && (
+        <Button
+          kind="quiet"
+          label={t('times.calculation.offsets.reset')}
+          onPress={() => dispatch(changePrayerSettings({ offsets: NO_OFFSETS }))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText, ListRow } from '../../../../libs/components';
+import { useAppSelector } from '../../../../libs/core/store';
+import type { Place } from '../../../../libs/domain/times/place';
+import { selectPlaceSource } from '../../../../libs/redux/times/place';
+
+const ICONS = {
+  chosen: 'map-marker',
+  fromPhone: 'crosshairs-gps',
+  lastKnown: 'crosshairs-question',
+} as const;
+
+/** The place and where it came from. Unless `fixed`, it leads to changing it. */
+export function PlaceRow({ place, fixed }: { place: Place; fixed?: boolean }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const source = useAppSelector(selectPlaceSource);
+  const row = { icon: ICONS[source], title: place.name, description: t(`times.place.${source}`) };
+  return fixed ? (
+    <ListRow {...row} hue="blue" />
+  ) : (
+    <ListRow
+      {...row}
+      hue="blue"
+      spokenLabel={t('times.place.spoken', { place: row.title, source: row.description })}
+      onPress={() => navigate('Location')}
+      trailing={
+        <AppText variant="label" tone="accent">
+          {t('times.place.change')}
+        </AppText>
+      }
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect, useReducer } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  HeroCard,
+  HeroFigure,
+  Row,
+  SKY_BADGES,
+  type IconName,
+} from '../../../../libs/components';
+import { useServices } from '../../../../libs/core/services';
+import { useOnScreen } from '../../../../libs/core/useOnScreen';
+import { formatDate, type LocalDate } from '../../../../libs/domain/localDate';
+import { useHijriDate } from './useHijriDate';
+import { useNextPrayer } from './useNextPrayer';
+
+const twoDigits = (number: number) => String(Math.floor(number) % 60).padStart(2, '0');
+
+/** The only part of the screen that is drawn again each second. */
+function Countdown({ to, icon, label }: { to: number; icon: IconName; label: string }) {
+  const { clock } = useServices();
+  const onScreen = useOnScreen();
+  const [ticks, tick] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    if (onScreen) {
+      // Waking on the second keeps a drifting timer from skipping one.
+      const timer = setTimeout(tick, 1000 - (clock.now() % 1000));
+      return () => clearTimeout(timer);
+    }
+  }, [clock, onScreen, ticks]);
+  const seconds = Math.max(0, Math.ceil((to - clock.now()) / 1000));
+  const figure = `${Math.floor(seconds / 3600)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`;
+  return <HeroFigure icon={icon} label={label} figure={figure} />;
+}
+
+export function CountdownHero({ date }: { date: LocalDate }) {
+  const next = useNextPrayer();
+  const hijriDate = useHijriDate();
+  return (
+    <HeroCard>
+      {next && <Countdown to={next.at} icon={SKY_BADGES[next.prayer].icon} label={next.words} />}
+      <Row wrap style={styles.dates}>
+        <AppText variant="caption" tone="onAccent">
+          {formatDate(date, 'dddd D MMMM')}
+        </AppText>
+        <AppText variant="label" tone="onAccent">
+          {hijriDate(date)}
+        </AppText>
+      </Row>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({ dates: { justifyContent: 'space-between', rowGap: 0 } });

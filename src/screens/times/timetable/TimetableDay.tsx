@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { space } from '../../../../libs/common/metrics';
+import { themedStyles, useTheme } from '../../../../libs/common/theme';
+import { AppText, Card, Column, Row } from '../../../../libs/components';
+import { useClockTime } from '../../../../libs/core/useClockTime';
+import { formatDate } from '../../../../libs/domain/localDate';
+import type { DayTimes } from '../../../../libs/domain/prayerTimes';
+import { useHijriDate } from '../prayerTimes/useHijriDate';
+
+const COLUMNS = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
+/** The screen's width, in font sizes, from which six times fit side by side. */
+const SIX_ABREAST_EMS = 25;
+
+export function TimetableDay({ day, isToday }: { day: DayTimes; isToday: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const clockTime = useClockTime();
+  const hijriDate = useHijriDate();
+  const { width, fontScale } = useWindowDimensions();
+  const fits = width >= useTheme().font('label').fontSize * fontScale * SIX_ABREAST_EMS;
+  const [strong, quiet] = isToday
+    ? (['onAccent', 'onAccent'] as const)
+    : (['text', 'muted'] as const);
+  const heading = [
+    formatDate(day.date, 'ddd D'),
+    isToday && t('times.timetable.today'),
+    day.estimated && t('times.estimate.label'),
+  ];
+  return (
+    <Card tile accessible style={[styles.day, isToday && styles.today]}>
+      <Row wrap style={styles.dates}>
+        <AppText variant="row" tone={strong}>
+          {heading.filter(Boolean).join(' · ')}
+        </AppText>
+        <AppText variant="caption" tone={quiet}>
+          {hijriDate(day.date)}
+        </AppText>
+      </Row>
+      <Row wrap style={styles.times}>
+        {COLUMNS.map(column => {
+          const [time, halfOfDay] = clockTime(day[column], day.timeZone).split(' ');
+          return (
+            <Column key={column} centered style={fits ? styles.sixth : styles.third}>
+              <AppText variant="tiny" tone={quiet}>
+                {t(`times.prayers.${column}`)}
+              </AppText>
+              <AppText variant="label" tone={column === 'sunrise' ? quiet : strong}>
+                {time}
+              </AppText>
+              {halfOfDay && (
+                <AppText variant="tiny" tone={quiet}>
+                  {halfOfDay}
+                </AppText>
+              )}
+            </Column>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  day: { marginBottom: space.sm, paddingHorizontal: space.sm, paddingVertical: space.md },
+  today: { backgroundColor: colors.accent },
+  dates: { justifyContent: 'space-between', rowGap: 0, paddingHorizontal: space.sm },
+  times: { columnGap: 0 },
+  sixth: { flex: 1 },
+  third: { width: '33%' },
+}));
