@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { radius, space } from '../../common/metrics';
 import { WHITE, withOpacity } from '../../common/palette';
 import { themedStyles } from '../../common/theme';
+import { formatLabeled } from '../../localization/formats';
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Column, Row } from '../Layout/Layout';
@@ -28,7 +29,7 @@ interface FigureProps {
 export function HeroFigure({ icon, label, figure }: FigureProps) {
   const styles = useStyles();
   return (
-    <Row gap="lg" accessible role="group" aria-label={`${label}: ${figure}`}>
+    <Row gap="lg" accessible role="group" aria-label={formatLabeled(label, figure)}>
       <View style={styles.iconTile}>
         {typeof icon === 'string' ? <Icon name={icon} size={30} tone="onAccent" /> : icon}
       </View>

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../common/metrics';
-import { addMonths, formatDate, type Month } from '../../domain/localDate';
+import { addMonths, type Month } from '../../domain/localDate';
+import { formatDate } from '../../localization/formats';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
 import { Icon } from '../Icon/Icon';
@@ -23,7 +24,7 @@ const yearOf = (month: Month) => Number(month.slice(0, 4));
 export function MonthPicker({ month, first, last, onChange }: Props) {
   const { t } = useTranslation();
   const [choosingYear, setChoosingYear] = useState(false);
-  const name = formatDate(month, 'MMMM YYYY');
+  const name = formatDate(month, 'monthYear');
   const years = Array.from(
     { length: yearOf(last) - yearOf(first) + 1 },
     (_, back) => yearOf(last) - back,
@@ -57,7 +58,7 @@ export function MonthPicker({ month, first, last, onChange }: Props) {
       {choosingYear && (
         <ChoiceSheet
           title={t('calendar.year')}
-          options={years.map(year => ({ value: year, label: String(year) }))}
+          options={years.map(year => ({ value: year, label: formatDate(`${year}-01`, 'year') }))}
           value={yearOf(month)}
           onChoose={year => onChange(addMonths(month, 12 * (year - yearOf(month))))}
           onClose={() => setChoosingYear(false)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../common/metrics';
 import type { BadgeHue, Tone } from '../../common/palette';
+import { formatList } from '../../localization/formats';
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconBadge } from '../Icon/IconBadge';
@@ -54,7 +55,7 @@ export function ListRow({
   }
   return (
     <Touchable
-      label={spokenLabel ?? (description ? `${title}, ${description}` : title)}
+      label={spokenLabel ?? formatList([title, description], 'comma')}
       onPress={() => onPress()}
     >
       {content}

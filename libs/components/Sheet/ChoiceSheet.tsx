@@ -1,5 +1,6 @@
 import { radius, space } from '../../common/metrics';
 import { themedStyles } from '../../common/theme';
+import { formatList } from '../../localization/formats';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { Column } from '../Layout/Layout';
@@ -32,7 +33,7 @@ export function ChoiceSheet<Value extends string | number | null>({
               key={String(option.value)}
               role="radio"
               aria-checked={chosen}
-              label={description ? `${label}, ${description}` : label}
+              label={formatList([label, description], 'comma')}
               style={[styles.choice, chosen && styles.chosen]}
               onPress={() => {
                 sheet.onClose();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../domain/localDate';
 import { zoneCity, type ZoneOffer } from '../../domain/travel';
+import { formatDate } from '../../localization/formats';
 import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import { Row } from '../Layout/Layout';
@@ -18,7 +18,7 @@ export function ZoneQuestion({ offer, onSwitch, onKeep }: Props) {
     <>
       <AppText tone="muted">
         {offer.skips
-          ? t('today.zone.skips', { ...cities, day: formatDate(offer.skips, 'dddd') })
+          ? t('today.zone.skips', { ...cities, day: formatDate(offer.skips, 'weekday') })
           : t('today.zone.body', cities)}
       </AppText>
       <Row wrap>

@@ -4,6 +4,7 @@ import common from './common.json';
 import community from './community.json';
 import content from './content.json';
 import errors from './errors.json';
+import formats from './formats.json';
 import globe from './globe.json';
 import groups from './groups.json';
 import journal from './journal.json';
@@ -21,6 +22,7 @@ export const en = {
   community,
   content,
   errors,
+  formats,
   globe,
   groups,
   journal,

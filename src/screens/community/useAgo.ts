@@ -1,12 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../libs/core/store';
-import {
-  DAY_MS,
-  formatDate,
-  HOUR_MS,
-  localDateAt,
-  MINUTE_MS,
-} from '../../../libs/domain/localDate';
+import { DAY_MS, HOUR_MS, localDateAt, MINUTE_MS } from '../../../libs/domain/localDate';
+import { formatDate } from '../../../libs/localization/formats';
 import { selectTimeZone } from '../../../libs/redux/practice/member';
 import { selectNow } from '../../../libs/redux/statusSlice';
 
@@ -18,7 +13,7 @@ export function useAgo() {
   return (instant: number, toTheHour = false) => {
     const age = now - instant;
     if (age >= 7 * DAY_MS) {
-      return formatDate(localDateAt(instant, timeZone), 'D MMMM YYYY');
+      return formatDate(localDateAt(instant, timeZone), 'dayMonthYear');
     }
     if (age >= DAY_MS) {
       return t('community.ago.days', { count: Math.floor(age / DAY_MS) });

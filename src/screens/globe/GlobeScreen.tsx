@@ -5,6 +5,7 @@ import { AppText, Card, Column, Loadable, RowGroup, Screen } from '../../../libs
 import { useAppSelector } from '../../../libs/core/store';
 import { useLive } from '../../../libs/core/useLive';
 import { lightsNear, peopleIn } from '../../../libs/domain/globe/lights';
+import { formatList, formatNumber } from '../../../libs/localization/formats';
 import {
   selectLights,
   selectLightsKnown,
@@ -42,13 +43,15 @@ export function GlobeScreen() {
   );
   const othersNear = near - Number(ownLight !== null);
 
-  const figure = count > 0 ? t('globe.figure', { people: count }) : t('globe.emptyTitle');
+  const figure = count > 0 ? formatNumber(count) : t('globe.emptyTitle');
   const caption = count > 0 ? t('globe.prayed', { count }) : t('globe.emptyBody');
   const aboutYou = [
     sharing && t(ownLight ? 'globe.lit' : 'globe.unlit'),
     othersNear > 0 && t('globe.near', { count: othersNear }),
   ].filter(line => line !== false);
-  const summary = known ? [t('globe.summary', { count }), ...aboutYou].join(' ') : t('globe.title');
+  const summary = known
+    ? formatList([t('globe.summary', { count }), ...aboutYou], 'space')
+    : t('globe.title');
 
   return (
     <Screen live={live}>

@@ -12,7 +12,8 @@ import {
 } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { isNewReflection, type Draft } from '../../../libs/domain/journal/draft';
-import { formatDate, type LocalDate } from '../../../libs/domain/localDate';
+import type { LocalDate } from '../../../libs/domain/localDate';
+import { formatDate } from '../../../libs/localization/formats';
 import { draftsDiscarded } from '../../../libs/redux/journal/draftsSlice';
 import { selectDrafts } from '../../../libs/redux/journal/selectors';
 import { useOpenEditor } from './editor/useOpenEditor';
@@ -33,7 +34,7 @@ function DraftCard({ draft, dated }: { draft: Draft; dated: boolean }) {
           </AppText>
           {dated && (
             <AppText variant="caption" tone="muted">
-              {formatDate(draft.localDate, 'D MMMM YYYY')}
+              {formatDate(draft.localDate, 'dayMonthYear')}
             </AppText>
           )}
         </Column>

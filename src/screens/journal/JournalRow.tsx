@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
+import { formatList } from '../../../libs/localization/formats';
 import { selectDrafts, selectSummary } from '../../../libs/redux/journal/selectors';
 
 export function JournalRow() {
@@ -19,7 +20,7 @@ export function JournalRow() {
         icon="notebook-outline"
         hue="amber"
         title={t('journal.title')}
-        description={contents.filter(Boolean).join(' · ')}
+        description={formatList(contents, 'dot')}
         onPress={() => navigate('Journal')}
       />
     </RowGroup>

@@ -6,6 +6,7 @@ import { Column, Flame, Touchable } from '../../../libs/components';
 import { useAppSelector, useSession } from '../../../libs/core/store';
 import type { RankedRow } from '../../../libs/domain/leaderboard/ranking';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
+import { formatList } from '../../../libs/localization/formats';
 import { selectMember } from '../../../libs/redux/practice/member';
 import { PlaceRow } from './PlaceRow';
 
@@ -20,14 +21,11 @@ export function ListedMember({ board, row }: { board: Board; row: RankedRow }) {
   // A blocked person keeps their place, so that ranks still add up, but not their name.
   const blocked = useAppSelector(state => selectMember(state).blockedIds.includes(uid));
   const title = blocked ? t('leaderboard.blocked') : displayName;
-  const details = [
-    t(`leaderboard.${board}.score`, { count: score }),
-    ...(own ? [t('leaderboard.you')] : []),
-  ];
+  const details = [t(`leaderboard.${board}.score`, { count: score }), own && t('leaderboard.you')];
   const flameSize = score > 0 && FLAME_SIZES[rank];
   return (
     <Touchable
-      label={[t('leaderboard.rankSpoken', { rank }), title, ...details].join(', ')}
+      label={formatList([t('leaderboard.rankSpoken', { rank }), title, ...details], 'comma')}
       onPress={() => navigate('Profile', { uid, displayName })}
       style={styles.item}
     >
@@ -35,7 +33,7 @@ export function ListedMember({ board, row }: { board: Board; row: RankedRow }) {
         rank={rank}
         name={blocked ? '–' : displayName}
         title={title}
-        detail={details.join(' · ')}
+        detail={formatList(details, 'dot')}
         emphasis={own ? 'outlined' : undefined}
         trailing={
           flameSize ? (

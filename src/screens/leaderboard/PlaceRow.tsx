@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { radius, shadow, space } from '../../../libs/common/metrics';
 import { themedStyles } from '../../../libs/common/theme';
 import { AppText, Avatar, Column, Row } from '../../../libs/components';
+import { formatNumber } from '../../../libs/localization/formats';
 
 interface Props {
   rank: number | null;
@@ -16,14 +16,13 @@ interface Props {
 }
 
 export function PlaceRow({ rank, name, title, detail, emphasis, trailing }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const filled = emphasis === 'filled';
   const tone = filled ? 'onAccent' : 'text';
   return (
     <Row gap="md" style={[styles.row, emphasis && styles[emphasis]]}>
       <AppText variant="heading" tone={tone} centered style={styles.rank}>
-        {rank === null ? '–' : t('leaderboard.rank', { rank })}
+        {rank === null ? '–' : formatNumber(rank)}
       </AppText>
       <Column style={styles.ring}>
         <Avatar name={name} />

@@ -14,6 +14,7 @@ import {
 import { useAppDispatch } from '../../../libs/core/store';
 import { useAttempt } from '../../../libs/core/useAttempt';
 import type { PlanId } from '../../../libs/domain/premium/subscription';
+import { formatList } from '../../../libs/localization/formats';
 import type { Plan } from '../../../libs/ports/premium';
 import { subscribe } from '../../../libs/redux/premium/purchases';
 import { PURCHASE_ERRORS } from './purchaseErrors';
@@ -37,7 +38,7 @@ export function Checkout({ plans }: { plans: Plan[] }) {
             key={plan.id}
             role="radio"
             aria-checked={plan === chosen}
-            label={`${t(`premium.plans.${plan.id}`)}, ${priceOf(plan)}`}
+            label={formatList([t(`premium.plans.${plan.id}`), priceOf(plan)], 'comma')}
             onPress={() => setChosenId(plan.id)}
             style={[styles.plan, plan === chosen && styles.chosen]}
           >

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Column, ListRow, RowGroup } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
-import { monthOf, wallClockAt } from '../../../libs/domain/localDate';
+import { localDateAt, monthOf } from '../../../libs/domain/localDate';
 import { isGraceSpent } from '../../../libs/domain/premium/grace';
 import type { Subscription } from '../../../libs/domain/premium/subscription';
+import { formatDate } from '../../../libs/localization/formats';
 import { selectHistory } from '../../../libs/redux/practice/history';
 import { selectIsPremium, selectMember, selectToday } from '../../../libs/redux/practice/member';
 import { checkOutdated, selectSubscription } from '../../../libs/redux/premium/premiumSlice';
@@ -52,7 +53,7 @@ export function PremiumGroup() {
                 : t('premium.name')
             }
             description={t(`premium.settings.${standingOf(subscription?.status, isPremium)}`, {
-              date: wallClockAt(premiumUntil, timeZone).format('D MMMM YYYY'),
+              date: formatDate(localDateAt(premiumUntil, timeZone), 'dayMonthYear'),
             })}
           />
         )}

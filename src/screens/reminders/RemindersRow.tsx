@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../libs/components';
+import { useServices } from '../../../libs/core/services';
 import { useAppSelector } from '../../../libs/core/store';
+import { formatList, formatTimeOfDay } from '../../../libs/localization/formats';
 import { selectPlace } from '../../../libs/redux/times/place';
 import { selectReminderObstacle } from '../../../libs/redux/times/reminders';
 import { selectPrayerSettings } from '../../../libs/redux/times/settings';
-import { useTimeOfDay } from './useTimeOfDay';
 
 function useReminderSummary() {
   const { t } = useTranslation();
-  const timeOfDay = useTimeOfDay();
+  const uses24Hours = useServices().clock.uses24Hours();
   const { remindAt, alerts } = useAppSelector(selectPrayerSettings);
   const place = useAppSelector(selectPlace);
   const lacking = useAppSelector(selectReminderObstacle);
@@ -17,10 +18,10 @@ function useReminderSummary() {
     return t('times.reminders.blocked.title');
   }
   const parts = [
-    remindAt && t('times.reminders.dailyAt', { time: timeOfDay(remindAt) }),
+    remindAt && t('times.reminders.dailyAt', { time: formatTimeOfDay(remindAt, uses24Hours) }),
     place && alerts.length > 0 && t('times.reminders.alertCount', { count: alerts.length }),
   ];
-  return parts.filter(Boolean).join(', ') || t('times.reminders.off');
+  return formatList(parts, 'comma') || t('times.reminders.off');
 }
 
 export function RemindersRow() {

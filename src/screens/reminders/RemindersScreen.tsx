@@ -3,22 +3,22 @@ import { useTheme } from '../../../libs/common/theme';
 import { Button, ListRow, RowGroup, Screen, SKY_BADGES, SwitchRow } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
-import { useClockTime } from '../../../libs/core/useClockTime';
+import { useFormatTime } from '../../../libs/core/useFormatTime';
 import { PRAYERS } from '../../../libs/domain/times/calculation';
+import { formatList, formatTimeOfDay } from '../../../libs/localization/formats';
 import { selectPlace } from '../../../libs/redux/times/place';
 import { switchAlert, switchDailyReminder } from '../../../libs/redux/times/reminders';
 import { selectTimesToday } from '../../../libs/redux/times/schedule';
 import { changePrayerSettings, selectPrayerSettings } from '../../../libs/redux/times/settings';
 import { PlacePrompt } from '../shared/PlacePrompt';
 import { AccessBanner } from './AccessBanner';
-import { useTimeOfDay } from './useTimeOfDay';
 
 function DailyGroup() {
   const { t } = useTranslation();
-  const { TimePicker } = useServices();
+  const { clock, TimePicker } = useServices();
   const { scheme } = useTheme();
   const dispatch = useAppDispatch();
-  const timeOfDay = useTimeOfDay();
+  const timeOfDay = (time: string) => formatTimeOfDay(time, clock.uses24Hours());
   const { remindAt } = useAppSelector(selectPrayerSettings);
   const label = t('times.reminders.time');
   return (
@@ -44,7 +44,7 @@ function DailyGroup() {
                   compact
                   kind="secondary"
                   label={timeOfDay(remindAt)}
-                  spokenLabel={`${label} ${timeOfDay(remindAt)}`}
+                  spokenLabel={formatList([label, timeOfDay(remindAt)], 'space')}
                   onPress={open}
                 />
               )}
@@ -59,7 +59,7 @@ function DailyGroup() {
 function AlertsGroup() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const clockTime = useClockTime();
+  const formatTime = useFormatTime();
   const { alerts } = useAppSelector(selectPrayerSettings);
   const place = useAppSelector(selectPlace);
   const day = useAppSelector(selectTimesToday);
@@ -76,7 +76,7 @@ function AlertsGroup() {
           key={prayer}
           {...SKY_BADGES[prayer]}
           title={t(`times.prayers.${prayer}`)}
-          description={clockTime(day[prayer], day.timeZone)}
+          description={formatTime(day[prayer], day.timeZone)}
           value={alerts.includes(prayer)}
           onChange={on => dispatch(switchAlert(prayer, on))}
         />

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../libs/core/store';
 import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
 import { dayStatus } from '../../../libs/domain/history';
-import { formatDate, type LocalDate } from '../../../libs/domain/localDate';
+import type { LocalDate } from '../../../libs/domain/localDate';
+import { formatDate } from '../../../libs/localization/formats';
 import { selectHistory } from '../../../libs/redux/practice/history';
 import { selectJoinedOn, selectToday } from '../../../libs/redux/practice/member';
 
@@ -15,7 +16,7 @@ export function useDescribeDay() {
   return (date: LocalDate) => {
     const status = dayStatus(history, date, { today, joinedOn });
     const spoken = t('calendar.day', {
-      date: formatDate(date, 'dddd D MMMM YYYY'),
+      date: formatDate(date, 'full'),
       status: t(`calendar.status.${status}`),
     });
     return { date, status, spoken };

@@ -6,7 +6,8 @@ import { themedStyles, useTheme } from '../../../libs/common/theme';
 import { AppText, Column, Flame, HeroCard, HeroFigure, Icon } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
-import { addDays, formatDate } from '../../../libs/domain/localDate';
+import { addDays } from '../../../libs/domain/localDate';
+import { formatDate } from '../../../libs/localization/formats';
 import { selectStreak } from '../../../libs/redux/practice/history';
 import { selectToday } from '../../../libs/redux/practice/member';
 import { useDescribeDay } from '../shared/useDescribeDay';
@@ -33,7 +34,7 @@ function LastSevenDays() {
             {status === 'missed' && <Icon name="minus" size={14} tone="onAccent" />}
           </View>
           <AppText variant="tiny" tone="onAccent" maxFontSizeMultiplier={1.3}>
-            {formatDate(date, 'ddd')}
+            {formatDate(date, 'shortWeekday')}
           </AppText>
         </Column>
       ))}

@@ -2,13 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Row, TintedIcon, type IconName } from '../../../libs/components';
 import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
+import { formatLabeled, formatNumber } from '../../../libs/localization/formats';
 import { selectStreak } from '../../../libs/redux/practice/history';
 
 function Total({ icon, label, days }: { icon: IconName; label: string; days: number }) {
-  const { t } = useTranslation();
-  const figure = t('today.figure', { days });
+  const figure = formatNumber(days);
   return (
-    <Card tile accessible role="group" aria-label={`${label}: ${figure}`} style={styles.tile}>
+    <Card
+      tile
+      accessible
+      role="group"
+      aria-label={formatLabeled(label, figure)}
+      style={styles.tile}
+    >
       <Row>
         <TintedIcon icon={icon} />
         <AppText variant="prompt">{figure}</AppText>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Column } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
-import { formatDate, wallClockAt } from '../../../libs/domain/localDate';
+import { wallClockAt } from '../../../libs/domain/localDate';
+import { formatDate } from '../../../libs/localization/formats';
 import { selectToday } from '../../../libs/redux/practice/member';
 import { selectNow, selectPhoneTimeZone } from '../../../libs/redux/statusSlice';
 
@@ -18,7 +19,7 @@ export function Greeting() {
   const hour = wallClockAt(useAppSelector(selectNow), useAppSelector(selectPhoneTimeZone)).hour();
   return (
     <Column>
-      <AppText variant="label">{formatDate(today, 'dddd, D MMMM')}</AppText>
+      <AppText variant="label">{formatDate(today, 'weekdayDayMonthHeading')}</AppText>
       <AppText variant="title" role="heading">
         {t(`today.greeting.${partOfDay(hour)}`)}
       </AppText>

@@ -5,6 +5,7 @@ import { space } from '../../../libs/common/metrics';
 import { Column, IconButton, ListRow, Row, RowGroup, SKY_BADGES } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { MINUTE_MS } from '../../../libs/domain/localDate';
+import { formatList } from '../../../libs/localization/formats';
 import { notify } from '../../../libs/redux/noticesSlice';
 import { selectNow } from '../../../libs/redux/statusSlice';
 import { changePrayerSettings, selectPrayerSettings } from '../../../libs/redux/times/settings';
@@ -40,7 +41,7 @@ export function NextPrayerTile() {
           <ListRow
             {...SKY_BADGES[next.prayer]}
             title={next.words}
-            description={details.filter(Boolean).join(' · ')}
+            description={formatList(details, 'dot')}
             trailing={false}
             onPress={() => navigate('PrayerTimes')}
           />

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Archive } from '../../../../libs/domain/account/archive';
-import { formatDate, localDateAt, type LocalDate } from '../../../../libs/domain/localDate';
+import { localDateAt, type LocalDate } from '../../../../libs/domain/localDate';
+import { formatDate } from '../../../../libs/localization/formats';
 
 // Without it, some viewers guess another encoding and garble every script but Latin.
 const UTF8_MARK = '\ufeff';
@@ -19,9 +20,9 @@ export function readableJournal(
   );
   drafts.forEach(({ date, text }) => add(date, t('settings.export.draft'), text));
 
-  const savedOn = formatDate(localDateAt(Date.parse(exportedAt), member.timeZone), 'D MMMM YYYY');
+  const savedOn = formatDate(localDateAt(Date.parse(exportedAt), member.timeZone), 'dayMonthYear');
   const entries = [...days.keys()].sort().flatMap(date => {
-    const heading = formatDate(date, 'dddd, D MMMM YYYY');
+    const heading = formatDate(date, 'fullHeading');
     return [`\n${heading}\n${'-'.repeat(heading.length)}`, ...(days.get(date) ?? [])];
   });
   const paragraphs = [

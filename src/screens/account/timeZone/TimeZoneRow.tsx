@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, ChoiceSheet, ListRow, TextField } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
-import { useClockTime } from '../../../../libs/core/useClockTime';
+import { useFormatTime } from '../../../../libs/core/useFormatTime';
 import { zoneCity } from '../../../../libs/domain/travel';
+import { formatList } from '../../../../libs/localization/formats';
 import { searchZones } from './searchZones';
 
 interface Props {
@@ -14,13 +15,13 @@ interface Props {
 function TimeZoneSheet({ value, onChange, onClose }: Props & { onClose(): void }) {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const clockTime = useClockTime();
+  const formatTime = useFormatTime();
   const [query, setQuery] = useState('');
   const zones = query.trim() ? searchZones(query) : [...new Set([value, clock.timeZone()])];
   const options = zones.map(zone => ({
     value: zone,
     label: zoneCity(zone),
-    description: `${clockTime(clock.now(), zone)} · ${zone}`,
+    description: formatList([formatTime(clock.now(), zone), zone], 'dot'),
   }));
   return (
     <ChoiceSheet

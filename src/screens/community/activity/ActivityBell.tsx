@@ -5,6 +5,7 @@ import { radius, space } from '../../../../libs/common/metrics';
 import { themedStyles } from '../../../../libs/common/theme';
 import { AppText, IconButton } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
+import { formatNumber } from '../../../../libs/localization/formats';
 import { selectUnreadActivity } from '../../../../libs/redux/community/activitySlice';
 
 export function ActivityBell() {
@@ -25,7 +26,7 @@ export function ActivityBell() {
       {count > 0 && (
         <View aria-hidden style={styles.mark}>
           <AppText variant="tiny" tone="onAccent" allowFontScaling={false}>
-            {count}
+            {formatNumber(count)}
           </AppText>
         </View>
       )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../libs/components';
 import type { ActivityEntry } from '../../../../libs/domain/community/activity';
+import { formatList } from '../../../../libs/localization/formats';
 import { PersonRow } from '../people/PersonRow';
 import { RequestButtons } from '../people/RequestButtons';
 import { useAgo } from '../useAgo';
@@ -12,7 +13,7 @@ export function ActivityRow({
 }) {
   const { t } = useTranslation();
   const agoOf = useAgo();
-  const description = `${t(`community.activity.kinds.${kind}`)} · ${agoOf(createdAt)}`;
+  const description = formatList([t(`community.activity.kinds.${kind}`), agoOf(createdAt)], 'dot');
   if (kind === 'takedown') {
     return (
       <ListRow

@@ -15,6 +15,7 @@ import {
 } from '../../../../libs/components';
 import { useAppSelector, useSession } from '../../../../libs/core/store';
 import type { Post, PostKey } from '../../../../libs/domain/community/post';
+import { formatList } from '../../../../libs/localization/formats';
 import { selectPost } from '../../../../libs/redux/community/posts';
 import { useAgo } from '../useAgo';
 import { EncourageButton } from './EncourageButton';
@@ -39,7 +40,7 @@ const PostBody = memo(({ post, onReport }: Pick<Props, 'onReport'> & { post: Pos
     <Card role="article" aria-label={t(`community.post.label.${type}`, { name })}>
       <Row>
         <Touchable
-          label={`${name}, ${meta}`}
+          label={formatList([name, meta], 'comma')}
           onPress={() => navigate('Profile', { uid: userId, displayName: name })}
           style={styles.author}
         >

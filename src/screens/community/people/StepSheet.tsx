@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet } from '../../../../libs/components';
 import { useAppDispatch } from '../../../../libs/core/store';
 import type { Person } from '../../../../libs/domain/community/people';
+import { formatList } from '../../../../libs/localization/formats';
 import {
   blockPerson,
   dismissFollower,
@@ -44,7 +45,7 @@ export function StepButton({ step, person }: Props) {
         compact
         kind="secondary"
         label={label}
-        spokenLabel={`${label} ${person.displayName}`}
+        spokenLabel={formatList([label, person.displayName], 'space')}
         onPress={() => setAsking(true)}
       />
       {asking && <StepSheet step={step} person={person} onClose={() => setAsking(false)} />}

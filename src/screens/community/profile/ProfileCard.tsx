@@ -2,12 +2,12 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Avatar, Card, Column, Flame, Icon, Row } from '../../../../libs/components';
 import type { Practice } from '../../../../libs/domain/community/people';
+import { formatLabeled, formatList, formatNumber } from '../../../../libs/localization/formats';
 
 function Figure({ label, days, children }: PropsWithChildren<{ label: string; days: number }>) {
-  const { t } = useTranslation();
-  const figure = t('today.figure', { days });
+  const figure = formatNumber(days);
   return (
-    <Column fill centered accessible role="group" aria-label={`${label}: ${figure}`}>
+    <Column fill centered accessible role="group" aria-label={formatLabeled(label, figure)}>
       <Row gap="xs">
         {children}
         <AppText variant="prompt">{figure}</AppText>
@@ -40,7 +40,7 @@ export function ProfileCard({ name, practice, followsViewer, children }: Props) 
         </AppText>
         {facts.length > 0 && (
           <AppText tone="muted" centered>
-            {facts.join(' · ')}
+            {formatList(facts, 'dot')}
           </AppText>
         )}
       </Column>

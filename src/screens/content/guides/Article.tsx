@@ -11,6 +11,7 @@ import Markdown, {
 import { radius, space } from '../../../../libs/common/metrics';
 import { themedStyles } from '../../../../libs/common/theme';
 import { AppText, Card, Column, Row } from '../../../../libs/components';
+import { formatNumber } from '../../../../libs/localization/formats';
 
 // Whatever is not named here stays plain text, so a guide can fetch no picture and open no link.
 const parser = MarkdownIt('zero', { typographer: true }).enable([
@@ -52,7 +53,7 @@ function Item({ step, blocks: [first, ...rest] }: { step: number | null; blocks:
             style={styles.step}
           >
             <AppText variant="label" tone="onAccent">
-              {step}
+              {formatNumber(step)}
             </AppText>
           </View>
         )}

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GLOBE_COLORS } from '../../../../libs/common/globeColors';
 import { radius as corner, space } from '../../../../libs/common/metrics';
@@ -10,6 +9,7 @@ import { clustersOf } from '../../../../libs/domain/globe/clusters';
 import { peopleIn, type Light } from '../../../../libs/domain/globe/lights';
 import { DEGREE, vectorOf } from '../../../../libs/domain/globe/sphere';
 import type { Position } from '../../../../libs/domain/times/place';
+import { formatNumber } from '../../../../libs/localization/formats';
 import { Pin, type GlobeView } from './Pin';
 import { Shading } from './Shading';
 
@@ -33,7 +33,6 @@ interface CountsProps extends GlobeView {
 }
 
 export const Counts = memo(({ lights, ownLight, ...view }: CountsProps) => {
-  const { t } = useTranslation();
   const { fontSize } = useTheme().font('tiny');
   const widest = String(peopleIn(lights)).length * fontSize * DIGIT_WIDTH_EM + space.md;
   const degreesApart = widest / FORESHORTENING / view.radius / DEGREE;
@@ -45,7 +44,7 @@ export const Counts = memo(({ lights, ownLight, ...view }: CountsProps) => {
     <Pin key={index} testID="globe-count" vector={vector} goneAt={COUNTS_GONE_AT} {...view}>
       <View style={styles.count}>
         <AppText variant="tiny" allowFontScaling={false} style={styles.figure}>
-          {t('globe.figure', { people: count })}
+          {formatNumber(count)}
         </AppText>
       </View>
     </Pin>

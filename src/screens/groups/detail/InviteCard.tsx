@@ -5,17 +5,22 @@ import { useServices } from '../../../../libs/core/services';
 import { useAttempt } from '../../../../libs/core/useAttempt';
 import type { Group } from '../../../../libs/domain/groups/group';
 import { formatInviteCode } from '../../../../libs/domain/groups/inviteCode';
+import { formatLabeled, formatList } from '../../../../libs/localization/formats';
 
 export function InviteCard({ group: { name, inviteCode } }: { group: Group }) {
   const { t } = useTranslation();
   const { share } = useServices();
   const code = formatInviteCode(inviteCode);
   const invite = useAttempt(() => share.shareText(t('groups.invite.message', { name, code })));
-  const spelledOut = Array.from(inviteCode).join(' ');
+  const spelledOut = formatList(Array.from(inviteCode), 'space');
   return (
     <Card tile>
       <Row wrap style={styles.row}>
-        <Column accessible role="group" aria-label={`${t('groups.invite.code')}: ${spelledOut}`}>
+        <Column
+          accessible
+          role="group"
+          aria-label={formatLabeled(t('groups.invite.code'), spelledOut)}
+        >
           <AppText variant="caption" tone="muted">
             {t('groups.invite.code')}
           </AppText>

@@ -14,6 +14,7 @@ import {
   ListRow,
 } from '../../../../libs/components';
 import type { GroupMate } from '../../../../libs/domain/groups/roster';
+import { formatList, formatNumber } from '../../../../libs/localization/formats';
 
 interface Props {
   mate: GroupMate;
@@ -34,7 +35,7 @@ export function MateRow({ mate, own, owner, onRemove }: Props) {
     t(`groups.detail.${status}`),
     own && t('groups.detail.you'),
     owner && t('groups.detail.owner'),
-  ].filter(Boolean);
+  ];
   const spoken = [
     displayName,
     ...details,
@@ -55,13 +56,13 @@ export function MateRow({ mate, own, owner, onRemove }: Props) {
             </View>
           }
           title={displayName}
-          description={details.join(' · ')}
-          spokenLabel={spoken.filter(Boolean).join(', ')}
+          description={formatList(details, 'dot')}
+          spokenLabel={formatList(spoken, 'comma')}
           trailing={
             showsStreak && (
               <Column centered>
                 <Flame size={22} color={prayed ? undefined : colors.outline} />
-                <AppText variant="label">{t('groups.detail.streakFigure', { streak })}</AppText>
+                <AppText variant="label">{formatNumber(streak)}</AppText>
               </Column>
             )
           }

@@ -12,7 +12,8 @@ import {
 } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { isWrittenOn } from '../../../../libs/domain/journal/summary';
-import { formatDate, type LocalDate } from '../../../../libs/domain/localDate';
+import type { LocalDate } from '../../../../libs/domain/localDate';
+import { formatDate } from '../../../../libs/localization/formats';
 import {
   selectDrafts,
   selectJournalKnown,
@@ -31,9 +32,9 @@ function DayHeading({ date }: { date: LocalDate }) {
   const { status, spoken } = useDescribeDay()(date);
   return (
     <Row gap="md" accessible role="heading" aria-label={spoken}>
-      <DayMark status={status} day={formatDate(date, 'D')} />
+      <DayMark status={status} day={formatDate(date, 'day')} />
       <Column fill>
-        <AppText variant="prompt">{formatDate(date, 'dddd D MMMM YYYY')}</AppText>
+        <AppText variant="prompt">{formatDate(date, 'full')}</AppText>
         <AppText variant="caption" tone="muted">
           {t(`calendar.status.${status}`)}
         </AppText>

@@ -10,9 +10,10 @@ import {
   Row,
 } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
-import { useClockTime } from '../../../../libs/core/useClockTime';
+import { useFormatTime } from '../../../../libs/core/useFormatTime';
 import type { Reflection } from '../../../../libs/domain/journal/reflection';
-import { formatDate, localDateAt } from '../../../../libs/domain/localDate';
+import { localDateAt } from '../../../../libs/domain/localDate';
+import { formatDate } from '../../../../libs/localization/formats';
 import { removeReflection, unshare } from '../../../../libs/redux/journal/writing';
 import { selectTimeZone } from '../../../../libs/redux/practice/member';
 import { useOpenEditor } from '../editor/useOpenEditor';
@@ -25,7 +26,7 @@ export function ReflectionCard({ reflection }: { reflection: Reflection }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const editor = useOpenEditor();
-  const clockTime = useClockTime();
+  const formatTime = useFormatTime();
   const timeZone = useAppSelector(selectTimeZone);
   const [deleting, setDeleting] = useState(false);
   const writtenOn = localDateAt(createdAt, timeZone);
@@ -35,8 +36,10 @@ export function ReflectionCard({ reflection }: { reflection: Reflection }) {
         <Column fill>
           <AppText variant="heading" role="heading">
             {writtenOn === localDate
-              ? clockTime(createdAt, timeZone)
-              : t('journal.card.writtenLater', { date: formatDate(writtenOn, 'D MMM YYYY') })}
+              ? formatTime(createdAt, timeZone)
+              : t('journal.card.writtenLater', {
+                  date: formatDate(writtenOn, 'dayShortMonthYear'),
+                })}
           </AppText>
         </Column>
         <IconButton

@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { isNewReflection, type Draft } from '../../../../libs/domain/journal/draft';
 import { reflectionTextSchema } from '../../../../libs/domain/journal/reflection';
 import { hasSeen } from '../../../../libs/domain/journal/revisions';
-import { formatDate } from '../../../../libs/domain/localDate';
+import { formatDate } from '../../../../libs/localization/formats';
 import { draftChanged } from '../../../../libs/redux/journal/draftsSlice';
 import { selectReflection, selectRoomLeft } from '../../../../libs/redux/journal/selectors';
 import { saveDraft } from '../../../../libs/redux/journal/writing';
@@ -71,7 +71,7 @@ export function EditorForm({ draft }: { draft: Draft }) {
     <>
       <Card>
         <AppText variant="heading" role="heading">
-          {formatDate(draft.localDate, 'dddd D MMMM YYYY')}
+          {formatDate(draft.localDate, 'full')}
         </AppText>
         <FormField
           control={control}

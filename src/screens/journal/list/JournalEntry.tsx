@@ -6,7 +6,7 @@ import { space } from '../../../../libs/common/metrics';
 import { AppText, Card, Column, Icon, Row, Touchable } from '../../../../libs/components';
 import type { Reflection } from '../../../../libs/domain/journal/reflection';
 import { excerptOf } from '../../../../libs/domain/journal/search';
-import { formatDate } from '../../../../libs/domain/localDate';
+import { formatDate } from '../../../../libs/localization/formats';
 import { ReflectionTags } from '../ReflectionTags';
 import { Tag } from '../Tag';
 
@@ -18,7 +18,7 @@ interface Props {
 export const JournalEntry = memo(({ reflection, terms }: Props) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const date = formatDate(reflection.localDate, 'dddd D MMMM YYYY');
+  const date = formatDate(reflection.localDate, 'full');
   const text = excerptOf(reflection, terms).replace(/\s+/g, ' ');
   return (
     <Touchable

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DayMark, Touchable } from '../../../../libs/components';
 import type { DayStatus } from '../../../../libs/domain/history';
-import { formatDate, type LocalDate } from '../../../../libs/domain/localDate';
+import type { LocalDate } from '../../../../libs/domain/localDate';
+import { formatDate } from '../../../../libs/localization/formats';
 
 interface Props {
   date: LocalDate;
@@ -16,7 +17,7 @@ interface Props {
 export function DayCell({ date, status, spoken, written, onOpen }: Props) {
   const { t } = useTranslation();
   const label = written ? t('calendar.dayWritten', { day: spoken }) : spoken;
-  const mark = <DayMark status={status} day={formatDate(date, 'D')} written={written} />;
+  const mark = <DayMark status={status} day={formatDate(date, 'day')} written={written} />;
   return onOpen ? (
     <Touchable label={label} onPress={onOpen} style={styles.cell}>
       {mark}

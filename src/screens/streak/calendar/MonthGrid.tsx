@@ -8,11 +8,11 @@ import { isWrittenOn } from '../../../../libs/domain/journal/summary';
 import {
   addDays,
   datesOfMonth,
-  formatDate,
   monthOf,
   weekdayOf,
   type Month,
 } from '../../../../libs/domain/localDate';
+import { formatDate } from '../../../../libs/localization/formats';
 import { selectSummary } from '../../../../libs/redux/journal/selectors';
 import { selectToday } from '../../../../libs/redux/practice/member';
 import { useDescribeDay } from '../../shared/useDescribeDay';
@@ -46,7 +46,7 @@ export function MonthGrid({ month }: { month: Month }) {
             maxFontSizeMultiplier={1.3}
             style={styles.weekday}
           >
-            {formatDate(date, 'ddd')}
+            {formatDate(date, 'shortWeekday')}
           </AppText>
         ))}
       </View>

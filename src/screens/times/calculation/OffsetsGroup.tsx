@@ -2,39 +2,41 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Button, IconButton, ListRow, Row, RowGroup } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
-import { useClockTime } from '../../../../libs/core/useClockTime';
+import { useFormatTime } from '../../../../libs/core/useFormatTime';
 import {
   LARGEST_OFFSET_MINUTES,
   NO_OFFSETS,
   PRAYERS,
   type Prayer,
 } from '../../../../libs/domain/times/calculation';
+import { formatList, formatNumber } from '../../../../libs/localization/formats';
 import { selectTimesToday } from '../../../../libs/redux/times/schedule';
 import { changePrayerSettings, selectPrayerSettings } from '../../../../libs/redux/times/settings';
 
 function OffsetRow({ prayer }: { prayer: Prayer }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const clockTime = useClockTime();
+  const formatTime = useFormatTime();
   const { offsets } = useAppSelector(selectPrayerSettings);
   const day = useAppSelector(selectTimesToday);
   const name = t(`times.prayers.${prayer}`);
   const offset = offsets[prayer];
-  const spell = (minutes: number) =>
-    t('times.calculation.offsets.minutes', {
-      minutes: `${minutes < 0 ? '−' : '+'}${Math.abs(minutes)}`,
-    });
+  const formatOffset = (minutes: number) =>
+    t('times.calculation.offsets.minutes', { minutes: formatNumber(minutes, 'signed') });
 
   function moveTo(minutes: number) {
     dispatch(changePrayerSettings({ offsets: { [prayer]: minutes } }));
-    AccessibilityInfo.announceForAccessibility(spell(minutes));
+    AccessibilityInfo.announceForAccessibility(formatOffset(minutes));
   }
 
-  const details = [day && clockTime(day[prayer], day.timeZone), offset && spell(offset)];
+  const details = [
+    day && formatTime(day[prayer], day.timeZone),
+    offset !== 0 && formatOffset(offset),
+  ];
   return (
     <ListRow
       title={name}
-      description={details.filter(Boolean).join(' · ')}
+      description={formatList(details, 'dot')}
       trailing={
         <Row>
           <IconButton

@@ -14,6 +14,7 @@ import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
 import { kilometresToKaaba, qiblaBearing } from '../../../../libs/domain/qibla';
 import { onCompass } from '../../../../libs/domain/times/angles';
 import type { Place } from '../../../../libs/domain/times/place';
+import { formatNumber } from '../../../../libs/localization/formats';
 import { selectPlace } from '../../../../libs/redux/times/place';
 import { PlacePrompt } from '../../shared/PlacePrompt';
 import { PlaceRow } from '../location/PlaceRow';
@@ -69,7 +70,9 @@ function Compass({ place }: { place: Place }) {
       )}
       <Card accessible>
         <Column centered>
-          <AppText variant="figure">{onCompass(Math.round(bearing))}°</AppText>
+          <AppText variant="figure">
+            {formatNumber(onCompass(Math.round(bearing)), 'degrees')}
+          </AppText>
           <AppText variant="caption" tone="muted" centered>
             {t('times.compass.fromNorth')}
           </AppText>

@@ -15,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
 import { LONGEST_CITY_QUERY, type City } from '../../../../libs/domain/times/place';
 import { zoneCity } from '../../../../libs/domain/travel';
+import { formatList } from '../../../../libs/localization/formats';
 import { selectPhoneTimeZone } from '../../../../libs/redux/statusSlice';
 import { chooseCity } from '../../../../libs/redux/times/place';
 
@@ -74,7 +75,7 @@ export function CitySearchScreen() {
               key={city.id}
               leading={<TintedIcon icon="map-marker-outline" />}
               title={city.name}
-              description={[city.region, city.countryName].filter(Boolean).join(', ')}
+              description={formatList([city.region, city.countryName], 'comma')}
               onPress={() => pick(city)}
             />
           ))}

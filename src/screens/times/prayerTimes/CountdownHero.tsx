@@ -10,11 +10,13 @@ import {
 } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
 import { useOnScreen } from '../../../../libs/core/useOnScreen';
-import { formatDate, type LocalDate } from '../../../../libs/domain/localDate';
-import { useHijriDate } from './useHijriDate';
+import type { LocalDate } from '../../../../libs/domain/localDate';
+import {
+  formatCountdown,
+  formatDate,
+  formatHijriDate,
+} from '../../../../libs/localization/formats';
 import { useNextPrayer } from './useNextPrayer';
-
-const twoDigits = (number: number) => String(Math.floor(number) % 60).padStart(2, '0');
 
 /** The only part of the screen that is drawn again each second. */
 function Countdown({ to, icon, label }: { to: number; icon: IconName; label: string }) {
@@ -29,22 +31,20 @@ function Countdown({ to, icon, label }: { to: number; icon: IconName; label: str
     }
   }, [clock, onScreen, ticks]);
   const seconds = Math.max(0, Math.ceil((to - clock.now()) / 1000));
-  const figure = `${Math.floor(seconds / 3600)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`;
-  return <HeroFigure icon={icon} label={label} figure={figure} />;
+  return <HeroFigure icon={icon} label={label} figure={formatCountdown(seconds)} />;
 }
 
 export function CountdownHero({ date }: { date: LocalDate }) {
   const next = useNextPrayer();
-  const hijriDate = useHijriDate();
   return (
     <HeroCard>
       {next && <Countdown to={next.at} icon={SKY_BADGES[next.prayer].icon} label={next.words} />}
       <Row wrap style={styles.dates}>
         <AppText variant="caption" tone="onAccent">
-          {formatDate(date, 'dddd D MMMM')}
+          {formatDate(date, 'weekdayDayMonth')}
         </AppText>
         <AppText variant="label" tone="onAccent">
-          {hijriDate(date)}
+          {formatHijriDate(date)}
         </AppText>
       </Row>
     </HeroCard>

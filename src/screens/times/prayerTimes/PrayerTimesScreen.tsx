@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, RowGroup, Screen } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
-import { useClockTime } from '../../../../libs/core/useClockTime';
+import { useFormatTime } from '../../../../libs/core/useFormatTime';
 import { utcOffsetMinutesAt } from '../../../../libs/domain/localDate';
 import type { Place } from '../../../../libs/domain/times/place';
 import { selectNow, selectPhoneTimeZone } from '../../../../libs/redux/statusSlice';
@@ -15,13 +15,13 @@ import { TimeTiles } from './TimeTiles';
 
 function OtherClockNote({ place: { name, timeZone } }: { place: Place }) {
   const { t } = useTranslation();
-  const clockTime = useClockTime();
+  const formatTime = useFormatTime();
   const now = useAppSelector(selectNow);
   const phoneZone = useAppSelector(selectPhoneTimeZone);
   return utcOffsetMinutesAt(now, timeZone) === utcOffsetMinutesAt(now, phoneZone) ? null : (
     <Banner
       icon="web-clock"
-      title={t('times.otherClock.title', { time: clockTime(now, timeZone), place: name })}
+      title={t('times.otherClock.title', { time: formatTime(now, timeZone), place: name })}
       body={t('times.otherClock.body')}
     />
   );

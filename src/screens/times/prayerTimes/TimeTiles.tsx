@@ -12,16 +12,17 @@ import {
 } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
 import { useAppSelector } from '../../../../libs/core/store';
-import { useClockTime } from '../../../../libs/core/useClockTime';
+import { useFormatTime } from '../../../../libs/core/useFormatTime';
 import { localDateAt } from '../../../../libs/domain/localDate';
 import { momentsOf, type DayTimes, type PrayerMoment } from '../../../../libs/domain/prayerTimes';
+import { formatList } from '../../../../libs/localization/formats';
 import { selectNextPrayer } from '../../../../libs/redux/times/schedule';
 
 function TimeTile({ prayer, at, date, timeZone }: PrayerMoment & { timeZone: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { clock } = useServices();
-  const time = useClockTime()(at, timeZone);
+  const time = useFormatTime()(at, timeZone);
   const isNext = useAppSelector(state => selectNextPrayer(state)?.at === at);
   const name = t(`times.prayers.${prayer}`);
   const fallsOn = localDateAt(at, timeZone);
@@ -33,7 +34,7 @@ function TimeTile({ prayer, at, date, timeZone }: PrayerMoment & { timeZone: str
       tile
       accessible
       role="listitem"
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={formatList(spoken, 'comma')}
       style={[styles.tile, isNext && styles.next]}
     >
       <TintedIcon icon={SKY_BADGES[prayer].icon} />
@@ -54,7 +55,7 @@ function TimeTile({ prayer, at, date, timeZone }: PrayerMoment & { timeZone: str
 
 export function TimeTiles({ day }: { day: DayTimes }) {
   const { t } = useTranslation();
-  const sunrise = useClockTime()(day.sunrise, day.timeZone);
+  const sunrise = useFormatTime()(day.sunrise, day.timeZone);
   return (
     <Column gap="md">
       <Row wrap gap="md" role="list">

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../../libs/core/store';
-import { useClockTime } from '../../../../libs/core/useClockTime';
+import { useFormatTime } from '../../../../libs/core/useFormatTime';
 import { localDateAt } from '../../../../libs/domain/localDate';
 import { selectPlace } from '../../../../libs/redux/times/place';
 import { selectDateAtPlace, selectNextPrayer } from '../../../../libs/redux/times/schedule';
@@ -8,7 +8,7 @@ import { selectDateAtPlace, selectNextPrayer } from '../../../../libs/redux/time
 /** The next prayer, with words such as "Fajr tomorrow at 5:12". */
 export function useNextPrayer() {
   const { t } = useTranslation();
-  const clockTime = useClockTime();
+  const formatTime = useFormatTime();
   const place = useAppSelector(selectPlace);
   const today = useAppSelector(selectDateAtPlace);
   const next = useAppSelector(selectNextPrayer);
@@ -17,7 +17,7 @@ export function useNextPrayer() {
   }
   const words = t(localDateAt(next.at, place.timeZone) > today ? 'times.atTomorrow' : 'times.at', {
     prayer: t(`times.prayers.${next.prayer}`),
-    time: clockTime(next.at, place.timeZone),
+    time: formatTime(next.at, place.timeZone),
   });
   return { ...next, words };
 }

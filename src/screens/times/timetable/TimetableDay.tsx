@@ -3,10 +3,14 @@ import { useWindowDimensions } from 'react-native';
 import { space } from '../../../../libs/common/metrics';
 import { themedStyles, useTheme } from '../../../../libs/common/theme';
 import { AppText, Card, Column, Row } from '../../../../libs/components';
-import { useClockTime } from '../../../../libs/core/useClockTime';
-import { formatDate } from '../../../../libs/domain/localDate';
+import { useServices } from '../../../../libs/core/services';
 import type { DayTimes } from '../../../../libs/domain/prayerTimes';
-import { useHijriDate } from '../prayerTimes/useHijriDate';
+import {
+  formatDate,
+  formatHijriDate,
+  formatList,
+  formatTimeParts,
+} from '../../../../libs/localization/formats';
 
 const COLUMNS = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 /** The screen's width, in font sizes, from which six times fit side by side. */
@@ -15,15 +19,14 @@ const SIX_ABREAST_EMS = 25;
 export function TimetableDay({ day, isToday }: { day: DayTimes; isToday: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const clockTime = useClockTime();
-  const hijriDate = useHijriDate();
+  const uses24Hours = useServices().clock.uses24Hours();
   const { width, fontScale } = useWindowDimensions();
   const fits = width >= useTheme().font('label').fontSize * fontScale * SIX_ABREAST_EMS;
   const [strong, quiet] = isToday
     ? (['onAccent', 'onAccent'] as const)
     : (['text', 'muted'] as const);
   const heading = [
-    formatDate(day.date, 'ddd D'),
+    formatDate(day.date, 'shortWeekdayDay'),
     isToday && t('times.timetable.today'),
     day.estimated && t('times.estimate.label'),
   ];
@@ -31,26 +34,26 @@ export function TimetableDay({ day, isToday }: { day: DayTimes; isToday: boolean
     <Card tile accessible style={[styles.day, isToday && styles.today]}>
       <Row wrap style={styles.dates}>
         <AppText variant="row" tone={strong}>
-          {heading.filter(Boolean).join(' · ')}
+          {formatList(heading, 'dot')}
         </AppText>
         <AppText variant="caption" tone={quiet}>
-          {hijriDate(day.date)}
+          {formatHijriDate(day.date)}
         </AppText>
       </Row>
       <Row wrap style={styles.times}>
         {COLUMNS.map(column => {
-          const [time, halfOfDay] = clockTime(day[column], day.timeZone).split(' ');
+          const { digits, dayPeriod } = formatTimeParts(day[column], day.timeZone, uses24Hours);
           return (
             <Column key={column} centered style={fits ? styles.sixth : styles.third}>
               <AppText variant="tiny" tone={quiet}>
                 {t(`times.prayers.${column}`)}
               </AppText>
               <AppText variant="label" tone={column === 'sunrise' ? quiet : strong}>
-                {time}
+                {digits}
               </AppText>
-              {halfOfDay && (
+              {dayPeriod && (
                 <AppText variant="tiny" tone={quiet}>
-                  {halfOfDay}
+                  {dayPeriod}
                 </AppText>
               )}
             </Column>

@@ -8,6 +8,7 @@ import { useAppSelector } from '../../../../libs/core/store';
 import { addMonths, datesOfMonth, monthOf } from '../../../../libs/domain/localDate';
 import { prayerTimesOn } from '../../../../libs/domain/prayerTimes';
 import type { Place } from '../../../../libs/domain/times/place';
+import { formatList } from '../../../../libs/localization/formats';
 import { selectPlace } from '../../../../libs/redux/times/place';
 import { selectCalculation, selectDateAtPlace } from '../../../../libs/redux/times/schedule';
 import { PlacePrompt } from '../../shared/PlacePrompt';
@@ -23,6 +24,7 @@ function Timetable({ place }: { place: Place }) {
     () => datesOfMonth(month).map(date => prayerTimesOn(date, place, calculation)),
     [month, place, calculation],
   );
+  const methodName = t(`times.calculation.methods.${calculation.method}.name`);
   const january = `${today.slice(0, 4)}-01`;
   const todaysIndex = days.findIndex(day => day.date === today);
   return (
@@ -35,7 +37,7 @@ function Timetable({ place }: { place: Place }) {
           onChange={setMonth}
         />
         <AppText variant="caption" tone="muted" centered>
-          {place.name} · {t(`times.calculation.methods.${calculation.method}.name`)}
+          {formatList([place.name, methodName], 'dot')}
         </AppText>
       </Column>
       <FlashList
