@@ -15,7 +15,7 @@ export { TextField } from './Field/TextField';
 export { Flame } from './Flame/Flame';
 export { Icon, type IconName } from './Icon/Icon';
 export { IconBadge, TintedIcon } from './Icon/IconBadge';
-export { SKY_BADGES } from './Icon/skyBadges';
+export { PRAYER_BADGES } from './Icon/prayerBadges';
 export { Column, Row } from './Layout/Layout';
 export { LegalLinks } from './LegalLinks/LegalLinks';
 export { LiveList } from './LiveList/LiveList';

@@ -4,7 +4,7 @@ import type { TextKey } from '../localization';
 interface RouteOptions {
   /** The header's title. A screen without one has no header. */
   title?: TextKey;
-  /** Rises over the tab bar, instead of being pushed inside the current tab. */
+  /** Slides up over the tab bar, instead of being pushed inside the current tab. */
   modal?: boolean;
 }
 

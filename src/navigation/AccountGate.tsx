@@ -3,7 +3,7 @@ import { route } from '../../libs/core/route';
 import { SessionContext, useAppSelector } from '../../libs/core/store';
 import { useAccount } from '../../libs/core/useAccount';
 import { selectMembership } from '../../libs/redux/practice/member';
-import { ArrivingScreen } from '../screens/account/launch/ArrivingScreen';
+import { AccountLoadingScreen } from '../screens/account/launch/AccountLoadingScreen';
 import { LaunchScreen } from '../screens/account/launch/LaunchScreen';
 import { OnboardingScreen } from '../screens/account/onboarding/OnboardingScreen';
 import { signedOutRoutes } from '../screens/account/routes';
@@ -13,7 +13,7 @@ import { Notices } from './Notices';
 import { modalRoutes } from './routes';
 
 const ROUTES_BY_MEMBERSHIP = {
-  unknown: { Arriving: route(ArrivingScreen) },
+  unknown: { Arriving: route(AccountLoadingScreen) },
   newcomer: { Onboarding: route(OnboardingScreen) },
   member: { Tabs: route(MemberTabs), ...modalRoutes },
 };

@@ -13,7 +13,7 @@ interface Props extends PropsWithChildren {
   body?: string;
 }
 
-/** A slim note above a screen's content. Its child is an action at the end. */
+/** A slim message above a screen's content. `children` is an optional trailing button. */
 export function Banner({ icon, tone = 'accent', title, body, children }: Props) {
   const styles = useStyles();
   return (

@@ -17,8 +17,8 @@ const KINDS = {
 
 interface Props {
   label: string;
-  /** Fuller words for a screen reader, where the label needs its surroundings. */
-  spokenLabel?: string;
+  /** For screen readers, when `label` is unclear out of context. */
+  accessibilityLabel?: string;
   onPress(): void;
   kind?: keyof typeof KINDS;
   icon?: IconName;
@@ -30,7 +30,7 @@ interface Props {
 
 export function Button({
   label,
-  spokenLabel,
+  accessibilityLabel,
   onPress,
   kind = 'primary',
   icon,
@@ -42,7 +42,7 @@ export function Button({
   const { fill, tone } = KINDS[kind];
   return (
     <Touchable
-      label={spokenLabel ?? label}
+      label={accessibilityLabel ?? label}
       onPress={() => onPress()}
       disabled={disabled || busy}
       aria-busy={busy}

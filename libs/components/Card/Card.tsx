@@ -2,7 +2,7 @@ import { View, type ViewProps } from 'react-native';
 import { radius, shadow, space } from '../../common/metrics';
 import { themedStyles } from '../../common/theme';
 
-/** A tile is the smaller card that stands two to a row. */
+/** `tile` is the smaller card, two to a row. */
 export function Card({ tile, style, ...view }: ViewProps & { tile?: boolean }) {
   const styles = useStyles();
   return <View style={[styles.card, tile && styles.tile, style]} {...view} />;

@@ -11,7 +11,7 @@ interface Props extends PropsWithChildren {
   body: string;
 }
 
-/** Says why there is nothing to show. Its children are the ways forward. */
+/** An empty or error state. `children` are its buttons. */
 export function PromptCard({ icon, title, body, children }: Props) {
   return (
     <Card>

@@ -26,7 +26,7 @@ interface Props {
   written?: boolean;
 }
 
-/** Each status has its own shape: a filled disc, a feather, a broken ring, a whole ring, or nothing. */
+/** Each status has its own shape, so that colour is never the only cue. */
 export function DayMark({ status, day, written }: Props) {
   const styles = useStyles();
   return (

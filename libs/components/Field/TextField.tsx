@@ -10,7 +10,7 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
   error?: string | null;
-  /** An action inside the field's far end. */
+  /** A button inside the field, after the text. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }

@@ -3,7 +3,7 @@ import { space } from '../../common/metrics';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
-  /** Takes the room that its siblings leave. */
+  /** Applies `flex: 1`. */
   fill?: boolean;
   centered?: boolean;
 }

@@ -6,12 +6,12 @@ import { usePagePadding, usePullToRefresh } from '../Screen/Screen';
 
 interface Props<Row> extends FlashListProps<Row> {
   live: LoadState;
-  /** How many rows the first frame holds. */
+  /** How many rows are rendered in the first frame. */
   firstRows?: number;
   ref?: Ref<FlashListRef<Row>>;
 }
 
-/** A long list as a `fixed` screen's page, with pull to refresh. */
+/** A FlashList with page padding and pull to refresh. Put it in a `<Screen fixed>`. */
 export function LiveList<Row>({
   live,
   data,
@@ -25,7 +25,7 @@ export function LiveList<Row>({
   return (
     <FlashList
       data={rows}
-      // The page should stay put when its top row moves, not follow it.
+      // Keeps the scroll offset when the top row changes position.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={usePagePadding()}
       refreshControl={usePullToRefresh(live)}

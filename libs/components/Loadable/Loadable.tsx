@@ -28,12 +28,12 @@ export function OfflineBanner({ body }: { body?: string }) {
 
 interface Props extends PropsWithChildren {
   state: LoadState;
-  /** Whether the phone already has something to show. */
+  /** Whether there is cached data to show. */
   saved: boolean;
   skeleton?: ReactNode;
 }
 
-/** Saved data first, under a banner if it may be stale. A skeleton or a prompt only when there is none. */
+/** Shows cached data, under a banner if it may be stale. Without any, shows a skeleton or an error. */
 export function Loadable({
   state: { status, refresh, refreshing },
   saved,

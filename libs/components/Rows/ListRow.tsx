@@ -15,11 +15,11 @@ export interface ListRowProps {
   tone?: Tone;
   icon?: IconName;
   hue?: BadgeHue;
-  /** Stands where the badge would, such as an avatar. */
+  /** Replaces the icon, such as with an avatar. */
   leading?: ReactNode;
-  /** Stands where the chevron would. It is part of the row, so it must not be tappable itself. */
+  /** Replaces the chevron. It is inside the row's touch target, so it must not be tappable itself. */
   trailing?: ReactNode;
-  spokenLabel?: string;
+  accessibilityLabel?: string;
   onPress?(): void;
 }
 
@@ -31,7 +31,7 @@ export function ListRow({
   hue = 'teal',
   leading,
   trailing,
-  spokenLabel,
+  accessibilityLabel,
   onPress,
 }: ListRowProps) {
   const content = (
@@ -55,7 +55,7 @@ export function ListRow({
   }
   return (
     <Touchable
-      label={spokenLabel ?? formatList([title, description], 'comma')}
+      label={accessibilityLabel ?? formatList([title, description], 'comma')}
       onPress={() => onPress()}
     >
       {content}

@@ -11,7 +11,7 @@ interface Props extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'h
 // React Native for Web takes the thumb's "on" colour from a prop of its own.
 const THUMB = { thumbColor: WHITE, activeThumbColor: WHITE };
 
-/** A finger gets the whole row; screen readers and keyboards get the switch itself. */
+/** A tap anywhere on the row toggles it. Screen readers and keyboards focus only the switch. */
 export function SwitchRow({ value, onChange, ...row }: Props) {
   const { colors } = useTheme();
   return (

@@ -8,7 +8,7 @@ import { themedStyles, useTheme } from '../../common/theme';
 import { useServices } from '../../core/services';
 import type { LoadState } from '../Loadable/Loadable';
 
-/** The gutter around a page's content, clear of the home bar where no tab bar covers it. */
+/** A page's padding. It includes the bottom safe area when there is no tab bar. */
 export function usePagePadding() {
   const insets = useSafeAreaInsets();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -29,11 +29,11 @@ export function usePullToRefresh(live: LoadState | undefined) {
 }
 
 interface Props extends PropsWithChildren {
-  /** Paints the accent's wash behind the top of the page. */
+  /** Draws the accent gradient behind the top of the page. */
   wash?: boolean;
   /** Adds pull to refresh. */
   live?: LoadState;
-  /** For a child that scrolls by itself, such as a list, which then takes `usePagePadding`. */
+  /** Leaves out the ScrollView and padding, for a child that scrolls by itself (see `usePagePadding`). */
   fixed?: boolean;
 }
 

@@ -7,7 +7,7 @@ import { Touchable } from '../Touchable/Touchable';
 
 interface Props<Value> {
   label: string;
-  options: readonly { value: Value; label: string; spokenLabel?: string }[];
+  options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
   value: Value;
   onChange(value: Value): void;
   /** Inside a card the track takes the field colour; on the page, the card's. */
@@ -36,7 +36,7 @@ export function Segments<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={option.value === value}
-            label={option.spokenLabel ?? option.label}
+            label={option.accessibilityLabel ?? option.label}
             onPress={() => onChange(option.value)}
             style={styles.option}
           >

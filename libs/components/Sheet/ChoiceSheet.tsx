@@ -13,7 +13,7 @@ interface Props<Value> extends SheetProps {
   onChoose(value: Value): void;
 }
 
-/** Picks one of several, and closes. Its children stand above the choices. */
+/** A radio list that closes on a choice. `children` go above the options. */
 export function ChoiceSheet<Value extends string | number | null>({
   options,
   value,

@@ -16,14 +16,14 @@ export interface SheetProps extends PropsWithChildren {
   tall?: boolean;
 }
 
-/** Rises from the bottom for as long as it is mounted. */
+/** A bottom sheet, open while it is mounted. */
 export function Sheet({ title, onClose, tall, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const drop = useSharedValue(120);
-  useEffect(() => drop.set(withTiming(0, { duration: 260 })), [drop]);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const offsetY = useSharedValue(120);
+  useEffect(() => offsetY.set(withTiming(0, { duration: 260 })), [offsetY]);
+  const slideIn = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   return (
     <Modal
       transparent
@@ -45,7 +45,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
         />
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, tall && styles.tall, rising]}
+          style={[styles.sheet, tall && styles.tall, slideIn]}
         >
           <Row style={styles.header}>
             <Column fill>

@@ -21,10 +21,10 @@ export function SkeletonCard({ lines = 3 }: { lines?: number }) {
     () => opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true)),
     [opacity],
   );
-  const breathing = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Card accessible role="progressbar" aria-label={t('common.loading')}>
-      <Animated.View style={[styles.bars, breathing]}>
+      <Animated.View style={[styles.bars, pulse]}>
         {Array.from({ length: lines }, (_, line) => (
           <View key={line} style={[styles.bar, { width: WIDTHS[line % WIDTHS.length] }]} />
         ))}

@@ -71,7 +71,7 @@ export function QuoteCard() {
   if (status === 'loading') {
     return <SkeletonCard />;
   }
-  // No quotes have been published, which is nothing that a member can mend.
+  // No quotes have been published, so a retry would not help.
   if (status === 'ready') {
     return null;
   }

@@ -21,10 +21,10 @@ import { positionOfZone } from './drawing/earth';
 import { Globe } from './drawing/Globe';
 import { GlobeSwitch } from './GlobeSwitch';
 
-const selectWhereabouts = (state: RootState) => selectPlace(state) ?? selectSharedPosition(state);
+const selectOwnPosition = (state: RootState) => selectPlace(state) ?? selectSharedPosition(state);
 
 const selectHome = (state: RootState) =>
-  selectWhereabouts(state) ?? positionOfZone(selectTimeZone(state), selectNow(state));
+  selectOwnPosition(state) ?? positionOfZone(selectTimeZone(state), selectNow(state));
 
 export function GlobeScreen() {
   const { t } = useTranslation();
@@ -33,13 +33,13 @@ export function GlobeScreen() {
   const lights = useAppSelector(selectLights);
   const ownLight = useAppSelector(selectOwnLight);
   const sharing = useAppSelector(selectSharedPosition) !== null;
-  const whereabouts = useAppSelector(selectWhereabouts);
+  const ownPosition = useAppSelector(selectOwnPosition);
   const home = useAppSelector(selectHome, shallowEqual);
 
   const count = peopleIn(lights);
   const near = useMemo(
-    () => (whereabouts ? peopleIn(lightsNear(lights, whereabouts)) : 0),
-    [lights, whereabouts],
+    () => (ownPosition ? peopleIn(lightsNear(lights, ownPosition)) : 0),
+    [lights, ownPosition],
   );
   const othersNear = near - Number(ownLight !== null);
 

@@ -6,7 +6,7 @@ import { joinGlobe, leaveGlobe, selectSharedPosition } from '../../../libs/redux
 import { selectPlace } from '../../../libs/redux/times/place';
 import { PlacePrompt } from '../shared/PlacePrompt';
 
-/** Switched on without a place, it asks for one, and joins the globe when that arrives. */
+/** If the member has no location yet, switching on asks for one and joins the globe once it is set. */
 export function GlobeSwitch() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -6,19 +6,19 @@ import { AppText, Button, Card, FormField, InlineError, Screen } from '../../../
 import { useServices } from '../../../libs/core/services';
 import * as endpoints from '../../../libs/domain/groups/endpoints';
 import { createGroup } from '../../../libs/redux/groups/membership';
-import { useEnterGroup } from './useEnterGroup';
+import { useCreateOrJoinGroup } from './useCreateOrJoinGroup';
 import { WhatMembersSee } from './WhatMembersSee';
 
 export function CreateGroupScreen() {
   const { t } = useTranslation();
   const { newId } = useServices();
   const [requestId] = useState(() => newId());
-  const enter = useEnterGroup();
+  const create = useCreateOrJoinGroup();
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(endpoints.createGroup.input),
     defaultValues: { requestId, name: '' },
   });
-  const submit = handleSubmit(({ name }) => enter.run(createGroup(requestId, name)));
+  const submit = handleSubmit(({ name }) => create.run(createGroup(requestId, name)));
   return (
     <Screen>
       <Card>
@@ -32,8 +32,8 @@ export function CreateGroupScreen() {
           enterKeyHint="go"
           onSubmitEditing={() => submit()}
         />
-        <InlineError message={enter.error} />
-        <Button label={t('groups.create.submit')} onPress={submit} busy={enter.busy} />
+        <InlineError message={create.error} />
+        <Button label={t('groups.create.submit')} onPress={submit} busy={create.busy} />
       </Card>
       <WhatMembersSee />
     </Screen>

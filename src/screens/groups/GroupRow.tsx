@@ -4,14 +4,14 @@ import { BADGE_GRADIENTS, type BadgeHue } from '../../../libs/common/palette';
 import { ListRow } from '../../../libs/components';
 import type { Group } from '../../../libs/domain/groups/group';
 import { tallyOf } from '../../../libs/domain/groups/roster';
-import { useMates } from './useMates';
+import { useGroupMembers } from './useGroupMembers';
 
 const HUES = Object.keys(BADGE_GRADIENTS) as BadgeHue[];
 
 export function GroupRow({ group }: { group: Group }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const tally = tallyOf(useMates(group));
+  const tally = tallyOf(useGroupMembers(group));
   return (
     <ListRow
       icon="account-group"

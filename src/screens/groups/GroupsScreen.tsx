@@ -8,7 +8,7 @@ import { selectGroupIds, selectGroups } from '../../../libs/redux/groups/selecto
 import { watchGroups } from '../../../libs/redux/groups/watchGroups';
 import { GroupRow } from './GroupRow';
 
-function WaysIn() {
+function CreateOrJoinButtons() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
@@ -43,7 +43,7 @@ export function GroupsScreen() {
                 <GroupRow key={group.id} group={group} />
               ))}
             </RowGroup>
-            <WaysIn />
+            <CreateOrJoinButtons />
           </>
         ) : (
           <PromptCard
@@ -51,7 +51,7 @@ export function GroupsScreen() {
             title={t('groups.empty.title')}
             body={t('groups.empty.body')}
           >
-            <WaysIn />
+            <CreateOrJoinButtons />
           </PromptCard>
         )}
       </Loadable>

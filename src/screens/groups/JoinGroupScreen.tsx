@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, FormField, InlineError, Screen } from '../../../libs/components';
 import * as endpoints from '../../../libs/domain/groups/endpoints';
 import { joinGroup } from '../../../libs/redux/groups/membership';
-import { useEnterGroup } from './useEnterGroup';
+import { useCreateOrJoinGroup } from './useCreateOrJoinGroup';
 import { WhatMembersSee } from './WhatMembersSee';
 
 export function JoinGroupScreen() {
   const { t } = useTranslation();
-  const enter = useEnterGroup();
+  const join = useCreateOrJoinGroup();
   const { control, handleSubmit, formState } = useForm({
     resolver: standardSchemaResolver(endpoints.joinGroup.input),
     defaultValues: { code: '' },
-    // A code that is being corrected is incomplete at every key but the last.
+    // Validating on each keystroke would show an error while the code is still being typed.
     reValidateMode: 'onSubmit',
   });
-  const submit = handleSubmit(({ code }) => enter.run(joinGroup(code)));
+  const submit = handleSubmit(({ code }) => join.run(joinGroup(code)));
   return (
     <Screen>
       <WhatMembersSee />
@@ -32,8 +32,8 @@ export function JoinGroupScreen() {
           enterKeyHint="go"
           onSubmitEditing={() => submit()}
         />
-        <InlineError message={formState.errors.code ? null : enter.error} />
-        <Button label={t('groups.join.submit')} onPress={submit} busy={enter.busy} />
+        <InlineError message={formState.errors.code ? null : join.error} />
+        <Button label={t('groups.join.submit')} onPress={submit} busy={join.busy} />
       </Card>
     </Screen>
   );

@@ -14,13 +14,14 @@ export function AddReflectionButton() {
   const editor = useOpenEditor();
   const { store } = useSession();
   const today = useAppSelector(selectToday);
-  const begun = useRef<Draft>(undefined);
+  const openedDraft = useRef<Draft>(undefined);
 
-  // Back from the editor: a saved reflection is shown on its day, and anything else leaves the member here.
+  // On return from the editor, opens the day if the reflection was saved.
   useFocusEffect(
     useCallback(() => {
-      const saved = begun.current && selectReflection(store.getState(), begun.current.reflectionId);
-      begun.current = undefined;
+      const saved =
+        openedDraft.current && selectReflection(store.getState(), openedDraft.current.reflectionId);
+      openedDraft.current = undefined;
       if (saved) {
         navigation.navigate('DayDetail', { date: saved.localDate });
       }
@@ -31,7 +32,7 @@ export function AddReflectionButton() {
     <Button
       icon="pencil-outline"
       label={t('journal.add')}
-      onPress={() => (begun.current = editor.add(today))}
+      onPress={() => (openedDraft.current = editor.add(today))}
     />
   );
 }

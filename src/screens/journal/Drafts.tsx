@@ -72,7 +72,7 @@ function DraftCard({ draft, dated }: { draft: Draft; dated: boolean }) {
   );
 }
 
-/** One date's drafts, or all. It reads them itself, so that typing redraws nothing else behind the editor. */
+/** One date's drafts, or all. They are selected here, so that typing in the editor does not re-render the parent. */
 export function Drafts({ date }: { date?: LocalDate }) {
   return useAppSelector(selectDrafts)
     .filter(draft => !date || draft.localDate === date)

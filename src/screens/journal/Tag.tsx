@@ -7,7 +7,7 @@ interface Props {
   tone?: Tone;
 }
 
-/** One fact on a card's closing line. */
+/** An icon and a label in a card's footer. */
 export function Tag({ icon, label, tone = 'muted' }: Props) {
   return (
     <Row gap="xs">

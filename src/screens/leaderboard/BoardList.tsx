@@ -13,7 +13,7 @@ import {
 import { useAppSelector } from '../../../libs/core/store';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
 import { selectRows } from '../../../libs/redux/leaderboard/selectors';
-import { ListedMember } from './ListedMember';
+import { RankedMember } from './RankedMember';
 
 interface Props {
   board: Board;
@@ -30,7 +30,7 @@ export function BoardList({ board, live, footer, onEndReached }: Props) {
       keyExtractor={person => person.uid}
       live={live}
       data={rows}
-      renderItem={({ item }) => <ListedMember board={board} row={item} />}
+      renderItem={({ item }) => <RankedMember board={board} row={item} />}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       ListHeaderComponent={

@@ -4,7 +4,7 @@ import { Button, PromptCard, RowGroup } from '../../../libs/components';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
 import { BoardList } from './BoardList';
 import { LeaderboardSwitch } from './LeaderboardSwitch';
-import { OwnPlace } from './OwnPlace';
+import { OwnRank } from './OwnRank';
 import { useStandings } from './useStandings';
 
 export function FreeBoard({ board }: { board: Board }) {
@@ -17,7 +17,7 @@ export function FreeBoard({ board }: { board: Board }) {
       live={live}
       footer={
         <>
-          <OwnPlace board={board} />
+          <OwnRank board={board} />
           <PromptCard
             icon="lock-outline"
             title={t('leaderboard.unlock.title')}

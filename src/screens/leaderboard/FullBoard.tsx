@@ -7,7 +7,7 @@ import { selectRows } from '../../../libs/redux/leaderboard/selectors';
 import { FIRST_PAGE } from '../../../libs/redux/leaderboard/slices';
 import { watchFullBoard } from '../../../libs/redux/leaderboard/watchBoard';
 import { BoardList } from './BoardList';
-import { PinnedPlace } from './PinnedPlace';
+import { PinnedRank } from './PinnedRank';
 import { useStandings } from './useStandings';
 
 /**
@@ -28,7 +28,7 @@ export function FullBoard({ board }: { board: Board }) {
         footer={loadingMore && <SkeletonCard lines={1} />}
         onEndReached={() => loaded >= depth && setDepth(loaded * 2)}
       />
-      <PinnedPlace board={board} />
+      <PinnedRank board={board} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { Board } from '../../../libs/domain/leaderboard/scores';
 import { selectConfirmedScores } from '../../../libs/redux/leaderboard/selectors';
 import { loadStandings } from '../../../libs/redux/leaderboard/watchBoard';
 
-/** Asks for the member's rank, and again when a prayer or their midnight changes their score. */
+/** Loads the member's rank, and reloads it when their score changes. */
 export function useStandings(board: Board) {
   const score = useAppSelector(selectConfirmedScores)[board];
   const request = useMemo(() => ({ score, query: loadStandings(board) }), [board, score]);

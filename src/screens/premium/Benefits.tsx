@@ -19,22 +19,22 @@ const BADGES: Record<Benefit, { icon: IconName; hue: BadgeHue }> = {
   listing: { icon: 'account-star', hue: 'blue' },
 };
 
-/** All five, led by the one that brought the member here. */
-export function Benefits({ lead }: { lead: Benefit }) {
+/** Every Premium benefit. `featured` is the one that opened the paywall, and comes first. */
+export function Benefits({ featured }: { featured: Benefit }) {
   const { t } = useTranslation();
   return (
     <>
       <HeroCard>
         <Column gap="xs">
-          <Icon name={BADGES[lead].icon} size={30} tone="onAccent" />
+          <Icon name={BADGES[featured].icon} size={30} tone="onAccent" />
           <AppText variant="prompt" tone="onAccent" role="heading">
-            {t(`premium.benefits.${lead}.title`)}
+            {t(`premium.benefits.${featured}.title`)}
           </AppText>
-          <AppText tone="onAccent">{t(`premium.benefits.${lead}.body`)}</AppText>
+          <AppText tone="onAccent">{t(`premium.benefits.${featured}.body`)}</AppText>
         </Column>
       </HeroCard>
       <RowGroup title={t('premium.included')}>
-        {BENEFITS.filter(benefit => benefit !== lead).map(benefit => (
+        {BENEFITS.filter(benefit => benefit !== featured).map(benefit => (
           <ListRow
             key={benefit}
             {...BADGES[benefit]}

@@ -14,7 +14,7 @@ import { Benefits } from './Benefits';
 import { Checkout } from './Checkout';
 import { RestoreButton } from './RestoreButton';
 
-/** Prices come fresh from the store each time. None at all means that nothing can be bought here. */
+/** Prices come from the app store and are never cached. An empty list means that purchases are unavailable. */
 function usePlans() {
   const [plans, setPlans] = useState<Plan[]>();
   const [query] = useState(() =>
@@ -30,7 +30,7 @@ function usePlans() {
   return { plans, live: useLive(query) };
 }
 
-// However Premium arrives (a purchase, a restore, a delayed confirmation), the member goes back to what they came for.
+// Closes the paywall once the member is Premium, whether by purchase, restore or delayed confirmation.
 function useLeaveOncePremium() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -50,7 +50,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ benefit: Benefit }>
   useLeaveOncePremium();
   return (
     <Screen>
-      <Benefits lead={route.params.benefit} />
+      <Benefits featured={route.params.benefit} />
       {plans?.length === 0 ? (
         <PromptCard
           icon="store-off-outline"

@@ -12,8 +12,8 @@ import { selectIsPremium, selectMember, selectToday } from '../../../libs/redux/
 import { checkOutdated, selectSubscription } from '../../../libs/redux/premium/premiumSlice';
 import { RestoreButton } from './RestoreButton';
 
-/** Premium ends on time, whatever the store last said. */
-function standingOf(status: Subscription['status'] | undefined, isPremium: boolean) {
+/** Once Premium has run out, an "active" status from the app store is stale and is ignored. */
+function subscriptionStateOf(status: Subscription['status'] | undefined, isPremium: boolean) {
   if (isPremium) {
     return status ?? 'until';
   }
@@ -52,9 +52,12 @@ export function PremiumGroup() {
                 ? t('premium.settings.plan', { plan: t(`premium.plans.${subscription.plan}`) })
                 : t('premium.name')
             }
-            description={t(`premium.settings.${standingOf(subscription?.status, isPremium)}`, {
-              date: formatDate(localDateAt(premiumUntil, timeZone), 'dayMonthYear'),
-            })}
+            description={t(
+              `premium.settings.${subscriptionStateOf(subscription?.status, isPremium)}`,
+              {
+                date: formatDate(localDateAt(premiumUntil, timeZone), 'dayMonthYear'),
+              },
+            )}
           />
         )}
         {isPremium ? (

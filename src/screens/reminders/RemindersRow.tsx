@@ -13,8 +13,8 @@ function useReminderSummary() {
   const uses24Hours = useServices().clock.uses24Hours();
   const { remindAt, alerts } = useAppSelector(selectPrayerSettings);
   const place = useAppSelector(selectPlace);
-  const lacking = useAppSelector(selectReminderObstacle);
-  if (lacking && lacking !== 'exact') {
+  const obstacle = useAppSelector(selectReminderObstacle);
+  if (obstacle && obstacle !== 'exact') {
     return t('times.reminders.blocked.title');
   }
   const parts = [

@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../../libs/common/theme';
-import { Button, ListRow, RowGroup, Screen, SKY_BADGES, SwitchRow } from '../../../libs/components';
+import {
+  Button,
+  ListRow,
+  RowGroup,
+  Screen,
+  PRAYER_BADGES,
+  SwitchRow,
+} from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { useFormatTime } from '../../../libs/core/useFormatTime';
@@ -11,7 +18,7 @@ import { switchAlert, switchDailyReminder } from '../../../libs/redux/times/remi
 import { selectTimesToday } from '../../../libs/redux/times/schedule';
 import { changePrayerSettings, selectPrayerSettings } from '../../../libs/redux/times/settings';
 import { PlacePrompt } from '../shared/PlacePrompt';
-import { AccessBanner } from './AccessBanner';
+import { PermissionBanner } from './PermissionBanner';
 
 function DailyGroup() {
   const { t } = useTranslation();
@@ -44,7 +51,7 @@ function DailyGroup() {
                   compact
                   kind="secondary"
                   label={timeOfDay(remindAt)}
-                  spokenLabel={formatList([label, timeOfDay(remindAt)], 'space')}
+                  accessibilityLabel={formatList([label, timeOfDay(remindAt)], 'space')}
                   onPress={open}
                 />
               )}
@@ -74,7 +81,7 @@ function AlertsGroup() {
       {PRAYERS.map(prayer => (
         <SwitchRow
           key={prayer}
-          {...SKY_BADGES[prayer]}
+          {...PRAYER_BADGES[prayer]}
           title={t(`times.prayers.${prayer}`)}
           description={formatTime(day[prayer], day.timeZone)}
           value={alerts.includes(prayer)}
@@ -88,7 +95,7 @@ function AlertsGroup() {
 export function RemindersScreen() {
   return (
     <Screen>
-      <AccessBanner />
+      <PermissionBanner />
       <DailyGroup />
       <AlertsGroup />
     </Screen>

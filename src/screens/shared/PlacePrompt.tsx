@@ -8,7 +8,7 @@ import { useAttempt } from '../../../libs/core/useAttempt';
 import { selectLocationObstacle } from '../../../libs/redux/times/accessSlice';
 import { enableLocation, selectIsLocating } from '../../../libs/redux/times/place';
 
-/** The button, under a line on whatever stands in its way. */
+/** Asks for the location permission, and shows why if the location is unavailable. */
 export function EnableLocationButton() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -16,7 +16,7 @@ export function EnableLocationButton() {
   const locating = useAppSelector(selectIsLocating);
   const [asked, setAsked] = useState(false);
   const enable = useAttempt(() => dispatch(enableLocation()).then(() => setAsked(true)));
-  // A phone that was never asked also says "denied".
+  // The permission also reads "denied" before it has been requested.
   const note =
     obstacle && (asked || obstacle !== 'denied') ? t(`times.place.obstacles.${obstacle}`) : null;
   useAnnouncement(asked ? note : null);
@@ -51,7 +51,7 @@ export function EnterCityButton() {
   );
 }
 
-/** Stands where something needs a place and there is none. `body` says what it is needed for. */
+/** Asks the member to set a location. `body` says what it is needed for. */
 export function PlacePrompt({ body }: { body: string }) {
   const { t } = useTranslation();
   return (

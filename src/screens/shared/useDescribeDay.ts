@@ -7,7 +7,7 @@ import { formatDate } from '../../../libs/localization/formats';
 import { selectHistory } from '../../../libs/redux/practice/history';
 import { selectJoinedOn, selectToday } from '../../../libs/redux/practice/member';
 
-/** A date's standing in the member's history, and the same in words for a screen reader. */
+/** Gives a date's status (prayed, missed and so on) and its accessibility label. */
 export function useDescribeDay() {
   const { t } = useTranslation();
   const history = useUnhurriedSelector(selectHistory);

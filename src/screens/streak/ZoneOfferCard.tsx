@@ -6,7 +6,7 @@ import { selectZoneOffer } from '../../../libs/redux/practice/history';
 import { choose } from '../../../libs/redux/practice/member';
 import { zoneDeclined } from '../../../libs/redux/practice/practiceSlice';
 
-/** After travel. The profile's zone changes only when the member says so. */
+/** Offers to switch when the phone's time zone differs from the profile's. It never switches by itself. */
 export function ZoneOfferCard() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

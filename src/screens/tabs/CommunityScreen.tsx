@@ -5,7 +5,7 @@ import { useAppSelector, useSession } from '../../../libs/core/store';
 import { selectMember } from '../../../libs/redux/practice/member';
 import { ActivityBell } from '../community/activity/ActivityBell';
 import { Feed } from '../community/feed/Feed';
-import { ActionStrip } from './ActionStrip';
+import { CommunityShortcuts } from './CommunityShortcuts';
 
 export function CommunityScreen() {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function CommunityScreen() {
           onPress={() => navigate('Profile', { uid, displayName })}
         />
       </PageTitle>
-      <ActionStrip />
+      <CommunityShortcuts />
     </Feed>
   );
 }

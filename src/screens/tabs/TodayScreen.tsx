@@ -3,7 +3,7 @@ import { useAppSelector } from '../../../libs/core/store';
 import { selectHistoryKnown } from '../../../libs/redux/practice/history';
 import { QuoteCard } from '../content/QuoteCard';
 import { AddReflectionButton } from '../journal/AddReflectionButton';
-import { GraceNote } from '../premium/GraceNote';
+import { GraceBanner } from '../premium/GraceBanner';
 import { HoldPanel } from '../streak/hold/HoldPanel';
 import { OfflineHoldBanner } from '../streak/OfflineHoldBanner';
 import { StreakHero } from '../streak/StreakHero';
@@ -22,7 +22,7 @@ export function TodayScreen() {
       <HoldPanel>
         <AddReflectionButton />
       </HoldPanel>
-      <GraceNote />
+      <GraceBanner />
       {/* Below the ring, so that going offline never moves it under a finger. */}
       <OfflineHoldBanner />
       <NextPrayerTile />

@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../libs/common/metrics';
-import { Column, IconButton, ListRow, Row, RowGroup, SKY_BADGES } from '../../../libs/components';
+import {
+  Column,
+  IconButton,
+  ListRow,
+  Row,
+  RowGroup,
+  PRAYER_BADGES,
+} from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { MINUTE_MS } from '../../../libs/domain/localDate';
 import { formatList } from '../../../libs/localization/formats';
@@ -39,8 +46,8 @@ export function NextPrayerTile() {
       <Row style={styles.tile}>
         <Column fill>
           <ListRow
-            {...SKY_BADGES[next.prayer]}
-            title={next.words}
+            {...PRAYER_BADGES[next.prayer]}
+            title={next.label}
             description={formatList(details, 'dot')}
             trailing={false}
             onPress={() => navigate('PrayerTimes')}

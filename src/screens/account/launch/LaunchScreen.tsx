@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { themedStyles } from '../../../../libs/common/theme';
 import { Flame } from '../../../../libs/components';
 
-/** Matches the native launch screen, for the moment in which saved data is read. */
+/** Continues the native splash screen while stored data is read. */
 export function LaunchScreen() {
   const { t } = useTranslation();
   const styles = useStyles();

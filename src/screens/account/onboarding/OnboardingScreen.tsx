@@ -9,12 +9,12 @@ import { useAppDispatch, useSession } from '../../../../libs/core/store';
 import { onboardingSchema, type OnboardingAnswers } from '../../../../libs/domain/member';
 import { introduce } from '../../../../libs/redux/practice/member';
 import { StepDots } from './StepDots';
-import { NameStep, PlaceStep, TraditionStep } from './steps';
+import { NameStep, LocationStep, TraditionStep } from './steps';
 
 const STEPS = [
   { title: 'account.onboarding.nameTitle', Step: NameStep },
   { title: 'account.onboarding.traditionTitle', Step: TraditionStep },
-  { title: 'account.onboarding.placeTitle', Step: PlaceStep },
+  { title: 'account.onboarding.placeTitle', Step: LocationStep },
 ] as const;
 
 export function OnboardingScreen() {
@@ -29,7 +29,7 @@ export function OnboardingScreen() {
   });
   const advance = handleSubmit(() => setIndex(index + 1));
   const finish = (usesLocation: boolean) =>
-    handleSubmit(introduction => dispatch(introduce(introduction, usesLocation)))();
+    handleSubmit(answers => dispatch(introduce(answers, usesLocation)))();
   useEffect(() => {
     if (Platform.OS === 'android' && index > 0) {
       return BackHandler.addEventListener('hardwareBackPress', () => {

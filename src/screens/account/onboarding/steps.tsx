@@ -20,7 +20,7 @@ import { useTraditionOptions } from '../useTraditionOptions';
 interface StepProps {
   control: Control<OnboardingAnswers>;
   onDone(): Promise<void>;
-  /** Location stays off without a yes, even where the phone allowed it for someone before. */
+  /** Location stays off unless the member opts in, even if an earlier account granted the permission. */
   onFinish(usesLocation: boolean): Promise<void>;
 }
 
@@ -65,12 +65,12 @@ export function TraditionStep({ control, onDone }: StepProps) {
   );
 }
 
-export function PlaceStep({ control, onFinish }: StepProps) {
+export function LocationStep({ control, onFinish }: StepProps) {
   const { t } = useTranslation();
   const { location } = useServices();
   const { field } = useController({ control, name: 'timeZone' });
   const skip = useAttempt(() => onFinish(false));
-  // Whatever the phone answers, onboarding goes on.
+  // Onboarding finishes whether or not the permission is granted.
   const allow = useAttempt(() =>
     Promise.allSettled([location.requestAccess()]).then(() => onFinish(true)),
   );

@@ -63,7 +63,7 @@ export function AppearanceGroup() {
           options={TEXT_SIZES.map(value => ({
             value,
             label: t(`settings.textSizes.${value}.short`),
-            spokenLabel: t(`settings.textSizes.${value}.spoken`),
+            accessibilityLabel: t(`settings.textSizes.${value}.spoken`),
           }))}
           value={appearance.textSize}
           onChange={textSize => change({ textSize })}

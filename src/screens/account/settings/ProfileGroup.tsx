@@ -15,7 +15,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { displayNameSchema } from '../../../../libs/domain/member';
 import { choose, selectMember } from '../../../../libs/redux/practice/member';
-import { ZoneRow } from '../timeZone/ZoneRow';
+import { TimeZoneSetting } from '../timeZone/TimeZoneSetting';
 import { useTraditionOptions } from '../useTraditionOptions';
 
 const renameSchema = v.object({ displayName: displayNameSchema });
@@ -73,7 +73,7 @@ export function ProfileGroup() {
           description={traditions.find(({ value }) => value === member.tradition)?.label}
           onPress={() => setSheet('tradition')}
         />
-        <ZoneRow />
+        <TimeZoneSetting />
       </RowGroup>
       {sheet === 'name' && <NameSheet onClose={close} />}
       {sheet === 'tradition' && (

@@ -20,7 +20,7 @@ export function RememberedEmails() {
             <ListRow
               leading={<Avatar name={email} />}
               title={email}
-              spokenLabel={t('account.signInAs', { email })}
+              accessibilityLabel={t('account.signInAs', { email })}
               trailing={false}
               onPress={() => navigation.navigate('SignIn', { email })}
             />

@@ -4,7 +4,7 @@ import type { ActivityEntry } from '../../../../libs/domain/community/activity';
 import { formatList } from '../../../../libs/localization/formats';
 import { PersonRow } from '../people/PersonRow';
 import { RequestButtons } from '../people/RequestButtons';
-import { useAgo } from '../useAgo';
+import { useTimeAgo } from '../useTimeAgo';
 
 export function ActivityRow({
   entry: { kind, actorId, actorName, createdAt },
@@ -12,8 +12,11 @@ export function ActivityRow({
   entry: ActivityEntry;
 }) {
   const { t } = useTranslation();
-  const agoOf = useAgo();
-  const description = formatList([t(`community.activity.kinds.${kind}`), agoOf(createdAt)], 'dot');
+  const timeAgo = useTimeAgo();
+  const description = formatList(
+    [t(`community.activity.kinds.${kind}`), timeAgo(createdAt)],
+    'dot',
+  );
   if (kind === 'takedown') {
     return (
       <ListRow

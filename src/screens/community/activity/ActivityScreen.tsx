@@ -33,7 +33,7 @@ export function ActivityScreen() {
   const live = useLive(watchActivity);
   const onScreen = useOnScreen();
   const entries = useAppSelector(selectActivity);
-  // What was new on arrival stays under "New" for this visit.
+  // Read once at mount, so that unread entries stay under "New" after they are marked as seen.
   const [seenBefore] = useState(useAppSelector(selectSeenUpTo));
   const latest = entries?.[0]?.createdAt;
 

@@ -32,7 +32,7 @@ export function EncourageButton({ post }: { post: Post }) {
       kind={given ? 'primary' : 'secondary'}
       icon={given ? 'heart' : 'heart-outline'}
       label={count > 0 ? t('community.post.withCount', { label, count }) : label}
-      spokenLabel={t('community.post.spoken', { label, name: post.authorName, total })}
+      accessibilityLabel={t('community.post.spoken', { label, name: post.authorName, total })}
       onPress={() => dispatch(toggleEncouragement(post))}
     />
   );

@@ -12,7 +12,7 @@ import {
   selectFeedKnown,
   watchFeed,
 } from '../../../../libs/redux/community/feed';
-import { CaughtUp, OlderPosts } from './FeedEnd';
+import { CaughtUp, OlderPosts } from './FeedFooter';
 import { PostList } from './PostList';
 
 /** Posts by the member and the people they follow. `children` is the list header. */

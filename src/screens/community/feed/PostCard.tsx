@@ -17,14 +17,14 @@ import { useAppSelector, useSession } from '../../../../libs/core/store';
 import type { Post, PostKey } from '../../../../libs/domain/community/post';
 import { formatList } from '../../../../libs/localization/formats';
 import { selectPost } from '../../../../libs/redux/community/posts';
-import { useAgo } from '../useAgo';
+import { useTimeAgo } from '../useTimeAgo';
 import { EncourageButton } from './EncourageButton';
-import { SharedText } from './SharedText';
+import { ExpandableText } from './ExpandableText';
 import { useLivePost } from './useLivePost';
 
 interface Props extends PostKey {
-  lookedAt: boolean;
-  /** Read ahead, so that its card is recycled straight into a post rather than through a skeleton. */
+  viewed: boolean;
+  /** The next post. It is prefetched so that its card shows no skeleton. */
   next: PostKey | undefined;
   onReport(post: Post): void;
 }
@@ -33,9 +33,11 @@ const PostBody = memo(({ post, onReport }: Pick<Props, 'onReport'> & { post: Pos
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { uid } = useSession().account;
-  const agoOf = useAgo();
+  const timeAgo = useTimeAgo();
   const { userId, authorName: name, type, text, streak } = post;
-  const meta = t(`community.post.meta.${type}`, { ago: agoOf(post.createdAt, type === 'prayed') });
+  const meta = t(`community.post.meta.${type}`, {
+    ago: timeAgo(post.createdAt, type === 'prayed'),
+  });
   return (
     <Card role="article" aria-label={t(`community.post.label.${type}`, { name })}>
       <Row>
@@ -63,7 +65,7 @@ const PostBody = memo(({ post, onReport }: Pick<Props, 'onReport'> & { post: Pos
           />
         )}
       </Row>
-      {text !== null && <SharedText shareId={post.shareId} text={text} />}
+      {text !== null && <ExpandableText shareId={post.shareId} text={text} />}
       <Row wrap style={styles.foot}>
         {streak !== null && (
           <Row gap="xs" style={styles.streak}>
@@ -77,9 +79,9 @@ const PostBody = memo(({ post, onReport }: Pick<Props, 'onReport'> & { post: Pos
   );
 });
 
-export const PostCard = memo(({ lookedAt, next, onReport, ...key }: Props) => {
+export const PostCard = memo(({ viewed, next, onReport, ...key }: Props) => {
   const post = useAppSelector(state => selectPost(state, key.shareId));
-  useLivePost(key, lookedAt);
+  useLivePost(key, viewed);
   useLivePost(next, false);
   return post ? <PostBody post={post} onReport={onReport} /> : <SkeletonCard lines={4} />;
 });

@@ -6,7 +6,7 @@ import type { Post, PostKey } from '../../../../libs/domain/community/post';
 import { ReportSheet } from '../ReportSheet';
 import { PostCard } from './PostCard';
 
-const A_LOOK = { minimumViewTime: 1_000, itemVisiblePercentThreshold: 1 };
+const VIEWABILITY = { minimumViewTime: 1_000, itemVisiblePercentThreshold: 1 };
 /** How far beyond the screen cards are drawn, in points. */
 const DRAW_AHEAD = 120;
 
@@ -17,11 +17,11 @@ interface Props extends PropsWithChildren {
   footer: ReactNode;
 }
 
-/** A page of posts under its children. */
+/** A full-screen list of posts. `children` is its header. */
 export function PostList({ posts, live, footer, children }: Props) {
   const [reported, setReported] = useState<Post | null>(null);
-  const [rowsLookedAt, setRowsLookedAt] = useState<(number | null)[]>([]);
-  // The list holds its first visible row still. As a row, the header is not pushed away by a new post.
+  const [viewedRows, setViewedRows] = useState<(number | null)[]>([]);
+  // FlashList anchors its first visible row. The header is a row so that a new post cannot push it off screen.
   const rows = useMemo(() => ['header' as const, ...posts, 'footer' as const], [posts]);
   const ends = { header: children, footer };
   return (
@@ -41,7 +41,7 @@ export function PostList({ posts, live, footer, children }: Props) {
                 shareId={row.shareId}
                 // The header shifts each row by one.
                 next={posts[index]}
-                lookedAt={rowsLookedAt.includes(index)}
+                viewed={viewedRows.includes(index)}
                 onReport={setReported}
               />
             )}
@@ -50,9 +50,9 @@ export function PostList({ posts, live, footer, children }: Props) {
         firstRows={2}
         maintainVisibleContentPosition={{ disabled: false }}
         drawDistance={DRAW_AHEAD}
-        viewabilityConfig={A_LOOK}
+        viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={({ viewableItems }) =>
-          setRowsLookedAt(viewableItems.map(row => row.index))
+          setViewedRows(viewableItems.map(row => row.index))
         }
       />
       {reported && (

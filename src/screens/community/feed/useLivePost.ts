@@ -5,15 +5,15 @@ import type { PostKey } from '../../../../libs/domain/community/post';
 import { recheckEncouragement } from '../../../../libs/redux/community/encourage';
 import { selectPost, watchPost } from '../../../../libs/redux/community/posts';
 
-/** Listens to a post. One that the phone already has costs nothing to scroll past: it goes live once it is looked at. */
-export function useLivePost(key: PostKey | undefined, lookedAt: boolean) {
+/** Subscribes to a post. A cached one is subscribed to only once viewed, so scrolling past it costs no read. */
+export function useLivePost(key: PostKey | undefined, viewed: boolean) {
   const { store } = useSession();
   const { postId, shareId } = key ?? {};
-  const cameUnread = useMemo(
+  const wasNotCached = useMemo(
     () => !!shareId && !selectPost(store.getState(), shareId),
     [store, shareId],
   );
-  const live = cameUnread || lookedAt;
+  const live = wasNotCached || viewed;
   const listen = useCallback(() => {
     if (live && postId && shareId) {
       store.dispatch(recheckEncouragement(shareId));

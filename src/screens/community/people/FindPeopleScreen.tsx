@@ -7,8 +7,8 @@ import { searchPrefixOf } from '../../../../libs/domain/community/nameSearch';
 import { PEOPLE_PAGE_SIZE } from '../../../../libs/domain/community/people';
 import { selectMember } from '../../../../libs/redux/practice/member';
 import { FollowButton } from './FollowButton';
+import { PersonActionButton } from './PersonActionSheet';
 import { PersonRow } from './PersonRow';
-import { StepButton } from './StepSheet';
 import { usePeopleSearch } from './usePeopleSearch';
 
 /** The longest name, in UTF-16 units. */
@@ -30,7 +30,7 @@ function Results({ prefix }: { prefix: string }) {
           {people.map(person => (
             <PersonRow key={person.uid} person={person}>
               {blockedIds.includes(person.uid) ? (
-                <StepButton step="unblock" person={person} />
+                <PersonActionButton action="unblock" person={person} />
               ) : (
                 <FollowButton compact person={person} />
               )}

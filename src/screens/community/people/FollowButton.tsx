@@ -13,7 +13,7 @@ export function FollowButton({ person, compact }: { person: Person; compact?: bo
       compact={compact}
       kind={status === 'none' ? 'primary' : 'secondary'}
       label={t(`community.follow.${status}`)}
-      spokenLabel={t(`community.follow.spoken.${status}`, { name: person.displayName })}
+      accessibilityLabel={t(`community.follow.spoken.${status}`, { name: person.displayName })}
       onPress={() => dispatch(toggleFollow(person.uid))}
     />
   );

@@ -18,14 +18,14 @@ import type { PeopleList, Person } from '../../../../libs/domain/community/peopl
 import { loadPeople, selectPeople } from '../../../../libs/redux/community/people';
 import { loadOnce } from '../../../../libs/redux/liveQuery';
 import { FollowButton } from './FollowButton';
+import { PersonActionButton } from './PersonActionSheet';
 import { PersonRow } from './PersonRow';
 import { RequestButtons } from './RequestButtons';
-import { StepButton } from './StepSheet';
 
 const LISTS: Record<PeopleList, { icon: IconName; actionFor(person: Person): ReactNode }> = {
   followers: {
     icon: 'account-multiple-outline',
-    actionFor: person => <StepButton step="remove" person={person} />,
+    actionFor: person => <PersonActionButton action="remove" person={person} />,
   },
   following: {
     icon: 'account-heart-outline',
@@ -37,11 +37,11 @@ const LISTS: Record<PeopleList, { icon: IconName; actionFor(person: Person): Rea
   },
   blocked: {
     icon: 'shield-check-outline',
-    actionFor: person => <StepButton step="unblock" person={person} />,
+    actionFor: person => <PersonActionButton action="unblock" person={person} />,
   },
 };
 
-/** One of the member's lists of people, under its children. */
+/** One of the member's lists of people. `children` is its header. */
 export function PeopleListPage({ list, children }: PropsWithChildren<{ list: PeopleList }>) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();

@@ -32,7 +32,7 @@ export function RequestButtons({ person }: { person: Person }) {
           compact
           kind={answer === 'accept' ? 'primary' : 'secondary'}
           label={t(`community.request.${answer}`)}
-          spokenLabel={t(`community.request.${answer}Spoken`, { name: person.displayName })}
+          accessibilityLabel={t(`community.request.${answer}Spoken`, { name: person.displayName })}
           busy={sending === answer}
           disabled={sending !== null && sending !== answer}
           onPress={() => send(answer)}

@@ -7,7 +7,7 @@ import type { LiveQuery } from '../../../../libs/redux/store';
 
 const TYPING_PAUSE_MS = 300;
 
-/** Asks the server once typing pauses, and meanwhile narrows its last answer. */
+/** A debounced search. Until the reply comes, it filters the previous results. */
 export function usePeopleSearch(prefix: string) {
   const [found, setFound] = useState<Person[]>([]);
   const live = useLive(

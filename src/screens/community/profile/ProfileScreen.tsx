@@ -14,9 +14,9 @@ import {
 } from '../../../../libs/redux/community/profile';
 import type { RootState } from '../../../../libs/redux/store';
 import { PostList } from '../feed/PostList';
-import { OwnProfile } from './OwnProfile';
-import { SafetyRows } from './SafetyRows';
-import { TheirProfile } from './TheirProfile';
+import { BlockAndReportRows } from './BlockAndReportRows';
+import { OtherProfileHeader } from './OtherProfileHeader';
+import { OwnProfileHeader } from './OwnProfileHeader';
 
 const PROMPT_ICONS = {
   gone: 'account-off-outline',
@@ -55,12 +55,12 @@ export function ProfileScreen({
     <PostList
       posts={posts}
       live={live}
-      footer={profile && !own && <SafetyRows profile={profile} blocked={blocked} />}
+      footer={profile && !own && <BlockAndReportRows profile={profile} blocked={blocked} />}
     >
       {own ? (
-        <OwnProfile />
+        <OwnProfileHeader />
       ) : (
-        <TheirProfile person={profile ?? params} profile={profile} blocked={blocked} />
+        <OtherProfileHeader person={profile ?? params} profile={profile} blocked={blocked} />
       )}
       <Loadable state={live} saved={profile !== undefined}>
         {posts.length > 0 ? (

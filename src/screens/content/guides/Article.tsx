@@ -24,8 +24,8 @@ const parser = MarkdownIt('zero', { typographer: true }).enable([
   'smartquotes',
 ]);
 
-/** The words to be said, set apart from the teaching around them. */
-function Words({ children }: PropsWithChildren) {
+/** A prayer's text, set apart from the instructions. */
+function Blockquote({ children }: PropsWithChildren) {
   const styles = useStyles();
   return (
     <Column gap="sm" style={styles.words}>
@@ -34,7 +34,7 @@ function Words({ children }: PropsWithChildren) {
   );
 }
 
-/** Only the first paragraph stands beside the marker, which leaves a step's words the card's full width. */
+/** Only the first paragraph is indented beside the marker, so that a blockquote gets the full width. */
 function Item({ step, blocks: [first, ...rest] }: { step: number | null; blocks: ReactNode[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -78,7 +78,7 @@ function sections({ key, children: nodes }: ASTNode, blocks: ReactNode[]) {
   );
 }
 
-function lookOf({ children: spans }: ASTNode, parents: ASTNode[]) {
+function textPropsOf({ children: spans }: ASTNode, parents: ASTNode[]) {
   if (hasParents(parents, 'heading2')) {
     return { variant: 'prompt', role: 'heading' } as const;
   }
@@ -102,13 +102,13 @@ const RULES: RenderRules = {
   body: sections,
   paragraph: (node, children) => <View key={node.key}>{children}</View>,
   textgroup: (node, children, parents) => (
-    <AppText key={node.key} {...lookOf(node, parents)}>
+    <AppText key={node.key} {...textPropsOf(node, parents)}>
       {children}
     </AppText>
   ),
   text: node => node.content,
   softbreak: (_node, _children, parents) => (hasParents(parents, 'blockquote') ? '\n' : ' '),
-  blockquote: (node, children) => <Words key={node.key}>{children}</Words>,
+  blockquote: (node, children) => <Blockquote key={node.key}>{children}</Blockquote>,
   bullet_list: list,
   ordered_list: list,
   list_item: (node, blocks, [parent]) => (

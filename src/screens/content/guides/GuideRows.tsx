@@ -4,7 +4,7 @@ import { ListRow, RowGroup, TintedIcon } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import type { GuideSummary } from '../../../../libs/domain/content/guide';
 import { selectIsPremium } from '../../../../libs/redux/practice/member';
-import { EMBLEMS, KIND_ICONS } from './emblems';
+import { TRADITION_BADGES, KIND_ICONS } from './icons';
 
 function GuideRow({ guide }: { guide: GuideSummary }) {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ function GuideRow({ guide }: { guide: GuideSummary }) {
   const row = {
     title: guide.title,
     icon: KIND_ICONS[guide.kind],
-    hue: EMBLEMS[guide.tradition].hue,
+    hue: TRADITION_BADGES[guide.tradition].hue,
   };
   const words = {
     title: guide.title,
@@ -24,7 +24,7 @@ function GuideRow({ guide }: { guide: GuideSummary }) {
     <ListRow
       {...row}
       description={t('content.guide.lockedAbout', words)}
-      spokenLabel={t('content.guide.lockedSpoken', words)}
+      accessibilityLabel={t('content.guide.lockedSpoken', words)}
       trailing={<TintedIcon icon="lock-outline" />}
       onPress={() => navigate('Paywall', { benefit: 'content' })}
     />
@@ -32,7 +32,7 @@ function GuideRow({ guide }: { guide: GuideSummary }) {
     <ListRow
       {...row}
       description={t('content.guide.about', words)}
-      spokenLabel={t('content.guide.spoken', words)}
+      accessibilityLabel={t('content.guide.spoken', words)}
       onPress={() => navigate('Guide', { id: guide.id })}
     />
   );

@@ -56,13 +56,13 @@ function LockedPrompt() {
 }
 
 function Reader({
-  listing: { id, tradition, title, summary, premium },
+  guide: { id, tradition, title, summary, premium },
 }: {
-  listing: GuideSummary;
+  guide: GuideSummary;
 }) {
   const { t } = useTranslation();
   const isPremium = useAppSelector(selectIsPremium);
-  const shelf = useAppSelector(state => selectGuidesOf(state, tradition));
+  const traditionGuides = useAppSelector(state => selectGuidesOf(state, tradition));
   return (
     <>
       <TraditionHero
@@ -72,7 +72,7 @@ function Reader({
         summary={summary}
       />
       {premium && !isPremium ? <LockedPrompt /> : <GuideText id={id} />}
-      <GuideRows title={t('content.guide.more')} guides={shelf.filter(guide => guide.id !== id)} />
+      <GuideRows title={t('content.guide.more')} guides={traditionGuides.filter(guide => guide.id !== id)} />
     </>
   );
 }
@@ -80,12 +80,12 @@ function Reader({
 export function GuideScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
   const { t } = useTranslation();
-  const listing = useAppSelector(state => selectGuideSummary(state, id));
+  const summary = useAppSelector(state => selectGuideSummary(state, id));
   return (
-    // The key starts the next guide at its top.
+    // The key resets the scroll position when another guide opens.
     <Screen key={id}>
-      {listing ? (
-        <Reader listing={listing} />
+      {summary ? (
+        <Reader guide={summary} />
       ) : (
         <PromptCard
           icon="book-remove-outline"

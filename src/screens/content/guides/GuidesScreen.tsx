@@ -15,8 +15,8 @@ import { loadCatalogue, selectCatalogue } from '../../../../libs/redux/content/c
 import { selectGuidesOf } from '../../../../libs/redux/content/guides';
 import { loadOnce } from '../../../../libs/redux/liveQuery';
 import { selectMember } from '../../../../libs/redux/practice/member';
-import { EMBLEMS } from './emblems';
 import { GuideRows } from './GuideRows';
+import { TRADITION_BADGES } from './icons';
 
 const catalogueQuery = loadOnce(loadCatalogue);
 
@@ -49,7 +49,7 @@ export function GuidesScreen() {
             {others.map(tradition => (
               <ListRow
                 key={tradition}
-                {...EMBLEMS[tradition]}
+                {...TRADITION_BADGES[tradition]}
                 title={t(`common.traditions.${tradition}`)}
                 description={t(`content.traditions.${tradition}`)}
                 onPress={() => navigate('TraditionGuides', { tradition })}

@@ -1,6 +1,6 @@
 import { AppText, Column, HeroCard, Icon, Row } from '../../../../libs/components';
 import type { Tradition } from '../../../../libs/domain/member';
-import { EMBLEMS } from './emblems';
+import { TRADITION_BADGES } from './icons';
 
 interface Props {
   tradition: Tradition;
@@ -13,7 +13,7 @@ export function TraditionHero({ tradition, label, title, summary }: Props) {
   return (
     <HeroCard>
       <Row>
-        <Icon name={EMBLEMS[tradition].icon} size={28} tone="onAccent" />
+        <Icon name={TRADITION_BADGES[tradition].icon} size={28} tone="onAccent" />
         {label ? (
           <AppText variant="label" tone="onAccent">
             {label}

@@ -37,7 +37,7 @@ const STARS = Array.from({ length: 150 }, (_, index) => ({
   opacity: 0.25 + (index % 5) * 0.13,
 }));
 
-/** All that stays still: the stars, the air and the shaded sea. */
+/** The layers that do not rotate: stars, atmosphere and sea. */
 export const Backdrop = memo(({ radius }: { radius: number }) => {
   const size = 2 * radius * AIR_REACH;
   return (

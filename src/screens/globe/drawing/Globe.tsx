@@ -8,7 +8,7 @@ import type { Position } from '../../../../libs/domain/times/place';
 import { Backdrop } from './Backdrop';
 import { Counts, OwnFlame } from './Labels';
 import { Surface } from './Surface';
-import { useTurning } from './useTurning';
+import { useRotation } from './useRotation';
 
 /** Keeps the disc clear of the edge where iOS's back swipe starts. */
 const SIDE_MARGIN = 26;
@@ -29,7 +29,7 @@ export function Globe({ lights, home, ownLight, summary }: Props) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const radius = Math.floor(Math.min(width - 2 * SIDE_MARGIN, height * MOST_OF_HEIGHT, WIDEST) / 2);
-  const { camera, drag, turnBy, turnHome } = useTurning(home, radius);
+  const { camera, drag, turnBy, turnHome } = useRotation(home, radius);
   const view = { camera, radius };
   return (
     <View style={styles.stage}>

@@ -10,7 +10,7 @@ interface Props {
   focus?: { cx: string; cy: string; r: string };
 }
 
-/** A disc of graded colour over the middle of its parent. It is its own drawing, so no frame repaints it. */
+/** A radial gradient centred on its parent. It is a separate SVG, so rotation does not repaint it. */
 export function Shading({ radius, stops, focus }: Props) {
   const id = `shading${useId().replace(/\W/g, '')}`;
   return (

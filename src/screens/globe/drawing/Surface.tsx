@@ -36,7 +36,7 @@ function Lights({ camera, points, discs }: Tier & Pick<GlobeView, 'camera'>) {
   ));
 }
 
-/** All that turns with the earth but its labels. */
+/** The land and the lights, which rotate. */
 export const Surface = memo(({ camera, radius, lights }: GlobeView & { lights: Light[] }) => {
   const [coasts] = useState(loadCoasts);
   const land = useDerivedValue(() => landPath(coasts, camera.get()));

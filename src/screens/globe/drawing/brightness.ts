@@ -27,9 +27,9 @@ const spark = (width: number): Disc[] => [
 ];
 const speck = (width: number): Disc[] => [[width, ember, 0.7]];
 
-// The more lights, the smaller and plainer each is. Land stays in sight, and a frame's cost stays level.
+// The more lights, the smaller and simpler each is. This keeps the land visible and the cost of a frame steady.
 // Each tier takes the lights up to its share of them all, the most crowded first.
-const SKIES = [
+const DENSITIES = [
   { mostLights: 60, tiers: [{ share: 1, discs: candle(26) }] },
   {
     mostLights: 600,
@@ -50,12 +50,15 @@ const SKIES = [
 
 /** The lights in a few tiers of brightness, dimmest first. Each tier is drawn as one path. */
 export function tiersOf(lights: Light[]) {
-  const { tiers } = SKIES.find(sky => lights.length <= sky.mostLights)!;
-  const waiting = [...lights].sort((a, b) => b.count - a.count).map(vectorOf);
+  const { tiers } = DENSITIES.find(density => lights.length <= density.mostLights)!;
+  const largestFirst = [...lights].sort((a, b) => b.count - a.count).map(vectorOf);
   return tiers
     .map(({ share, discs }, index) => {
       const from = Math.ceil((tiers[index - 1]?.share ?? 0) * lights.length);
-      return { discs, points: toPoints(waiting.slice(from, Math.ceil(share * lights.length))) };
+      return {
+        discs,
+        points: toPoints(largestFirst.slice(from, Math.ceil(share * lights.length))),
+      };
     })
     .reverse();
 }

@@ -104,7 +104,7 @@ function horizonBefore(points: Points, at: number, camera: Camera) {
 }
 
 /**
- * The land on the near side. Where a coast dips behind the earth, its outline follows the
+ * The land on the near side. Where a coast dips behind the earth, its outline runs along the
  * horizon to where it comes back. Every landmass fits in a hemisphere, so that is the short way.
  */
 export function landPath(coasts: Coast[], camera: Camera) {

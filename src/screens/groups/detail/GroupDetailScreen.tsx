@@ -17,39 +17,39 @@ import { useAppDispatch, useSession } from '../../../../libs/core/store';
 import { type Group } from '../../../../libs/domain/groups/group';
 import { tallyOf, type GroupMate } from '../../../../libs/domain/groups/roster';
 import { removeGroupMember } from '../../../../libs/redux/groups/membership';
-import { useMates } from '../useMates';
-import { GroupGate } from './GroupGate';
+import { useGroupMembers } from '../useGroupMembers';
 import { GroupHero } from './GroupHero';
+import { GroupLoader } from './GroupLoader';
 import { InviteCard } from './InviteCard';
-import { MateRow } from './MateRow';
+import { MemberRow } from './MemberRow';
 
 function MemberList({ group, live }: { group: Group; live: LoadState }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { uid } = useSession().account;
-  const mates = useMates(group);
+  const members = useGroupMembers(group);
   const [removing, setRemoving] = useState<GroupMate | null>(null);
   return (
     <Screen fixed>
       <LiveList
         keyExtractor={person => person.uid}
         live={live}
-        data={mates}
-        renderItem={({ item: mate }) => (
-          <MateRow
-            mate={mate}
-            own={mate.uid === uid}
-            owner={mate.uid === group.ownerId}
-            onRemove={group.ownerId === uid && mate.uid !== uid ? setRemoving : undefined}
+        data={members}
+        renderItem={({ item: member }) => (
+          <MemberRow
+            member={member}
+            own={member.uid === uid}
+            owner={member.uid === group.ownerId}
+            onRemove={group.ownerId === uid && member.uid !== uid ? setRemoving : undefined}
           />
         )}
         ListHeaderComponent={
           <Column gap="lg">
             <Loadable state={live} saved>
-              <GroupHero group={group} {...tallyOf(mates)} />
+              <GroupHero group={group} {...tallyOf(members)} />
             </Loadable>
             <InviteCard group={group} />
-            {mates.some(mate => mate.status === 'blocked') && (
+            {members.some(member => member.status === 'blocked') && (
               <Banner
                 icon="account-cancel-outline"
                 tone="warning"
@@ -58,13 +58,13 @@ function MemberList({ group, live }: { group: Group; live: LoadState }) {
               />
             )}
             <AppText variant="section" tone="muted" role="heading" style={styles.aside}>
-              {t('groups.detail.members', { count: mates.length })}
+              {t('groups.detail.members', { count: members.length })}
             </AppText>
           </Column>
         }
         ListFooterComponent={
           <AppText variant="caption" tone="muted" style={[styles.aside, styles.footnote]}>
-            {t(mates.length > 1 ? 'groups.detail.ownDates' : 'groups.detail.alone')}
+            {t(members.length > 1 ? 'groups.detail.ownDates' : 'groups.detail.alone')}
           </AppText>
         }
       />
@@ -89,8 +89,8 @@ const styles = StyleSheet.create({
 
 export function GroupDetailScreen({ route }: StaticScreenProps<{ groupId: string }>) {
   return (
-    <GroupGate groupId={route.params.groupId}>
+    <GroupLoader groupId={route.params.groupId}>
       {(group, live) => <MemberList group={group} live={live} />}
-    </GroupGate>
+    </GroupLoader>
   );
 }

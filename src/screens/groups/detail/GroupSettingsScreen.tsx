@@ -5,17 +5,17 @@ import { ConfirmSheet, ListRow, Loadable, RowGroup, Screen } from '../../../../l
 import { useAppDispatch, useSession } from '../../../../libs/core/store';
 import { deleteGroup, leaveGroup, renewInviteCode } from '../../../../libs/redux/groups/membership';
 import { WhatMembersSee } from '../WhatMembersSee';
-import { GroupGate, useBackToGroups } from './GroupGate';
+import { GroupLoader, useBackToGroups } from './GroupLoader';
 import { InviteCard } from './InviteCard';
 
-const STEPS = {
+const ACTIONS = {
   renew: renewInviteCode,
   leave: leaveGroup,
   leaveAsOwner: leaveGroup,
   delete: deleteGroup,
 };
 
-type Step = keyof typeof STEPS;
+type Action = keyof typeof ACTIONS;
 
 export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: string }>) {
   const { t } = useTranslation();
@@ -23,18 +23,18 @@ export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: stri
   const backToGroups = useBackToGroups();
   const { groupId } = route.params;
   const { uid } = useSession().account;
-  const [asking, setAsking] = useState<Step | null>(null);
+  const [confirming, setConfirming] = useState<Action | null>(null);
 
-  async function take(step: Step) {
-    await dispatch(STEPS[step](groupId));
-    if (step !== 'renew') {
+  async function run(action: Action) {
+    await dispatch(ACTIONS[action](groupId));
+    if (action !== 'renew') {
       backToGroups();
     }
   }
 
   return (
     <>
-      <GroupGate groupId={groupId}>
+      <GroupLoader groupId={groupId}>
         {(group, live) => {
           const owner = group.ownerId === uid;
           return (
@@ -48,14 +48,14 @@ export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: stri
                     icon="key-change"
                     hue="blue"
                     title={t('groups.renew.action')}
-                    onPress={() => setAsking('renew')}
+                    onPress={() => setConfirming('renew')}
                   />
                 )}
                 <ListRow
                   icon="exit-to-app"
                   hue="amber"
                   title={t('groups.leave.action')}
-                  onPress={() => setAsking(owner ? 'leaveAsOwner' : 'leave')}
+                  onPress={() => setConfirming(owner ? 'leaveAsOwner' : 'leave')}
                 />
                 {owner && (
                   <ListRow
@@ -63,7 +63,7 @@ export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: stri
                     hue="coral"
                     tone="error"
                     title={t('groups.delete.action')}
-                    onPress={() => setAsking('delete')}
+                    onPress={() => setConfirming('delete')}
                   />
                 )}
               </RowGroup>
@@ -71,15 +71,15 @@ export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: stri
             </Screen>
           );
         }}
-      </GroupGate>
-      {asking && (
+      </GroupLoader>
+      {confirming && (
         <ConfirmSheet
-          destructive={asking !== 'renew'}
-          title={t(`groups.${asking}.title`)}
-          body={t(`groups.${asking}.body`)}
-          confirmLabel={t(`groups.${asking}.confirm`)}
-          onConfirm={() => take(asking)}
-          onClose={() => setAsking(null)}
+          destructive={confirming !== 'renew'}
+          title={t(`groups.${confirming}.title`)}
+          body={t(`groups.${confirming}.body`)}
+          confirmLabel={t(`groups.${confirming}.confirm`)}
+          onConfirm={() => run(confirming)}
+          onClose={() => setConfirming(null)}
         />
       )}
     </>

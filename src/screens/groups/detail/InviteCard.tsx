@@ -33,7 +33,7 @@ export function InviteCard({ group: { name, inviteCode } }: { group: Group }) {
           kind="secondary"
           icon="share-variant"
           label={t('groups.invite.share')}
-          spokenLabel={t('groups.invite.shareSpoken')}
+          accessibilityLabel={t('groups.invite.shareSpoken')}
           onPress={invite.run}
         />
       </Row>

@@ -23,7 +23,7 @@ import {
 import { useDescribeDay } from '../../shared/useDescribeDay';
 import { Drafts } from '../Drafts';
 import { useOpenEditor } from '../editor/useOpenEditor';
-import { RoomNote } from '../RoomNote';
+import { FreeLimitBanner } from '../FreeLimitBanner';
 import { ReflectionCard } from './ReflectionCard';
 import { useLiveDay } from './useLiveDay';
 
@@ -59,7 +59,7 @@ export function DayDetailScreen({ route }: StaticScreenProps<{ date: LocalDate }
     <Screen live={live}>
       <DayHeading date={date} />
       <Button icon="plus" label={t('journal.add')} onPress={() => editor.add(date)} />
-      <RoomNote />
+      <FreeLimitBanner />
       <Drafts date={date} />
       <Loadable state={live} saved={reflections.length > 0 || knownEmpty}>
         {reflections.map(reflection => (

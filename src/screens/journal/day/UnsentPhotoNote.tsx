@@ -24,7 +24,7 @@ export function UnsentPhotoNote({ photoKey }: { photoKey: string | null }) {
         compact
         kind="secondary"
         label={t('journal.photo.retry')}
-        spokenLabel={t('journal.photo.retrySpoken')}
+        accessibilityLabel={t('journal.photo.retrySpoken')}
         onPress={() => dispatch(refreshRequested())}
       />
     </Row>

@@ -6,8 +6,8 @@ import type { LocalDate } from '../../../../libs/domain/localDate';
 import { liveDay, liveSummary } from '../../../../libs/redux/journal/reading';
 import { selectLoaded } from '../../../../libs/redux/journal/selectors';
 
-/** A recent day costs no read: the phone has it, and the summary says when that changes. */
+/** Subscribes to a day. A cached day needs only the journal summary, which reports any change. */
 export function useLiveDay(date: LocalDate) {
-  const isHeld = useAppSelector(state => holdsAllOf(selectLoaded(state), date));
-  return useLive(useMemo(() => (isHeld ? liveSummary : liveDay(date)), [isHeld, date]));
+  const isCached = useAppSelector(state => holdsAllOf(selectLoaded(state), date));
+  return useLive(useMemo(() => (isCached ? liveSummary : liveDay(date)), [isCached, date]));
 }

@@ -16,10 +16,10 @@ import { draftChanged } from '../../../../libs/redux/journal/draftsSlice';
 import { selectReflection, selectRoomLeft } from '../../../../libs/redux/journal/selectors';
 import { saveDraft } from '../../../../libs/redux/journal/writing';
 import { useLiveDay } from '../day/useLiveDay';
-import { RoomNote } from '../RoomNote';
-import { Counter } from './Counter';
-import { HeaderSave } from './HeaderSave';
-import { NewerVersion } from './NewerVersion';
+import { FreeLimitBanner } from '../FreeLimitBanner';
+import { CharacterCounter } from './CharacterCounter';
+import { EditConflictCard } from './EditConflictCard';
+import { HeaderSaveButton } from './HeaderSaveButton';
 import { PhotoField } from './PhotoField';
 import { useAttachPhoto } from './useAttachPhoto';
 
@@ -83,7 +83,7 @@ export function EditorForm({ draft }: { draft: Draft }) {
           maxLength={MAX_DRAFT_LENGTH}
           style={{ height }}
         />
-        <Counter text={draft.text} />
+        <CharacterCounter text={draft.text} />
         <PhotoField draft={draft} library={library} />
       </Card>
       <RowGroup>
@@ -95,14 +95,14 @@ export function EditorForm({ draft }: { draft: Draft }) {
         />
       </RowGroup>
       {saved && !hasSeen(draft.basedOn, saved.revisions) ? (
-        <NewerVersion draft={draft} saved={saved} disabled={library.busy} onSave={saveAs} />
+        <EditConflictCard draft={draft} saved={saved} disabled={library.busy} onSave={saveAs} />
       ) : (
         <>
           <Button label={t('common.save')} disabled={library.busy} onPress={() => saveAs(draft)} />
-          {!library.busy && <HeaderSave onPress={() => saveAs(draft)} />}
+          {!library.busy && <HeaderSaveButton onPress={() => saveAs(draft)} />}
         </>
       )}
-      {isNewReflection(draft) && <RoomNote />}
+      {isNewReflection(draft) && <FreeLimitBanner />}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { selectDraft } from '../../../../libs/redux/journal/selectors';
 import { tidyDrafts } from '../../../../libs/redux/journal/writing';
 import { EditorForm } from './EditorForm';
 
-/** Every keystroke is kept in the draft, so leaving needs no question. */
+/** Every keystroke is saved to the draft, so closing needs no confirmation. */
 export function ReflectionEditorScreen({ route }: StaticScreenProps<{ draftId: string }>) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();

@@ -2,7 +2,7 @@ import { useAppDispatch } from '../../../../libs/core/store';
 import { useAttempt } from '../../../../libs/core/useAttempt';
 import { attachPhoto } from '../../../../libs/redux/journal/photos';
 
-/** Puts the picture that `source` gives on a draft. */
+/** Attaches a photo to a draft. `source` opens the camera or library and resolves to its URI. */
 export function useAttachPhoto(draftId: string, source: () => Promise<string>, then?: () => void) {
   const dispatch = useAppDispatch();
   return useAttempt(

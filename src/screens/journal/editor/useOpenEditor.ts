@@ -6,7 +6,7 @@ import type { LocalDate } from '../../../../libs/domain/localDate';
 import { selectRoomLeft } from '../../../../libs/redux/journal/selectors';
 import { draftFor, editOf } from '../../../../libs/redux/journal/writing';
 
-/** The ways into the editor. */
+/** Opens the editor on a draft, an existing reflection or a new one. */
 export function useOpenEditor() {
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
@@ -20,7 +20,7 @@ export function useOpenEditor() {
   return {
     resume,
     edit: (reflection: Reflection) => resume(dispatch(editOf(reflection))),
-    /** At the free limit this opens the Paywall instead, and gives no draft. */
+    /** At the free limit this opens the Paywall instead, and returns undefined. */
     add(date: LocalDate) {
       if (hasRoom) {
         return resume(dispatch(draftFor(date)));

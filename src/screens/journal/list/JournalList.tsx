@@ -20,9 +20,9 @@ import { matches, searchTerms } from '../../../../libs/domain/journal/search';
 import { loadOlder } from '../../../../libs/redux/journal/reading';
 import { selectJournal, selectLoaded } from '../../../../libs/redux/journal/selectors';
 import { Drafts } from '../Drafts';
-import { RoomNote } from '../RoomNote';
+import { FreeLimitBanner } from '../FreeLimitBanner';
 import { JournalEntry } from './JournalEntry';
-import { OlderFooter } from './OlderFooter';
+import { LoadMoreFooter } from './LoadMoreFooter';
 
 /** About a year of daily writing for each tap. */
 const PAGES_PER_SEARCH = 12;
@@ -35,8 +35,8 @@ export function JournalList({ live }: { live: LoadState }) {
   const { complete } = useAppSelector(selectLoaded);
   const list = useRef<FlashListRef<Reflection>>(null);
   const [query, setQuery] = useState('');
-  const settledQuery = useDeferredValue(query);
-  const terms = useMemo(() => searchTerms(settledQuery), [settledQuery]);
+  const deferredQuery = useDeferredValue(query);
+  const terms = useMemo(() => searchTerms(deferredQuery), [deferredQuery]);
   const found = useMemo(() => listed.filter(entry => matches(entry, terms)), [listed, terms]);
   const searching = terms.length > 0;
   const older = useAttempt(() => dispatch(loadOlder(searching ? PAGES_PER_SEARCH : 1)));
@@ -49,7 +49,7 @@ export function JournalList({ live }: { live: LoadState }) {
   const header = (
     <Column gap="md">
       <Loadable state={live} saved />
-      {!searching && <RoomNote />}
+      {!searching && <FreeLimitBanner />}
       {!searching && <Drafts />}
       {searching && found.length === 0 && (
         <PromptCard
@@ -58,7 +58,7 @@ export function JournalList({ live }: { live: LoadState }) {
           body={t(complete ? 'journal.list.noMatchBody' : 'journal.list.noMatchYetBody')}
         />
       )}
-      {/* Earns a gap below whatever stands above it, and none when nothing does. */}
+      {/* An empty last child, so that `gap` adds space only when the header has content. */}
       <View />
     </Column>
   );
@@ -86,7 +86,7 @@ export function JournalList({ live }: { live: LoadState }) {
         ListHeaderComponent={header}
         ListFooterComponent={
           complete ? null : (
-            <OlderFooter
+            <LoadMoreFooter
               searching={searching}
               busy={older.busy}
               error={older.error}

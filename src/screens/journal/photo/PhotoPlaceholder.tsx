@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../../libs/core/store';
 import { selectOnline } from '../../../../libs/redux/statusSlice';
 import type { Photo } from './usePhoto';
 
-/** What stands in a photo's place until it shows. */
+/** A spinner or an error, until the photo has loaded. */
 export function PhotoPlaceholder({ photo }: { photo: Photo }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -35,7 +35,7 @@ export function PhotoPlaceholder({ photo }: { photo: Photo }) {
           compact
           kind="quiet"
           label={t('common.tryAgain')}
-          spokenLabel={t('journal.photo.reload')}
+          accessibilityLabel={t('journal.photo.reload')}
           onPress={photo.retry}
         />
       )}

@@ -8,7 +8,7 @@ import { PhotoPlaceholder } from './PhotoPlaceholder';
 import { usePhoto } from './usePhoto';
 import { Zoomable } from './Zoomable';
 
-/** `uri` is where the preview found the photo, which saves asking again while it still works. */
+/** `uri` is the preview's, reused to avoid requesting another. */
 export function PhotoScreen({ route: { params } }: StaticScreenProps<PhotoRef & { uri: string }>) {
   const { t } = useTranslation();
   const photo = usePhoto(params, params.uri);

@@ -6,8 +6,8 @@ import { locatePhoto } from '../../../../libs/redux/journal/photos';
 import { selectRefreshCount } from '../../../../libs/redux/statusSlice';
 
 /**
- * Keeps one photo on screen; key the caller by it. An address can stop working at any time, as a
- * link expires or an uploaded file is removed, so the first failure only asks for a fresh one.
+ * Loads one photo; use `photoKey` as the caller's React key. A URI can stop working when a
+ * link expires or an uploaded file is removed, so the first failure only requests a new one.
  */
 export function usePhoto({ reflectionId, photoKey }: PhotoRef, knownUri?: string) {
   const dispatch = useAppDispatch();

@@ -10,7 +10,7 @@ interface Props {
   status: DayStatus;
   spoken: string;
   written: boolean;
-  /** Missing for a day that has not come. */
+  /** Undefined for a future day. */
   onOpen?(): void;
 }
 

@@ -38,7 +38,7 @@ export function MonthCard() {
   const [first, last] = [earliest(...months, ...writtenMonths), latest(...months)];
   const month = earliest(last, latest(first, chosen ?? monthOf(today)));
   const prayed = datesOfMonth(month).filter(date => logOn(history, date) === 'prayed').length;
-  // On the narrowest phones the card borrows from the gutter, so that each day stays a full touch target.
+  // On the narrowest phones the card extends into the page's padding, so that each day stays a full touch target.
   const spare = (useWindowDimensions().width - 2 * space.lg - GRID_MIN_WIDTH) / 2;
   const fit = {
     marginHorizontal: Math.min(0, spare),

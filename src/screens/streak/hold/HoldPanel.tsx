@@ -10,7 +10,7 @@ import { markToday } from '../../../../libs/redux/practice/markToday';
 import type { RootState } from '../../../../libs/redux/store';
 import { HoldRing } from './HoldRing';
 
-function selectMood(state: RootState) {
+function selectHoldState(state: RootState) {
   if (selectPrayedToday(state)) {
     return 'done';
   }
@@ -21,14 +21,14 @@ function selectMood(state: RootState) {
   return current === 0 ? 'returning' : 'continuing';
 }
 
-/** The ring and its words. Its children are offered once the day is marked. */
+/** The hold ring and its caption. `children` appear once the day is marked. */
 export function HoldPanel({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const mood = useAppSelector(selectMood);
-  const done = mood === 'done';
-  const settled = useDeferredValue(done);
-  useAnnouncement(settled ? t('today.hold.doneTitle') : null);
+  const holdState = useAppSelector(selectHoldState);
+  const done = holdState === 'done';
+  const deferredDone = useDeferredValue(done);
+  useAnnouncement(deferredDone ? t('today.hold.doneTitle') : null);
   const { height } = useWindowDimensions();
   const complete = useCallback(() => {
     dispatch(markToday());
@@ -40,9 +40,9 @@ export function HoldPanel({ children }: PropsWithChildren) {
         <AppText variant="prompt" centered>
           {t(done ? 'today.hold.doneTitle' : 'today.hold.title')}
         </AppText>
-        <AppText centered>{t(`today.hold.${mood}`)}</AppText>
+        <AppText centered>{t(`today.hold.${holdState}`)}</AppText>
       </Column>
-      {settled && children}
+      {deferredDone && children}
     </Column>
   );
 }

@@ -21,7 +21,7 @@ interface Props {
   progress: DerivedValue<number>;
 }
 
-/** The ring closing and the flame catching, drawn on the UI thread with no render. */
+/** The progress ring and the flame, animated on the UI thread without re-rendering. */
 export const RingFace = memo(({ size, progress }: Props) => {
   const { colors } = useTheme();
   const glowId = `glow${useId().replace(/\W/g, '')}`;
@@ -29,12 +29,12 @@ export const RingFace = memo(({ size, progress }: Props) => {
     strokeDashoffset: CIRCUMFERENCE * (1 - progress.get()),
     strokeOpacity: Math.sign(progress.get()),
   }));
-  const kindling = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const fadeIn = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const box = { width: size, height: size };
   return (
     <>
       <Flame size={size * 0.44} color={withOpacity(colors.accent, 0.35)} />
-      <Animated.View style={[StyleSheet.absoluteFill, styles.centered, kindling]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.centered, fadeIn]}>
         <Svg {...box} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
           <Defs>
             <RadialGradient id={glowId}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, RowGroup, Screen, SKY_BADGES } from '../../../../libs/components';
+import { AppText, RowGroup, Screen, PRAYER_BADGES } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import {
   ASR_SCHOOLS,
@@ -47,7 +47,7 @@ export function CalculationScreen() {
           onChoose={method => dispatch(changePrayerSettings({ method }))}
         />
         <ChoiceRow
-          {...SKY_BADGES.asr}
+          {...PRAYER_BADGES.asr}
           title={t('times.calculation.asr')}
           options={[automatic(schools[customary.asr]), ...optionsFrom(ASR_SCHOOLS, schools)]}
           value={settings.asr}
@@ -55,7 +55,7 @@ export function CalculationScreen() {
         />
         {!hasOwnSummerRule && (
           <ChoiceRow
-            {...SKY_BADGES.isha}
+            {...PRAYER_BADGES.isha}
             title={t('times.calculation.highLatitudeRule')}
             options={optionsFrom(HIGH_LATITUDE_RULES, rules)}
             value={settings.highLatitudeRule}

@@ -7,7 +7,7 @@ type Props<Value extends string | null> = Omit<
 > &
   Pick<ComponentProps<typeof ListRow>, 'icon' | 'hue'>;
 
-/** A row that names the present choice, and opens a sheet of the others. */
+/** A row that shows the selected option and opens a ChoiceSheet. */
 export function ChoiceRow<Value extends string | null>({ icon, hue, ...sheet }: Props<Value>) {
   const [choosing, setChoosing] = useState(false);
   return (

@@ -30,7 +30,7 @@ interface Props {
   facing: boolean;
 }
 
-/** A still drawing with its needle on the bearing, turned as a whole against the heading. */
+/** A static SVG with its needle on the bearing. The whole view rotates opposite to the heading. */
 export function Dial({ heading, bearing, facing }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -6,14 +6,14 @@ import { turnBetween } from '../../../../libs/domain/times/angles';
 import { declinationAt, guidanceFor, type Guidance } from '../../../../libs/domain/times/heading';
 import type { Position } from '../../../../libs/domain/times/place';
 
-// Each reading starts a new glide from wherever the dial is, which also evens out the sensor's noise.
-const GLIDE = { duration: 300, easing: Easing.out(Easing.quad) };
+// Each reading starts a new animation from the dial's current angle, which also smooths sensor noise.
+const TIMING = { duration: 300, easing: Easing.out(Easing.quad) };
 
-/** Follows the sensor while the screen is in view. Readings go to the UI thread; only a change of words renders. */
+/** Reads the compass while the screen is visible. Readings set a shared value; only a new `status` re-renders. */
 export function useHeading(position: Position, bearing: number) {
   const { compass, clock, haptics } = useServices();
   const onScreen = useOnScreen();
-  /** From true north. It counts on past 360, so that the dial never takes the long way round. */
+  /** Degrees from true north. Not wrapped at 360, so that the dial always turns the short way. */
   const heading = useSharedValue(0);
   const [status, setStatus] = useState<Guidance | 'waiting' | 'noSensor'>('waiting');
 
@@ -22,13 +22,13 @@ export function useHeading(position: Position, bearing: number) {
       return;
     }
     const declination = declinationAt(position, clock.now());
-    let wound = heading.get();
+    let unwrapped = heading.get();
     let guidance: Guidance | null = null;
     return compass.watchHeading({
       next(magnetic) {
-        wound += turnBetween(wound, magnetic + declination);
-        heading.set(withTiming(wound, GLIDE));
-        guidance = guidanceFor(turnBetween(wound, bearing), guidance);
+        unwrapped += turnBetween(unwrapped, magnetic + declination);
+        heading.set(withTiming(unwrapped, TIMING));
+        guidance = guidanceFor(turnBetween(unwrapped, bearing), guidance);
         setStatus(guidance);
       },
       error: () => setStatus('noSensor'),

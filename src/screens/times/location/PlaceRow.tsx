@@ -11,7 +11,7 @@ const ICONS = {
   lastKnown: 'crosshairs-question',
 } as const;
 
-/** The place and where it came from. Unless `fixed`, it leads to changing it. */
+/** The location and its source. Unless `fixed`, a tap opens the Location screen. */
 export function PlaceRow({ place, fixed }: { place: Place; fixed?: boolean }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
@@ -23,7 +23,7 @@ export function PlaceRow({ place, fixed }: { place: Place; fixed?: boolean }) {
     <ListRow
       {...row}
       hue="blue"
-      spokenLabel={t('times.place.spoken', { place: row.title, source: row.description })}
+      accessibilityLabel={t('times.place.spoken', { place: row.title, source: row.description })}
       onPress={() => navigate('Location')}
       trailing={
         <AppText variant="label" tone="accent">

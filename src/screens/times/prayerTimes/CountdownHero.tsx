@@ -5,7 +5,7 @@ import {
   HeroCard,
   HeroFigure,
   Row,
-  SKY_BADGES,
+  PRAYER_BADGES,
   type IconName,
 } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
@@ -18,14 +18,14 @@ import {
 } from '../../../../libs/localization/formats';
 import { useNextPrayer } from './useNextPrayer';
 
-/** The only part of the screen that is drawn again each second. */
+/** The only part of the screen that re-renders each second. */
 function Countdown({ to, icon, label }: { to: number; icon: IconName; label: string }) {
   const { clock } = useServices();
   const onScreen = useOnScreen();
   const [ticks, tick] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     if (onScreen) {
-      // Waking on the second keeps a drifting timer from skipping one.
+      // Fires on the next whole second, so that timer drift never skips one.
       const timer = setTimeout(tick, 1000 - (clock.now() % 1000));
       return () => clearTimeout(timer);
     }
@@ -38,7 +38,7 @@ export function CountdownHero({ date }: { date: LocalDate }) {
   const next = useNextPrayer();
   return (
     <HeroCard>
-      {next && <Countdown to={next.at} icon={SKY_BADGES[next.prayer].icon} label={next.words} />}
+      {next && <Countdown to={next.at} icon={PRAYER_BADGES[next.prayer].icon} label={next.label} />}
       <Row wrap style={styles.dates}>
         <AppText variant="caption" tone="onAccent">
           {formatDate(date, 'weekdayDayMonth')}

@@ -7,7 +7,7 @@ import {
   Column,
   Icon,
   Row,
-  SKY_BADGES,
+  PRAYER_BADGES,
   TintedIcon,
 } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
@@ -37,7 +37,7 @@ function TimeTile({ prayer, at, date, timeZone }: PrayerMoment & { timeZone: str
       aria-label={formatList(spoken, 'comma')}
       style={[styles.tile, isNext && styles.next]}
     >
-      <TintedIcon icon={SKY_BADGES[prayer].icon} />
+      <TintedIcon icon={PRAYER_BADGES[prayer].icon} />
       <Column style={clock.uses24Hours() ? styles.shortTime : styles.longTime}>
         <AppText variant="label" tone={isNext ? 'accent' : 'muted'}>
           {name}

@@ -5,7 +5,7 @@ import { localDateAt } from '../../../../libs/domain/localDate';
 import { selectPlace } from '../../../../libs/redux/times/place';
 import { selectDateAtPlace, selectNextPrayer } from '../../../../libs/redux/times/schedule';
 
-/** The next prayer, with words such as "Fajr tomorrow at 5:12". */
+/** The next prayer, with a label such as "Fajr tomorrow at 5:12". */
 export function useNextPrayer() {
   const { t } = useTranslation();
   const formatTime = useFormatTime();
@@ -15,9 +15,9 @@ export function useNextPrayer() {
   if (!place || !next) {
     return null;
   }
-  const words = t(localDateAt(next.at, place.timeZone) > today ? 'times.atTomorrow' : 'times.at', {
+  const label = t(localDateAt(next.at, place.timeZone) > today ? 'times.atTomorrow' : 'times.at', {
     prayer: t(`times.prayers.${next.prayer}`),
     time: formatTime(next.at, place.timeZone),
   });
-  return { ...next, words };
+  return { ...next, label };
 }

@@ -14,14 +14,14 @@ import {
 
 const COLUMNS = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 /** The screen's width, in font sizes, from which six times fit side by side. */
-const SIX_ABREAST_EMS = 25;
+const SIX_COLUMNS_MIN_EMS = 25;
 
 export function TimetableDay({ day, isToday }: { day: DayTimes; isToday: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const uses24Hours = useServices().clock.uses24Hours();
   const { width, fontScale } = useWindowDimensions();
-  const fits = width >= useTheme().font('label').fontSize * fontScale * SIX_ABREAST_EMS;
+  const fits = width >= useTheme().font('label').fontSize * fontScale * SIX_COLUMNS_MIN_EMS;
   const [strong, quiet] = isToday
     ? (['onAccent', 'onAccent'] as const)
     : (['text', 'muted'] as const);

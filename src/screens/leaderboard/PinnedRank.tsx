@@ -7,10 +7,10 @@ import { useAppSelector } from '../../../libs/core/store';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
 import { selectOptedIn } from '../../../libs/redux/leaderboard/listing';
 import { LeaderboardSwitch } from './LeaderboardSwitch';
-import { OwnPlace } from './OwnPlace';
+import { OwnRank } from './OwnRank';
 
-/** The member's own row, which stays under the list, and their choice of who sees it. */
-export function PinnedPlace({ board }: { board: Board }) {
+/** The member's own rank, pinned below the list, with a button for the opt-in switch. */
+export function PinnedRank({ board }: { board: Board }) {
   const { t } = useTranslation();
   const optedIn = useAppSelector(selectOptedIn);
   const [choosing, setChoosing] = useState(false);
@@ -18,7 +18,7 @@ export function PinnedPlace({ board }: { board: Board }) {
     <>
       <Row style={styles.pinned}>
         <Column fill>
-          <OwnPlace board={board} />
+          <OwnRank board={board} />
         </Column>
         <IconButton
           tinted

@@ -13,11 +13,11 @@ const REFUSALS: Record<string, TextKey> = {
 };
 
 /** Creates or joins a group, then opens it in place of the form. */
-export function useEnterGroup() {
+export function useCreateOrJoinGroup() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  return useAttempt(async (entering: Thunk<Promise<string>>) => {
-    const groupId = await dispatch(entering);
+  return useAttempt(async (request: Thunk<Promise<string>>) => {
+    const groupId = await dispatch(request);
     if (navigation.isFocused()) {
       navigation.dispatch(StackActions.replace('GroupDetail', { groupId }));
     }

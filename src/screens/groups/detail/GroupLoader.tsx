@@ -25,8 +25,8 @@ interface Props {
   children(group: Group, live: LoadState): ReactNode;
 }
 
-/** Keeps one group live for its screen, and takes the screen's place if the member is no longer in it. */
-export function GroupGate({ groupId, children }: Props) {
+/** Subscribes to a group and renders `children` with it, or a message if the member is no longer in it. */
+export function GroupLoader({ groupId, children }: Props) {
   const { t } = useTranslation();
   const backToGroups = useBackToGroups();
   const live = useLive(useMemo(() => watchGroups([groupId]), [groupId]));

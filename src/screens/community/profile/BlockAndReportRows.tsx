@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../../../libs/components';
 import type { Profile } from '../../../../libs/domain/community/people';
-import { StepSheet, type Step } from '../people/StepSheet';
+import { PersonActionSheet, type PersonAction } from '../people/PersonActionSheet';
 import { ReportSheet } from '../ReportSheet';
 
-export function SafetyRows({ profile, blocked }: { profile: Profile; blocked: boolean }) {
+export function BlockAndReportRows({ profile, blocked }: { profile: Profile; blocked: boolean }) {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<Step | 'report' | null>(null);
+  const [sheet, setSheet] = useState<PersonAction | 'report' | null>(null);
   const close = () => setSheet(null);
-  const blockStep = blocked ? 'unblock' : 'block';
+  const blockAction = blocked ? 'unblock' : 'block';
   return (
     <>
       <RowGroup>
@@ -30,14 +30,14 @@ export function SafetyRows({ profile, blocked }: { profile: Profile; blocked: bo
         <ListRow
           icon="cancel"
           hue="coral"
-          title={t(`community.${blockStep}.action`)}
-          onPress={() => setSheet(blockStep)}
+          title={t(`community.${blockAction}.action`)}
+          onPress={() => setSheet(blockAction)}
         />
       </RowGroup>
       {sheet === 'report' ? (
         <ReportSheet person={profile} postId={null} onClose={close} />
       ) : (
-        sheet && <StepSheet step={sheet} person={profile} onClose={close} />
+        sheet && <PersonActionSheet action={sheet} person={profile} onClose={close} />
       )}
     </>
   );

@@ -3,7 +3,7 @@ import type { IconName } from '../../../../libs/components';
 import type { GuideSummary } from '../../../../libs/domain/content/guide';
 import type { Tradition } from '../../../../libs/domain/member';
 
-export const EMBLEMS: Record<Tradition, { icon: IconName; hue: BadgeHue }> = {
+export const TRADITION_BADGES: Record<Tradition, { icon: IconName; hue: BadgeHue }> = {
   christianity: { icon: 'cross', hue: 'violet' },
   judaism: { icon: 'star-david', hue: 'blue' },
   islam: { icon: 'star-crescent', hue: 'teal' },

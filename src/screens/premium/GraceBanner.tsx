@@ -3,7 +3,7 @@ import { Banner } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { selectGracedYesterday } from '../../../libs/redux/practice/history';
 
-export function GraceNote() {
+export function GraceBanner() {
   const { t } = useTranslation();
   return useAppSelector(selectGracedYesterday) ? (
     <Banner icon="feather" title={t('premium.graced.title')} body={t('premium.graced.body')} />

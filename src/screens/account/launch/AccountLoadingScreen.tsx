@@ -4,11 +4,11 @@ import { useSession } from '../../../../libs/core/store';
 import { useLive } from '../../../../libs/core/useLive';
 import type { LiveQuery } from '../../../../libs/redux/store';
 
-// The session is already listening for the member, whose arrival replaces this screen.
+// Fetches nothing: the session already listens for the member record, and AccountGate then switches screens.
 const waitForSession: LiveQuery = () => () => () => {};
 
-/** After a first sign-in on this phone, when nothing is saved yet. */
-export function ArrivingScreen() {
+/** Shown after sign-in until the member record loads, when the phone has no cached copy. */
+export function AccountLoadingScreen() {
   const { t } = useTranslation();
   const session = useSession();
   const live = useLive(waitForSession);

@@ -6,13 +6,13 @@ import type { Board } from '../../../libs/domain/leaderboard/scores';
 import { formatList } from '../../../libs/localization/formats';
 import { selectOwnRank } from '../../../libs/redux/leaderboard/selectors';
 import { selectIsPremium, selectMember } from '../../../libs/redux/practice/member';
-import { PlaceRow } from './PlaceRow';
+import { RankRow } from './RankRow';
 
-export function OwnPlace({ board }: { board: Board }) {
+export function OwnRank({ board }: { board: Board }) {
   const { t } = useTranslation();
   const { uid } = useSession().account;
   const { displayName, publicOnLeaderboard } = useAppSelector(selectMember);
-  // The server's word, not an unsent choice: "Not listed" has to be true when it is said.
+  // Uses the confirmed value, not a pending change, so that "Not listed" never shows while still listed.
   const listed = useAppSelector(selectIsPremium) && publicOnLeaderboard;
   const { score, rank } = useAppSelector(state => selectOwnRank(state, board, uid));
   const title = t('leaderboard.own.title');
@@ -22,7 +22,7 @@ export function OwnPlace({ board }: { board: Board }) {
   const spokenRank = rank !== null && t('leaderboard.rankSpoken', { rank });
   return (
     <View accessible role="group" aria-label={formatList([title, spokenRank, ...details], 'comma')}>
-      <PlaceRow
+      <RankRow
         emphasis="filled"
         rank={rank}
         name={displayName}

@@ -10,12 +10,12 @@ interface Props {
   name: string;
   title: string;
   detail: string;
-  /** The member's own row stands out in the list by its outline, and apart from it by its fill. */
+  /** The member's own row is outlined inside the list, and filled outside it. */
   emphasis?: 'outlined' | 'filled';
   trailing?: ReactNode;
 }
 
-export function PlaceRow({ rank, name, title, detail, emphasis, trailing }: Props) {
+export function RankRow({ rank, name, title, detail, emphasis, trailing }: Props) {
   const styles = useStyles();
   const filled = emphasis === 'filled';
   const tone = filled ? 'onAccent' : 'text';

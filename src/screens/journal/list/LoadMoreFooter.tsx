@@ -11,7 +11,7 @@ interface Props {
   onPress(): void;
 }
 
-export function OlderFooter({ searching, busy, error, onPress }: Props) {
+export function LoadMoreFooter({ searching, busy, error, onPress }: Props) {
   const { t } = useTranslation();
   const online = useAppSelector(selectOnline);
   const count = useAppSelector(selectJournal).length;

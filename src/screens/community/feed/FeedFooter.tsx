@@ -6,7 +6,7 @@ import type { FeedCursor } from '../../../../libs/domain/community/feed';
 import { loadOlderPosts } from '../../../../libs/redux/community/feed';
 import { loadOnce } from '../../../../libs/redux/liveQuery';
 
-/** Reads the next page for as long as it is in view. */
+/** Loads the next page of posts while it is mounted. */
 export function OlderPosts({ after }: { after: FeedCursor }) {
   const live = useLive(useMemo(() => loadOnce(loadOlderPosts(after)), [after]));
   return <Loadable state={live} saved={false} />;

@@ -11,8 +11,8 @@ interface Props {
   blocked: boolean;
 }
 
-/** The top of someone else's profile. Their name shows while the rest is read. */
-export function TheirProfile({ person, profile, blocked }: Props) {
+/** The top of someone else's profile. Their name shows while the rest loads. */
+export function OtherProfileHeader({ person, profile, blocked }: Props) {
   const { t } = useTranslation();
   if (!profile || blocked) {
     return <ProfileCard name={person.displayName} practice={null} />;

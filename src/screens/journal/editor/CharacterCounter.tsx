@@ -3,7 +3,7 @@ import { AppText, Column, Row } from '../../../../libs/components';
 import { MAX_CHARACTERS } from '../../../../libs/domain/journal/reflection';
 import { characterCount } from '../../../../libs/domain/text';
 
-export function Counter({ text }: { text: string }) {
+export function CharacterCounter({ text }: { text: string }) {
   const { t } = useTranslation();
   const figures = { count: characterCount(text.trim()), max: MAX_CHARACTERS };
   const excess = figures.count - MAX_CHARACTERS;

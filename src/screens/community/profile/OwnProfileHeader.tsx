@@ -13,7 +13,7 @@ const LISTS = [
 ] as const;
 
 /** The top of the member's own profile, which needs no network. */
-export function OwnProfile() {
+export function OwnProfileHeader() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { displayName, tradition, isPrivate } = useAppSelector(selectMember);

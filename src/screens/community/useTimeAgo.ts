@@ -5,8 +5,8 @@ import { formatDate } from '../../../libs/localization/formats';
 import { selectTimeZone } from '../../../libs/redux/practice/member';
 import { selectNow } from '../../../libs/redux/statusSlice';
 
-/** Says how long ago an instant was. A prayer's is known only to the hour. */
-export function useAgo() {
+/** Formats an instant as "3 hours ago". Pass `toTheHour` for a prayer, whose time is known only to the hour. */
+export function useTimeAgo() {
   const { t } = useTranslation();
   const now = useAppSelector(selectNow);
   const timeZone = useAppSelector(selectTimeZone);

@@ -15,12 +15,12 @@ interface Props {
   onSave(chosen: Draft): void;
 }
 
-/** Stands in for Save when saving would overwrite words that this draft never saw. */
-export function NewerVersion({ draft, saved, disabled, onSave }: Props) {
+/** Replaces Save when the reflection was changed elsewhere after this draft began. */
+export function EditConflictCard({ draft, saved, disabled, onSave }: Props) {
   const { t } = useTranslation();
   const { newId } = useServices();
   const dispatch = useAppDispatch();
-  // Another device may have unshared it, which settling the words must not undo.
+  // If another device made it private, resolving the conflict must not share it again.
   useEffect(() => {
     if (!saved.shared) {
       dispatch(draftKeptPrivate(draft.id));

@@ -2,7 +2,7 @@ import { useAppSelector, useSession } from '../../../libs/core/store';
 import type { Group } from '../../../libs/domain/groups/group';
 import { selectMates } from '../../../libs/redux/groups/selectors';
 
-export function useMates(group: Group) {
+export function useGroupMembers(group: Group) {
   const { uid } = useSession().account;
   return useAppSelector(state => selectMates(state, group, uid));
 }

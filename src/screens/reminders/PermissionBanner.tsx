@@ -5,18 +5,18 @@ import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { useAnnouncement } from '../../../libs/core/useAnnouncement';
 import { selectReminderObstacle, unblockReminders } from '../../../libs/redux/times/reminders';
 
-export function AccessBanner() {
+export function PermissionBanner() {
   const { t } = useTranslation();
   const { reminders } = useServices();
   const dispatch = useAppDispatch();
-  const lacking = useAppSelector(selectReminderObstacle);
-  const fault = lacking === 'exact' ? 'inexact' : 'blocked';
+  const obstacle = useAppSelector(selectReminderObstacle);
+  const fault = obstacle === 'exact' ? 'inexact' : 'blocked';
   const title = t(`times.reminders.${fault}.title`);
-  useAnnouncement(lacking && title);
+  useAnnouncement(obstacle && title);
   return (
-    lacking && (
+    obstacle && (
       <Banner
-        icon={lacking === 'exact' ? 'clock-alert-outline' : 'bell-off-outline'}
+        icon={obstacle === 'exact' ? 'clock-alert-outline' : 'bell-off-outline'}
         tone="warning"
         title={title}
         body={t(`times.reminders.${fault}.body`)}
@@ -25,11 +25,11 @@ export function AccessBanner() {
           compact
           kind="secondary"
           label={t('times.reminders.allow')}
-          spokenLabel={t(`times.reminders.${fault}.action`)}
+          accessibilityLabel={t(`times.reminders.${fault}.action`)}
           onPress={() =>
-            lacking === 'exact'
-              ? reminders.openSettings(lacking)
-              : dispatch(unblockReminders(lacking))
+            obstacle === 'exact'
+              ? reminders.openSettings(obstacle)
+              : dispatch(unblockReminders(obstacle))
           }
         />
       </Banner>

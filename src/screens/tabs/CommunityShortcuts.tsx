@@ -10,7 +10,7 @@ const ACTIONS = [
   { route: 'Leaderboard', icon: 'podium', hue: 'amber' },
 ] as const;
 
-export function ActionStrip() {
+export function CommunityShortcuts() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (

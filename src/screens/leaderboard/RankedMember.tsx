@@ -8,17 +8,17 @@ import type { RankedRow } from '../../../libs/domain/leaderboard/ranking';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
 import { formatList } from '../../../libs/localization/formats';
 import { selectMember } from '../../../libs/redux/practice/member';
-import { PlaceRow } from './PlaceRow';
+import { RankRow } from './RankRow';
 
-/** The first three ranks carry a flame where other boards have a medal. */
+/** The first three ranks get a flame. */
 const FLAME_SIZES: Record<number, number> = { 1: 34, 2: 28, 3: 22 };
 
-export function ListedMember({ board, row }: { board: Board; row: RankedRow }) {
+export function RankedMember({ board, row }: { board: Board; row: RankedRow }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { uid, displayName, rank, score } = row;
   const own = useSession().account.uid === uid;
-  // A blocked person keeps their place, so that ranks still add up, but not their name.
+  // A blocked person's name is hidden. Their row stays, so that no rank is skipped.
   const blocked = useAppSelector(state => selectMember(state).blockedIds.includes(uid));
   const title = blocked ? t('leaderboard.blocked') : displayName;
   const details = [t(`leaderboard.${board}.score`, { count: score }), own && t('leaderboard.you')];
@@ -29,7 +29,7 @@ export function ListedMember({ board, row }: { board: Board; row: RankedRow }) {
       onPress={() => navigate('Profile', { uid, displayName })}
       style={styles.item}
     >
-      <PlaceRow
+      <RankRow
         rank={rank}
         name={blocked ? '–' : displayName}
         title={title}

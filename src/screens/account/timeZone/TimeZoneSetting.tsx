@@ -11,8 +11,8 @@ import { zoneDeclined } from '../../../../libs/redux/practice/practiceSlice';
 import { selectNow, selectPhoneTimeZone } from '../../../../libs/redux/statusSlice';
 import { TimeZoneRow } from './TimeZoneRow';
 
-/** Asks first when the change would jump over an unmarked day. */
-export function ZoneRow() {
+/** Asks for confirmation when the new zone would skip a day that is not marked yet. */
+export function TimeZoneSetting() {
   const dispatch = useAppDispatch();
   const current = useAppSelector(selectTimeZone);
   const phoneZone = useAppSelector(selectPhoneTimeZone);

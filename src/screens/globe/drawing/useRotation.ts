@@ -15,23 +15,23 @@ import { DEGREE } from '../../../../libs/domain/globe/sphere';
 import type { Position } from '../../../../libs/domain/times/place';
 import { cameraOver } from './frame';
 
-const MOST_TILT = 80;
+const MAX_TILT = 80;
 /** Home sits a little off centre, towards its pole, as on the globes that people know. */
 const HOME_TILT = 0.65;
-const ARRIVAL_DEGREES = 40;
-const GLIDE = { duration: 1200, easing: Easing.out(Easing.cubic) };
+const INTRO_SPIN_DEGREES = 40;
+const TIMING = { duration: 1200, easing: Easing.out(Easing.cubic) };
 const DECELERATION = 0.9996;
 const RESTED_MS = 250;
 
 /**
- * Which way the globe faces, and the ways to turn it. None of them renders React.
- * Under reduced motion Reanimated ends each glide and coast at once.
+ * The globe's rotation, with the gesture and functions that change it. None causes a re-render.
+ * Under reduced motion Reanimated ends each animation at once.
  */
-export function useTurning(home: Position, radius: number) {
+export function useRotation(home: Position, radius: number) {
   const homeLat = home.lat * HOME_TILT;
   const homeLon = home.lon;
   const lat = useSharedValue(homeLat);
-  const lon = useSharedValue(homeLon + (useReducedMotion() ? 0 : ARRIVAL_DEGREES));
+  const lon = useSharedValue(homeLon + (useReducedMotion() ? 0 : INTRO_SPIN_DEGREES));
   const movedAt = useSharedValue(0);
   const camera = useDerivedValue(() => cameraOver(lat.get(), lon.get()));
 
@@ -41,12 +41,12 @@ export function useTurning(home: Position, radius: number) {
     cancelAnimation(lon);
   }, [lat, lon]);
 
-  const turnBy = (degrees: number) => lon.set(withTiming(lon.get() + degrees, GLIDE));
+  const turnBy = (degrees: number) => lon.set(withTiming(lon.get() + degrees, TIMING));
 
   const turnHome = useCallback(() => {
     const wholeTurns = Math.round((lon.get() - homeLon) / 360);
-    lat.set(withTiming(homeLat, GLIDE));
-    lon.set(withTiming(homeLon + 360 * wholeTurns, GLIDE));
+    lat.set(withTiming(homeLat, TIMING));
+    lon.set(withTiming(homeLon + 360 * wholeTurns, TIMING));
   }, [lat, lon, homeLat, homeLon]);
 
   const onScreen = useOnScreen();
@@ -54,7 +54,7 @@ export function useTurning(home: Position, radius: number) {
 
   const drag = useMemo(() => {
     const degreesPerPoint = 1 / (radius * DEGREE);
-    const coast = { deceleration: DECELERATION, velocityFactor: degreesPerPoint };
+    const decay = { deceleration: DECELERATION, velocityFactor: degreesPerPoint };
     return (
       Gesture.Pan()
         // Scrolling and the back swipe wait for about ten points of travel, so this claims a touch first.
@@ -63,15 +63,15 @@ export function useTurning(home: Position, radius: number) {
         .onChange(({ changeX, changeY }) => {
           movedAt.set(Date.now());
           lon.set(lon.get() - changeX * degreesPerPoint);
-          lat.set(clamp(lat.get() + changeY * degreesPerPoint, -MOST_TILT, MOST_TILT));
+          lat.set(clamp(lat.get() + changeY * degreesPerPoint, -MAX_TILT, MAX_TILT));
         })
         .onEnd(({ velocityX, velocityY }) => {
           // The velocity may be that of the last movement, however long the finger has rested since.
           if (Date.now() - movedAt.get() > RESTED_MS) {
             return;
           }
-          lon.set(withDecay({ ...coast, velocity: -velocityX }));
-          lat.set(withDecay({ ...coast, velocity: velocityY, clamp: [-MOST_TILT, MOST_TILT] }));
+          lon.set(withDecay({ ...decay, velocity: -velocityX }));
+          lat.set(withDecay({ ...decay, velocity: velocityY, clamp: [-MAX_TILT, MAX_TILT] }));
         })
     );
   }, [lat, lon, movedAt, radius, stop]);

@@ -7,8 +7,8 @@ import { selectRoomLeft } from '../../../libs/redux/journal/selectors';
 
 const CLOSE_TO_LIMIT = 5;
 
-/** Says nothing until a free journal is nearly full. */
-export function RoomNote() {
+/** Shown only when a free member has few reflections left. */
+export function FreeLimitBanner() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const count = useAppSelector(selectRoomLeft);

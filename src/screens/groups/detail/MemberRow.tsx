@@ -17,18 +17,18 @@ import type { GroupMate } from '../../../../libs/domain/groups/roster';
 import { formatList, formatNumber } from '../../../../libs/localization/formats';
 
 interface Props {
-  mate: GroupMate;
+  member: GroupMate;
   own: boolean;
   owner: boolean;
-  onRemove?(mate: GroupMate): void;
+  onRemove?(member: GroupMate): void;
 }
 
-export function MateRow({ mate, own, owner, onRemove }: Props) {
+export function MemberRow({ member, own, owner, onRemove }: Props) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { uid, displayName, status, streak } = mate;
+  const { uid, displayName, status, streak } = member;
   const prayed = status === 'prayedToday';
   const showsStreak = status !== 'blocked';
   const details = [
@@ -57,7 +57,7 @@ export function MateRow({ mate, own, owner, onRemove }: Props) {
           }
           title={displayName}
           description={formatList(details, 'dot')}
-          spokenLabel={formatList(spoken, 'comma')}
+          accessibilityLabel={formatList(spoken, 'comma')}
           trailing={
             showsStreak && (
               <Column centered>
@@ -80,7 +80,7 @@ export function MateRow({ mate, own, owner, onRemove }: Props) {
             icon="account-minus-outline"
             tone="muted"
             label={t('groups.remove.action', { name: displayName })}
-            onPress={() => onRemove(mate)}
+            onPress={() => onRemove(member)}
           />
         </View>
       )}
