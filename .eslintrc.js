@@ -1,7 +1,24 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const APP = ['index.js', 'App.tsx', 'src/**', 'libs/**'];
 const TESTS = ['**/*.test.ts', '__tests__/**', 'bench/**'];
 
 const zone = (target, from, message, except) => ({ target, from, message, except });
+
+// A folder of src/screens imports only itself and shared/. The exception is tabs/, which composes the features.
+const SCREEN_FOLDER_ZONES = readdirSync(path.join(__dirname, 'src/screens'), {
+  withFileTypes: true,
+})
+  .filter(entry => entry.isDirectory() && entry.name !== 'tabs')
+  .map(({ name }) =>
+    zone(
+      `./src/screens/${name}`,
+      './src/screens',
+      'Only tabs/ imports a feature. Move a common part to src/screens/shared or libs/components.',
+      [...new Set([name, 'shared'])],
+    ),
+  );
 
 // entries → navigation → screens → libs → libs/domain
 const IMPORT_DIRECTION = [
@@ -24,6 +41,7 @@ const IMPORT_DIRECTION = [
     'Shared UI never reads the store.',
   ),
   zone('./src/screens', './src/navigation', 'Navigation imports screens, not the reverse.'),
+  ...SCREEN_FOLDER_ZONES,
   zone(
     ['./App.tsx', './src/screens', './src/navigation'],
     './src/services',
@@ -64,6 +82,12 @@ const UNSAFE_ON_PHONES = [
     message: 'Wrong on Hermes. Use libs/domain/localDate.',
   })),
 ];
+
+const HAND_FORMATTING = [
+  "CallExpression[callee.property.name='format'] > Literal",
+  "CallExpression[callee.property.name='join'] > Literal[value=/ /]",
+  'CallExpression[callee.property.name=/^toLocale.*String$/]',
+].map(selector => ({ selector, message: 'Use libs/localization/formats.' }));
 
 const missingOnHermes = (object, properties) =>
   properties.map(property => ({ object, property, message: 'Missing or wrong on Hermes.' }));
@@ -131,6 +155,11 @@ module.exports = {
           ...missingOnHermes(undefined, ['formatToParts', 'resolvedOptions', 'tz', 'toSorted']),
         ],
       },
+    },
+    {
+      files: ['src/screens/**', 'src/navigation/**', 'libs/components/**'],
+      excludedFiles: TESTS,
+      rules: { 'no-restricted-syntax': ['error', ...HAND_FORMATTING] },
     },
     {
       files: ['src/services/**'],

@@ -1,6 +1,6 @@
 import { gatherCrowd } from '../../dev/sample/globe';
 import { lightsNear, peopleIn, unpackLights } from '../../libs/domain/globe/lights';
-import { CENTER } from '../../src/screens/Globe/frame';
+import { CENTER } from '../../src/screens/globe/drawing/frame';
 import { expect, test } from '../support/journey';
 
 // There is one globe for everyone, so these take turns with it.

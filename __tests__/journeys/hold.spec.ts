@@ -1,9 +1,10 @@
-import { addDays, DAY_MS, formatDate, HOUR_MS, startOfDate } from '../../libs/domain/localDate';
+import { addDays, DAY_MS, HOUR_MS, startOfDate } from '../../libs/domain/localDate';
+import { fullDate, weekdayName } from '../support/dates';
 import { expect, test } from '../support/journey';
 
 const dayCell = (app, date, status) =>
   app.page
-    .getByLabel(`${formatDate(date, 'dddd D MMMM YYYY')}, ${status}`)
+    .getByLabel(`${fullDate(date)}, ${status}`)
     .filter({ visible: true })
     .last();
 
@@ -137,7 +138,7 @@ test('after a flight the zone changes only when the member says so', async ({ ap
   await app.signIn(member, { timeZone: 'Pacific/Auckland' });
   await app.setClock(startOfDate(member.today, 'Pacific/Honolulu') + 23.5 * HOUR_MS);
   await expect(
-    app.text(`Switching now would skip ${formatDate(member.today, 'dddd')} in Honolulu`),
+    app.text(`Switching now would skip ${weekdayName(member.today)} in Honolulu`),
   ).toBeVisible();
   await app.inspect('today-travel');
 

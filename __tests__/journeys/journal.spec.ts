@@ -1,6 +1,7 @@
 import { giveReflections } from '../../dev/sample/reflections';
 import { saveReflection } from '../../libs/domain/journal/endpoints';
-import { addDays, formatDate } from '../../libs/domain/localDate';
+import { addDays } from '../../libs/domain/localDate';
+import { fullDate } from '../support/dates';
 import {
   beginReflection,
   daily,
@@ -224,7 +225,7 @@ test('the calendar opens no future date, and reaches a reflection from before jo
   await app.signIn(member);
   await app.setClock(`${midMonth}T12:00Z`);
   await app.tab('Calendar');
-  const tomorrow = formatDate(addDays(midMonth, 1), 'dddd D MMMM YYYY');
+  const tomorrow = fullDate(addDays(midMonth, 1));
   await app.page.getByRole('img', { name: `${tomorrow}, Still to come` }).click();
   await expect(app.button('Add reflection')).toHaveCount(0);
 

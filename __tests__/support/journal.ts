@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { formatDate } from '../../libs/domain/localDate';
+import { fullDate } from './dates';
 
 /** Sketches of one reflection a day, from yesterday back. */
 export const daily = count => Array.from({ length: count }, (_, index) => ({ daysAgo: index + 1 }));
@@ -31,8 +31,7 @@ export async function ownedIn({ db }, collection, { uid }) {
 export const savedTexts = async (server, member) =>
   (await ownedIn(server, 'reflections', member)).map(({ text }) => text).sort();
 
-export const dayButton = (app, date) =>
-  app.button(new RegExp(`^${formatDate(date, 'dddd D MMMM YYYY')},`));
+export const dayButton = (app, date) => app.button(new RegExp(`^${fullDate(date)},`));
 
 export async function openToday(app, member) {
   await app.tab('Calendar');

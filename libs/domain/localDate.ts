@@ -111,8 +111,3 @@ export function datesOfMonth(month: Month): LocalDate[] {
 export function weekdayOf(date: LocalDate) {
   return dayjs.utc(date).day();
 }
-
-/** Spells a date or month with a dayjs pattern. */
-export function formatDate(date: LocalDate | Month, pattern: string) {
-  return dayjs.utc(date).format(pattern);
-}

@@ -7,7 +7,7 @@ import land from 'world-atlas/land-110m.json';
 import { coarsen } from '../../libs/domain/globe/lights';
 import { readTowns } from '../cities/geoNames';
 
-const OUTPUT = 'src/screens/Globe/earth.generated.json';
+const OUTPUT = 'src/screens/globe/drawing/earth.generated.json';
 
 /** In steradians. A bend in a coast that is smaller covers about one square point of the screen. */
 const SMALLEST_BEND = 0.00005;

@@ -1,7 +1,7 @@
 import type { Change } from '../../domain/journal/change';
 import { asNewReflection, draftOf, returnReason, type Draft } from '../../domain/journal/draft';
 import { deleteReflection, putPhoto, saveReflection } from '../../domain/journal/endpoints';
-import { formatDate } from '../../domain/localDate';
+import { formatDate } from '../../localization/formats';
 import { isRefusal, refused, unreachable } from '../../ports/errors';
 import { notify } from '../noticesSlice';
 import { sender } from '../outbox/sender';
@@ -48,7 +48,7 @@ const sendChanges = sender(changesLane, {
     if (isReplaced()) {
       return;
     }
-    const values = { date: formatDate(change.reflection.localDate, 'D MMMM') };
+    const values = { date: formatDate(change.reflection.localDate, 'dayMonth') };
     const isOffFeed = reason === 'changedElsewhere' || reason === 'deleted';
     if (change.kind === 'save') {
       dispatch(draftReturned(returnedDraft(change, reason)));

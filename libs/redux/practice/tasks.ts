@@ -1,5 +1,5 @@
-import { formatDate } from '../../domain/localDate';
 import { openDay } from '../../domain/openDay';
+import { formatDate } from '../../localization/formats';
 import { notify } from '../noticesSlice';
 import { sender } from '../outbox/sender';
 import { selectForegroundRun } from '../session/phoneTasks';
@@ -22,7 +22,7 @@ const sendHolds = sender(holdsLane, {
     dispatch(holdLogged(hold));
   },
   onRefused(hold, { dispatch }) {
-    const values = { date: formatDate(hold.localDate, 'D MMMM') };
+    const values = { date: formatDate(hold.localDate, 'dayMonth') };
     dispatch(notify({ text: 'today.holdRefused', values, tone: 'error' }));
   },
 });
