@@ -1,5 +1,5 @@
 import { mkdirSync } from 'node:fs';
-import { launch, main } from '../dev/run/processes';
+import { launch, main } from './support/processes';
 
 // Release JavaScript for both phones, built by the command that Xcode and Gradle run.
 main(async () => {

@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
-import { chromiumOptions } from '../dev/run/prerequisites';
+import { chromiumOptions } from './support/prerequisites';
 import { FLAME_CORE, FLAME_OUTLINE } from '../libs/common/flameShape';
 import { FLAME_COLORS, WHITE } from '../libs/common/palette';
 

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { LOOPBACK, portsFrom } from '../../dev/project';
+import { LOOPBACK, portsFrom } from '../../scripts/support/project';
 import { CATALOGUE_PATH } from '../../libs/domain/content/catalogue';
 import { publish } from '../../scripts/content/publish';
 import { readContent } from '../../scripts/content/readContent';

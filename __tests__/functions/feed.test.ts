@@ -1,8 +1,8 @@
 import { range } from '../../dev/sample/members';
-import { giveEncouragement, makeFollower } from '../../dev/sample/ties';
+import { giveEncouragement, makeFollower } from '../../dev/sample/social';
 import { communityFeature } from '../../functions/src/community';
-import { settleEncouragement } from '../../functions/src/community/encouragements';
-import { itemsFrom, spreadPost } from '../../functions/src/community/feedItems';
+import { countEncouragements } from '../../functions/src/community/encouragements';
+import { feedItemsBy, syncFeeds } from '../../functions/src/community/feedItems';
 import { CHUNK_SIZE } from '../../functions/src/community/followRecords';
 import { readRecentPosts } from '../../functions/src/community/posts';
 import { getProfile, setBlocked, setFollowing } from '../../libs/domain/community/people';
@@ -30,7 +30,8 @@ test('only today’s prayer makes a post, once, with no minute, date or zone on 
   await server.pray(uid, '2026-03-08T23:00Z');
   await server.pray(uid);
   await server.pray(uid);
-  expect(await readRecentPosts(server.db, uid)).toEqual([
+  const posts = await readRecentPosts(server.db, uid);
+  expect(await Promise.all(posts.map(({ postId }) => server.read(`feedPosts/${postId}`)))).toEqual([
     {
       postId: expect.not.stringContaining('2026'),
       shareId: expect.not.stringContaining(uid),
@@ -55,8 +56,10 @@ test('fan-out crosses chunks of followers, and is safe to run twice', async () =
     .add({ ownerId: author.uid, followerIds, size: CHUNK_SIZE });
   await makeFollower(server, latecomer.uid, author.uid);
   const post = await shareReflection(server, author);
-  await spreadPost(server, null, await post.read());
-  expect((await itemsFrom(server.db, author.uid).count().get()).data().count).toBe(CHUNK_SIZE + 1);
+  await syncFeeds(server, null, await post.read());
+  expect((await feedItemsBy(server.db, author.uid).count().get()).data().count).toBe(
+    CHUNK_SIZE + 1,
+  );
   expect(await feedOf(server, latecomer)).toEqual([post.shareId]);
 });
 
@@ -65,7 +68,7 @@ test('a fan-out that arrives after the unsharing delivers nothing', async () => 
   const post = await shareReflection(server, author);
   const asShared = await post.read();
   await post.edit({ shared: false });
-  await spreadPost(server, null, asShared);
+  await syncFeeds(server, null, asShared);
   expect(await feedOf(server, follower)).toEqual([]);
   expect(await server.read(`feedPosts/${post.postId}`)).toEqual({ userId: author.uid });
 });
@@ -81,7 +84,7 @@ test('an edit keeps a post’s encouragements, and sharing it again does not', a
 
   await post.edit({ shared: false });
   const again = await post.edit({ shared: true });
-  await settleEncouragement(server, given);
+  await countEncouragements(server, given);
   expect(await post.read()).toMatchObject({ encourageCount: 0 });
   expect(
     await server.read(`encouragements/${encouragementId(post.shareId, follower.uid)}`),
@@ -93,11 +96,11 @@ test('an encouragement counts and notifies once, through doubled triggers and se
   const [author, follower] = await authorAndFollower();
   const post = await shareReflection(server, author);
   const given = await giveEncouragement(server, follower.uid, post);
-  await Promise.all([settleEncouragement(server, given), settleEncouragement(server, given)]);
+  await Promise.all([countEncouragements(server, given), countEncouragements(server, given)]);
   expect(await post.read()).toMatchObject({ encourageCount: 1 });
 
   await server.db.doc(`encouragements/${encouragementId(post.shareId, follower.uid)}`).delete();
-  await settleEncouragement(server, given);
+  await countEncouragements(server, given);
   expect(await post.read()).toMatchObject({ encourageCount: 0 });
   expect((await activityOf(server, author))[0]).toMatchObject({ withdrawn: true });
 
@@ -118,7 +121,7 @@ test('each count is dated later than the last, even an unchanged one, until the 
   const post = await shareReflection(server, author);
   const given = await encourage(server, follower, post);
   expect(await post.read()).toMatchObject({ encourageCount: 1, countedAt: server.now() });
-  await settleEncouragement(server, given);
+  await countEncouragements(server, given);
   expect(await post.read()).toMatchObject({ encourageCount: 1, countedAt: server.now() + 1 });
   await post.edit({ shared: false });
   expect(await server.read(`feedPosts/${post.postId}`)).toEqual({ userId: author.uid });
@@ -132,7 +135,7 @@ test('an encouragement overtaken by a block tells its author nothing', async () 
     await shareReflection(server, author),
   );
   await server.call(author.uid, setBlocked, { uid: follower.uid, blocked: true });
-  await settleEncouragement(server, given);
+  await countEncouragements(server, given);
   expect([await activityOf(server, author), pushesFor(author)]).toEqual([[], []]);
 });
 
@@ -203,9 +206,9 @@ test('an erased member leaves no id, name, words or count behind, even after lat
   await communityFeature(server).erase(leaver.uid);
   expect(await theirs.read()).toMatchObject({ encourageCount: 0 });
   await communityFeature(server).erase(leaver.uid);
-  await spreadPost(server, null, asShared);
-  await spreadPost(server, null, await theirs.read());
-  await Promise.all(given.map(one => settleEncouragement(server, one)));
+  await syncFeeds(server, null, asShared);
+  await syncFeeds(server, null, await theirs.read());
+  await Promise.all(given.map(one => countEncouragements(server, one)));
 
   for (const name of [
     'users',

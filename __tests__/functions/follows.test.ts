@@ -1,4 +1,4 @@
-import { makeFollower } from '../../dev/sample/ties';
+import { makeFollower } from '../../dev/sample/social';
 import {
   answerRequest,
   getProfile,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { gatherCrowd } from '../../dev/sample/globe';
-import { deleteAll } from '../../functions/src/core/documents';
+import { deleteAll } from '../../functions/src/core/bulkWrites';
 import { readMember } from '../../functions/src/core/members';
 import { globeFeature } from '../../functions/src/globe';
 import { PAGE_SIZE } from '../../functions/src/globe/publish';
@@ -116,7 +116,7 @@ test('whatever a member does, late, doubled and reordered triggers leave the cou
       const truth = { position: LONDON, timeZone: 'UTC' };
       const prayedOn = new Set();
       const triggers = [];
-      for (const { pray, hours, deliver, ...change } of [{ pray: true }, ...steps]) {
+      for (const { pray, hours, addFeedItem, ...change } of [{ pray: true }, ...steps]) {
         if (pray) {
           const date = await server.writeHold(uid);
           prayedOn.add(date);

@@ -11,7 +11,7 @@ function premiumOn(date, prayedDaysAgo, sketch) {
   return server.member({ premium: true, prayedDaysAgo, ...sketch });
 }
 
-async function standing(uid) {
+async function graceState(uid) {
   const logs = await server.db.collection('prayerLogs').where('userId', '==', uid).get();
   return {
     days: (await server.read(`streaks/${uid}`)).days,
@@ -25,14 +25,14 @@ const ONE_GRACE = { month: '2027-01', graced: ['2027-01-19'] };
 test('opening the app graces one missed day', async () => {
   const { uid } = await premiumOn('2027-01-20', [2, 3, 4]);
   await server.call(uid, openDay);
-  expect(await standing(uid)).toEqual({ ...ONE_GRACE, days: 'pppg' });
+  expect(await graceState(uid)).toEqual({ ...ONE_GRACE, days: 'pppg' });
 });
 
 test('so does a hold, even one that arrives after Premium has ended', async () => {
   const { uid } = await premiumOn('2027-01-20', [2, 3], { premiumUntil: Date.parse('2027-01-21') });
   server.setTime('2027-01-25');
   await server.pray(uid, '2027-01-20T10:00Z');
-  expect(await standing(uid)).toEqual({ ...ONE_GRACE, days: 'ppgp' });
+  expect(await graceState(uid)).toEqual({ ...ONE_GRACE, days: 'ppgp' });
 });
 
 test.each([
@@ -47,7 +47,7 @@ test.each([
   const { uid } = await premiumOn('2027-01-20', prayedDaysAgo, sketch);
   await server.call(uid, openDay);
   await server.pray(uid);
-  expect(await standing(uid)).toMatchObject({ month: null, graced: [] });
+  expect(await graceState(uid)).toMatchObject({ month: null, graced: [] });
   expect(await server.read(`streaks/${uid}`)).toMatchObject({ current: 1 });
 });
 
@@ -56,32 +56,32 @@ test('a second miss in the month is not covered', async () => {
   await server.pray(uid);
   server.setTime('2027-01-22T09:00Z');
   await server.call(uid, openDay);
-  expect(await standing(uid)).toEqual({ ...ONE_GRACE, days: 'pgp' });
+  expect(await graceState(uid)).toEqual({ ...ONE_GRACE, days: 'pgp' });
 });
 
 test('two devices opening while a hold lands give one grace', async () => {
   const { uid } = await premiumOn('2027-01-20', [2]);
   await Promise.all([server.call(uid, openDay), server.pray(uid), server.call(uid, openDay)]);
   await server.deliverLog(uid, '2027-01-19');
-  expect(await standing(uid)).toEqual({ ...ONE_GRACE, days: 'pgp' });
+  expect(await graceState(uid)).toEqual({ ...ONE_GRACE, days: 'pgp' });
 });
 
 test('a late hold for the graced date gives the grace back', async () => {
   const { uid } = await premiumOn('2027-01-20', [2]);
   await server.call(uid, openDay);
   await server.pray(uid, '2027-01-19T23:00Z');
-  expect(await standing(uid)).toEqual({ days: 'pp', month: null, graced: [] });
+  expect(await graceState(uid)).toEqual({ days: 'pp', month: null, graced: [] });
 
   server.setTime('2027-01-21T09:00Z');
   await server.call(uid, openDay);
-  expect(await standing(uid)).toMatchObject({ graced: ['2027-01-20'] });
+  expect(await graceState(uid)).toMatchObject({ graced: ['2027-01-20'] });
 });
 
 test('a late hold that leaves one missed day earns that day its grace', async () => {
   const { uid } = await premiumOn('2027-01-20', [3]);
   await server.pray(uid);
   await server.pray(uid, '2027-01-18T10:00Z');
-  expect(await standing(uid)).toEqual({ ...ONE_GRACE, days: 'ppgp' });
+  expect(await graceState(uid)).toEqual({ ...ONE_GRACE, days: 'ppgp' });
 });
 
 test('two late holds that fill a gap spend no grace', async () => {
@@ -89,7 +89,7 @@ test('two late holds that fill a gap spend no grace', async () => {
   const second = await server.writeHold(uid, '2027-01-19T10:00Z');
   await server.pray(uid, '2027-01-18T10:00Z');
   await server.deliverLog(uid, second);
-  expect(await standing(uid)).toEqual({ days: 'pppp', month: null, graced: [] });
+  expect(await graceState(uid)).toEqual({ days: 'pppp', month: null, graced: [] });
 });
 
 test('a hold that arrives before news of a renewal earns its grace all the same', async () => {
@@ -107,7 +107,7 @@ test('a hold that arrives before news of a renewal earns its grace all the same'
   server.setTime('2027-01-21T09:00Z');
   await server.pray(uid, '2027-01-20T10:00Z');
   await paidOn('2027-01-19');
-  expect(await standing(uid)).toEqual({ ...ONE_GRACE, days: 'pgp' });
+  expect(await graceState(uid)).toEqual({ ...ONE_GRACE, days: 'pgp' });
 });
 
 test('missing 31 January spends February’s grace', async () => {
@@ -115,7 +115,7 @@ test('missing 31 January spends February’s grace', async () => {
   await server.pray(uid);
   server.setTime('2027-02-03T09:00Z');
   await server.call(uid, openDay);
-  expect(await standing(uid)).toEqual({ days: 'pgp', month: '2027-02', graced: ['2027-01-31'] });
+  expect(await graceState(uid)).toEqual({ days: 'pgp', month: '2027-02', graced: ['2027-01-31'] });
 });
 
 test('two graces never join across a month’s end', async () => {
@@ -123,7 +123,7 @@ test('two graces never join across a month’s end', async () => {
   await server.call(uid, openDay);
   server.setTime('2027-02-01T09:00Z');
   await server.call(uid, openDay);
-  expect(await standing(uid)).toEqual({ days: 'pg', month: '2027-01', graced: ['2027-01-30'] });
+  expect(await graceState(uid)).toEqual({ days: 'pg', month: '2027-01', graced: ['2027-01-30'] });
 });
 
 test('after a long spell offline each month’s first miss is graced, in any order of triggers', async () => {
@@ -135,7 +135,7 @@ test('after a long spell offline each month’s first miss is graced, in any ord
       for (const date of order) {
         await server.deliverLog(uid, date);
       }
-      expect(await standing(uid)).toEqual({
+      expect(await graceState(uid)).toEqual({
         days: 'pgpp.ppgp.p',
         month: '2027-02',
         graced: ['2027-01-25', '2027-01-31'],

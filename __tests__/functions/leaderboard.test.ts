@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { range } from '../../dev/sample/members';
-import { deleteAll } from '../../functions/src/core/documents';
+import { deleteAll } from '../../functions/src/core/bulkWrites';
 import { leaderboardFeature } from '../../functions/src/leaderboard';
 import { getStandings, setListing } from '../../libs/domain/leaderboard/endpoints';
 import { DAY_MS, HOUR_MS } from '../../libs/domain/localDate';

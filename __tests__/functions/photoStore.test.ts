@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { journalFakes } from '../../dev/functions/journal';
-import { LOOPBACK } from '../../dev/project';
+import { LOOPBACK } from '../../scripts/support/project';
 import { firestorePhotos } from '../../functions/src/journal/firestorePhotos';
 import { PHOTO_MAX_BYTES } from '../../libs/domain/journal/photo';
 import { testServer } from '../support/server';

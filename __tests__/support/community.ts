@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { giveEncouragement } from '../../dev/sample/ties';
-import { settleEncouragement } from '../../functions/src/community/encouragements';
-import { spreadPost } from '../../functions/src/community/feedItems';
-import { postIn } from '../../functions/src/community/posts';
+import { giveEncouragement } from '../../dev/sample/social';
+import { countEncouragements } from '../../functions/src/community/encouragements';
+import { syncFeeds } from '../../functions/src/community/feedItems';
+import { readPost } from '../../functions/src/community/posts';
 import { reflectionPostId } from '../../functions/src/community/reflectionPost';
 import { deleteReflection, saveReflection } from '../../libs/domain/journal/endpoints';
 
@@ -12,7 +12,6 @@ import { deleteReflection, saveReflection } from '../../libs/domain/journal/endp
  */
 export async function shareReflection(server, author, text = 'Grateful for the quiet.') {
   const id = randomUUID();
-  const ref = server.db.doc(`feedPosts/${reflectionPostId(author.uid, id)}`);
   const fields = {
     id,
     text,
@@ -22,14 +21,14 @@ export async function shareReflection(server, author, text = 'Grateful for the q
     createdAt: server.now(),
     revisions: [],
   };
-  const read = async () => postIn(await ref.get());
+  const read = () => readPost(server.db, reflectionPostId(author.uid, id));
 
   async function change(endpoint, changed) {
     const before = await read();
     Object.assign(fields, changed, { revisions: [...fields.revisions, randomUUID()] });
     await server.call(author.uid, endpoint, fields);
     const after = await read();
-    await spreadPost(server, before, after);
+    await syncFeeds(server, before, after);
     return after;
   }
 
@@ -46,7 +45,7 @@ export async function shareReflection(server, author, text = 'Grateful for the q
 /** Encourages a post and delivers the trigger. */
 export async function encourage(server, member, post) {
   const given = await giveEncouragement(server, member.uid, post);
-  await settleEncouragement(server, given);
+  await countEncouragements(server, given);
   return given;
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fakeReceipt } from '../../dev/fakeReceipt';
 import { giveReflections } from '../../dev/sample/reflections';
-import { makeFollower } from '../../dev/sample/ties';
+import { makeFollower } from '../../dev/sample/social';
 import { setBlocked, setFollowing } from '../../libs/domain/community/people';
 import { sendReport } from '../../libs/domain/community/report';
 import { setListing } from '../../libs/domain/leaderboard/endpoints';

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { Timestamp } from 'firebase-admin/firestore';
-import { storedEntry } from '../../functions/src/groups/records';
+import { docOf } from '../../functions/src/core/collections';
+import { groupRef, membershipRef } from '../../functions/src/groups/records';
 import { createGroup, joinGroup } from '../../libs/domain/groups/endpoints';
 import { rosterEntryOf } from '../../libs/domain/groups/roster';
 import { EMPTY_HISTORY } from '../../libs/domain/history';
+import { users } from '../../libs/domain/member';
 
 /** A group that its first member created and the rest joined. */
 export async function groupOf(server, [owner, ...others], name = 'Evening circle') {
@@ -14,24 +15,24 @@ export async function groupOf(server, [owner, ...others], name = 'Evening circle
   return group;
 }
 
-/** Seats `count` more members, who have no login, in one commit. Gives their ids. */
+/** Adds `count` more members, who have no login, in one commit. Gives their ids. */
 export async function fillGroup({ db, now }, groupId, count) {
   const batch = db.batch();
-  const joinedAt = Timestamp.fromMillis(now());
+  const joinedAt = now();
   const roster = {};
-  for (let seat = 1; seat <= count; seat++) {
+  for (let number = 1; number <= count; number++) {
     const uid = randomUUID().replace(/-/g, '');
-    const member = { displayName: `Member ${seat}`, timeZone: 'UTC' };
-    roster[uid] = storedEntry(rosterEntryOf(member, EMPTY_HISTORY));
-    batch.set(db.doc(`users/${uid}`), { ...member, createdAt: joinedAt, groupIds: [groupId] });
-    batch.set(db.doc(`groupMembers/${groupId}_${uid}`), {
+    const member = { displayName: `Member ${number}`, timeZone: 'UTC' };
+    roster[uid] = rosterEntryOf(member, EMPTY_HISTORY);
+    batch.set(docOf(db, users, uid), { ...member, createdAt: joinedAt, groupIds: [groupId] });
+    batch.set(membershipRef(db, groupId, uid), {
       groupId,
       userId: uid,
       joinedAt,
       entry: roster[uid],
     });
   }
-  await batch.set(db.doc(`groups/${groupId}`), { roster }, { merge: true }).commit();
+  await batch.set(groupRef(db, groupId), { roster }, { merge: true }).commit();
   return Object.keys(roster);
 }
 
@@ -39,6 +40,6 @@ export async function fillGroup({ db, now }, groupId, count) {
 export async function deliverRosterSignal(server, uid) {
   if (await server.read(`rosterSignals/${uid}`)) {
     const { functions } = server.features.find(feature => feature.functions?.onRosterSignal);
-    await functions.onRosterSignal.run({ params: { uid } });
+    await functions.onRosterSignal.run({ params: { id: uid } });
   }
 }

@@ -1,14 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { devServerDeps } from '../../dev/functions/deps';
-import { DEMO_PROJECT, LOOPBACK, portsFrom } from '../../dev/project';
 import { createMember } from '../../dev/sample/members';
 import { createApi } from '../../functions/src/core/api';
 import { readMember } from '../../functions/src/core/members';
 import { createFeatures } from '../../functions/src/features';
-import { settleDay } from '../../functions/src/streak/settleDay';
+import { updateStreak } from '../../functions/src/streak/updateStreak';
 import { holdAt, prayerLogId } from '../../libs/domain/prayerLog';
-import { fromStored } from '../../libs/domain/stored';
+import { DEMO_PROJECT, LOOPBACK, portsFrom } from '../../scripts/support/project';
+
+/** Not parsed with a schema, so that a test sees any field that should not be there. */
+const withMillis = data =>
+  Object.fromEntries(
+    Object.entries(data).map(([field, value]) => [
+      field,
+      value instanceof Timestamp ? value.toMillis() : value,
+    ]),
+  );
 
 function connect(projectId, adapters = _deps => ({})) {
   let fixedTime = null;
@@ -38,7 +46,7 @@ function connect(projectId, adapters = _deps => ({})) {
       ),
     async read(path) {
       const data = (await db.doc(path).get()).data();
-      return data ? fromStored(data) : null;
+      return data ? withMillis(data) : null;
     },
     /** Writes a log as the app would, and gives its date. */
     async writeHold(uid, time = deps.now()) {
@@ -52,7 +60,7 @@ function connect(projectId, adapters = _deps => ({})) {
       });
       return hold.localDate;
     },
-    deliverLog: (uid, date) => settleDay(deps, features, uid, date),
+    deliverLog: (uid, date) => updateStreak(deps, features, uid, date),
     pray: async (uid, time) => server.deliverLog(uid, await server.writeHold(uid, time)),
     /** Updates `users/uid` and delivers its trigger. */
     async changeMember(uid, fields) {

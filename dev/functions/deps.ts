@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { DEMO_PROJECT } from '../project';
+import { DEMO_PROJECT } from '../../scripts/support/project';
 import { communityFakes } from './community';
 import { journalFakes } from './journal';
 import { retryingLockTimeouts } from './lockTimeouts';

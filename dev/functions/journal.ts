@@ -1,14 +1,14 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
-import type { ServerContext } from '../../functions/src/core/context';
+import type { ServerContext } from '../../functions/src/core/feature';
 import type { JournalAdapters } from '../../functions/src/journal/adapters';
 import { signedLinks } from '../../functions/src/journal/signedLinks';
-import { DEMO_PROJECT, LOOPBACK, portsFrom } from '../project';
+import { DEMO_PROJECT, LOOPBACK, portsFrom } from '../../scripts/support/project';
 
 const ports = () => portsFrom(process.env.DAYWICK_PORT);
 
-// The emulators' own temp folder is this scratch folder, so they and the scripts beside them meet in it.
+// Inside the emulators `tmpdir()` is already the scratch folder. Either way this gives the same path.
 export function photoFolder() {
   const scratch = `daywick-${ports().app}`;
   return join(tmpdir(), basename(tmpdir()) === scratch ? '' : scratch, 'photos');

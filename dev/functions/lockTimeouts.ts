@@ -1,8 +1,8 @@
 import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 
 /**
- * A transaction whose read lost a lock is retried in production. The emulator reports it in words
- * that the Admin SDK takes for final, so they are given the code that it retries.
+ * A transaction whose read lost a lock is retried in production. The emulator reports it with an
+ * error that the Admin SDK does not retry, so this changes the error's code to ABORTED.
  */
 export function retryingLockTimeouts(db: Firestore) {
   const runTransaction = db.runTransaction.bind(db);

@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createFeatures, type ServerDeps } from '../../functions/src/features';
+import { launch, main, onExit } from '../../scripts/support/processes';
+import { portsFrom } from '../../scripts/support/project';
 import { devServerDeps } from '../functions/deps';
-import { portsFrom } from '../project';
 import { loadSample } from '../sample';
 import { LOGINS } from '../sample/logins';
 import { SAMPLE_PASSWORD } from '../sample/members';
 import { startEmulators } from './emulators';
-import { launch, main, onExit } from './processes';
 
 const JOB_INTERVAL_MS = 10_000;
 

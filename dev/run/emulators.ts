@@ -4,22 +4,13 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { context } from 'esbuild';
 import { functionsBuild } from '../../scripts/functionsBuild';
-import { DEMO_PROJECT, LOOPBACK, type Ports } from '../project';
-import { requireFreePorts, requirePrograms, SetupError } from './prerequisites';
-import { launch, LOOPBACK_ONLY, onExit } from './processes';
+import { requireFreePorts, requirePrograms, SetupError } from '../../scripts/support/prerequisites';
+import { launch, onExit } from '../../scripts/support/processes';
+import { DEMO_PROJECT, LOOPBACK, type Ports } from '../../scripts/support/project';
+import { pointAtEmulators } from '../../scripts/support/targetProject';
 
 // The emulator marks its functions as running in Google's cloud, which sends the Admin SDK to the metadata server.
 const STAY_LOCAL = "process.env.METADATA_SERVER_DETECTION='none';delete process.env.K_SERVICE;";
-
-/** Points the Admin SDK, here and in child processes, at the emulators. */
-export function aimAtEmulators(ports: Ports) {
-  Object.assign(process.env, LOOPBACK_ONLY, {
-    DAYWICK_PORT: String(ports.app),
-    GCLOUD_PROJECT: DEMO_PROJECT,
-    FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
-    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
-  });
-}
 
 async function buildDevFunctions() {
   const build = await context({
@@ -31,7 +22,7 @@ async function buildDevFunctions() {
   await build.rebuild();
 }
 
-// The CLI reads ports only from a file, which must stand in the project's root.
+// The CLI reads ports only from a file, which must be in the project's root.
 function writeConfig({ app, firestoreSocket, ...ports }: Ports) {
   const { firestore } = JSON.parse(readFileSync('firebase.json', 'utf8')) as { firestore: object };
   const emulators = Object.fromEntries(
@@ -55,7 +46,7 @@ function writeConfig({ app, firestoreSocket, ...ports }: Ports) {
   return file;
 }
 
-// A private home for the CLI: it believes that its news is fresh, and two sets of emulators do not meet.
+// Private config and temp folders stop the CLI fetching its news, and let two sets of emulators run at once.
 function cliEnvironment(scratch: string) {
   mkdirSync(join(scratch, 'configstore'), { recursive: true });
   writeFileSync(
@@ -75,7 +66,7 @@ function cliEnvironment(scratch: string) {
 export async function startEmulators(ports: Ports, dataDir?: string) {
   requirePrograms();
   await requireFreePorts(Object.values(ports));
-  aimAtEmulators(ports);
+  pointAtEmulators(ports);
   await buildDevFunctions();
 
   const scratch = join(tmpdir(), `daywick-${ports.app}`);

@@ -1,12 +1,13 @@
 import { createServer } from 'node:http';
 import sirv from 'sirv';
+import { launch, main } from '../../scripts/support/processes';
+import { LOOPBACK, portsFrom } from '../../scripts/support/project';
+import { pointAtEmulators } from '../../scripts/support/targetProject';
 import { devServerDeps } from '../functions/deps';
-import { LOOPBACK, portsFrom } from '../project';
 import { sampleContent } from '../sample/content';
-import { aimAtEmulators, startEmulators } from './emulators';
-import { launch, main } from './processes';
+import { startEmulators } from './emulators';
 
-/** Tests stand beside `npm run dev`, so both can run at once. */
+/** Tests use other ports than `npm run dev`, so both can run at once. */
 const TEST_PORT_OFFSET = 10;
 const ALREADY_RUNNING = '/daywick-test-emulators';
 
@@ -19,7 +20,7 @@ main(async () => {
     () => null,
   );
   if (command && running?.status === 204) {
-    aimAtEmulators(ports);
+    pointAtEmulators(ports);
     return launch(command, args).exited;
   }
   const emulators = await startEmulators(ports);

@@ -6,7 +6,7 @@ import { LOGINS } from './logins';
 import { createMember } from './members';
 import { PEOPLE } from './people';
 import { giveReflections } from './reflections';
-import { giveEncouragement, givePrayedPost, makeFollower } from './ties';
+import { giveEncouragement, givePrayedPost, makeFollower } from './social';
 
 const EVERYONE = [...PEOPLE, ...Object.values(LOGINS)];
 

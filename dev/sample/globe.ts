@@ -1,5 +1,5 @@
-import type { ServerContext } from '../../functions/src/core/context';
-import { dotFor, wantDot } from '../../functions/src/globe/dots';
+import type { ServerContext } from '../../functions/src/core/feature';
+import { dotFor, queueDot } from '../../functions/src/globe/dots';
 import { publishGlobe } from '../../functions/src/globe/publish';
 import { coarsen } from '../../libs/domain/globe/lights';
 import { localDateAt } from '../../libs/domain/localDate';
@@ -9,7 +9,7 @@ const SAMPLE_SIZE = 640;
 
 let towns: ReturnType<typeof readTowns> | undefined;
 
-/** People spread as the world's town dwellers are: every so-manyth of them, the same each time. */
+/** People placed in towns in proportion to their populations. The result is the same each time. */
 export function crowdOf(size: number) {
   towns ??= readTowns();
   const every = towns.reduce((sum, town) => sum + town.population, 0) / size;
@@ -22,13 +22,13 @@ export function crowdOf(size: number) {
   });
 }
 
-/** Has a crowd pray today, as far as the globe can tell. The same crowd again adds nobody. */
+/** Queues a dot on the globe for each of `size` made-up people. Running it again adds nobody. */
 export function gatherCrowd({ db, now }: ServerContext, size: number) {
   const crowd = crowdOf(size);
   return db.runTransaction(async transaction =>
     crowd.forEach(({ position, timeZone }, index) => {
       const dot = dotFor(position, localDateAt(now(), timeZone), timeZone);
-      wantDot(db, transaction, `sample${index}`, dot);
+      queueDot(db, transaction, `sample${index}`, dot);
     }),
   );
 }

@@ -1,5 +1,5 @@
-import { create, join } from '../../functions/src/groups/joining';
 import type { ServerDeps } from '../../functions/src/features';
+import { create, join } from '../../functions/src/groups/joining';
 
 const GROUPS = [
   { name: 'Okafor family', owner: 'amara', others: ['chidi', 'ngozi'] },

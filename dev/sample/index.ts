@@ -1,5 +1,9 @@
+import * as v from 'valibot';
+import { docOf, readDoc } from '../../functions/src/core/collections';
 import type { ServerDeps } from '../../functions/src/features';
-import { SetupError } from '../run/prerequisites';
+import { serverSecrets } from '../../functions/src/journal/firestorePhotos';
+import { collection } from '../../libs/domain/collection';
+import { SetupError } from '../../scripts/support/prerequisites';
 import { sampleCommunity } from './community';
 import { sampleContent } from './content';
 import { sampleGlobe } from './globe';
@@ -11,16 +15,18 @@ import { createMember } from './members';
 import { samplePremium } from './premium';
 import { sampleTimes } from './times';
 
+const progress = collection(serverSecrets.name, v.object({ whole: v.optional(v.boolean()) }));
+
 /** Fills empty emulators once. Later starts keep whatever has been done in them, and only refresh the content and the globe. */
 export async function loadSample(deps: ServerDeps) {
   await sampleContent(deps);
   await sampleGlobe(deps);
-  const loaded = deps.db.doc('server/sample');
-  const earlier = await loaded.get();
-  if (earlier.get('whole')) {
+  const loaded = docOf(deps.db, progress, 'sample');
+  const earlier = await readDoc(loaded);
+  if (earlier?.whole) {
     return;
   }
-  if (earlier.exists) {
+  if (earlier) {
     throw new SetupError('The sample data was only half loaded. Delete .dev-data and start again.');
   }
   await loaded.set({});

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { Timestamp } from 'firebase-admin/firestore';
-import type { ServerContext } from '../../functions/src/core/context';
-import { searchProfileOf } from '../../libs/domain/community/nameSearch';
+import { docOf } from '../../functions/src/core/collections';
+import type { ServerContext } from '../../functions/src/core/feature';
+import { profiles, searchProfileOf } from '../../libs/domain/community/nameSearch';
 import { EMPTY_HISTORY, lastDateOf, withLog } from '../../libs/domain/history';
 import { addDays, DAY_MS, HOUR_MS, localDateAt, startOfDate } from '../../libs/domain/localDate';
-import type { Member } from '../../libs/domain/member';
-import { holdAt, prayerLogId } from '../../libs/domain/prayerLog';
-import { streakOf } from '../../libs/domain/streak';
+import { users, type Member } from '../../libs/domain/member';
+import { holdAt, prayerLogId, prayerLogs } from '../../libs/domain/prayerLog';
+import { streakOf, streaks } from '../../libs/domain/streak';
+import { prayerSettings } from '../../libs/domain/times/settings';
 
 export const SAMPLE_PASSWORD = 'candlelight';
 
@@ -42,20 +43,22 @@ export async function createMember({ db, auth, now }: ServerContext, sketch: Mem
 
   await auth.createUser({ uid, email, password: SAMPLE_PASSWORD });
   const batch = db.batch();
-  batch.set(db.doc(`users/${uid}`), {
+  const fields = {
     displayName,
     timeZone,
     tradition: null,
     isPrivate: true,
-    premiumUntil: premiumUntil && Timestamp.fromMillis(premiumUntil),
-    createdAt: Timestamp.fromMillis(createdAt),
+    premiumUntil,
+    createdAt,
     ...rest,
-  });
-  batch.set(db.doc(`profiles/${uid}`), searchProfileOf(displayName));
-  batch.set(db.doc(`prayerSettings/${uid}`), { userId: uid });
+  };
+  // A merge may leave fields out, as the app does with those that only the server writes.
+  batch.set(docOf(db, users, uid), fields, { merge: true });
+  batch.set(docOf(db, profiles, uid), { id: uid, ...searchProfileOf(displayName) });
+  batch.set(docOf(db, prayerSettings, uid), { userId: uid }, { merge: true });
   if (dates.length > 0) {
     // Written before the logs, so that their triggers find nothing left to do.
-    batch.set(db.doc(`streaks/${uid}`), {
+    batch.set(docOf(db, streaks, uid), {
       userId: uid,
       ...history,
       ...streakOf(history, lastDateOf(history) ?? today),
@@ -66,13 +69,11 @@ export async function createMember({ db, auth, now }: ServerContext, sketch: Mem
   const logs = db.batch();
   for (const date of dates) {
     const hold = holdAt(Math.min(now(), startOfDate(date, timeZone) + 7 * HOUR_MS), timeZone);
-    const heldAt = Timestamp.fromMillis(hold.heldAt);
-    logs.set(db.doc(`prayerLogs/${prayerLogId(uid, date)}`), {
+    logs.set(docOf(db, prayerLogs, prayerLogId(uid, date)), {
       ...hold,
       userId: uid,
       kind: 'prayed',
-      heldAt,
-      createdAt: heldAt,
+      createdAt: hold.heldAt,
     });
   }
   await logs.commit();

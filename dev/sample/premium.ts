@@ -10,6 +10,7 @@ export async function samplePremium(deps: ServerDeps) {
   if (member) {
     await verify(
       deps,
+      [],
       { uid, member, signedInAt: 0 },
       fakeReceipt({ id: 'sample', plan: 'yearly', boughtAt: deps.now(), status: 'active' }),
     );

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { syncReflectionPost } from '../../functions/src/community/reflectionPost';
+import { docOf } from '../../functions/src/core/collections';
 import { readMember } from '../../functions/src/core/members';
 import type { JournalContext } from '../../functions/src/journal/adapters';
 import { storeKey } from '../../functions/src/journal/photos';
-import { readSummary, summaryRef, writeReflection } from '../../functions/src/journal/records';
-import type { Reflection } from '../../libs/domain/journal/reflection';
-import { summaryAfter } from '../../libs/domain/journal/summary';
+import { readSummary } from '../../functions/src/journal/records';
+import { reflections, type Reflection } from '../../libs/domain/journal/reflection';
+import { journals, summaryAfter } from '../../libs/domain/journal/summary';
 import { addDays, HOUR_MS, localDateAt, startOfDate } from '../../libs/domain/localDate';
 
 interface ReflectionSketch {
@@ -32,7 +33,7 @@ export async function giveReflections(
     throw new Error(`${uid} is not a member`);
   }
   const today = localDateAt(now(), member.timeZone);
-  const reflections = sketches.map((sketch, index): Reflection => {
+  const records = sketches.map((sketch, index): Reflection => {
     const { daysAgo = 0, text = `Quiet thought ${index + 1}.`, shared = false, photo } = sketch;
     const localDate = addDays(today, -daysAgo);
     const createdAt = Math.min(now(), startOfDate(localDate, member.timeZone) + 7.25 * HOUR_MS);
@@ -49,20 +50,20 @@ export async function giveReflections(
     };
   });
 
-  for (const { id: reflectionId, photoKey } of reflections) {
+  for (const { id: reflectionId, photoKey } of records) {
     if (photoKey) {
       await photoStore.put(storeKey({ userId: uid, reflectionId, photoKey }), samplePhoto());
     }
   }
   await db.runTransaction(async transaction => {
     let summary = await readSummary(db, uid, transaction);
-    for (const after of reflections) {
-      writeReflection(db, after, transaction);
+    for (const after of records) {
+      transaction.set(docOf(db, reflections, after.id), after);
       const change = { uid, member, reflectionId: after.id, before: null, after };
       syncReflectionPost(context, transaction, change);
       summary = summaryAfter(summary, { date: after.localDate, gained: 1, written: true });
     }
-    transaction.set(summaryRef(db, uid), summary);
+    transaction.set(docOf(db, journals, uid), summary);
   });
-  return reflections;
+  return records;
 }

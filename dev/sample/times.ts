@@ -1,5 +1,6 @@
+import { docOf } from '../../functions/src/core/collections';
 import type { ServerDeps } from '../../functions/src/features';
-import type { ChosenSettings } from '../../libs/domain/times/settings';
+import { prayerSettings, type ChosenSettings } from '../../libs/domain/times/settings';
 import { LOGINS } from './logins';
 
 export const IN_ISTANBUL: ChosenSettings = {
@@ -14,5 +15,5 @@ export const IN_ISTANBUL: ChosenSettings = {
 
 export async function sampleTimes({ db }: ServerDeps) {
   const { uid } = LOGINS.premium;
-  await db.doc(`prayerSettings/${uid}`).set({ userId: uid, ...IN_ISTANBUL });
+  await docOf(db, prayerSettings, uid).set({ userId: uid, ...IN_ISTANBUL }, { merge: true });
 }

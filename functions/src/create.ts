@@ -2,8 +2,9 @@ import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import { onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { API_FUNCTION } from '../../libs/domain/endpoint';
-import { memberFromStored } from '../../libs/domain/member';
+import { users } from '../../libs/domain/member';
 import { createApi, rethrowForClient } from './core/api';
+import { parseSnapshot, triggerPath } from './core/collections';
 import { createFeatures, type ServerDeps } from './features';
 
 /** Every Cloud Function, by its deployed name. */
@@ -20,14 +21,12 @@ export function createFunctions(deps: ServerDeps) {
       api(data, auth).catch(rethrowForClient),
     ),
     onMemberChange: onDocumentUpdated(
-      { document: 'users/{uid}', retry: true },
+      { document: triggerPath(users), retry: true },
       async ({ data, params }) => {
-        if (data) {
-          const change = {
-            uid: params.uid,
-            before: memberFromStored(data.before.data()),
-            after: memberFromStored(data.after.data()),
-          };
+        const before = parseSnapshot(users, data?.before);
+        const after = parseSnapshot(users, data?.after);
+        if (before && after) {
+          const change = { uid: params.id, before, after };
           await Promise.all(features.map(feature => feature.onMemberChange?.(change)));
         }
       },

@@ -1,6 +1,5 @@
 import { accountFeature } from './account';
 import { communityFeature } from './community';
-import type { ServerContext } from './core/context';
 import type { Feature } from './core/feature';
 import { globeFeature } from './globe';
 import { groupsFeature } from './groups';
@@ -8,28 +7,31 @@ import { journalFeature } from './journal';
 import { leaderboardFeature } from './leaderboard';
 import { premiumFeature } from './premium';
 import { streakFeature } from './streak';
-import { settleSince } from './streak/settleDay';
 import { timesFeature } from './times';
-import type { CommunityAdapters } from './community/adapters';
-import type { JournalAdapters } from './journal/adapters';
-import type { PremiumAdapters } from './premium/adapters';
 
-export type ServerDeps = ServerContext & JournalAdapters & PremiumAdapters & CommunityAdapters;
+// A deleted member is erased in this order, so what others can see goes first.
+const FEATURES = [
+  leaderboardFeature,
+  globeFeature,
+  groupsFeature,
+  communityFeature,
+  journalFeature,
+  premiumFeature,
+  timesFeature,
+  streakFeature,
+  accountFeature,
+] as const;
 
-export function createFeatures(deps: ServerDeps): Feature[] {
-  // A deleted member is erased in this order, so what others can see goes first.
-  const social = [
-    leaderboardFeature(deps),
-    globeFeature(deps),
-    groupsFeature(deps),
-    communityFeature(deps),
-  ];
-  const erasable = [
-    ...social,
-    journalFeature(deps),
-    premiumFeature({ ...deps, onRenewed: (uid, from) => settleSince(deps, social, uid, from) }),
-    timesFeature(deps),
-    streakFeature(deps, social),
-  ];
-  return [...erasable, accountFeature(deps, erasable)];
+/** `features` is every feature, for calling their hooks. It is filled once all have been created. */
+type FeatureFactory<Deps> = (deps: Deps, features: Feature[]) => Feature;
+
+/** Everything that any feature asks for: the context, and each one's adapters. */
+export type ServerDeps = typeof FEATURES extends readonly FeatureFactory<infer Deps>[]
+  ? Deps
+  : never;
+
+export function createFeatures(deps: ServerDeps) {
+  const features: Feature[] = [];
+  features.push(...FEATURES.map(createFeature => createFeature(deps, features)));
+  return features;
 }

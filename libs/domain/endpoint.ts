@@ -24,7 +24,7 @@ export interface Endpoint<Schema extends v.GenericSchema, Output> extends Limits
 
 export interface ApiRequest {
   endpoint: string;
-  /** Whose work this is. A call that outlives an account switch is turned away by it. */
+  /** The account that made the call. The server rejects it if another account is now signed in. */
   uid: string;
   input: unknown;
 }

@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { readFileSync, statSync } from 'node:fs';
-import { SetupError } from '../../dev/run/prerequisites';
+import { SetupError } from '../support/prerequisites';
 
 /** Everything that an editor has to mend, a line each. */
 export class ContentFaults extends SetupError {

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { getFirestore } from 'firebase-admin/firestore';
-import { SetupError } from '../../dev/run/prerequisites';
-import { targetProject } from '../targetProject';
+import { SetupError } from '../../scripts/support/prerequisites';
+import { targetProject } from '../support/targetProject';
 import { publish } from './publish';
 import { isGuideFile, readContent } from './readContent';
 import { readGuide } from './readGuide';
@@ -53,7 +53,7 @@ async function run() {
   ];
 }
 
-// Exiting by itself, unlike the dev scripts, lets a long answer finish its way down a pipe.
+// No `process.exit` here, which would cut off long output that is being piped.
 run().then(
   lines => console.log(lines.join('\n')),
   (error: unknown) => {

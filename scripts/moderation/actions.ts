@@ -1,9 +1,10 @@
-import { openActivity } from '../../functions/src/community/activity';
-import type { ServerContext } from '../../functions/src/core/context';
-import { deleteAll } from '../../functions/src/core/documents';
+import { loadActivity } from '../../functions/src/community/activity';
+import { reports } from '../../functions/src/community/reports';
+import { deleteAll } from '../../functions/src/core/bulkWrites';
+import { collectionOf, docOf, readDoc, toUpdate } from '../../functions/src/core/collections';
+import type { ServerContext } from '../../functions/src/core/feature';
 import { withEntry } from '../../libs/domain/community/activity';
-import type { Report } from '../../libs/domain/community/report';
-import { fromStored } from '../../libs/domain/stored';
+import { feedPosts } from '../../libs/domain/community/post';
 
 const LISTED_REPORTS = 100;
 
@@ -12,13 +13,13 @@ const quoted = (text: string) =>
   JSON.stringify(text).replace(/[\p{Cc}\p{Bidi_Control}]/gu, '\ufffd');
 
 export async function listReports({ db }: ServerContext) {
-  const reports = db.collection('reports');
+  const open = collectionOf(db, reports);
   const [total, { docs }] = await Promise.all([
-    reports.count().get(),
-    reports.orderBy('createdAt').limit(LISTED_REPORTS).get(),
+    open.count().get(),
+    open.orderBy('createdAt').limit(LISTED_REPORTS).get(),
   ]);
   const described = docs.map(snapshot => {
-    const report = fromStored<Report>(snapshot.data());
+    const report = snapshot.data();
     return [
       `Report ${snapshot.id}`,
       `  When    ${new Date(report.createdAt).toISOString()}`,
@@ -36,13 +37,14 @@ export async function listReports({ db }: ServerContext) {
 /** Hides a post for good, tells its author, and closes every report of it. */
 export async function takeDown({ db, now }: ServerContext, postId: string) {
   await db.runTransaction(async transaction => {
-    const post = await transaction.get(db.doc(`feedPosts/${postId}`));
-    if (!post.exists || post.get('takenDown')) {
+    const ref = docOf(db, feedPosts, postId);
+    const post = await readDoc(ref, transaction);
+    if (!post?.userId || post.takenDown) {
       return;
     }
-    const authorId = post.get('userId') as string;
-    const { entries, save } = await openActivity(db, transaction, authorId);
-    transaction.update(post.ref, { takenDown: true });
+    const authorId = post.userId;
+    const { entries, save } = await loadActivity(db, transaction, authorId);
+    transaction.update(ref, toUpdate(feedPosts, { takenDown: true }));
     save(
       withEntry(entries, {
         id: postId,
@@ -53,7 +55,7 @@ export async function takeDown({ db, now }: ServerContext, postId: string) {
       }),
     );
   });
-  await deleteAll(db.collection('reports').where('postId', '==', postId));
+  await deleteAll(collectionOf(db, reports).where('postId', '==', postId));
 }
 
 /** Bars sign-in. A session already open ends with its ID token, within the hour. */

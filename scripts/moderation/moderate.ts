@@ -2,10 +2,11 @@ import { parseArgs } from 'node:util';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { SetupError } from '../../dev/run/prerequisites';
-import type { Report } from '../../libs/domain/community/report';
+import { reports } from '../../functions/src/community/reports';
+import { docOf, readDoc } from '../../functions/src/core/collections';
 import { idSchema } from '../../libs/domain/text';
-import { targetProject } from '../targetProject';
+import { SetupError } from '../../scripts/support/prerequisites';
+import { targetProject } from '../support/targetProject';
 import { listReports, suspend, takeDown } from './actions';
 
 const USAGE = `Usage: npm run moderate -- COMMAND [--project ID]
@@ -42,8 +43,8 @@ async function run() {
   if (action === 'list') {
     return listReports(context);
   }
-  const ref = context.db.doc(`reports/${id}`);
-  const report = (await ref.get()).data() as Report | undefined;
+  const ref = docOf(context.db, reports, id);
+  const report = await readDoc(ref);
   if (!report) {
     throw new SetupError(`There is no open report ${id} in ${project ?? 'the local emulators'}.`);
   }

@@ -1,17 +1,34 @@
-import { Timestamp } from 'firebase-admin/firestore';
 import { error } from 'firebase-functions/logger';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
+import * as v from 'valibot';
 import { deleteAccount } from '../../../libs/domain/account/deletion';
+import { collection, instant } from '../../../libs/domain/collection';
+import { profiles } from '../../../libs/domain/community/nameSearch';
 import { HOUR_MS, MINUTE_MS } from '../../../libs/domain/localDate';
+import { users } from '../../../libs/domain/member';
 import { getServerTime } from '../../../libs/domain/serverTime';
 import { refused } from '../../../libs/ports/errors';
-import type { ServerContext } from '../core/context';
-import { handle, handleWithoutMember, type Feature } from '../core/feature';
-import { purge } from './purge';
+import { docOf, triggerPath, whereInstant } from '../core/collections';
+import { handle, handleWithoutMember, type Feature, type ServerContext } from '../core/feature';
 
 const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
 /** Outlasts the member's last ID token, and any work that was in flight. */
 const TOMBSTONE_MS = 2 * HOUR_MS;
+
+/** By uid: an account that is being deleted. While it exists, the rules let nobody recreate the account. */
+const deletions = collection('deletions', v.object({ requestedAt: instant }));
+
+/** Removes a deleted member's login and all their data. Safe to interrupt and run again. */
+export async function purge({ auth }: ServerContext, features: Feature[], uid: string) {
+  await auth.deleteUser(uid).catch((failure: { code?: string }) => {
+    if (failure.code !== 'auth/user-not-found') {
+      throw failure;
+    }
+  });
+  for (const feature of features) {
+    await feature.erase?.(uid);
+  }
+}
 
 export function accountFeature(context: ServerContext, features: Feature[]): Feature {
   const { db, now } = context;
@@ -25,26 +42,29 @@ export function accountFeature(context: ServerContext, features: Feature[]): Fea
         }
         await db
           .batch()
-          .set(db.doc(`deletions/${uid}`), { requestedAt: Timestamp.fromMillis(now()) })
-          .delete(db.doc(`users/${uid}`))
-          .delete(db.doc(`profiles/${uid}`))
+          .set(docOf(db, deletions, uid), { requestedAt: now() })
+          .delete(docOf(db, users, uid))
+          .delete(docOf(db, profiles, uid))
           .commit();
       }),
     ],
     functions: {
       onDeletion: onDocumentCreated(
-        { document: 'deletions/{uid}', retry: true, timeoutSeconds: 540 },
-        event => purge(context, features, event.params.uid),
+        { document: triggerPath(deletions), retry: true, timeoutSeconds: 540 },
+        event => purge(context, features, event.params.id),
       ),
     },
     jobs: {
       finishDeletions: {
         everyMinutes: 30,
         async run() {
-          const due = await db
-            .collection('deletions')
-            .where('requestedAt', '<=', Timestamp.fromMillis(now() - TOMBSTONE_MS))
-            .get();
+          const due = await whereInstant(
+            db,
+            deletions,
+            'requestedAt',
+            '<=',
+            now() - TOMBSTONE_MS,
+          ).get();
           for (const tombstone of due.docs) {
             await purge(context, features, tombstone.id).then(
               () => tombstone.ref.delete(),

@@ -1,23 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
-import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import type { ActivityEntry } from '../../../libs/domain/community/activity';
-import { fromStored } from '../../../libs/domain/stored';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { activities, type ActivityEntry } from '../../../libs/domain/community/activity';
+import { collectionOf, docOf, readDoc } from '../core/collections';
 import { readMember } from '../core/members';
 
-/** Reads a member's Activity inside a transaction, to be saved once the transaction's reads are done. */
-export async function openActivity(db: Firestore, transaction: Transaction, uid: string) {
-  const ref = db.doc(`activity/${uid}`);
-  const stored = ((await transaction.get(ref)).get('entries') ?? []) as object[];
-  const entries = stored.map(fromStored<ActivityEntry>);
+/** Reads a member's Activity in a transaction. Call `save` after the transaction's other reads. */
+export async function loadActivity(db: Firestore, transaction: Transaction, uid: string) {
+  const ref = docOf(db, activities, uid);
+  const entries = (await readDoc(ref, transaction))?.entries ?? [];
   return {
     entries,
     save(changed: ActivityEntry[]) {
       if (!isDeepStrictEqual(changed, entries)) {
         transaction.set(ref, {
-          entries: changed.map(entry => ({
-            ...entry,
-            createdAt: Timestamp.fromMillis(entry.createdAt),
-          })),
+          entries: changed,
           actorIds: [...new Set(changed.map(entry => entry.actorId))],
         });
       }
@@ -25,17 +21,16 @@ export async function openActivity(db: Firestore, transaction: Transaction, uid:
   };
 }
 
-/** Gives every entry about a member their present name, or removes it if their account is gone. */
-export async function refreshMentions(db: Firestore, actorId: string) {
-  const mentions = await db
-    .collection('activity')
+/** Updates a member's name in everyone's Activity, or removes their entries if the account is gone. */
+export async function syncActivityActor(db: Firestore, actorId: string) {
+  const mentions = await collectionOf(db, activities)
     .where('actorIds', 'array-contains', actorId)
     .select()
     .get();
   for (const { id } of mentions.docs) {
     await db.runTransaction(async transaction => {
       const actor = await readMember(db, actorId, transaction);
-      const { entries, save } = await openActivity(db, transaction, id);
+      const { entries, save } = await loadActivity(db, transaction, id);
       save(
         actor
           ? entries.map(entry =>

@@ -1,57 +1,60 @@
-import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { withEntry, type ActivityEntry } from '../../../libs/domain/community/activity';
 import {
   encouragementId,
+  encouragements,
+  feedPosts,
   type Encouragement,
   type PostKey,
 } from '../../../libs/domain/community/post';
-import type { ServerContext } from '../core/context';
+import { collectionOf, docOf, toUpdate } from '../core/collections';
+import type { ServerContext } from '../core/feature';
 import { readMember } from '../core/members';
-import { openActivity } from './activity';
+import { loadActivity } from './activity';
 import type { CommunityAdapters } from './adapters';
-import { postIn } from './posts';
+import { readPost } from './posts';
 
-/** Null once this sharing of the post has ended. Counting afresh leaves nothing to drift. */
-async function openCount(
+/** Counts from scratch, so a repeated trigger cannot skew the total. Null if the post was unshared. */
+async function loadCount(
   { db, now }: ServerContext,
   transaction: Transaction,
   { postId, shareId }: PostKey,
 ) {
-  const snapshot = await transaction.get(db.doc(`feedPosts/${postId}`));
-  const post = postIn(snapshot);
+  const post = await readPost(db, postId, transaction);
   if (post?.shareId !== shareId) {
     return null;
   }
-  const given = db.collection('encouragements').where('shareId', '==', shareId);
+  const given = collectionOf(db, encouragements).where('shareId', '==', shareId);
   const { count } = (await transaction.get(given.count())).data();
   return {
     post,
     save(change = 0) {
       // Also when the count is unchanged: a phone waits for a later `countedAt` to know that its tap was seen.
-      transaction.update(snapshot.ref, {
-        encourageCount: count + change,
-        countedAt: Timestamp.fromMillis(Math.max(now(), (post.countedAt ?? 0) + 1)),
-      });
+      const countedAt = Math.max(now(), (post.countedAt ?? 0) + 1);
+      transaction.update(
+        docOf(db, feedPosts, postId),
+        toUpdate(feedPosts, { encourageCount: count + change, countedAt }),
+      );
     },
   };
 }
 
 const refOf = (db: Firestore, { shareId, userId }: Encouragement) =>
-  db.doc(`encouragements/${encouragementId(shareId, userId)}`);
+  docOf(db, encouragements, encouragementId(shareId, userId));
 
 /**
- * Brings a post's count and its author's Activity in line with one encouragement, given or taken
+ * Updates a post's count and its author's Activity after an encouragement is given or taken
  * back. Only the run that first adds the entry sends a notification.
  */
-export async function settleEncouragement(
+export async function countEncouragements(
   context: ServerContext & CommunityAdapters,
   encouragement: Encouragement,
 ) {
   const { db, push } = context;
   const { userId: actorId, createdAt } = encouragement;
   const ref = refOf(db, encouragement);
-  const news = await db.runTransaction(async transaction => {
-    const count = await openCount(context, transaction, encouragement);
+  const notification = await db.runTransaction(async transaction => {
+    const count = await loadCount(context, transaction, encouragement);
     if (!count) {
       return null;
     }
@@ -60,18 +63,18 @@ export async function settleEncouragement(
       transaction.get(ref),
       readMember(db, actorId, transaction),
       readMember(db, authorId, transaction),
-      openActivity(db, transaction, authorId),
+      loadActivity(db, transaction, authorId),
     ]);
     count.save();
-    const told = activity.entries.some(({ id }) => id === ref.id);
-    if (told) {
+    const isInActivity = activity.entries.some(({ id }) => id === ref.id);
+    if (isInActivity) {
       activity.save(
         activity.entries.map(entry =>
           entry.id === ref.id ? { ...entry, withdrawn: !given } : entry,
         ),
       );
     }
-    if (told || !given || !actor || !author || author.blockedIds.includes(actorId)) {
+    if (isInActivity || !given || !actor || !author || author.blockedIds.includes(actorId)) {
       return null;
     }
     const entry: ActivityEntry = {
@@ -84,14 +87,14 @@ export async function settleEncouragement(
     };
     const entries = withEntry(activity.entries, entry);
     activity.save(entries);
-    // One too old to stay on the list may have been on it before.
+    // An entry too old to fit on the list may have been notified already, before it dropped off.
     return entries.includes(entry) ? { authorId, actorName: actor.displayName } : null;
   });
-  if (news) {
-    await push.send(news.authorId, {
+  if (notification) {
+    await push.send(notification.authorId, {
       kind: 'encouragement',
       title: 'Daywick',
-      body: `${news.actorName} encouraged you.`,
+      body: `${notification.actorName} encouraged you.`,
     });
   }
 }
@@ -100,7 +103,7 @@ export async function settleEncouragement(
 export function eraseEncouragement(context: ServerContext, encouragement: Encouragement) {
   const { db } = context;
   return db.runTransaction(async transaction => {
-    const count = await openCount(context, transaction, encouragement);
+    const count = await loadCount(context, transaction, encouragement);
     const { ref, exists } = await transaction.get(refOf(db, encouragement));
     count?.save(exists ? -1 : 0);
     transaction.delete(ref);

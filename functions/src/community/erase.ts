@@ -1,57 +1,63 @@
 import { FieldValue, type Query } from 'firebase-admin/firestore';
-import type { Follow } from '../../../libs/domain/community/people';
-import type { Encouragement } from '../../../libs/domain/community/post';
-import { fromStored } from '../../../libs/domain/stored';
-import type { ServerContext } from '../core/context';
-import { deleteAll, drain, updateAll } from '../core/documents';
-import { refreshMentions } from './activity';
+import type { Collection } from '../../../libs/domain/collection';
+import { activities } from '../../../libs/domain/community/activity';
+import { feedItems } from '../../../libs/domain/community/feed';
+import { follows } from '../../../libs/domain/community/people';
+import { encouragements } from '../../../libs/domain/community/post';
+import { users } from '../../../libs/domain/member';
+import { deleteAll, drain, updateAll } from '../core/bulkWrites';
+import { collectionOf, docOf, toUpdate } from '../core/collections';
+import type { ServerContext } from '../core/feature';
+import { syncActivityActor } from './activity';
 import { eraseEncouragement } from './encouragements';
-import { chunksOf, itemsFrom, recall } from './feedItems';
-import { openFollow } from './followRecords';
+import { clearFeedItems, feedItemsBy, followerChunksOf } from './feedItems';
+import { followRequests, loadFollow } from './followRecords';
 import { postsBy } from './posts';
+import { reports } from './reports';
 
-function inTurn<Plain>(query: Query, erase: (record: Plain) => Promise<unknown>) {
+function eraseOneByOne<Data>(query: Query<Data>, erase: (record: Data) => Promise<unknown>) {
   return drain(query, async page => {
     for (const snapshot of page) {
-      await erase(fromStored<Plain>(snapshot.data()));
+      await erase(snapshot.data());
     }
   });
 }
 
 export async function eraseMember(context: ServerContext, uid: string) {
   const { db } = context;
-  const naming = (collection: string, field: string) =>
-    db.collection(collection).where(field, '==', uid);
+  const whereMemberIs = <Data extends object>(source: Collection<Data>, field: keyof Data & string) =>
+    collectionOf(db, source).where(field, '==', uid);
 
   // First, because a follow is all that still lets anyone read the member's posts.
-  await deleteAll(naming('follows', 'followeeId'));
-  await refreshMentions(db, uid);
-  await deleteAll(naming('followRequests', 'followeeId'));
-  await deleteAll(chunksOf(db, uid));
-  await inTurn<Follow>(naming('follows', 'followerId'), ({ followeeId }) =>
+  await deleteAll(whereMemberIs(follows, 'followeeId'));
+  await syncActivityActor(db, uid);
+  await deleteAll(whereMemberIs(followRequests, 'followeeId'));
+  await deleteAll(followerChunksOf(db, uid));
+  await eraseOneByOne(whereMemberIs(follows, 'followerId'), ({ followeeId }) =>
     db.runTransaction(async transaction =>
-      (await openFollow(context, transaction, uid, followeeId)).end(),
+      (await loadFollow(context, transaction, uid, followeeId)).end(),
     ),
   );
-  await recall(itemsFrom(db, uid));
-  await deleteAll(naming('feedItems', 'ownerId'));
+  await clearFeedItems(feedItemsBy(db, uid));
+  await deleteAll(whereMemberIs(feedItems, 'ownerId'));
 
   await drain(postsBy(db, uid).select(), page =>
     Promise.all(
       page.map(async ({ ref }) => {
-        await deleteAll(db.collection('encouragements').where('postId', '==', ref.id));
+        await deleteAll(collectionOf(db, encouragements).where('postId', '==', ref.id));
         await ref.delete();
       }),
     ),
   );
-  await inTurn<Encouragement>(naming('encouragements', 'userId'), given =>
+  await eraseOneByOne(whereMemberIs(encouragements, 'userId'), given =>
     eraseEncouragement(context, given),
   );
 
-  await db.doc(`activity/${uid}`).delete();
-  await deleteAll(naming('reports', 'reporterId'));
-  await deleteAll(naming('reports', 'reportedId'));
-  await updateAll(db.collection('users').where('blockedIds', 'array-contains', uid), {
-    blockedIds: FieldValue.arrayRemove(uid),
-  });
+  await docOf(db, activities, uid).delete();
+  await deleteAll(whereMemberIs(reports, 'reporterId'));
+  await deleteAll(whereMemberIs(reports, 'reportedId'));
+  await updateAll(
+    collectionOf(db, users).where('blockedIds', 'array-contains', uid),
+    toUpdate(users, { blockedIds: FieldValue.arrayRemove(uid) }),
+  );
 }

@@ -1,17 +1,26 @@
-import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
-import { followId, type FollowStatus } from '../../../libs/domain/community/people';
-import type { ServerContext } from '../core/context';
-import { chunksOf, deliver } from './feedItems';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { collection, instant } from '../../../libs/domain/collection';
+import { followId, follows, type FollowStatus } from '../../../libs/domain/community/people';
+import { collectionOf, docOf, toUpdate } from '../core/collections';
+import type { ServerContext } from '../core/feature';
+import { addFeedItem, followerChunks, followerChunksOf } from './feedItems';
 import { readRecentPosts } from './posts';
 
 /** Fan-out reads one `followerChunks` document for this many followers. */
 export const CHUNK_SIZE = 400;
 
 /**
- * One member's follow of another, inside a transaction. The follower can read the `follows`
- * document, so whether a request is really waiting is kept apart, in `followRequests`.
+ * Requests that await an answer. They are kept apart from `follows`, which the follower can read,
+ * so that nobody can tell that they were declined or blocked.
  */
-export async function openFollow(
+export const followRequests = collection(
+  'followRequests',
+  v.object({ followerId: v.string(), followeeId: v.string(), createdAt: instant }),
+);
+
+/** Reads one member's follow of another in a transaction, and gives the ways to change it. */
+export async function loadFollow(
   context: ServerContext,
   transaction: Transaction,
   followerId: string,
@@ -20,11 +29,12 @@ export async function openFollow(
   const { db, now } = context;
   const id = followId(followerId, followeeId);
   const [follow, request] = await Promise.all([
-    transaction.get(db.doc(`follows/${id}`)),
-    transaction.get(db.doc(`followRequests/${id}`)),
+    transaction.get(docOf(db, follows, id)),
+    transaction.get(docOf(db, followRequests, id)),
   ]);
-  const status = (follow.get('status') ?? 'none') as FollowStatus;
-  const record = { followerId, followeeId, createdAt: Timestamp.fromMillis(now()) };
+  const saved = follow.data();
+  const status: FollowStatus = saved?.status ?? 'none';
+  const record = { followerId, followeeId, createdAt: now() };
 
   function dropRequest() {
     if (request.exists) {
@@ -38,20 +48,21 @@ export async function openFollow(
     waiting: request.exists,
     dropRequest,
 
-    ask({ heard }: { heard: boolean }) {
+    /** Without `notify`, the follower sees a pending request that the other member never gets. */
+    sendRequest({ notify }: { notify: boolean }) {
       transaction.set(follow.ref, { ...record, status: 'pending' });
-      if (heard) {
+      if (notify) {
         transaction.set(request.ref, record);
       }
     },
 
     /** Reads before it writes, so it must be the transaction's first write. */
     async accept() {
-      const [posts, roomy] = await Promise.all([
+      const [posts, chunksWithRoom] = await Promise.all([
         readRecentPosts(db, followeeId, transaction),
-        transaction.get(chunksOf(db, followeeId).where('size', '<', CHUNK_SIZE).limit(1)),
+        transaction.get(followerChunksOf(db, followeeId).where('size', '<', CHUNK_SIZE).limit(1)),
       ]);
-      const chunk = roomy.docs[0]?.ref ?? db.collection('followerChunks').doc();
+      const chunk = chunksWithRoom.docs[0]?.ref ?? collectionOf(db, followerChunks).doc();
       transaction.set(
         chunk,
         {
@@ -63,15 +74,18 @@ export async function openFollow(
       );
       transaction.set(follow.ref, { ...record, status: 'accepted', chunkId: chunk.id });
       dropRequest();
-      posts.forEach(post => deliver(context, transaction, followerId, post));
+      posts.forEach(post => addFeedItem(context, transaction, followerId, post));
     },
 
     end() {
-      if (status === 'accepted') {
-        transaction.update(db.doc(`followerChunks/${follow.get('chunkId')}`), {
-          followerIds: FieldValue.arrayRemove(followerId),
-          size: FieldValue.increment(-1),
-        });
+      if (saved?.chunkId) {
+        transaction.update(
+          docOf(db, followerChunks, saved.chunkId),
+          toUpdate(followerChunks, {
+            followerIds: FieldValue.arrayRemove(followerId),
+            size: FieldValue.increment(-1),
+          }),
+        );
       }
       transaction.delete(follow.ref);
       dropRequest();

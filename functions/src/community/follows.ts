@@ -1,25 +1,27 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { withEntry } from '../../../libs/domain/community/activity';
 import { MAX_BLOCKED, type FollowStatus } from '../../../libs/domain/community/people';
+import { users } from '../../../libs/domain/member';
 import { refused } from '../../../libs/ports/errors';
-import type { ServerContext } from '../core/context';
-import { readMember } from '../core/members';
-import { openActivity } from './activity';
-import { itemsFrom, recall } from './feedItems';
-import { openFollow } from './followRecords';
+import { docOf, toUpdate } from '../core/collections';
+import type { ServerContext } from '../core/feature';
+import { readMember, updateMember } from '../core/members';
+import { loadActivity } from './activity';
+import { clearFeedItems, feedItemsBy } from './feedItems';
+import { loadFollow } from './followRecords';
 
-const recallBetween = ({ db }: ServerContext, followerId: string, followeeId: string) =>
-  recall(itemsFrom(db, followeeId).where('ownerId', '==', followerId));
+const clearFromFeed = ({ db }: ServerContext, followerId: string, followeeId: string) =>
+  clearFeedItems(feedItemsBy(db, followeeId).where('ownerId', '==', followerId));
 
-/** To someone who is blocked, this goes exactly as a request to a private member does. */
+/** A blocked follower sees the same pending request as anyone who asks a private member. */
 export function startFollow(context: ServerContext, followerId: string, followeeId: string) {
   const { db, now } = context;
   return db.runTransaction<FollowStatus>(async transaction => {
     const [follower, followee, follow, activity] = await Promise.all([
       readMember(db, followerId, transaction),
       readMember(db, followeeId, transaction),
-      openFollow(context, transaction, followerId, followeeId),
-      openActivity(db, transaction, followeeId),
+      loadFollow(context, transaction, followerId, followeeId),
+      loadActivity(db, transaction, followeeId),
     ]);
     if (
       !follower ||
@@ -29,17 +31,17 @@ export function startFollow(context: ServerContext, followerId: string, followee
     ) {
       throw refused('cannotFollow');
     }
-    const heard = !followee.blockedIds.includes(followerId);
-    const status = heard && !followee.isPrivate ? 'accepted' : 'pending';
+    const isBlocked = followee.blockedIds.includes(followerId);
+    const status = !isBlocked && !followee.isPrivate ? 'accepted' : 'pending';
     if (follow.status === 'accepted' || follow.status === status) {
       return follow.status;
     }
     if (status === 'accepted') {
       await follow.accept();
     } else {
-      follow.ask({ heard });
+      follow.sendRequest({ notify: !isBlocked });
     }
-    if (heard) {
+    if (!isBlocked) {
       activity.save(
         withEntry(activity.entries, {
           id: follow.id,
@@ -55,7 +57,7 @@ export function startFollow(context: ServerContext, followerId: string, followee
 }
 
 /** Declining changes nothing that the sender can read. */
-export function settleRequest(
+export function answerFollowRequest(
   context: ServerContext,
   followerId: string,
   followeeId: string,
@@ -66,9 +68,9 @@ export function settleRequest(
     const [follower, followee, follow, own, theirs] = await Promise.all([
       readMember(db, followerId, transaction),
       readMember(db, followeeId, transaction),
-      openFollow(context, transaction, followerId, followeeId),
-      openActivity(db, transaction, followeeId),
-      openActivity(db, transaction, followerId),
+      loadFollow(context, transaction, followerId, followeeId),
+      loadActivity(db, transaction, followeeId),
+      loadActivity(db, transaction, followerId),
     ]);
     if (!accept || !follow.waiting || !follower || !followee) {
       follow.dropRequest();
@@ -96,13 +98,13 @@ export async function endFollow(context: ServerContext, followerId: string, foll
   const { db } = context;
   await db.runTransaction(async transaction => {
     const [follow, activity] = await Promise.all([
-      openFollow(context, transaction, followerId, followeeId),
-      openActivity(db, transaction, followeeId),
+      loadFollow(context, transaction, followerId, followeeId),
+      loadActivity(db, transaction, followeeId),
     ]);
     follow.end();
     activity.save(activity.entries.filter(({ id }) => id !== follow.id));
   });
-  await recallBetween(context, followerId, followeeId);
+  await clearFromFeed(context, followerId, followeeId);
 }
 
 /** To the other person, this looks like an unfollow and a removal. */
@@ -112,10 +114,10 @@ export async function block(context: ServerContext, uid: string, otherId: string
     const [member, other, outgoing, incoming, own, theirs] = await Promise.all([
       readMember(db, uid, transaction),
       readMember(db, otherId, transaction),
-      openFollow(context, transaction, uid, otherId),
-      openFollow(context, transaction, otherId, uid),
-      openActivity(db, transaction, uid),
-      openActivity(db, transaction, otherId),
+      loadFollow(context, transaction, uid, otherId),
+      loadFollow(context, transaction, otherId, uid),
+      loadActivity(db, transaction, uid),
+      loadActivity(db, transaction, otherId),
     ]);
     if (!member || !other || uid === otherId) {
       throw refused('personNotFound');
@@ -123,7 +125,7 @@ export async function block(context: ServerContext, uid: string, otherId: string
     if (member.blockedIds.filter(id => id !== otherId).length >= MAX_BLOCKED) {
       throw refused('tooManyBlocked');
     }
-    transaction.update(db.doc(`users/${uid}`), { blockedIds: FieldValue.arrayUnion(otherId) });
+    updateMember(db, transaction, uid, { blockedIds: FieldValue.arrayUnion(otherId) });
     outgoing.end();
     if (incoming.status === 'accepted') {
       incoming.end();
@@ -133,9 +135,11 @@ export async function block(context: ServerContext, uid: string, otherId: string
     own.save(own.entries.filter(entry => entry.actorId !== otherId));
     theirs.save(theirs.entries.filter(({ id }) => id !== outgoing.id));
   });
-  await Promise.all([recallBetween(context, uid, otherId), recallBetween(context, otherId, uid)]);
+  await Promise.all([clearFromFeed(context, uid, otherId), clearFromFeed(context, otherId, uid)]);
 }
 
 export async function unblock({ db }: ServerContext, uid: string, otherId: string) {
-  await db.doc(`users/${uid}`).update({ blockedIds: FieldValue.arrayRemove(otherId) });
+  await docOf(db, users, uid).update(
+    toUpdate(users, { blockedIds: FieldValue.arrayRemove(otherId) }),
+  );
 }

@@ -7,20 +7,20 @@ import {
   setBlocked,
   setFollowing,
 } from '../../../libs/domain/community/people';
-import type { Encouragement } from '../../../libs/domain/community/post';
+import { encouragements, feedPosts, visiblePost } from '../../../libs/domain/community/post';
 import { sendReport } from '../../../libs/domain/community/report';
-import { fromStored } from '../../../libs/domain/stored';
-import type { ServerContext } from '../core/context';
-import { handle, type Feature } from '../core/feature';
+import { parseSnapshot, triggerPath } from '../core/collections';
+import { handle, type Feature, type ServerContext } from '../core/feature';
 import type { CommunityAdapters } from './adapters';
-import { settleEncouragement } from './encouragements';
+import { countEncouragements } from './encouragements';
 import { eraseMember } from './erase';
-import { spreadPost } from './feedItems';
-import { block, endFollow, settleRequest, startFollow, unblock } from './follows';
-import { settlePushToken, spreadName } from './memberChanges';
+import { syncFeeds } from './feedItems';
+import { answerFollowRequest, block, endFollow, startFollow, unblock } from './follows';
+import { removeDuplicatePushTokens, syncDisplayName } from './memberChanges';
 import { readPeople } from './peopleLists';
-import { addPrayedPost, postIn } from './posts';
+import { addPrayedPost } from './posts';
 import { readProfile } from './profiles';
+import { syncReflectionPost } from './reflectionPost';
 import { fileReport } from './reports';
 
 export function communityFeature(context: ServerContext & CommunityAdapters): Feature {
@@ -35,7 +35,7 @@ export function communityFeature(context: ServerContext & CommunityAdapters): Fe
         return 'none';
       }),
       handle(answerRequest, ({ uid, accept }, caller) =>
-        settleRequest(context, uid, caller.uid, accept),
+        answerFollowRequest(context, uid, caller.uid, accept),
       ),
       handle(removeFollower, ({ uid }, caller) => endFollow(context, uid, caller.uid)),
       handle(setBlocked, ({ uid, blocked }, caller) =>
@@ -47,14 +47,21 @@ export function communityFeature(context: ServerContext & CommunityAdapters): Fe
     ],
     functions: {
       onFeedPost: onDocumentWritten(
-        { document: 'feedPosts/{id}', retry: true, timeoutSeconds: 540 },
-        ({ data }) => data && spreadPost(context, postIn(data.before), postIn(data.after)),
+        { document: triggerPath(feedPosts), retry: true, timeoutSeconds: 540 },
+        ({ data }) =>
+          syncFeeds(
+            context,
+            visiblePost(parseSnapshot(feedPosts, data?.before)),
+            visiblePost(parseSnapshot(feedPosts, data?.after)),
+          ),
       ),
       onEncouragement: onDocumentWritten(
-        { document: 'encouragements/{id}', retry: true },
+        { document: triggerPath(encouragements), retry: true },
         ({ data }) => {
-          const stored = data?.after.data() ?? data?.before.data();
-          return stored && settleEncouragement(context, fromStored<Encouragement>(stored));
+          const encouragement =
+            parseSnapshot(encouragements, data?.after) ??
+            parseSnapshot(encouragements, data?.before);
+          return encouragement && countEncouragements(context, encouragement);
         },
       ),
     },
@@ -67,12 +74,13 @@ export function communityFeature(context: ServerContext & CommunityAdapters): Fe
         });
       }
     },
+    onReflectionChange: (transaction, change) => syncReflectionPost(context, transaction, change),
     async onMemberChange({ uid, before, after }) {
       if (after.displayName !== before.displayName) {
-        await spreadName(db, uid);
+        await syncDisplayName(db, uid);
       }
       if (after.pushToken && after.pushToken !== before.pushToken) {
-        await settlePushToken(db, after.pushToken);
+        await removeDuplicatePushTokens(db, after.pushToken);
       }
     },
     erase: uid => eraseMember(context, uid),

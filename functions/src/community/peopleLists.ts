@@ -1,15 +1,18 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
+import { profiles } from '../../../libs/domain/community/nameSearch';
 import {
+  follows,
   PEOPLE_PAGE_SIZE,
-  type Follow,
   type FollowStatus,
   type PeopleList,
   type PeoplePage,
 } from '../../../libs/domain/community/people';
+import { collectionOf, docOf, readDoc } from '../core/collections';
 import type { Caller } from '../core/feature';
+import { followRequests } from './followRecords';
 
 /** A page of ids, and one more if there is a page after it. */
-async function readListed(
+async function readPageOfIds(
   db: Firestore,
   { uid, member }: Caller,
   list: PeopleList,
@@ -21,21 +24,26 @@ async function readListed(
       .sort()
       .map(id => ({ uid: id }));
   }
-  const follows = db.collection('follows');
-  const query = {
-    following: follows.where('followerId', '==', uid),
-    followers: follows.where('followeeId', '==', uid).where('status', '==', 'accepted'),
-    requests: db.collection('followRequests').where('followeeId', '==', uid),
-  }[list];
-  const { docs } = await query
-    .orderBy(list === 'following' ? 'followeeId' : 'followerId')
-    .startAt(from)
-    .limit(PEOPLE_PAGE_SIZE + 1)
-    .get();
-  return docs.map(snapshot => {
-    const { followerId, followeeId, status } = snapshot.data() as Follow;
-    return list === 'following' ? { uid: followeeId, status } : { uid: followerId };
-  });
+  const pageOf = async <Data>(query: Query<Data>, field: keyof Data & string) => {
+    const page = await query
+      .orderBy(field)
+      .startAt(from)
+      .limit(PEOPLE_PAGE_SIZE + 1)
+      .get();
+    return page.docs.map(snapshot => snapshot.data());
+  };
+  if (list === 'following') {
+    const page = await pageOf(
+      collectionOf(db, follows).where('followerId', '==', uid),
+      'followeeId',
+    );
+    return page.map(({ followeeId, status }) => ({ uid: followeeId, status }));
+  }
+  const incoming: Query<{ followerId: string }> =
+    list === 'followers'
+      ? collectionOf(db, follows).where('followeeId', '==', uid).where('status', '==', 'accepted')
+      : collectionOf(db, followRequests).where('followeeId', '==', uid);
+  return (await pageOf(incoming, 'followerId')).map(({ followerId }) => ({ uid: followerId }));
 }
 
 /** Names are looked up here, so that a rename has no follows to rewrite. */
@@ -45,14 +53,12 @@ export async function readPeople(
   list: PeopleList,
   from: string | null,
 ): Promise<PeoplePage> {
-  const listed = await readListed(db, caller, list, from ?? '');
+  const page = await readPageOfIds(db, caller, list, from ?? '');
   const named = await Promise.all(
-    listed.slice(0, PEOPLE_PAGE_SIZE).map(async person => {
-      const profile = await db.doc(`profiles/${person.uid}`).get();
-      return profile.exists
-        ? [{ ...person, displayName: profile.get('displayName') as string }]
-        : [];
+    page.slice(0, PEOPLE_PAGE_SIZE).map(async person => {
+      const profile = await readDoc(docOf(db, profiles, person.uid));
+      return profile ? [{ ...person, displayName: profile.displayName }] : [];
     }),
   );
-  return { people: named.flat(), next: listed[PEOPLE_PAGE_SIZE]?.uid ?? null };
+  return { people: named.flat(), next: page[PEOPLE_PAGE_SIZE]?.uid ?? null };
 }

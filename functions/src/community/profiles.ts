@@ -1,29 +1,34 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { followId, type FollowStatus, type Profile } from '../../../libs/domain/community/people';
+import {
+  followId,
+  follows,
+  type FollowStatus,
+  type Profile,
+} from '../../../libs/domain/community/people';
 import { localDateAt } from '../../../libs/domain/localDate';
 import type { Member } from '../../../libs/domain/member';
 import { streakOf } from '../../../libs/domain/streak';
-import type { ServerContext } from '../core/context';
-import type { Caller } from '../core/feature';
-import { readMember } from '../core/members';
-import { readHistory } from '../streak/readHistory';
+import { docOf, readDoc } from '../core/collections';
+import type { Caller, ServerContext } from '../core/feature';
+import { readHistory, readMember } from '../core/members';
+import { followRequests } from './followRecords';
 import { readRecentPosts } from './posts';
 
-async function follows(db: Firestore, followerId: string, followeeId: string) {
-  const follow = await db.doc(`follows/${followId(followerId, followeeId)}`).get();
-  return follow.get('status') === 'accepted';
+async function isFollowing(db: Firestore, followerId: string, followeeId: string) {
+  const follow = await readDoc(docOf(db, follows, followId(followerId, followeeId)));
+  return follow?.status === 'accepted';
 }
 
 /** `maySee` is the same test as the rule on `feedPosts`. */
 export async function readAccess(db: Firestore, viewer: Caller, authorId: string, author: Member) {
-  const followed = await follows(db, viewer.uid, authorId);
+  const followed = await isFollowing(db, viewer.uid, authorId);
   const blocked =
     author.blockedIds.includes(viewer.uid) || viewer.member.blockedIds.includes(authorId);
-  const welcome =
+  const needsNoFollow =
     viewer.uid === authorId ||
     !author.isPrivate ||
     author.groupIds.some(id => viewer.member.groupIds.includes(id));
-  return { followed, maySee: !blocked && (followed || welcome) };
+  return { followed, maySee: !blocked && (followed || needsNoFollow) };
 }
 
 async function incomingStatus(
@@ -31,14 +36,14 @@ async function incomingStatus(
   followerId: string,
   uid: string,
 ): Promise<FollowStatus> {
-  if (await follows(db, followerId, uid)) {
+  if (await isFollowing(db, followerId, uid)) {
     return 'accepted';
   }
-  const request = await db.doc(`followRequests/${followId(followerId, uid)}`).get();
+  const request = await docOf(db, followRequests, followId(followerId, uid)).get();
   return request.exists ? 'pending' : 'none';
 }
 
-/** Someone who is blocked gets just what a stranger gets of a private member. */
+/** A blocked viewer gets the same answer as a stranger who views a private member. */
 export async function readProfile(
   { db, now }: ServerContext,
   viewer: Caller,

@@ -1,11 +1,26 @@
-import { Timestamp } from 'firebase-admin/firestore';
-import type { Complaint } from '../../../libs/domain/community/report';
+import * as v from 'valibot';
+import { collection, instant } from '../../../libs/domain/collection';
+import { REPORT_REASONS, type Complaint } from '../../../libs/domain/community/report';
 import { refused } from '../../../libs/ports/errors';
-import type { ServerContext } from '../core/context';
-import type { Caller } from '../core/feature';
+import { docOf } from '../core/collections';
+import type { Caller, ServerContext } from '../core/feature';
 import { readMember } from '../core/members';
-import { postIn } from './posts';
+import { readPost } from './posts';
 import { readAccess } from './profiles';
+
+/** A report keeps the name and words as they were, since their author can change them. */
+export const reports = collection(
+  'reports',
+  v.object({
+    reason: v.picklist(REPORT_REASONS),
+    reporterId: v.string(),
+    reportedId: v.string(),
+    reportedName: v.string(),
+    postId: v.nullable(v.string()),
+    text: v.nullable(v.string()),
+    createdAt: instant,
+  }),
+);
 
 /** A member has one open report for each person or post; a second replaces the first. */
 export function fileReport(
@@ -18,21 +33,21 @@ export function fileReport(
     if (!reported || uid === reporter.uid) {
       throw refused('personNotFound');
     }
-    const post = postId ? postIn(await transaction.get(db.doc(`feedPosts/${postId}`))) : null;
+    const post = postId ? await readPost(db, postId, transaction) : null;
     if (
       postId &&
       (post?.userId !== uid || !(await readAccess(db, reporter, uid, reported)).maySee)
     ) {
       throw refused('postNotFound');
     }
-    transaction.set(db.doc(`reports/${reporter.uid}_${postId ?? uid}`), {
+    transaction.set(docOf(db, reports, `${reporter.uid}_${postId ?? uid}`), {
       reason,
       reporterId: reporter.uid,
       reportedId: uid,
       reportedName: reported.displayName,
       postId,
       text: post?.text ?? null,
-      createdAt: Timestamp.fromMillis(now()),
+      createdAt: now(),
     });
   });
 }

@@ -4,8 +4,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import * as v from 'valibot';
 import { toWellFormed } from '../../../libs/domain/text';
 import { failed, refused, ServiceError, unreachable } from '../../../libs/ports/errors';
-import type { ServerContext } from './context';
-import type { Handler } from './feature';
+import type { Handler, ServerContext } from './feature';
 import { readMember } from './members';
 
 const requestSchema = v.object({ endpoint: v.string(), uid: v.string(), input: v.unknown() });
@@ -20,7 +19,7 @@ const parseWellFormed = (json: string): unknown =>
     typeof value === 'string' ? toWellFormed(value) : value,
   );
 
-/** The checks that every call passes, cheapest first: who, how much, how often, what. */
+/** Routes a call to its handler after checking, cheapest first, its caller, size, rate and input. */
 export function createApi({ db }: ServerContext, handlers: Handler[]) {
   const routes = new Map(
     handlers.map(handler => [

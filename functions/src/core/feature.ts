@@ -1,15 +1,24 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type * as v from 'valibot';
 import type { Endpoint } from '../../../libs/domain/endpoint';
+import type { Reflection } from '../../../libs/domain/journal/reflection';
 import type { LocalDate } from '../../../libs/domain/localDate';
 import type { Member } from '../../../libs/domain/member';
 import type { StreakRecord } from '../../../libs/domain/streak';
+
+/** What every handler works with. Tests hand in their own clock. */
+export interface ServerContext {
+  db: Firestore;
+  auth: Auth;
+  now(): number;
+}
 
 export interface Caller {
   uid: string;
   /** Read just before the handler runs, outside any transaction. */
   member: Member;
-  /** When the member last proved who they are. */
+  /** When the member last entered their password or signed in with Apple. */
   signedInAt: number;
 }
 
@@ -37,7 +46,7 @@ export interface StreakChange {
   uid: string;
   member: Member;
   streak: StreakRecord;
-  /** Set exactly once a date: when this change is today's prayer arriving. */
+  /** Today's date if this change adds today's prayer, which happens only once for a date. */
   prayedOn: LocalDate | undefined;
 }
 
@@ -47,12 +56,22 @@ export interface MemberChange {
   after: Member;
 }
 
+export interface ReflectionChange {
+  uid: string;
+  member: Member;
+  reflectionId: string;
+  /** Null for a new reflection. */
+  before: Reflection | null;
+  /** Null for a deleted one. */
+  after: Reflection | null;
+}
+
 interface Job {
   everyMinutes: number;
   run(): Promise<void>;
 }
 
-/** What one feature adds to the server. */
+/** What one feature adds to the server. Features never import each other: they use the `on...` hooks. */
 export interface Feature {
   handlers?: Handler[];
   /** Triggers and HTTPS functions, by their deployed names. */
@@ -60,11 +79,15 @@ export interface Feature {
   jobs?: Record<string, Job>;
   /** Runs inside the streak's transaction, after its reads, so it may only write. */
   onStreakChange?(transaction: Transaction, change: StreakChange): void;
+  /** Runs inside the transaction that saves or deletes the reflection, and may also only write. */
+  onReflectionChange?(transaction: Transaction, change: ReflectionChange): void;
+  /** Runs when the store reports that Premium was renewed. `from` is the date it was due to end. */
+  onPremiumRenewed?(uid: string, from: LocalDate): Promise<void>;
   /** Runs at least once for each change to `users/uid`, in no fixed order. */
   onMemberChange?(change: MemberChange): Promise<void>;
   /**
    * Removes every trace of a member whose `users` document is already gone.
-   * It may be cut off anywhere and run again.
+   * It must be safe to interrupt and run again.
    */
   erase?(uid: string): Promise<void>;
 }

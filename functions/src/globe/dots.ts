@@ -1,40 +1,39 @@
-import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { collection, instant } from '../../../libs/domain/collection';
 import { sharedPositionOf } from '../../../libs/domain/globe/sharing';
 import { logOn } from '../../../libs/domain/history';
-import { localDateAt, endOfDate, type LocalDate } from '../../../libs/domain/localDate';
+import { endOfDate, localDateAt, type LocalDate } from '../../../libs/domain/localDate';
 import type { Position } from '../../../libs/domain/times/place';
-import type { ServerContext } from '../core/context';
-import { readMember } from '../core/members';
-import { readHistory } from '../streak/readHistory';
+import { collectionOf, docOf, readDoc } from '../core/collections';
+import type { ServerContext } from '../core/feature';
+import { readHistory, readMember } from '../core/members';
 
 /** A person on the globe, until their own midnight. */
-interface Dot extends Position {
-  until: Timestamp;
-}
+const dotSchema = v.object({ lat: v.number(), lon: v.number(), until: instant });
+
+export type Dot = v.InferOutput<typeof dotSchema>;
 
 /**
- * The `globeDots/uid` document. Triggers only say what is wanted, so repeating one is harmless.
- * The job alone moves the tallies from what it counted to that.
+ * By uid. Triggers only set `wanted`, so repeating one is harmless. `publishGlobe` then takes
+ * `counted` out of the tallies, adds `wanted` and clears `pending`.
  */
-export interface DotRecord {
-  wanted: Dot | null;
-  counted?: Dot;
-  pending: boolean;
-}
-
-export const dotsIn = (db: Firestore) => db.collection('globeDots');
+export const globeDots = collection(
+  'globeDots',
+  v.object({ wanted: v.nullable(dotSchema), counted: v.optional(dotSchema), pending: v.boolean() }),
+);
 
 export function dotFor(position: Position, today: LocalDate, timeZone: string): Dot {
-  return { ...position, until: Timestamp.fromMillis(endOfDate(today, timeZone)) };
+  return { ...position, until: endOfDate(today, timeZone) };
 }
 
-export function wantDot(db: Firestore, transaction: Transaction, uid: string, wanted: Dot | null) {
-  const record: DotRecord = { wanted, pending: true };
-  transaction.set(dotsIn(db).doc(uid), record, { merge: true });
+/** Queues a dot for the next `publishGlobe`. Null takes the member off the globe. */
+export function queueDot(db: Firestore, transaction: Transaction, uid: string, wanted: Dot | null) {
+  transaction.set(docOf(db, globeDots, uid), { wanted, pending: true }, { merge: true });
 }
 
-/** Works the dot out from the member as they are now, whichever change led here. */
-export function reviewDot({ db, now }: ServerContext, uid: string) {
+/** Recomputes a member's dot from their current record and history. */
+export function refreshDot({ db, now }: ServerContext, uid: string) {
   return db.runTransaction(async transaction => {
     const [member, history] = await Promise.all([
       readMember(db, uid, transaction),
@@ -45,20 +44,23 @@ export function reviewDot({ db, now }: ServerContext, uid: string) {
     }
     const position = sharedPositionOf(member);
     const today = localDateAt(now(), member.timeZone);
-    const lit = position && logOn(history, today) === 'prayed';
-    wantDot(db, transaction, uid, lit ? dotFor(position, today, member.timeZone) : null);
+    const isShown = position && logOn(history, today) === 'prayed';
+    queueDot(db, transaction, uid, isShown ? dotFor(position, today, member.timeZone) : null);
   });
 }
 
-/** Leaves what is still counted under a random id, for the job to take out. */
-export function disownDot(db: Firestore, uid: string) {
+/** Deletes a member's dot. If it is in the tallies, a copy under a random id lets the job subtract it. */
+export function eraseDot(db: Firestore, uid: string) {
   return db.runTransaction(async transaction => {
-    const saved = await transaction.get(dotsIn(db).doc(uid));
-    const counted = (saved.data() as DotRecord | undefined)?.counted;
+    const ref = docOf(db, globeDots, uid);
+    const counted = (await readDoc(ref, transaction))?.counted;
     if (counted) {
-      const record: DotRecord = { wanted: null, counted, pending: true };
-      transaction.create(dotsIn(db).doc(), record);
+      transaction.create(collectionOf(db, globeDots).doc(), {
+        wanted: null,
+        counted,
+        pending: true,
+      });
     }
-    transaction.delete(saved.ref);
+    transaction.delete(ref);
   });
 }

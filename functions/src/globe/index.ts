@@ -1,12 +1,11 @@
 import { sharedPositionOf } from '../../../libs/domain/globe/sharing';
 import type { Member } from '../../../libs/domain/member';
-import type { ServerContext } from '../core/context';
-import type { Feature } from '../core/feature';
-import { disownDot, dotFor, reviewDot, wantDot } from './dots';
+import type { Feature, ServerContext } from '../core/feature';
+import { dotFor, eraseDot, queueDot, refreshDot } from './dots';
 import { publishGlobe } from './publish';
 
 /** All that a dot depends on in the member's record. */
-const whereabouts = (member: Member) =>
+const dotInputs = (member: Member) =>
   sharedPositionOf(member) && [member.coarseLat, member.coarseLon, member.timeZone].join();
 
 export function globeFeature(context: ServerContext): Feature {
@@ -17,16 +16,16 @@ export function globeFeature(context: ServerContext): Feature {
     onStreakChange(transaction, { uid, member, prayedOn }) {
       const position = sharedPositionOf(member);
       if (prayedOn && position) {
-        wantDot(db, transaction, uid, dotFor(position, prayedOn, member.timeZone));
+        queueDot(db, transaction, uid, dotFor(position, prayedOn, member.timeZone));
       }
     },
 
     async onMemberChange({ uid, before, after }) {
-      if (whereabouts(before) !== whereabouts(after)) {
-        await reviewDot(context, uid);
+      if (dotInputs(before) !== dotInputs(after)) {
+        await refreshDot(context, uid);
       }
     },
 
-    erase: uid => disownDot(db, uid),
+    erase: uid => eraseDot(db, uid),
   };
 }

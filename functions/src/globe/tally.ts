@@ -7,10 +7,10 @@ const CELL_DEGREES = 2;
 const WIDENING_DEGREES = 0.5;
 export const MOST_LIGHTS = 1600;
 
-/** Positions are summed in whole tenths of a degree, so taking a person out leaves no trace. */
+/** Positions are summed in whole tenths of a degree, so subtracting a person leaves no rounding error. */
 type Sums = [count: number, latTenths: number, lonTenths: number];
 
-/** People by cell. Its size is bounded by the earth's, however many they are. */
+/** People by grid cell. It never outgrows the number of cells, however many people there are. */
 export type Tally = Map<number, Sums>;
 
 /** Cells keep their width towards the poles, where each row has fewer. */

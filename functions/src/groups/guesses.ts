@@ -1,28 +1,37 @@
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { collection, instant } from '../../../libs/domain/collection';
 import { HOUR_MS } from '../../../libs/domain/localDate';
 import { refused } from '../../../libs/ports/errors';
-import type { ServerContext } from '../core/context';
+import { docOf, readDoc } from '../core/collections';
+import type { ServerContext } from '../core/feature';
 import { groupIdWithCode } from './records';
 
 const MISSES_AN_HOUR = 10;
 
-/** The group that a code opens. Misses are counted in Firestore, so every server instance sees them. */
+/** How many wrong codes one member has tried in one hour. */
+const codeGuesses = collection(
+  'codeGuesses',
+  v.object({ userId: v.string(), misses: v.number(), expiresAt: instant }),
+);
+
+/** The id of the group with this invite code. Misses are counted in Firestore, so every server instance sees them. */
 export async function lookUpCode({ db, now }: ServerContext, uid: string, code: string) {
   const hour = Math.floor(now() / HOUR_MS);
-  const ref = db.doc(`codeGuesses/${uid}_${hour}`);
+  const ref = docOf(db, codeGuesses, `${uid}_${hour}`);
   const countMisses = (change: number) =>
     ref.set(
       {
         userId: uid,
         misses: FieldValue.increment(change),
-        expiresAt: Timestamp.fromMillis((hour + 1) * HOUR_MS),
+        expiresAt: (hour + 1) * HOUR_MS,
       },
       { merge: true },
     );
 
-  // A guess is a miss until it proves right, so a burst of them cannot outrun the count.
+  // Count a miss first and undo it on success, so that parallel guesses cannot get past the limit.
   await countMisses(1);
-  if ((await ref.get()).get('misses') > MISSES_AN_HOUR) {
+  if (((await readDoc(ref))?.misses ?? 0) > MISSES_AN_HOUR) {
     throw refused('tooManyGuesses');
   }
   const groupId = await groupIdWithCode(db, code);

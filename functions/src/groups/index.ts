@@ -1,5 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import * as v from 'valibot';
+import { collection, instant } from '../../../libs/domain/collection';
 import {
   createGroup,
   deleteGroup,
@@ -8,18 +10,21 @@ import {
   removeGroupMember,
   renewInviteCode,
 } from '../../../libs/domain/groups/endpoints';
-import type { ServerContext } from '../core/context';
-import { deleteAll } from '../core/documents';
-import { handle, type Feature } from '../core/feature';
+import { deleteAll } from '../core/bulkWrites';
+import { docOf, triggerPath } from '../core/collections';
+import { handle, type Feature, type ServerContext } from '../core/feature';
 import { create, join } from './joining';
 import { leave } from './leaving';
 import { deleteOwned, removeMember, renewCode } from './owning';
 import { groupIdsOf } from './records';
 import { refreshRosters } from './refreshRosters';
 
+/** By uid. Writing one triggers a refresh of that member's roster entries. */
+const rosterSignals = collection('rosterSignals', v.object({ changedAt: instant }));
+
 export function groupsFeature(context: ServerContext): Feature {
   const { db } = context;
-  const signalRef = (uid: string) => db.doc(`rosterSignals/${uid}`);
+  const signalRef = (uid: string) => docOf(db, rosterSignals, uid);
   return {
     handlers: [
       handle(createGroup, ({ requestId, name }, { uid }) => create(context, uid, requestId, name)),
@@ -33,12 +38,13 @@ export function groupsFeature(context: ServerContext): Feature {
     ],
 
     functions: {
-      onRosterSignal: onDocumentWritten({ document: 'rosterSignals/{uid}', retry: true }, event =>
-        refreshRosters(db, event.params.uid),
+      onRosterSignal: onDocumentWritten(
+        { document: triggerPath(rosterSignals), retry: true },
+        event => refreshRosters(db, event.params.id),
       ),
     },
 
-    // Up to 200 people write a group's document, so a streak only leaves word and never queues for it.
+    // Up to 200 people write a group's document, so the streak's transaction must not wait for its lock.
     onStreakChange(transaction, { uid, member }) {
       if (member.groupIds.length > 0) {
         transaction.set(signalRef(uid), { changedAt: FieldValue.serverTimestamp() });

@@ -1,23 +1,15 @@
 import { createHash } from 'node:crypto';
-import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { MAX_GROUP_MEMBERS, MAX_GROUPS_EACH, type Group } from '../../../libs/domain/groups/group';
 import { rosterEntryOf } from '../../../libs/domain/groups/roster';
 import { refused } from '../../../libs/ports/errors';
-import type { ServerContext } from '../core/context';
-import { readMember } from '../core/members';
-import { readHistory } from '../streak/readHistory';
+import type { ServerContext } from '../core/feature';
+import { readHistory, readMember, updateMember } from '../core/members';
 import { lookUpCode } from './guesses';
-import {
-  groupRef,
-  membershipRef,
-  rosterField,
-  storedEntry,
-  unusedCode,
-  withGroup,
-} from './records';
+import { groupRef, membershipRef, unusedCode, updateGroup, withGroup } from './records';
 
-/** Writes the member's side of a membership, and gives the entry for the group's side. */
-async function enrol(
+/** Writes the membership and the member's `groupIds`. Returns the entry to add to the group's roster. */
+async function addMembership(
   { db, now }: ServerContext,
   transaction: Transaction,
   groupId: string,
@@ -34,12 +26,12 @@ async function enrol(
     throw refused('tooManyGroups');
   }
   const entry = rosterEntryOf(member, history);
-  transaction.update(db.doc(`users/${uid}`), { groupIds: FieldValue.arrayUnion(groupId) });
+  updateMember(db, transaction, uid, { groupIds: FieldValue.arrayUnion(groupId) });
   transaction.set(membershipRef(db, groupId, uid), {
     groupId,
     userId: uid,
-    joinedAt: Timestamp.fromMillis(now()),
-    entry: storedEntry(entry),
+    joinedAt: now(),
+    entry,
   });
   return entry;
 }
@@ -52,21 +44,24 @@ export async function create(context: ServerContext, uid: string, requestId: str
   return withGroup<Group>(db, id, async (transaction, existing) => {
     if (existing) {
       // The name may have been corrected between two tries.
-      transaction.update(groupRef(db, id), { name });
+      updateGroup(db, transaction, id, { name });
       return { ...existing, name };
     }
-    const entry = await enrol(context, transaction, id, uid);
-    const fields = { name, ownerId: uid, inviteCode, createdAt: now() };
-    transaction.create(groupRef(db, id), {
-      ...fields,
-      createdAt: Timestamp.fromMillis(fields.createdAt),
-      roster: { [uid]: storedEntry(entry) },
-    });
-    return { ...fields, id, roster: { [uid]: entry } };
+    const entry = await addMembership(context, transaction, id, uid);
+    const group = {
+      id,
+      name,
+      ownerId: uid,
+      inviteCode,
+      createdAt: now(),
+      roster: { [uid]: entry },
+    };
+    transaction.create(groupRef(db, id), group);
+    return group;
   });
 }
 
-async function refuseAcrossBlock({ db }: ServerContext, ownerId: string, uid: string) {
+async function refuseIfBlocked({ db }: ServerContext, ownerId: string, uid: string) {
   const [owner, newcomer] = await Promise.all([readMember(db, ownerId), readMember(db, uid)]);
   // Nobody is told that they have been blocked.
   if (owner?.blockedIds.includes(uid)) {
@@ -87,12 +82,12 @@ export async function join(context: ServerContext, uid: string, code: string) {
     if (Object.hasOwn(group.roster, uid)) {
       return group;
     }
-    await refuseAcrossBlock(context, group.ownerId, uid);
+    await refuseIfBlocked(context, group.ownerId, uid);
     if (Object.keys(group.roster).length >= MAX_GROUP_MEMBERS) {
       throw refused('groupFull');
     }
-    const entry = await enrol(context, transaction, id, uid);
-    transaction.update(groupRef(db, id), rosterField(uid), storedEntry(entry));
+    const entry = await addMembership(context, transaction, id, uid);
+    updateGroup(db, transaction, id, { [`roster.${uid}`]: entry });
     return { ...group, roster: { ...group.roster, [uid]: entry } };
   });
 }

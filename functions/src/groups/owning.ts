@@ -1,8 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Group } from '../../../libs/domain/groups/group';
 import { refused } from '../../../libs/ports/errors';
-import { disband, unseat } from './leaving';
-import { groupRef, unusedCode, withGroup } from './records';
+import { deleteGroupAndMemberships, removeFromGroup } from './leaving';
+import { unusedCode, updateGroup, withGroup } from './records';
 
 function assertOwner(group: Group | null, uid: string): asserts group is Group {
   if (group?.ownerId !== uid) {
@@ -14,11 +14,11 @@ export async function renewCode(db: Firestore, groupId: string, uid: string) {
   const inviteCode = await unusedCode(db);
   await withGroup(db, groupId, async (transaction, group) => {
     assertOwner(group, uid);
-    transaction.update(groupRef(db, groupId), { inviteCode });
+    updateGroup(db, transaction, groupId, { inviteCode });
   });
 }
 
-/** Every member knows the code, so it changes even if this one slipped out a moment before. */
+/** Also renews the invite code, even if the member has just left, so that they cannot rejoin with it. */
 export async function removeMember(db: Firestore, groupId: string, uid: string, memberId: string) {
   if (memberId === uid) {
     throw refused('invalidInput');
@@ -26,8 +26,8 @@ export async function removeMember(db: Firestore, groupId: string, uid: string, 
   const inviteCode = await unusedCode(db);
   await withGroup(db, groupId, async (transaction, group) => {
     assertOwner(group, uid);
-    await unseat(db, transaction, group, memberId);
-    transaction.update(groupRef(db, groupId), { inviteCode });
+    await removeFromGroup(db, transaction, group, memberId);
+    updateGroup(db, transaction, groupId, { inviteCode });
   });
 }
 
@@ -35,7 +35,7 @@ export function deleteOwned(db: Firestore, groupId: string, uid: string) {
   return withGroup(db, groupId, async (transaction, group) => {
     if (group) {
       assertOwner(group, uid);
-      await disband(db, transaction, group);
+      await deleteGroupAndMemberships(db, transaction, group);
     }
   });
 }

@@ -1,34 +1,48 @@
 import { randomInt } from 'node:crypto';
-import { FieldPath, Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { groupFromStored, type Group } from '../../../libs/domain/groups/group';
+import type { Firestore, Transaction, UpdateData } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { collection, instant } from '../../../libs/domain/collection';
+import { groups, type Group } from '../../../libs/domain/groups/group';
 import { drawInviteCode } from '../../../libs/domain/groups/inviteCode';
-import type { RosterEntry } from '../../../libs/domain/groups/roster';
+import { rosterEntrySchema } from '../../../libs/domain/groups/roster';
+import { collectionOf, docOf, readDoc, toUpdate } from '../core/collections';
 
 // A whole congregation may join at the moment that a code is read out.
 const MAX_ATTEMPTS = 10;
 
-export const groupRef = (db: Firestore, groupId: string) => db.doc(`groups/${groupId}`);
+/** One member's place in one group, with a copy of their roster entry. */
+export const groupMembers = collection(
+  'groupMembers',
+  v.object({
+    groupId: v.string(),
+    userId: v.string(),
+    joinedAt: instant,
+    entry: rosterEntrySchema,
+  }),
+);
+
+export const groupRef = (db: Firestore, groupId: string) => docOf(db, groups, groupId);
 
 export const membershipRef = (db: Firestore, groupId: string, uid: string) =>
-  db.doc(`groupMembers/${groupId}_${uid}`);
+  docOf(db, groupMembers, `${groupId}_${uid}`);
 
-export const rosterField = (uid: string) => new FieldPath('roster', uid);
-
-export const storedEntry = (entry: RosterEntry) => ({
-  ...entry,
-  prayedUntil: Timestamp.fromMillis(entry.prayedUntil),
-  streakUntil: Timestamp.fromMillis(entry.streakUntil),
-});
+export function updateGroup(
+  db: Firestore,
+  transaction: Transaction,
+  groupId: string,
+  fields: UpdateData<Group>,
+) {
+  transaction.update(groupRef(db, groupId), toUpdate(groups, fields));
+}
 
 /** Read from the memberships, which outlast `users/uid` during an account's deletion. */
 export async function groupIdsOf(db: Firestore, uid: string) {
-  const memberships = await db.collection('groupMembers').where('userId', '==', uid).get();
-  return memberships.docs.map(membership => membership.get('groupId') as string);
+  const memberships = await collectionOf(db, groupMembers).where('userId', '==', uid).get();
+  return memberships.docs.map(membership => membership.data().groupId);
 }
 
 export async function groupIdWithCode(db: Firestore, code: string) {
-  const found = await db
-    .collection('groups')
+  const found = await collectionOf(db, groups)
     .where('inviteCode', '==', code)
     .select()
     .limit(1)
@@ -48,10 +62,7 @@ export function withGroup<Result>(
   work: (transaction: Transaction, group: Group | null) => Promise<Result>,
 ) {
   return db.runTransaction(
-    async transaction => {
-      const data = (await transaction.get(groupRef(db, groupId))).data();
-      return work(transaction, data ? groupFromStored(groupId, data) : null);
-    },
+    async transaction => work(transaction, await readDoc(groupRef(db, groupId), transaction)),
     { maxAttempts: MAX_ATTEMPTS },
   );
 }

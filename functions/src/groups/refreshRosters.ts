@@ -1,31 +1,31 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Firestore } from 'firebase-admin/firestore';
 import { rosterEntryOf } from '../../../libs/domain/groups/roster';
-import { fromStored } from '../../../libs/domain/stored';
-import { readMember } from '../core/members';
-import { readHistory } from '../streak/readHistory';
-import { groupIdsOf, groupRef, membershipRef, rosterField, storedEntry } from './records';
+import { readDoc, toUpdate } from '../core/collections';
+import { readHistory, readMember } from '../core/members';
+import { groupIdsOf, groupMembers, membershipRef, updateGroup } from './records';
 
 /**
- * Only the membership is locked. That puts this run in order with a removal and with other runs
- * for the same member, while a wait for a busy group holds nothing that their streak needs.
+ * Locks only the membership, which is enough to order this with a removal or another refresh. The
+ * member and streak are read without a lock, so waiting for a busy group never delays a prayer.
  */
 function refreshRoster(db: Firestore, groupId: string, uid: string) {
   return db.runTransaction(async transaction => {
-    const membership = await transaction.get(membershipRef(db, groupId, uid));
+    const ref = membershipRef(db, groupId, uid);
+    const membership = await readDoc(ref, transaction);
     const [member, history] = await Promise.all([readMember(db, uid), readHistory(db, uid)]);
-    if (!membership.exists || !member) {
+    if (!membership || !member) {
       return;
     }
     const entry = rosterEntryOf(member, history);
-    if (!isDeepStrictEqual(entry, fromStored(membership.get('entry')))) {
-      transaction.update(membership.ref, { entry: storedEntry(entry) });
-      transaction.update(groupRef(db, groupId), rosterField(uid), storedEntry(entry));
+    if (!isDeepStrictEqual(entry, membership.entry)) {
+      transaction.update(ref, toUpdate(groupMembers, { entry }));
+      updateGroup(db, transaction, groupId, { [`roster.${uid}`]: entry });
     }
   });
 }
 
-/** Brings a member's line in each of their groups up to date. Safe to run late, twice or out of order. */
+/** Updates a member's roster entry in each of their groups. Safe to run late, twice or out of order. */
 export async function refreshRosters(db: Firestore, uid: string) {
   const groupIds = await groupIdsOf(db, uid);
   await Promise.all(groupIds.map(groupId => refreshRoster(db, groupId, uid)));

@@ -1,6 +1,6 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { PhotoStore } from '../../../libs/ports/photoStore';
-import type { ServerContext } from '../core/context';
+import type { ServerContext } from '../core/feature';
 import { firestorePhotos } from './firestorePhotos';
 
 export interface JournalAdapters {

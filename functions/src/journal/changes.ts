@@ -2,49 +2,49 @@ import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import type { ChangeReceipt } from '../../../libs/domain/journal/endpoints';
-import { FREE_REFLECTIONS, type Reflection } from '../../../libs/domain/journal/reflection';
+import {
+  FREE_REFLECTIONS,
+  reflections,
+  type Reflection,
+} from '../../../libs/domain/journal/reflection';
 import { hasSeen, revised, type Revisions } from '../../../libs/domain/journal/revisions';
-import { summaryAfter } from '../../../libs/domain/journal/summary';
+import { journals, summaryAfter } from '../../../libs/domain/journal/summary';
 import { localDateAt } from '../../../libs/domain/localDate';
 import { isPremiumAt } from '../../../libs/domain/member';
 import { refused } from '../../../libs/ports/errors';
-import { syncReflectionPost } from '../community/reflectionPost';
+import { docOf, readDoc } from '../core/collections';
+import type { Feature } from '../core/feature';
 import { readMember } from '../core/members';
 import type { JournalContext } from './adapters';
-import { noteCheck, runCheck, type PhotoCheck } from './photos';
-import {
-  readReflection,
-  readSummary,
-  reflectionRef,
-  reflectionsOf,
-  reflectionsOn,
-  summaryRef,
-  tombstones,
-  writeReflection,
-} from './records';
+import { deletePhotoIfUnused, queuePhotoCheck, type PhotoCheck } from './photos';
+import { deletedReflections, readSummary, reflectionsOf, reflectionsOn } from './records';
 
-/** A date that has not begun here is today for nobody. */
+/** The first zone to reach each date. A date that has not begun here is in the future everywhere. */
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
+
+interface ChangeContext extends JournalContext {
+  features: Feature[];
+}
 
 interface Outcome {
   receipt: ChangeReceipt;
   droppedPhoto?: PhotoCheck;
-  clashed?: boolean;
+  isConflict?: boolean;
 }
 
-async function readScene(
-  context: JournalContext,
+async function readState(
+  context: ChangeContext,
   transaction: Transaction,
   uid: string,
   id: string,
 ) {
   const { db } = context;
-  // Every change writes the summary, so reading it makes one member's changes take turns.
+  // Every change writes the summary, so reading it runs one member's changes one at a time.
   const [member, summary, stored, tombstone] = await Promise.all([
     readMember(db, uid, transaction),
     readSummary(db, uid, transaction),
-    readReflection(db, id, transaction),
-    transaction.get(tombstones(db).doc(`${uid}.${id}`)),
+    readDoc(docOf(db, reflections, id), transaction),
+    transaction.get(docOf(db, deletedReflections, `${uid}.${id}`)),
   ]);
   if (!member) {
     throw refused('noAccount');
@@ -55,51 +55,53 @@ async function readScene(
   return { context, db, transaction, uid, member, summary, stored, tombstone };
 }
 
-type Scene = Awaited<ReturnType<typeof readScene>>;
+type ChangeState = Awaited<ReturnType<typeof readState>>;
 
-function unchanged({ stored, summary }: Scene): Outcome {
+function unchanged({ stored, summary }: ChangeState): Outcome {
   return { receipt: { reflection: stored, summary, previousVersion: summary.version } };
 }
 
 /** Replaces `subject` with `after`, in one commit with its feed post and the summary. */
-async function replace(scene: Scene, subject: Reflection, after: Reflection | null) {
-  const { context, db, transaction, uid, member, stored: before } = scene;
+async function replace(state: ChangeState, subject: Reflection, after: Reflection | null) {
+  const { context, db, transaction, uid, member, stored: before } = state;
   const { id: reflectionId, localDate: date } = subject;
   const sameDay = reflectionsOn(db, uid, date).limit(2).count();
   const written = after !== null || (await transaction.get(sameDay)).data().count > 1;
   const gained = Number(after !== null) - Number(before !== null);
-  const summary = summaryAfter(scene.summary, { date, gained, written });
+  const summary = summaryAfter(state.summary, { date, gained, written });
 
-  transaction.set(summaryRef(db, uid), summary);
+  transaction.set(docOf(db, journals, uid), summary);
   if (after) {
-    writeReflection(db, after, transaction);
+    transaction.set(docOf(db, reflections, reflectionId), after);
   } else {
-    transaction.delete(reflectionRef(db, reflectionId));
+    transaction.delete(docOf(db, reflections, reflectionId));
   }
-  syncReflectionPost(context, transaction, { uid, member, reflectionId, before, after });
+  for (const feature of context.features) {
+    feature.onReflectionChange?.(transaction, { uid, member, reflectionId, before, after });
+  }
 
   const outcome: Outcome = {
-    receipt: { reflection: after, summary, previousVersion: scene.summary.version },
+    receipt: { reflection: after, summary, previousVersion: state.summary.version },
   };
   if (before?.photoKey && before.photoKey !== after?.photoKey) {
     const photo = { userId: uid, reflectionId, photoKey: before.photoKey };
-    outcome.droppedPhoto = noteCheck(context, transaction, photo);
+    outcome.droppedPhoto = queuePhotoCheck(context, transaction, photo);
   }
   return outcome;
 }
 
-/** Words that the caller has not seen stay. A wish to leave the feed is granted all the same. */
-async function clash(scene: Scene, stored: Reflection, staysShared: boolean) {
-  // A version of its own, or the other device's next edit would share it again.
+/** Another device changed the reflection first. Its text is kept, but an unshare still applies. */
+async function conflict(state: ChangeState, stored: Reflection, staysShared: boolean) {
+  // The unshare needs a new revision, or the other device's next edit would share it again.
   const revisions = revised(stored.revisions, randomUUID());
   const outcome =
     stored.shared && !staysShared
-      ? await replace(scene, stored, { ...stored, revisions, shared: false })
-      : unchanged(scene);
-  return { ...outcome, clashed: true };
+      ? await replace(state, stored, { ...stored, revisions, shared: false })
+      : unchanged(state);
+  return { ...outcome, isConflict: true };
 }
 
-async function requireRoom({ context, db, transaction, uid, member }: Scene) {
+async function checkFreeLimit({ context, db, transaction, uid, member }: ChangeState) {
   if (isPremiumAt(member, context.now())) {
     return;
   }
@@ -109,21 +111,21 @@ async function requireRoom({ context, db, transaction, uid, member }: Scene) {
   }
 }
 
-async function change(
-  context: JournalContext,
+async function runChange(
+  context: ChangeContext,
   uid: string,
   id: string,
-  decide: (scene: Scene) => Promise<Outcome>,
+  decide: (state: ChangeState) => Promise<Outcome>,
 ) {
-  const { receipt, droppedPhoto, clashed } = await context.db.runTransaction(async transaction =>
-    decide(await readScene(context, transaction, uid, id)),
+  const { receipt, droppedPhoto, isConflict } = await context.db.runTransaction(async transaction =>
+    decide(await readState(context, transaction, uid, id)),
   );
-  if (clashed) {
+  if (isConflict) {
     throw refused('changedElsewhere');
   }
   if (droppedPhoto) {
-    // The words are saved whether or not the store answers.
-    await runCheck(context, droppedPhoto).catch(error =>
+    // The reflection is already saved, so a failure of the photo store must not fail the call.
+    await deletePhotoIfUnused(context, droppedPhoto).catch(error =>
       warn('A dropped photo is left for the sweep', error),
     );
   }
@@ -131,17 +133,17 @@ async function change(
 }
 
 export function save(
-  context: JournalContext,
+  context: ChangeContext,
   uid: string,
   input: Omit<Reflection, 'userId' | 'updatedAt'>,
 ) {
-  return change(context, uid, input.id, async scene => {
-    const { stored, tombstone } = scene;
+  return runChange(context, uid, input.id, async state => {
+    const { stored, tombstone } = state;
     const now = context.now();
     const saved = { ...input, userId: uid, updatedAt: now };
     if (tombstone.exists) {
       if (hasSeen(tombstone.get('revisions') as Revisions, input.revisions)) {
-        return unchanged(scene);
+        return unchanged(state);
       }
       throw refused('deleted');
     }
@@ -149,31 +151,31 @@ export function save(
       if (input.localDate > localDateAt(now, EARLIEST_ZONE)) {
         throw refused('futureDate');
       }
-      await requireRoom(scene);
-      return replace(scene, saved, { ...saved, createdAt: Math.min(input.createdAt, now) });
+      await checkFreeLimit(state);
+      return replace(state, saved, { ...saved, createdAt: Math.min(input.createdAt, now) });
     }
     if (hasSeen(stored.revisions, input.revisions)) {
-      return unchanged(scene);
+      return unchanged(state);
     }
     if (!hasSeen(input.revisions, stored.revisions)) {
-      return clash(scene, stored, input.shared);
+      return conflict(state, stored, input.shared);
     }
     const { localDate, createdAt } = stored;
-    return replace(scene, stored, { ...saved, localDate, createdAt });
+    return replace(state, stored, { ...saved, localDate, createdAt });
   });
 }
 
 export function remove(
-  context: JournalContext,
+  context: ChangeContext,
   uid: string,
   { id, revisions }: Pick<Reflection, 'id' | 'revisions'>,
 ) {
-  return change(context, uid, id, async scene => {
-    const { stored, tombstone, transaction } = scene;
+  return runChange(context, uid, id, async state => {
+    const { stored, tombstone, transaction } = state;
     if (stored && !hasSeen(revisions, stored.revisions)) {
-      return clash(scene, stored, false);
+      return conflict(state, stored, false);
     }
-    const outcome = stored ? await replace(scene, stored, null) : unchanged(scene);
+    const outcome = stored ? await replace(state, stored, null) : unchanged(state);
     // Also for a reflection that never arrived: its save may still be on its way.
     if (!tombstone.exists) {
       transaction.create(tombstone.ref, { userId: uid, revisions });

@@ -1,11 +1,13 @@
-import { deleteAll } from '../core/documents';
+import { journals } from '../../../libs/domain/journal/summary';
+import { deleteAll } from '../core/bulkWrites';
+import { collectionOf, docOf } from '../core/collections';
 import type { JournalContext } from './adapters';
-import { noteCheck, photoChecks, runChecks } from './photos';
-import { reflectionsOf, summaryRef, tombstones } from './records';
+import { deleteUnusedPhotos, photoChecks, queuePhotoCheck } from './photos';
+import { deletedReflections, reflectionsOf } from './records';
 
 const PAGE_SIZE = 200;
 
-/** Each reflection goes in the commit that notes its photo, so being cut off loses track of none. */
+/** One commit deletes a reflection and queues its photo, so an interruption leaves no photo untracked. */
 function erasePage(context: JournalContext, userId: string) {
   const { db } = context;
   return db.runTransaction(async transaction => {
@@ -13,9 +15,9 @@ function erasePage(context: JournalContext, userId: string) {
       reflectionsOf(db, userId).select('photoKey').limit(PAGE_SIZE),
     );
     page.forEach(reflection => {
-      const photoKey = reflection.get('photoKey') as string | null;
-      if (photoKey) {
-        noteCheck(context, transaction, { userId, reflectionId: reflection.id, photoKey });
+      const photoKey: unknown = reflection.get('photoKey');
+      if (typeof photoKey === 'string') {
+        queuePhotoCheck(context, transaction, { userId, reflectionId: reflection.id, photoKey });
       }
       transaction.delete(reflection.ref);
     });
@@ -29,7 +31,7 @@ export async function eraseJournal(context: JournalContext, uid: string) {
   do {
     erased = await erasePage(context, uid);
   } while (erased === PAGE_SIZE);
-  await deleteAll(tombstones(db).where('userId', '==', uid));
-  await summaryRef(db, uid).delete();
-  await runChecks(context, photoChecks(db).where('userId', '==', uid));
+  await deleteAll(collectionOf(db, deletedReflections).where('userId', '==', uid));
+  await docOf(db, journals, uid).delete();
+  await deleteUnusedPhotos(context, collectionOf(db, photoChecks).where('userId', '==', uid));
 }

@@ -1,4 +1,3 @@
-import { Timestamp } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/v2/https';
 import {
   deleteReflection,
@@ -7,22 +6,23 @@ import {
   saveReflection,
 } from '../../../libs/domain/journal/endpoints';
 import { MINUTE_MS } from '../../../libs/domain/localDate';
+import { whereInstant } from '../core/collections';
 import { handle, type Feature } from '../core/feature';
 import type { JournalContext } from './adapters';
 import { remove, save } from './changes';
 import { eraseJournal } from './erase';
-import { linkToPhoto, photoChecks, receivePhoto, runChecks } from './photos';
+import { deleteUnusedPhotos, linkToPhoto, photoChecks, receivePhoto } from './photos';
 import { PHOTO_FUNCTION } from './signedLinks';
 
 /** No request lasts this long, so an older check was left by one that failed. */
 const ABANDONED_AFTER_MS = 10 * MINUTE_MS;
 
-export function journalFeature(context: JournalContext): Feature {
+export function journalFeature(context: JournalContext, features: Feature[]): Feature {
   const { db, now, servePhoto } = context;
   return {
     handlers: [
-      handle(saveReflection, (input, { uid }) => save(context, uid, input)),
-      handle(deleteReflection, (input, { uid }) => remove(context, uid, input)),
+      handle(saveReflection, (input, { uid }) => save({ ...context, features }, uid, input)),
+      handle(deleteReflection, (input, { uid }) => remove({ ...context, features }, uid, input)),
       handle(putPhoto, ({ jpeg, ...photo }, { uid }) =>
         receivePhoto(context, { ...photo, userId: uid }, jpeg),
       ),
@@ -35,8 +35,8 @@ export function journalFeature(context: JournalContext): Feature {
       sweepPhotos: {
         everyMinutes: 30,
         run() {
-          const cutoff = Timestamp.fromMillis(now() - ABANDONED_AFTER_MS);
-          return runChecks(context, photoChecks(db).where('notedAt', '<', cutoff));
+          const cutoff = now() - ABANDONED_AFTER_MS;
+          return deleteUnusedPhotos(context, whereInstant(db, photoChecks, 'notedAt', '<', cutoff));
         },
       },
     },

@@ -19,7 +19,7 @@ function isMetadata(marker: number, segment: Buffer) {
  * Refuses anything but a JPEG within the limits, and drops its metadata. The app has already
  * re-encoded it, but a phone's own encoder may add a block of its own.
  */
-export function bareJpeg(file: Buffer) {
+export function sanitizeJpeg(file: Buffer) {
   if (file.length > PHOTO_MAX_BYTES) {
     throw refused('tooLarge');
   }

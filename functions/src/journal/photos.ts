@@ -5,13 +5,16 @@ import {
   type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { collection, instant } from '../../../libs/domain/collection';
 import type { PhotoRef } from '../../../libs/domain/journal/photo';
+import { reflections } from '../../../libs/domain/journal/reflection';
 import { refused, unreachable } from '../../../libs/ports/errors';
-import type { ServerContext } from '../core/context';
-import { drain } from '../core/documents';
+import { drain } from '../core/bulkWrites';
+import { collectionOf, docOf, readDoc } from '../core/collections';
+import type { ServerContext } from '../core/feature';
 import type { JournalContext } from './adapters';
-import { bareJpeg } from './jpeg';
-import { readReflection } from './records';
+import { sanitizeJpeg } from './jpeg';
 
 interface OwnedPhoto extends PhotoRef {
   userId: string;
@@ -24,42 +27,54 @@ export interface PhotoCheck {
 
 const CHECKS_AT_ONCE = 50;
 
-/** No id holds a dot, so no member can spell another's key. */
+/** Ids cannot contain a dot, so no member can construct another member's key. */
 export const storeKey = ({ userId, reflectionId, photoKey }: OwnedPhoto) =>
   [userId, reflectionId, photoKey].join('.');
 
-export const photoChecks = (db: Firestore) => db.collection('photoChecks');
+/** Photos that may no longer belong to a reflection, each waiting to be checked and deleted. */
+export const photoChecks = collection(
+  'photoChecks',
+  v.object({
+    userId: v.string(),
+    reflectionId: v.string(),
+    photoKey: v.string(),
+    notedAt: instant,
+  }),
+);
 
-async function isHeld(db: Firestore, photo: OwnedPhoto, transaction?: Transaction) {
-  const reflection = await readReflection(db, photo.reflectionId, transaction);
+async function isAttached(db: Firestore, photo: OwnedPhoto, transaction?: Transaction) {
+  const reflection = await readDoc(docOf(db, reflections, photo.reflectionId), transaction);
   return reflection?.userId === photo.userId && reflection.photoKey === photo.photoKey;
 }
 
-/** The store is outside any transaction, so a photo that may be left without a reflection is noted first. */
-export function noteCheck(
+/** The photo store has no transactions, so a photo that may be orphaned is recorded in Firestore first. */
+export function queuePhotoCheck(
   { db, now }: ServerContext,
   transaction: Transaction,
   photo: OwnedPhoto,
 ): PhotoCheck {
-  const ref = photoChecks(db).doc();
+  const ref = collectionOf(db, photoChecks).doc();
   transaction.create(ref, { ...photo, notedAt: Timestamp.fromMillis(now()) });
   return { ref, photo };
 }
 
-/** Deletes the noted photo's bytes, unless its reflection still holds it. */
-export async function runCheck({ db, photoStore }: JournalContext, { ref, photo }: PhotoCheck) {
-  if (!(await isHeld(db, photo))) {
+/** Deletes the photo unless it is still attached to its reflection, and then the check. */
+export async function deletePhotoIfUnused(
+  { db, photoStore }: JournalContext,
+  { ref, photo }: PhotoCheck,
+) {
+  if (!(await isAttached(db, photo))) {
     await photoStore.delete(storeKey(photo));
   }
   await ref.delete();
 }
 
-export function runChecks(context: JournalContext, checks: Query) {
+export function deleteUnusedPhotos(context: JournalContext, checks: Query<OwnedPhoto>) {
   return drain(
     checks,
     page =>
       Promise.all(
-        page.map(check => runCheck(context, { ref: check.ref, photo: check.data() as OwnedPhoto })),
+        page.map(check => deletePhotoIfUnused(context, { ref: check.ref, photo: check.data() })),
       ),
     CHECKS_AT_ONCE,
   );
@@ -71,21 +86,21 @@ function storeUnreachable(cause: unknown): never {
 
 export async function receivePhoto(context: JournalContext, photo: OwnedPhoto, base64: string) {
   const { db, photoStore } = context;
-  const jpeg = bareJpeg(Buffer.from(base64, 'base64'));
+  const jpeg = sanitizeJpeg(Buffer.from(base64, 'base64'));
   const check = await db.runTransaction(async transaction => {
     // Without this, a free account would have storage without limit.
-    if (!(await isHeld(db, photo, transaction))) {
+    if (!(await isAttached(db, photo, transaction))) {
       throw refused('noPhoto');
     }
-    return noteCheck(context, transaction, photo);
+    return queuePhotoCheck(context, transaction, photo);
   });
   await photoStore.put(storeKey(photo), jpeg).catch(storeUnreachable);
   // The reflection may have been deleted while the bytes were on their way.
-  await runCheck(context, check);
+  await deletePhotoIfUnused(context, check);
 }
 
 export async function linkToPhoto({ db, photoStore }: JournalContext, photo: OwnedPhoto) {
-  if (!(await isHeld(db, photo))) {
+  if (!(await isAttached(db, photo))) {
     throw refused('noPhoto');
   }
   return { url: await photoStore.getUrl(storeKey(photo)).catch(storeUnreachable) };

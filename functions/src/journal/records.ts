@@ -1,20 +1,21 @@
-import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { reflectionFromStored, type Reflection } from '../../../libs/domain/journal/reflection';
-import { EMPTY_SUMMARY, type JournalSummary } from '../../../libs/domain/journal/summary';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { collection } from '../../../libs/domain/collection';
+import { reflections } from '../../../libs/domain/journal/reflection';
+import { EMPTY_SUMMARY, journals } from '../../../libs/domain/journal/summary';
 import type { LocalDate } from '../../../libs/domain/localDate';
-import { readData } from '../core/documents';
+import { collectionOf, docOf, readDoc } from '../core/collections';
 
-export const reflectionRef = (db: Firestore, id: string) => db.doc(`reflections/${id}`);
-
-export const summaryRef = (db: Firestore, uid: string) => db.doc(`journals/${uid}`);
-
-/** What is left of deleted reflections: no words, only enough to know a late save for what it is. */
-export const tombstones = (db: Firestore) => db.collection('deletedReflections');
+/** A tombstone for each deleted reflection, so that a late save cannot bring it back. It holds no text. */
+export const deletedReflections = collection(
+  'deletedReflections',
+  v.object({ userId: v.string(), revisions: v.array(v.string()) }),
+);
 
 export const reflectionsOf = (db: Firestore, uid: string) =>
-  db.collection('reflections').where('userId', '==', uid);
+  collectionOf(db, reflections).where('userId', '==', uid);
 
-/** A stretch of the journal's own index, so it needs no other. */
+/** Written as a range of the journal's query, so that it needs no index of its own. */
 export const reflectionsOn = (db: Firestore, uid: string, date: LocalDate) =>
   reflectionsOf(db, uid)
     .orderBy('localDate', 'desc')
@@ -22,24 +23,6 @@ export const reflectionsOn = (db: Firestore, uid: string, date: LocalDate) =>
     .startAt(date)
     .endAt(date);
 
-export async function readReflection(db: Firestore, id: string, transaction?: Transaction) {
-  const data = await readData(reflectionRef(db, id), transaction);
-  return data ? reflectionFromStored(id, data) : null;
-}
-
-export function writeReflection(
-  db: Firestore,
-  { id, createdAt, updatedAt, ...fields }: Reflection,
-  transaction: Transaction,
-) {
-  transaction.set(reflectionRef(db, id), {
-    ...fields,
-    createdAt: Timestamp.fromMillis(createdAt),
-    updatedAt: Timestamp.fromMillis(updatedAt),
-  });
-}
-
 export async function readSummary(db: Firestore, uid: string, transaction: Transaction) {
-  const saved = await transaction.get(summaryRef(db, uid));
-  return (saved.data() as JournalSummary | undefined) ?? EMPTY_SUMMARY;
+  return (await readDoc(docOf(db, journals, uid), transaction)) ?? EMPTY_SUMMARY;
 }

@@ -16,7 +16,7 @@ interface Options {
   read(key: string): Promise<Uint8Array | null>;
 }
 
-/** Short-lived links to stored photos, and the request handler that honours them. */
+/** Short-lived links to stored photos, and the request handler that serves them. */
 export function signedLinks({ functionsUrl, secret, now, read }: Options) {
   async function signedQuery(key: string, expires: string) {
     const signature = createHmac('sha256', await secret())
@@ -25,7 +25,7 @@ export function signedLinks({ functionsUrl, secret, now, read }: Options) {
     return { key, expires, signature };
   }
 
-  async function keyIn(url = '') {
+  async function verifiedKey(url = '') {
     const query = new URL(url, functionsUrl).searchParams;
     const { key = '', expires = '', signature = '' } = Object.fromEntries(query);
     const given = Buffer.from(signature);
@@ -41,7 +41,7 @@ export function signedLinks({ functionsUrl, secret, now, read }: Options) {
     },
 
     async servePhoto(request: IncomingMessage, response: ServerResponse) {
-      const key = await keyIn(request.url);
+      const key = await verifiedKey(request.url);
       const photo = key && (await read(key));
       if (photo) {
         response.writeHead(200, { ...PRIVATE, 'Content-Type': 'image/jpeg' }).end(photo);

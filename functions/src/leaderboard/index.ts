@@ -1,8 +1,7 @@
 import { getStandings, setListing } from '../../../libs/domain/leaderboard/endpoints';
-import type { ServerContext } from '../core/context';
-import { handle, type Feature } from '../core/feature';
-import { chooseListing, relist, turnOver, writeListing } from './listing';
-import { readOwnRank, readTop } from './standings';
+import { handle, type Feature, type ServerContext } from '../core/feature';
+import { refreshDueEntries, refreshEntry, setOptIn, writeEntry } from './entries';
+import { readOwnRank, readTop } from './ranks';
 
 const ENTRY_DEPENDS_ON = [
   'publicOnLeaderboard',
@@ -22,25 +21,25 @@ export function leaderboardFeature(context: ServerContext): Feature {
         return { top, own };
       }),
       handle(setListing, ({ listed, chosenAt }, { uid }) =>
-        chooseListing(context, uid, listed, chosenAt),
+        setOptIn(context, uid, listed, chosenAt),
       ),
     ],
 
-    jobs: { turnOverLeaderboard: { everyMinutes: 5, run: () => turnOver(context) } },
+    jobs: { turnOverLeaderboard: { everyMinutes: 5, run: () => refreshDueEntries(context) } },
 
     onStreakChange(transaction, { uid, member, streak }) {
       if (member.publicOnLeaderboard) {
-        writeListing(context, transaction, uid, member, streak);
+        writeEntry(context, transaction, uid, member, streak);
       }
     },
 
     async onMemberChange({ uid, before, after }) {
       const optedIn = before.publicOnLeaderboard || after.publicOnLeaderboard;
       if (optedIn && ENTRY_DEPENDS_ON.some(field => before[field] !== after[field])) {
-        await relist(context, uid);
+        await refreshEntry(context, uid);
       }
     },
 
-    erase: uid => relist(context, uid),
+    erase: uid => refreshEntry(context, uid),
   };
 }

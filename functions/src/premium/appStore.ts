@@ -2,7 +2,7 @@ import { importPKCS8, SignJWT } from 'jose';
 import * as v from 'valibot';
 import { refused } from '../../../libs/ports/errors';
 import { signedClaims } from './appleSignature';
-import { askStore, planOf, type Standing, type Store } from './store';
+import { askStore, planOf, type Purchase, type Store } from './store';
 
 interface AppStoreSettings {
   bundleId: string;
@@ -53,7 +53,7 @@ function termOf(
   status: number,
   { expiresDate, revocationDate, isUpgraded }: v.InferOutput<typeof transactionSchema>,
   renewal: v.InferOutput<typeof renewalSchema>,
-): Pick<Standing, 'status' | 'entitled' | 'currentPeriodEnd'> {
+): Pick<Purchase, 'status' | 'entitled' | 'currentPeriodEnd'> {
   switch (revocationDate || isUpgraded ? STATUS.revoked : status) {
     case STATUS.active:
       return {
@@ -102,7 +102,7 @@ export function appStore({
       .setIssuedAt()
       .setExpirationTime('5m')
       .sign(await importPKCS8(privateKey, 'ES256'));
-    // Production turns every key away until the app's first release, which must not hide the sandbox.
+    // Production rejects every key until the app's first release, so try the sandbox after a failure too.
     let failure: unknown;
     for (const apiUrl of apiUrls) {
       const response = await askStore(
@@ -126,7 +126,7 @@ export function appStore({
   return {
     identify: async receipt => (await readTransaction(receipt)).originalTransactionId,
 
-    async standingOf(externalId) {
+    async fetchPurchase(externalId) {
       const latest = await latestOf(externalId);
       if (!latest) {
         return null;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { refused, unreachable } from '../../../libs/ports/errors';
-import { askStore, planOf, type Standing, type Store } from './store';
+import { askStore, planOf, type Purchase, type Store } from './store';
 
 interface PlaySettings {
   packageName: string;
@@ -11,7 +11,7 @@ interface PlaySettings {
 const ENDED = { status: 'expired', entitled: false } as const;
 
 // Any other state (paused, expired, revoked, or one that Play adds later) has ended.
-const TERMS: Record<string, Pick<Standing, 'status' | 'entitled'>> = {
+const TERMS: Record<string, Pick<Purchase, 'status' | 'entitled'>> = {
   SUBSCRIPTION_STATE_ACTIVE: { status: 'active', entitled: true },
   SUBSCRIPTION_STATE_CANCELED: { status: 'canceled', entitled: true },
   SUBSCRIPTION_STATE_IN_GRACE_PERIOD: { status: 'past_due', entitled: true },
@@ -39,7 +39,7 @@ const endOf = ({ expiryTime }: v.InferOutput<typeof lineItemSchema>) =>
 export function play({ packageName, apiUrl, accessToken }: PlaySettings): Store {
   const purchases = `${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases`;
   return {
-    // A token proves nothing by itself, and goes into a URL's path.
+    // Only Play can validate a token. This checks that it is safe to put in a URL's path.
     async identify(token) {
       if (!/^\w[\w.-]*$/.test(token)) {
         throw refused('invalidReceipt');
@@ -47,7 +47,7 @@ export function play({ packageName, apiUrl, accessToken }: PlaySettings): Store 
       return token;
     },
 
-    async standingOf(token) {
+    async fetchPurchase(token) {
       const access = await accessToken();
       const response = await askStore(`${purchases}/subscriptionsv2/tokens/${token}`, access);
       if (!response) {
@@ -72,10 +72,10 @@ export function play({ packageName, apiUrl, accessToken }: PlaySettings): Store 
         replaces: purchase.linkedPurchaseToken,
         // Play refunds a purchase that is not acknowledged within three days.
         async acknowledge() {
-          const isOwed =
+          const isUnacknowledged =
             term.entitled && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
           const url = `${purchases}/subscriptions/${item.productId}/tokens/${token}:acknowledge`;
-          if (isOwed && !(await askStore(url, access, 'POST'))) {
+          if (isUnacknowledged && !(await askStore(url, access, 'POST'))) {
             throw unreachable('storeUnreachable');
           }
         },

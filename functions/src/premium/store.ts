@@ -2,7 +2,7 @@ import { PLANS, productIdOf, type Subscription } from '../../../libs/domain/prem
 import { refused, unreachable } from '../../../libs/ports/errors';
 
 /** What a store says of a subscription at this moment. */
-export interface Standing extends Subscription {
+export interface Purchase extends Subscription {
   /** Whether Premium runs until `currentPeriodEnd`. */
   entitled: boolean;
   billingId: string | undefined;
@@ -15,10 +15,10 @@ export interface Standing extends Subscription {
 }
 
 export interface Store {
-  /** Checks a receipt and gives the lasting id of its subscription. */
+  /** Checks a receipt and gives the permanent id of its subscription. */
   identify(receipt: string): Promise<string>;
   /** Always asks the store, since a receipt saved before a refund still checks out. Null if it knows of none. */
-  standingOf(externalId: string): Promise<Standing | null>;
+  fetchPurchase(externalId: string): Promise<Purchase | null>;
 }
 
 const STORE_TIMEOUT_MS = 10_000;
@@ -31,7 +31,7 @@ export function planOf(productId: string) {
   return plan;
 }
 
-/** Null where the store has no such purchase. An outage or a bad key is never taken for that. */
+/** Null where the store has no such purchase. An outage or a bad key throws instead. */
 export async function askStore(url: string, token: string, method = 'GET') {
   const response = await fetch(url, {
     method,

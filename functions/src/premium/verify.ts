@@ -1,23 +1,38 @@
 import { createHash } from 'node:crypto';
-import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { DAY_MS, localDateAt, type LocalDate } from '../../../libs/domain/localDate';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { collection, instant } from '../../../libs/domain/collection';
+import { DAY_MS, localDateAt } from '../../../libs/domain/localDate';
 import type { Member } from '../../../libs/domain/member';
-import type { Receipt, Subscription } from '../../../libs/domain/premium/subscription';
-import { fromStored } from '../../../libs/domain/stored';
+import { PLANS, type Receipt, type Subscription } from '../../../libs/domain/premium/subscription';
 import { refused, unreachable } from '../../../libs/ports/errors';
-import type { ServerContext } from '../core/context';
-import { readData } from '../core/documents';
-import type { Caller } from '../core/feature';
-import { readMember } from '../core/members';
+import { docOf, readDoc } from '../core/collections';
+import type { Caller, Feature, ServerContext } from '../core/feature';
+import { readMember, updateMember } from '../core/members';
 import type { PremiumAdapters } from './adapters';
-import type { Standing } from './store';
+import type { Purchase } from './store';
 
-export interface PremiumContext extends ServerContext, PremiumAdapters {
-  /** Premium turns out to have run on past `from`, the date on which it was due to end. */
-  onRenewed?(uid: string, from: LocalDate): Promise<void>;
-}
+export type PremiumContext = ServerContext & PremiumAdapters;
 
-/** Play forgets a purchase sixty days after it ends. Much sooner, "not found" is the store's own slip. */
+/** By uid: the store's latest answer about the member's subscription. */
+export const subscriptions = collection(
+  'subscriptions',
+  v.object({
+    userId: v.string(),
+    plan: v.picklist(PLANS),
+    status: v.picklist(['active', 'past_due', 'canceled', 'expired']),
+    currentPeriodEnd: instant,
+    store: v.string(),
+    externalId: v.string(),
+    sandbox: v.boolean(),
+    checkedAt: instant,
+  }),
+);
+
+/** Which account each purchase belongs to, so that it cannot give Premium to a second. */
+export const receipts = collection('receipts', v.object({ userId: v.string() }));
+
+/** Play forgets a purchase sixty days after it ends. Much sooner, "not found" is an error at the store. */
 const FORGOTTEN_AFTER_MS = 30 * DAY_MS;
 
 interface Check {
@@ -26,39 +41,39 @@ interface Check {
   checkedAt: number;
 }
 
-const shown = ({ plan, status, currentPeriodEnd }: Subscription) => ({
+const toSubscription = ({ plan, status, currentPeriodEnd }: Subscription) => ({
   plan,
   status,
   currentPeriodEnd,
 });
 
-function expiredLongAgo(saved: Subscription, now: number): Standing | null {
+function expiredLongAgo(saved: Subscription, now: number): Purchase | null {
   return now > saved.currentPeriodEnd + FORGOTTEN_AFTER_MS
-    ? { ...shown(saved), status: 'expired', entitled: false, billingId: undefined, sandbox: false }
+    ? {
+        ...toSubscription(saved),
+        status: 'expired',
+        entitled: false,
+        billingId: undefined,
+        sandbox: false,
+      }
     : null;
 }
 
-/** Names the one account that a purchase serves. */
-const claimRef = (db: Firestore, store: string, externalId: string) =>
-  db.doc(`receipts/${createHash('sha256').update(`${store}:${externalId}`).digest('hex')}`);
-
-async function readSubscription(db: Firestore, uid: string, transaction?: Transaction) {
-  const data = await readData(db.doc(`subscriptions/${uid}`), transaction);
-  return data ? fromStored<Subscription & Check>(data) : null;
-}
+const receiptRef = (db: Firestore, store: string, externalId: string) =>
+  docOf(db, receipts, createHash('sha256').update(`${store}:${externalId}`).digest('hex'));
 
 async function belongsToAnother(
   db: Firestore,
   transaction: Transaction,
   uid: string,
   member: Member,
-  purchase: Standing & Check,
+  purchase: Purchase & Check,
 ) {
   const { store, externalId, replaces, billingId } = purchase;
-  const claims = await transaction.getAll(
-    ...[externalId, ...(replaces ? [replaces] : [])].map(id => claimRef(db, store, id)),
+  const owners = await transaction.getAll(
+    ...[externalId, ...(replaces ? [replaces] : [])].map(id => receiptRef(db, store, id)),
   );
-  if (claims.some(claim => claim.exists && claim.get('userId') !== uid)) {
+  if (owners.some(owner => owner.exists && owner.data()?.userId !== uid)) {
     return true;
   }
   // A purchase made for an account that has since been deleted may move to its buyer's new one.
@@ -70,12 +85,12 @@ async function belongsToAnother(
   );
 }
 
-function record(db: Firestore, uid: string, purchase: Standing & Check) {
+function savePurchase(db: Firestore, uid: string, purchase: Purchase & Check) {
   return db.runTransaction(async transaction => {
     const { store, externalId, checkedAt, sandbox } = purchase;
     const [member, saved] = await Promise.all([
       readMember(db, uid, transaction),
-      readSubscription(db, uid, transaction),
+      readDoc(docOf(db, subscriptions, uid), transaction),
     ]);
     if (!member) {
       throw refused('noAccount');
@@ -83,7 +98,7 @@ function record(db: Firestore, uid: string, purchase: Standing & Check) {
     if (await belongsToAnother(db, transaction, uid, member, purchase)) {
       throw refused('receiptInUse');
     }
-    transaction.set(claimRef(db, store, externalId), { userId: uid });
+    transaction.set(receiptRef(db, store, externalId), { userId: uid });
 
     const premiumUntil = purchase.entitled
       ? purchase.currentPeriodEnd
@@ -92,22 +107,20 @@ function record(db: Firestore, uid: string, purchase: Standing & Check) {
       // Neither a slower, older answer nor some other, shorter purchase may cut Premium short.
       const isSame = saved.externalId === externalId || saved.externalId === purchase.replaces;
       if (isSame ? saved.checkedAt > checkedAt : saved.currentPeriodEnd >= premiumUntil) {
-        return { subscription: shown(saved), premiumUntil: member.premiumUntil };
+        return { subscription: toSubscription(saved), premiumUntil: member.premiumUntil };
       }
     }
-    const subscription = { ...shown(purchase), currentPeriodEnd: premiumUntil };
-    const end = Timestamp.fromMillis(premiumUntil);
-    transaction.set(db.doc(`subscriptions/${uid}`), {
+    const subscription = { ...toSubscription(purchase), currentPeriodEnd: premiumUntil };
+    transaction.set(docOf(db, subscriptions, uid), {
       ...subscription,
       userId: uid,
       store,
       externalId,
       sandbox,
-      currentPeriodEnd: end,
-      checkedAt: Timestamp.fromMillis(checkedAt),
+      checkedAt,
     });
     if (premiumUntil !== member.premiumUntil) {
-      transaction.update(db.doc(`users/${uid}`), { premiumUntil: end });
+      updateMember(db, transaction, uid, { premiumUntil });
     }
     return { subscription, premiumUntil };
   });
@@ -115,11 +128,12 @@ function record(db: Firestore, uid: string, purchase: Standing & Check) {
 
 /** Sets Premium to what the store says now. It never adds time, so a replay extends nothing. */
 export async function verify(
-  { db, now, stores, onRenewed }: PremiumContext,
+  { db, now, stores }: PremiumContext,
+  features: Feature[],
   { uid, member }: Caller,
   receipt: Receipt | null,
 ) {
-  const saved = await readSubscription(db, uid);
+  const saved = await readDoc(docOf(db, subscriptions, uid));
   const source = receipt ?? saved;
   if (!source) {
     return { subscription: null, premiumUntil: member.premiumUntil };
@@ -131,20 +145,21 @@ export async function verify(
   const externalId = 'data' in source ? await store.identify(source.data) : source.externalId;
   const checkedAt = now();
   const forgotten = saved && !receipt ? expiredLongAgo(saved, checkedAt) : null;
-  const standing = (await store.standingOf(externalId)) ?? forgotten;
-  if (!standing) {
+  const purchase = (await store.fetchPurchase(externalId)) ?? forgotten;
+  if (!purchase) {
     throw receipt ? refused('invalidReceipt') : unreachable('storeUnreachable');
   }
-  const outcome = await record(db, uid, {
-    ...standing,
+  const outcome = await savePurchase(db, uid, {
+    ...purchase,
     store: source.store,
     externalId,
     checkedAt,
   });
   const wasRunning = saved?.externalId === externalId && saved.currentPeriodEnd > saved.checkedAt;
-  if (wasRunning && standing.currentPeriodEnd > saved.currentPeriodEnd) {
-    await onRenewed?.(uid, localDateAt(saved.currentPeriodEnd, member.timeZone));
+  if (wasRunning && purchase.currentPeriodEnd > saved.currentPeriodEnd) {
+    const from = localDateAt(saved.currentPeriodEnd, member.timeZone);
+    await Promise.all(features.map(feature => feature.onPremiumRenewed?.(uid, from)));
   }
-  await standing.acknowledge?.();
+  await purchase.acknowledge?.();
   return outcome;
 }

@@ -2,25 +2,25 @@ import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { localDateAt } from '../../../libs/domain/localDate';
 import { isPremiumAt } from '../../../libs/domain/member';
 import { openDay } from '../../../libs/domain/openDay';
-import type { PrayerLog } from '../../../libs/domain/prayerLog';
-import type { ServerContext } from '../core/context';
-import { deleteAll } from '../core/documents';
-import { handle, type Feature } from '../core/feature';
+import { prayerLogs } from '../../../libs/domain/prayerLog';
+import { streaks } from '../../../libs/domain/streak';
+import { deleteAll } from '../core/bulkWrites';
+import { collectionOf, docOf, parseSnapshot, triggerPath } from '../core/collections';
+import { handle, type Feature, type ServerContext } from '../core/feature';
 import { applyMissedLogs } from './missedLogs';
-import { settleDay } from './settleDay';
+import { grantGraceSince, updateStreak } from './updateStreak';
 
-/** `listeners` are the features that hear of each change to a streak. */
-export function streakFeature(context: ServerContext, listeners: Feature[]): Feature {
+export function streakFeature(context: ServerContext, features: Feature[]): Feature {
   const { db, now } = context;
   return {
     handlers: [
       handle(openDay, async (_input, { uid, member }) => {
-        await applyMissedLogs(context, listeners, uid);
+        await applyMissedLogs(context, features, uid);
         const serverTime = now();
         if (isPremiumAt(member, serverTime)) {
-          await settleDay(
+          await updateStreak(
             context,
-            listeners,
+            features,
             uid,
             localDateAt(serverTime, member.timeZone),
             serverTime,
@@ -31,16 +31,20 @@ export function streakFeature(context: ServerContext, listeners: Feature[]): Fea
     ],
     functions: {
       // Writes, not only creates: a late hold turns a graced day into a prayed one.
-      onPrayerLog: onDocumentWritten({ document: 'prayerLogs/{id}', retry: true }, async event => {
-        const log = event.data?.after.data() as PrayerLog | undefined;
-        if (log) {
-          await settleDay(context, listeners, log.userId, log.localDate);
-        }
-      }),
+      onPrayerLog: onDocumentWritten(
+        { document: triggerPath(prayerLogs), retry: true },
+        async event => {
+          const log = parseSnapshot(prayerLogs, event.data?.after);
+          if (log) {
+            await updateStreak(context, features, log.userId, log.localDate);
+          }
+        },
+      ),
     },
+    onPremiumRenewed: (uid, from) => grantGraceSince(context, features, uid, from),
     async erase(uid) {
-      await deleteAll(db.collection('prayerLogs').where('userId', '==', uid));
-      await db.doc(`streaks/${uid}`).delete();
+      await deleteAll(collectionOf(db, prayerLogs).where('userId', '==', uid));
+      await docOf(db, streaks, uid).delete();
     },
   };
 }

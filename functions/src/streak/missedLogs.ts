@@ -1,10 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { logOn, MARKS } from '../../../libs/domain/history';
 import { addDays, type LocalDate } from '../../../libs/domain/localDate';
-import type { ServerContext } from '../core/context';
-import type { Feature } from '../core/feature';
-import { readHistory } from './readHistory';
-import { settleDay } from './settleDay';
+import { prayerLogs } from '../../../libs/domain/prayerLog';
+import { collectionOf } from '../core/collections';
+import type { Feature, ServerContext } from '../core/feature';
+import { readHistory } from '../core/members';
+import { updateStreak } from './updateStreak';
 
 // The usual cause is the latest log's trigger still being on its way, so the first page is small.
 const FIRST_PAGE_SIZE = 2;
@@ -12,8 +13,7 @@ const PAGE_GROWTH = 4;
 
 /** The dates of prayed logs that the history lacks, oldest first. With none, this reads no log. */
 async function findMissedDates(db: Firestore, uid: string) {
-  const prayed = db
-    .collection('prayerLogs')
+  const prayed = collectionOf(db, prayerLogs)
     .where('userId', '==', uid)
     .where('kind', '==', 'prayed')
     .orderBy('localDate', 'desc');
@@ -37,9 +37,9 @@ async function findMissedDates(db: Firestore, uid: string) {
 export async function applyMissedLogs(context: ServerContext, features: Feature[], uid: string) {
   const { history, dates } = await findMissedDates(context.db, uid);
   const blank = new Set(dates.filter(date => !logOn(history, date)));
-  // The update for the last of several days in a row takes in the days between its ends.
+  // Of several missed days in a row, only the first and last need an update: the last adds the rest.
   const isInsideRun = (date: LocalDate) => [-1, 0, 1].every(n => blank.has(addDays(date, n)));
   for (const date of dates.filter(missed => !isInsideRun(missed))) {
-    await settleDay(context, features, uid, date);
+    await updateStreak(context, features, uid, date);
   }
 }

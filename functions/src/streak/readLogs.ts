@@ -1,11 +1,11 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { logOn, withLog, type History } from '../../../libs/domain/history';
 import { addDays, daysBetween, monthOf, type LocalDate } from '../../../libs/domain/localDate';
-import { prayerLogId, type PrayerLog } from '../../../libs/domain/prayerLog';
+import { prayerLogId, prayerLogs } from '../../../libs/domain/prayerLog';
 import { followsOneMiss } from '../../../libs/domain/premium/grace';
-import { fromStored } from '../../../libs/domain/stored';
+import { docOf } from '../core/collections';
 
-interface Settling {
+interface LogsQuery {
   uid: string;
   date: LocalDate;
   history: History;
@@ -13,32 +13,34 @@ interface Settling {
 }
 
 /**
- * The history with every log that bears on a date, since the triggers of logs sent back to back run
- * in any order. `claimants` are the logs that may earn a grace day, first claim first.
+ * Adds a date's log to the history, along with nearby logs whose triggers have not run yet, since
+ * triggers run in any order. `graceCandidates` are the logs that may earn a grace day, oldest first.
  */
 export async function readLogs(
   db: Firestore,
   transaction: Transaction,
-  { uid, date, history, mayHaveGrace }: Settling,
+  { uid, date, history, mayHaveGrace }: LogsQuery,
 ) {
   async function read(from: LocalDate, to = from) {
     const refs = Array.from({ length: daysBetween(from, to) + 1 }, (_, index) =>
-      db.doc(`prayerLogs/${prayerLogId(uid, addDays(from, index))}`),
+      docOf(db, prayerLogs, prayerLogId(uid, addDays(from, index))),
     );
     const found = await transaction.getAll(...refs);
-    return found.flatMap(log => log.data() ?? []).map(data => fromStored<PrayerLog>(data));
+    return found.flatMap(log => log.data() ?? []);
   }
 
+  // The month's one grace goes to its earliest miss, so deciding it takes the whole month's logs.
   const mayNeedGrace = mayHaveGrace && !logOn(history, addDays(date, -1));
   let from = mayNeedGrace ? addDays(`${monthOf(date)}-01`, -2) : date;
   const logs = await read(from, date);
+  // Keep reading backwards through consecutive logs that the history lacks.
   while (logs[0]?.localDate === from && !logOn(history, from)) {
     from = addDays(from, -1);
     logs.unshift(...(logOn(history, from) ? [] : await read(from)));
   }
 
   const unseen = logs.filter(log => logOn(history, log.localDate) !== log.kind);
-  const claimants = logs.filter(
+  const graceCandidates = logs.filter(
     log =>
       log.localDate === date || (unseen.includes(log) && monthOf(log.localDate) === monthOf(date)),
   );
@@ -48,8 +50,8 @@ export async function readLogs(
   if (mayHaveGrace && logOn(logged, later) && followsOneMiss(logged, later)) {
     const [next] = await read(addDays(date, 1), later);
     if (next?.localDate === later) {
-      claimants.push(next);
+      graceCandidates.push(next);
     }
   }
-  return { logged, claimants };
+  return { logged, graceCandidates };
 }

@@ -1,10 +1,11 @@
-import type { ServerContext } from '../core/context';
-import type { Feature } from '../core/feature';
+import { prayerSettings } from '../../../libs/domain/times/settings';
+import { docOf } from '../core/collections';
+import type { Feature, ServerContext } from '../core/feature';
 
 export function timesFeature({ db }: ServerContext): Feature {
   return {
     async erase(uid) {
-      await db.doc(`prayerSettings/${uid}`).delete();
+      await docOf(db, prayerSettings, uid).delete();
     },
   };
 }

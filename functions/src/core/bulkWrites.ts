@@ -3,24 +3,18 @@ import type {
   DocumentReference,
   Query,
   QueryDocumentSnapshot,
-  Transaction,
   WriteBatch,
 } from 'firebase-admin/firestore';
 
 const PAGE_SIZE = 400;
 
-/** Undefined for a missing document. Inside a transaction this also locks it. */
-export async function readData(ref: DocumentReference, transaction?: Transaction) {
-  return (await (transaction ? transaction.get(ref) : ref.get())).data();
-}
-
 /**
- * Works through a query until it matches nothing, so `work` must take each document out of it.
- * There is no cursor to lose if it is cut off.
+ * Reruns a query until it is empty, so `work` must delete or change each document that it is given.
+ * It keeps no cursor, so an interrupted run can simply start again.
  */
-export async function drain(
-  query: Query,
-  work: (page: QueryDocumentSnapshot[]) => Promise<unknown>,
+export async function drain<Data>(
+  query: Query<Data>,
+  work: (page: QueryDocumentSnapshot<Data>[]) => Promise<unknown>,
   pageSize = PAGE_SIZE,
 ) {
   for (;;) {

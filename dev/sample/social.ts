@@ -1,14 +1,14 @@
-import { Timestamp } from 'firebase-admin/firestore';
-import { settleRequest, startFollow } from '../../functions/src/community/follows';
+import { answerFollowRequest, startFollow } from '../../functions/src/community/follows';
 import { addPrayedPost } from '../../functions/src/community/posts';
-import type { ServerContext } from '../../functions/src/core/context';
+import { docOf } from '../../functions/src/core/collections';
+import type { ServerContext } from '../../functions/src/core/feature';
 import type { Person } from '../../libs/domain/community/people';
-import { encouragementId, type PostKey } from '../../libs/domain/community/post';
+import { encouragementId, encouragements, type PostKey } from '../../libs/domain/community/post';
 
 /** A request and its acceptance. */
 export async function makeFollower(context: ServerContext, followerId: string, followeeId: string) {
   if ((await startFollow(context, followerId, followeeId)) === 'pending') {
-    await settleRequest(context, followerId, followeeId, true);
+    await answerFollowRequest(context, followerId, followeeId, true);
   }
 }
 
@@ -31,8 +31,6 @@ export async function giveEncouragement(
   { postId, shareId }: PostKey,
 ) {
   const given = { postId, shareId, userId, createdAt: now() };
-  await db
-    .doc(`encouragements/${encouragementId(shareId, userId)}`)
-    .set({ ...given, createdAt: Timestamp.fromMillis(given.createdAt) });
+  await docOf(db, encouragements, encouragementId(shareId, userId)).set(given);
   return given;
 }

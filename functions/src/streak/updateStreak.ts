@@ -1,26 +1,24 @@
-import { Timestamp } from 'firebase-admin/firestore';
 import { lastDateOf, logOn } from '../../../libs/domain/history';
 import { addDays, localDateAt, type LocalDate } from '../../../libs/domain/localDate';
+import { prayerLogId, prayerLogs } from '../../../libs/domain/prayerLog';
 import {
   followsOneMiss,
   lastGraceMonth,
   withGraces,
   type Visit,
 } from '../../../libs/domain/premium/grace';
-import { prayerLogId } from '../../../libs/domain/prayerLog';
-import { streakOf, type StreakRecord } from '../../../libs/domain/streak';
-import type { ServerContext } from '../core/context';
-import type { Feature } from '../core/feature';
-import { readMember } from '../core/members';
-import { readHistory } from './readHistory';
+import { streakOf, streaks, type StreakRecord } from '../../../libs/domain/streak';
+import { docOf } from '../core/collections';
+import type { Feature, ServerContext } from '../core/feature';
+import { readHistory, readMember, updateMember } from '../core/members';
 import { readLogs } from './readLogs';
 
 /**
- * Brings `streaks/uid` in line with one date's log, and gives a grace day where one is due.
+ * Adds one date's log to `streaks/uid`, and gives a grace day where one is due.
  * It reads the logs themselves rather than trusting an event, so doubled and reordered triggers
  * all end in the same document. `openedAt` is given when the cause is the app opening on that date.
  */
-export function settleDay(
+export function updateStreak(
   { db, now }: ServerContext,
   features: Feature[],
   uid: string,
@@ -36,13 +34,13 @@ export function settleDay(
       return;
     }
 
-    const { logged, claimants } = await readLogs(db, transaction, {
+    const { logged, graceCandidates } = await readLogs(db, transaction, {
       uid,
       date,
       history: before,
       mayHaveGrace: member.premiumUntil !== null,
     });
-    const visits: Visit[] = claimants
+    const visits: Visit[] = graceCandidates
       .flatMap(({ localDate, heldAt }) => (heldAt ? [{ date: localDate, at: heldAt }] : []))
       .concat(openedAt ? [{ date, at: openedAt }] : []);
     const history = withGraces(logged, member, visits);
@@ -52,24 +50,23 @@ export function settleDay(
 
     for (const localDate of new Set(visits.map(visit => addDays(visit.date, -1)))) {
       if (logOn(history, localDate) !== logOn(logged, localDate)) {
-        const grace = {
+        transaction.create(docOf(db, prayerLogs, prayerLogId(uid, localDate)), {
           userId: uid,
           localDate,
           kind: 'grace',
-          createdAt: Timestamp.fromMillis(now()),
-        };
-        transaction.create(db.doc(`prayerLogs/${prayerLogId(uid, localDate)}`), grace);
+          createdAt: now(),
+        });
       }
     }
     if (lastGraceMonth(history) !== lastGraceMonth(before)) {
-      transaction.update(db.doc(`users/${uid}`), { graceMonthUsed: lastGraceMonth(history) });
+      updateMember(db, transaction, uid, { graceMonthUsed: lastGraceMonth(history) });
     }
     const streak: StreakRecord = {
       userId: uid,
       ...history,
       ...streakOf(history, lastDateOf(history) ?? date),
     };
-    transaction.set(db.doc(`streaks/${uid}`), streak);
+    transaction.set(docOf(db, streaks, uid), streak);
 
     // A fast clock, or a change of zone that is still on its way, dates today's hold tomorrow.
     const today = localDateAt(now(), member.timeZone);
@@ -82,8 +79,8 @@ export function settleDay(
   });
 }
 
-/** Gives the grace that holds made since `from` went without, because they arrived before news of a renewal. */
-export async function settleSince(
+/** Gives any grace that holds since `from` missed because they arrived before the renewal was known. */
+export async function grantGraceSince(
   context: ServerContext,
   features: Feature[],
   uid: string,
@@ -92,7 +89,7 @@ export async function settleSince(
   const history = await readHistory(context.db, uid);
   for (let date = from; date <= (lastDateOf(history) ?? ''); date = addDays(date, 1)) {
     if (logOn(history, date) && followsOneMiss(history, date)) {
-      await settleDay(context, features, uid, date);
+      await updateStreak(context, features, uid, date);
     }
   }
 }

@@ -1,57 +1,61 @@
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { collection, instant } from '../../../libs/domain/collection';
 import type { History } from '../../../libs/domain/history';
-import { scoresOf, type LeaderboardEntry } from '../../../libs/domain/leaderboard/scores';
-import { localDateAt, endOfDate, MINUTE_MS } from '../../../libs/domain/localDate';
+import { leaderboard, scoresOf } from '../../../libs/domain/leaderboard/scores';
+import { endOfDate, localDateAt, MINUTE_MS } from '../../../libs/domain/localDate';
 import { isPremiumAt, type Member } from '../../../libs/domain/member';
 import { refused } from '../../../libs/ports/errors';
-import type { ServerContext } from '../core/context';
-import { readMember } from '../core/members';
-import { readHistory } from '../streak/readHistory';
+import { drain } from '../core/bulkWrites';
+import { docOf, whereInstant } from '../core/collections';
+import type { ServerContext } from '../core/feature';
+import { readHistory, readMember, updateMember } from '../core/members';
 
 const RESCORED_AT_ONCE = 50;
 /** A choice dated further ahead than this came from a wrong clock, and must not block later ones. */
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 /**
- * Writes or removes a member's entry. When it next needs a look is kept in a document apart,
- * because that instant would tell readers their time zone or when their subscription ends.
+ * By uid: when an entry must next be rescored. It is kept off the entry, where it would tell
+ * readers the member's time zone or when their subscription ends.
  */
-export function writeListing(
+const turnovers = collection('leaderboardTurnovers', v.object({ dueAt: instant }));
+
+/** Writes a member's entry, or deletes it if they have opted out or are not Premium. */
+export function writeEntry(
   { db, now }: ServerContext,
   transaction: Transaction,
   uid: string,
   member: Member | null,
   history: History,
 ) {
-  const entryRef = db.doc(`leaderboard/${uid}`);
-  const turnoverRef = db.doc(`leaderboardTurnovers/${uid}`);
+  const entryRef = docOf(db, leaderboard, uid);
+  const turnoverRef = docOf(db, turnovers, uid);
   if (!member?.publicOnLeaderboard || !isPremiumAt(member, now())) {
     transaction.delete(entryRef).delete(turnoverRef);
     return;
   }
   const today = localDateAt(now(), member.timeZone);
   const midnight = endOfDate(today, member.timeZone);
-  const entry: LeaderboardEntry = {
+  transaction.set(entryRef, {
+    id: uid,
     displayName: member.displayName,
     ...scoresOf(member, history, today),
-  };
-  transaction.set(entryRef, entry);
-  transaction.set(turnoverRef, {
-    dueAt: Timestamp.fromMillis(Math.min(midnight, member.premiumUntil ?? midnight)),
   });
+  transaction.set(turnoverRef, { dueAt: Math.min(midnight, member.premiumUntil ?? midnight) });
 }
 
-/** Brings a member's entry in line with their records as they are now. */
-export function relist(context: ServerContext, uid: string) {
+/** Rewrites a member's entry from their current record and history. */
+export function refreshEntry(context: ServerContext, uid: string) {
   const { db } = context;
   return db.runTransaction(async transaction => {
     const member = await readMember(db, uid, transaction);
-    writeListing(context, transaction, uid, member, await readHistory(db, uid, transaction));
+    writeEntry(context, transaction, uid, member, await readHistory(db, uid, transaction));
   });
 }
 
 /** The choice and the entry change in one commit, so opting out takes effect at the next read. */
-export function chooseListing(
+export function setOptIn(
   context: ServerContext,
   uid: string,
   publicOnLeaderboard: boolean,
@@ -71,21 +75,19 @@ export function chooseListing(
       throw refused('premiumRequired');
     }
     const history = await readHistory(db, uid, transaction);
-    transaction.update(db.doc(`users/${uid}`), {
+    updateMember(db, transaction, uid, {
       publicOnLeaderboard,
       'chosenAt.publicOnLeaderboard': chosenAt,
     });
-    writeListing(context, transaction, uid, { ...member, publicOnLeaderboard }, history);
+    writeEntry(context, transaction, uid, { ...member, publicOnLeaderboard }, history);
   });
 }
 
 /** Rescores everyone whose midnight has passed, and drops everyone whose Premium has ended. */
-export async function turnOver(context: ServerContext) {
-  const due = context.db
-    .collection('leaderboardTurnovers')
-    .where('dueAt', '<=', Timestamp.fromMillis(context.now()))
-    .limit(RESCORED_AT_ONCE);
-  for (let page = await due.get(); !page.empty; page = await due.get()) {
-    await Promise.all(page.docs.map(({ id }) => relist(context, id)));
-  }
+export function refreshDueEntries(context: ServerContext) {
+  return drain(
+    whereInstant(context.db, turnovers, 'dueAt', '<=', context.now()),
+    page => Promise.all(page.map(({ id }) => refreshEntry(context, id))),
+    RESCORED_AT_ONCE,
+  );
 }

@@ -1,6 +1,6 @@
 import { createServer } from 'node:net';
 import which from 'which';
-import { LOOPBACK } from '../project';
+import { LOOPBACK } from './project';
 
 /** A problem that one line explains, with no stack trace needed. */
 export class SetupError extends Error {}

@@ -6,24 +6,20 @@ import {
   rowOf,
   type OwnRank,
 } from '../../../libs/domain/leaderboard/ranking';
-import {
-  scoresOf,
-  type Board,
-  type LeaderboardEntry,
-} from '../../../libs/domain/leaderboard/scores';
+import { leaderboard, scoresOf, type Board } from '../../../libs/domain/leaderboard/scores';
 import { localDateAt } from '../../../libs/domain/localDate';
-import type { ServerContext } from '../core/context';
-import type { Caller } from '../core/feature';
-import { readHistory } from '../streak/readHistory';
+import { collectionOf, docOf, readDoc } from '../core/collections';
+import type { Caller, ServerContext } from '../core/feature';
+import { readHistory } from '../core/members';
 
 export async function readTop(db: Firestore, board: Board) {
   const { least, order } = BOARD_QUERIES[board];
-  const listed = db.collection('leaderboard').where(board, '>=', least);
+  const ranked = collectionOf(db, leaderboard).where(board, '>=', least);
   const top = await order
-    .reduce((query, field) => query.orderBy(field, 'desc'), listed)
+    .reduce((query, field) => query.orderBy(field, 'desc'), ranked)
     .limit(FREE_ROWS)
     .get();
-  return top.docs.map(entry => rowOf(board, entry.id, entry.data() as LeaderboardEntry));
+  return top.docs.map(entry => rowOf(board, entry.id, entry.data()));
 }
 
 export async function readOwnRank(
@@ -37,10 +33,10 @@ export async function readOwnRank(
     return { score, rank: null };
   }
   const [ahead, ownEntry] = await Promise.all([
-    db.collection('leaderboard').where(board, '>', score).count().get(),
-    db.doc(`leaderboard/${uid}`).get(),
+    collectionOf(db, leaderboard).where(board, '>', score).count().get(),
+    readDoc(docOf(db, leaderboard, uid)),
   ]);
   // Just after midnight, the member's own entry may still hold yesterday's higher score.
-  const countedSelf = ownEntry.get(board) > score;
+  const countedSelf = ownEntry !== null && ownEntry[board] > score;
   return { score, rank: 1 + ahead.data().count - Number(countedSelf) };
 }

@@ -1,7 +1,17 @@
 import { applicationDefault, initializeApp } from 'firebase-admin/app';
-import { DEMO_PROJECT, portsFrom } from '../dev/project';
-import { aimAtEmulators } from '../dev/run/emulators';
-import { isPortFree, SetupError } from '../dev/run/prerequisites';
+import { isPortFree, SetupError } from './prerequisites';
+import { LOOPBACK_ONLY } from './processes';
+import { DEMO_PROJECT, LOOPBACK, portsFrom, type Ports } from './project';
+
+/** Points the Admin SDK, here and in child processes, at the emulators. */
+export function pointAtEmulators(ports: Ports) {
+  Object.assign(process.env, LOOPBACK_ONLY, {
+    DAYWICK_PORT: String(ports.app),
+    GCLOUD_PROJECT: DEMO_PROJECT,
+    FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
+  });
+}
 
 /** A back-office script works on the local emulators, unless it is given a real project by name. */
 export async function targetProject(projectId: string | undefined) {
@@ -20,6 +30,6 @@ export async function targetProject(projectId: string | undefined) {
       `No project was named, and the emulators are not running (port ${ports.firestore}).\nStart them with "npm run dev", or name a real project with "-- --project ID".`,
     );
   }
-  aimAtEmulators(ports);
+  pointAtEmulators(ports);
   return initializeApp({ projectId: DEMO_PROJECT, serviceAccountId: 'dev@example.test' });
 }

@@ -20,7 +20,7 @@ export function onExit(cleanup: () => unknown) {
 export function launch(command: string, args: string[], options: SpawnOptions = {}) {
   const child = spawn(command, args, {
     stdio: 'inherit',
-    // In a group of its own it hears Ctrl-C once, from us. A second one makes the Firebase CLI skip saving.
+    // In its own process group it gets Ctrl-C only once, from us. A second one makes the Firebase CLI skip saving.
     detached: true,
     ...options,
     env: { ...process.env, ...LOOPBACK_ONLY, ...options.env },
