@@ -116,7 +116,7 @@ test('whatever a member does, late, doubled and reordered triggers leave the cou
       const truth = { position: LONDON, timeZone: 'UTC' };
       const prayedOn = new Set();
       const triggers = [];
-      for (const { pray, hours, addFeedItem, ...change } of [{ pray: true }, ...steps]) {
+      for (const { pray, hours, deliver, ...change } of [{ pray: true }, ...steps]) {
         if (pray) {
           const date = await server.writeHold(uid);
           prayedOn.add(date);

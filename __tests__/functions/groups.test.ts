@@ -197,7 +197,7 @@ describe('a group of three', () => {
     const feature = groupsFeature(server);
     await feature.erase(ben.uid);
     await feature.erase(ben.uid);
-    await feature.functions.onRosterSignal.run({ params: { uid: ben.uid } });
+    await feature.functions.onRosterSignal.run({ params: { id: ben.uid } });
 
     await expectSeated(group, [owner, cleo]);
     await expectSeated(owned, []);

@@ -39,6 +39,12 @@ interface Nesting {
   value?: Nesting;
 }
 
+function fieldSchema(schema: Nesting | undefined, field: string): Nesting | undefined {
+  return schema?.wrapped
+    ? fieldSchema(schema.wrapped, field)
+    : (schema?.entries?.[field] ?? schema?.value);
+}
+
 function withTimestamps(
   schema: Nesting | undefined,
   value: unknown,
@@ -54,18 +60,18 @@ function withTimestamps(
     return value.map(item => withTimestamps(schema?.item, item, toTimestamp));
   }
   // Anything with a class of its own, such as bytes or an increment, is Firestore's to interpret.
-  if (value?.constructor.name === 'Object') {
+  if (value && Object.getPrototypeOf(value)?.constructor.name === 'Object') {
     return Object.fromEntries(
-      Object.entries(value).map(([field, inner]) => [
-        field,
-        withTimestamps(schema?.entries?.[field] ?? schema?.value, inner, toTimestamp),
+      Object.entries(value).map(([path, inner]) => [
+        path,
+        withTimestamps(path.split('.').reduce(fieldSchema, schema), inner, toTimestamp),
       ]),
     );
   }
   return value;
 }
 
-/** Some or all of a record's fields, as Firestore stores them. */
+/** Some or all of a record's fields, as Firestore stores them. A key may be a dotted path. */
 export function toDocument(
   { schema }: Collection<unknown>,
   { id: _id, ...fields }: Record<string, unknown>,

@@ -25,8 +25,10 @@ function eraseOneByOne<Data>(query: Query<Data>, erase: (record: Data) => Promis
 
 export async function eraseMember(context: ServerContext, uid: string) {
   const { db } = context;
-  const whereMemberIs = <Data extends object>(source: Collection<Data>, field: keyof Data & string) =>
-    collectionOf(db, source).where(field, '==', uid);
+  const whereMemberIs = <Data extends object>(
+    source: Collection<Data>,
+    field: keyof Data & string,
+  ) => collectionOf(db, source).where(field, '==', uid);
 
   // First, because a follow is all that still lets anyone read the member's posts.
   await deleteAll(whereMemberIs(follows, 'followeeId'));

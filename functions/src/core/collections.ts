@@ -25,7 +25,11 @@ function toStored(collection: Collection<unknown>, fields: object): DocumentData
   return toDocument(collection, { ...fields }, Timestamp.fromMillis);
 }
 
-export function docOf<Data extends object>(db: Firestore, collection: Collection<Data>, id: string) {
+export function docOf<Data extends object>(
+  db: Firestore,
+  collection: Collection<Data>,
+  id: string,
+) {
   return collectionOf(db, collection).doc(id);
 }
 
