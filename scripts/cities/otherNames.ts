@@ -1,7 +1,7 @@
 import { searchKey } from '../../src/services/cities/format';
 import type { Town } from './geoNames';
 
-/** From which a town keeps its other names. These are as low as the size limit allows. */
+/** The populations above which a town keeps its other names. These are as low as the size limit allows. */
 const POPULATION = { regionalCapital: 55_000, town: 100_000, forForeignScripts: 400_000 };
 
 const LATIN = /^[a-z]+$/;

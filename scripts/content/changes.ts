@@ -6,7 +6,7 @@ interface Kind<Item> {
   describe(item: Item): string;
   /** What an editor writes. */
   fields: (keyof Item)[];
-  /** Fields by which an edited item is known again, the surest first. */
+  /** Fields that match an edited item to its old version, the most reliable first. */
   knownBy: (keyof Item)[];
 }
 

@@ -22,7 +22,7 @@ const EXCERPT_LENGTH = 40;
 export const excerpt = (text: string) =>
   `"${text.length > EXCERPT_LENGTH ? `${text.slice(0, EXCERPT_LENGTH)}…` : text}"`;
 
-/** Checks every field, an absent one as if it were empty, so that each fault is in that field's own words. */
+/** Checks every field. An absent one counts as empty, so that it gets that field's own message. */
 export function checkFields<Entries extends v.ObjectEntries>(schema: v.ObjectSchema<Entries, undefined>, record: Record<string, unknown>) {
 const filled = Object.keys(schema.entries).map(field => [field, record[field] ?? '']);
 const result = v.safeParse(schema, Object.fromEntries(filled), { abortPipeEarly: true });

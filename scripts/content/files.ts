@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { readFileSync, statSync } from 'node:fs';
 import { SetupError } from '../support/prerequisites';
 
-/** Everything that an editor has to mend, a line each. */
+/** Every problem that an editor has to fix, one to a line. */
 export class ContentFaults extends SetupError {
   constructor(faults: string[]) {
     super(faults.join('\n'));

@@ -52,7 +52,7 @@ export function readQuotes(file: string) {
     const record = Object.fromEntries(names.map((name, column) => [name, cells[column]]));
     const { fields: passage, faults: fieldFaults } = checkFields(passageSchema, record);
     if (index < headerIndex) {
-      // A title may stand here. A quote does when the header was sorted along with the rows.
+      // Above the header, a title is fine. A quote there means that the header was sorted with the rows.
       if (passage) {
         report('this quote is above the header row.');
       }

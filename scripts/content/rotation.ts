@@ -19,17 +19,17 @@ function spread(passages: Passage[]) {
     .map(({ passage }) => passage);
 }
 
-interface Place {
+interface Slot {
   passage: Passage;
-  /** The places shown the day before or after, to a free member or a premium one. */
-  neighbours: Set<Place>;
+  /** The slots shown the day before or after, to a free member or a premium one. */
+  neighbours: Set<Slot>;
 }
 
-function linkNeighbours(places: Place[], drawn: QuoteCounts) {
+function linkNeighbours(slots: Slot[], drawn: QuoteCounts) {
   const length = drawn.free + drawn.premium;
   for (let turn = 0; turn < length; turn++) {
-    const today = places[dayIndexAt(turn, drawn)];
-    const tomorrow = places[dayIndexAt((turn + 1) % length, drawn)];
+    const today = slots[dayIndexAt(turn, drawn)];
+    const tomorrow = slots[dayIndexAt((turn + 1) % length, drawn)];
     if (today && tomorrow && today !== tomorrow) {
       today.neighbours.add(tomorrow);
       tomorrow.neighbours.add(today);
@@ -37,10 +37,10 @@ function linkNeighbours(places: Place[], drawn: QuoteCounts) {
   }
 }
 
-const clashesAt = ({ passage, neighbours }: Place) =>
+const clashesAt = ({ passage, neighbours }: Slot) =>
   [...neighbours].filter(neighbour => neighbour.passage.tradition === passage.tradition).length;
 
-function swapIfBetter(one: Place, other: Place) {
+function swapIfBetter(one: Slot, other: Slot) {
   const swap = () => ([one.passage, other.passage] = [other.passage, one.passage]);
   const before = clashesAt(one) + clashesAt(other);
   swap();
@@ -51,11 +51,11 @@ function swapIfBetter(one: Place, other: Place) {
   return better;
 }
 
-/** Trades with the nearest place that helps, so that the spread stays even. */
-function easeClash(place: Place, index: number, places: Place[]) {
-  for (let distance = 1; distance < places.length && clashesAt(place) > 0; distance++) {
-    for (const other of [places[index + distance], places[index - distance]]) {
-      if (other?.passage.premium === place.passage.premium && swapIfBetter(place, other)) {
+/** Trades with the nearest slot that helps, so that the spread stays even. */
+function easeClash(slot: Slot, index: number, slots: Slot[]) {
+  for (let distance = 1; distance < slots.length && clashesAt(slot) > 0; distance++) {
+    for (const other of [slots[index + distance], slots[index - distance]]) {
+      if (other?.passage.premium === slot.passage.premium && swapIfBetter(slot, other)) {
         return true;
       }
     }
@@ -68,20 +68,20 @@ export function arrange(passages: Passage[]) {
   const free = spread(passages.filter(passage => !passage.premium));
   const premium = spread(passages.filter(passage => passage.premium));
   const counts = { free: free.length, premium: premium.length };
-  const places = [...free, ...premium].map((passage): Place => ({ passage, neighbours: new Set() }));
-  linkNeighbours(places, counts);
-  linkNeighbours(places, { ...counts, premium: 0 });
+  const slots = [...free, ...premium].map((passage): Slot => ({ passage, neighbours: new Set() }));
+  linkNeighbours(slots, counts);
+  linkNeighbours(slots, { ...counts, premium: 0 });
 
   // Every trade lowers the number of clashes, so this ends.
   let traded = true;
   while (traded) {
-    traded = places.map(easeClash).includes(true);
+    traded = slots.map(easeClash).includes(true);
   }
 
-  const edition = fingerprint(places.map(place => place.passage));
+  const edition = fingerprint(slots.map(slot => slot.passage));
   return {
     rotation: { ...counts, edition },
-    quotes: places.map(({ passage }, dayIndex): Quote => ({ ...passage, dayIndex, edition })),
-    crowded: [...new Set(places.filter(clashesAt).map(place => place.passage.tradition))],
+    quotes: slots.map(({ passage }, dayIndex): Quote => ({ ...passage, dayIndex, edition })),
+    crowded: [...new Set(slots.filter(clashesAt).map(slot => slot.passage.tradition))],
   };
 }

@@ -10,7 +10,7 @@ import { groupIdWithCode } from './records';
 const MISSES_AN_HOUR = 10;
 
 /** How many wrong codes one member has tried in one hour. */
-const codeGuesses = collection(
+export const codeGuesses = collection(
   'codeGuesses',
   v.object({ userId: v.string(), misses: v.number(), expiresAt: instant }),
 );

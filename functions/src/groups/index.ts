@@ -11,8 +11,9 @@ import {
   renewInviteCode,
 } from '../../../libs/domain/groups/endpoints';
 import { deleteAll } from '../core/bulkWrites';
-import { docOf, triggerPath } from '../core/collections';
+import { collectionOf, docOf, triggerPath } from '../core/collections';
 import { handle, type Feature, type ServerContext } from '../core/feature';
+import { codeGuesses } from './guesses';
 import { create, join } from './joining';
 import { leave } from './leaving';
 import { deleteOwned, removeMember, renewCode } from './owning';
@@ -61,7 +62,7 @@ export function groupsFeature(context: ServerContext): Feature {
       for (const groupId of await groupIdsOf(db, uid)) {
         await leave(db, groupId, uid);
       }
-      await deleteAll(db.collection('codeGuesses').where('userId', '==', uid));
+      await deleteAll(collectionOf(db, codeGuesses).where('userId', '==', uid));
       await signalRef(uid).delete();
     },
   };

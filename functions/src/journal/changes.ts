@@ -7,7 +7,7 @@ import {
   reflections,
   type Reflection,
 } from '../../../libs/domain/journal/reflection';
-import { hasSeen, revised, type Revisions } from '../../../libs/domain/journal/revisions';
+import { hasSeen, revised } from '../../../libs/domain/journal/revisions';
 import { journals, summaryAfter } from '../../../libs/domain/journal/summary';
 import { localDateAt } from '../../../libs/domain/localDate';
 import { isPremiumAt } from '../../../libs/domain/member';
@@ -17,7 +17,7 @@ import type { Feature } from '../core/feature';
 import { readMember } from '../core/members';
 import type { JournalContext } from './adapters';
 import { deletePhotoIfUnused, queuePhotoCheck, type PhotoCheck } from './photos';
-import { deletedReflections, readSummary, reflectionsOf, reflectionsOn } from './records';
+import { readSummary, reflectionsOf, reflectionsOn, tombstoneRef } from './records';
 
 /** The first zone to reach each date. A date that has not begun here is in the future everywhere. */
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
@@ -44,7 +44,7 @@ async function readState(
     readMember(db, uid, transaction),
     readSummary(db, uid, transaction),
     readDoc(docOf(db, reflections, id), transaction),
-    transaction.get(docOf(db, deletedReflections, `${uid}.${id}`)),
+    readDoc(tombstoneRef(db, uid, id), transaction),
   ]);
   if (!member) {
     throw refused('noAccount');
@@ -141,8 +141,8 @@ export function save(
     const { stored, tombstone } = state;
     const now = context.now();
     const saved = { ...input, userId: uid, updatedAt: now };
-    if (tombstone.exists) {
-      if (hasSeen(tombstone.get('revisions') as Revisions, input.revisions)) {
+    if (tombstone) {
+      if (hasSeen(tombstone.revisions, input.revisions)) {
         return unchanged(state);
       }
       throw refused('deleted');
@@ -177,8 +177,8 @@ export function remove(
     }
     const outcome = stored ? await replace(state, stored, null) : unchanged(state);
     // Also for a reflection that never arrived: its save may still be on its way.
-    if (!tombstone.exists) {
-      transaction.create(tombstone.ref, { userId: uid, revisions });
+    if (!tombstone) {
+      transaction.create(tombstoneRef(context.db, uid, id), { userId: uid, revisions });
     }
     return outcome;
   });

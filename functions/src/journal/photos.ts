@@ -1,10 +1,4 @@
-import {
-  Timestamp,
-  type DocumentReference,
-  type Firestore,
-  type Query,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { collection, instant } from '../../../libs/domain/collection';
 import type { PhotoRef } from '../../../libs/domain/journal/photo';
@@ -54,7 +48,7 @@ export function queuePhotoCheck(
   photo: OwnedPhoto,
 ): PhotoCheck {
   const ref = collectionOf(db, photoChecks).doc();
-  transaction.create(ref, { ...photo, notedAt: Timestamp.fromMillis(now()) });
+  transaction.create(ref, { ...photo, notedAt: now() });
   return { ref, photo };
 }
 

@@ -12,6 +12,9 @@ export const deletedReflections = collection(
   v.object({ userId: v.string(), revisions: v.array(v.string()) }),
 );
 
+export const tombstoneRef = (db: Firestore, uid: string, reflectionId: string) =>
+  docOf(db, deletedReflections, `${uid}.${reflectionId}`);
+
 export const reflectionsOf = (db: Firestore, uid: string) =>
   collectionOf(db, reflections).where('userId', '==', uid);
 

@@ -3,10 +3,10 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { collection, instant } from '../../../libs/domain/collection';
 import { DAY_MS, localDateAt } from '../../../libs/domain/localDate';
-import type { Member } from '../../../libs/domain/member';
+import { users, type Member } from '../../../libs/domain/member';
 import { PLANS, type Receipt, type Subscription } from '../../../libs/domain/premium/subscription';
 import { refused, unreachable } from '../../../libs/ports/errors';
-import { docOf, readDoc } from '../core/collections';
+import { collectionOf, docOf, readDoc } from '../core/collections';
 import type { Caller, Feature, ServerContext } from '../core/feature';
 import { readMember, updateMember } from '../core/members';
 import type { PremiumAdapters } from './adapters';
@@ -76,13 +76,12 @@ async function belongsToAnother(
   if (owners.some(owner => owner.exists && owner.data()?.userId !== uid)) {
     return true;
   }
+  if (!billingId || billingId === member.billingId) {
+    return false;
+  }
   // A purchase made for an account that has since been deleted may move to its buyer's new one.
-  return (
-    !!billingId &&
-    billingId !== member.billingId &&
-    !(await transaction.get(db.collection('users').where('billingId', '==', billingId).limit(1)))
-      .empty
-  );
+  const buyer = collectionOf(db, users).where('billingId', '==', billingId).limit(1);
+  return !(await transaction.get(buyer)).empty;
 }
 
 function savePurchase(db: Firestore, uid: string, purchase: Purchase & Check) {
