@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { RETRIES } from './__tests__/support/retries';
-import { LOOPBACK, portsFrom } from './dev/project';
-import { chromiumOptions } from './dev/run/prerequisites';
+import { LOOPBACK, portsFrom } from './scripts/support/project';
+import { chromiumOptions } from './scripts/support/prerequisites';
 
 const LARGEST_TEXT = JSON.stringify({ textSize: JSON.stringify('largest') });
 

@@ -3,7 +3,7 @@ import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { firebaseClients } from '../src/services/firebase';
-import { DEMO_PROJECT, LOOPBACK, type Ports } from './project';
+import { DEMO_PROJECT, LOOPBACK, type Ports } from '../scripts/support/project';
 
 /** The real Firebase clients, pointed at the emulators. */
 export function emulatedClients(ports: Ports, persistence: Persistence, appName?: string) {

@@ -9,7 +9,7 @@ import { withAirplaneMode } from './airplaneMode';
 import { controls } from './controls';
 import { emulatedClients } from './emulatedCloud';
 import { devOperator } from './operator';
-import { portsFrom } from './project';
+import { portsFrom } from '../scripts/support/project';
 import { communityStandIns } from './standIns/community';
 import { premiumStandIns } from './standIns/premium';
 import { bothSignals, clock, network, signalFrom } from './standIns/world';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { range } from '../../dev/sample/members';
 import { giveReflections } from '../../dev/sample/reflections';
-import { givePrayedPost, makeFollower } from '../../dev/sample/ties';
+import { givePrayedPost, makeFollower } from '../../dev/sample/social';
 import { setFollowing } from '../../libs/domain/community/people';
 import { DAY_MS } from '../../libs/domain/localDate';
 import { shareReflection } from '../support/community';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DEMO_PROJECT } from '../../dev/project';
+import { DEMO_PROJECT } from '../../scripts/support/project';
 import { expect, test } from '../support/journey';
 
 test('a newcomer signs up, is introduced and starts a streak', async ({ app, server }) => {

@@ -43,6 +43,7 @@ export function simulatedServer() {
           userId: uid,
           kind: 'prayed',
           heldAt: Timestamp.fromMillis(hold.heldAt),
+          createdAt: Timestamp.fromMillis(project.now()),
         });
         triggers.push([uid, hold.localDate]);
       }

@@ -4,7 +4,7 @@ import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel, terminate } from 'firebase/firestore';
 import { emulatedClients } from '../../dev/emulatedCloud';
-import { portsFrom } from '../../dev/project';
+import { portsFrom } from '../../scripts/support/project';
 import { unreachable } from '../../libs/ports/errors';
 import { followAccounts } from '../../libs/redux/session/followAccounts';
 import { firebaseCloud } from '../../src/services/firebase';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { makeFollower } from '../../dev/sample/ties';
+import { makeFollower } from '../../dev/sample/social';
 import { searchPrefixOf } from '../../libs/domain/community/nameSearch';
 import { removeFollower, setBlocked, setFollowing } from '../../libs/domain/community/people';
 import {

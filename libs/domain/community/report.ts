@@ -23,13 +23,4 @@ const complaintSchema = v.object({
 /** About a person, or one of their posts. */
 export type Complaint = v.InferOutput<typeof complaintSchema>;
 
-/** A `reports` document. It keeps the name and words as they were, since their author can change them. */
-export interface Report extends Omit<Complaint, 'uid'> {
-  reporterId: string;
-  reportedId: string;
-  reportedName: string;
-  text: string | null;
-  createdAt: number;
-}
-
 export const sendReport = endpoint()('sendReport', complaintSchema, { perMinute: 10 });
