@@ -5,14 +5,17 @@ import { App } from '../App';
 import type { Services } from '../libs/ports/services';
 import { firebaseCloud } from '../src/services/firebase';
 import { phoneDevice } from '../src/services/phone';
-import { withAirplaneMode } from './airplaneMode';
 import { controls } from './controls';
 import { emulatedClients } from './emulatedCloud';
+import { installFaults } from './faults';
 import { devOperator } from './operator';
 import { portsFrom } from '../scripts/support/project';
 import { communityStandIns } from './standIns/community';
 import { premiumStandIns } from './standIns/premium';
 import { bothSignals, clock, network, signalFrom } from './standIns/world';
+
+const ports = portsFrom(process.env.EXPO_PUBLIC_DAYWICK_PORT);
+installFaults(ports);
 
 // A debug build: the phone's own adapters, the emulators, and stand-ins for billing and push.
 const device = {
@@ -22,14 +25,11 @@ const device = {
   clock,
   online: bothSignals(phoneDevice.online, signalFrom(network)),
 };
-const clients = emulatedClients(
-  portsFrom(process.env.EXPO_PUBLIC_DAYWICK_PORT),
-  getReactNativePersistence(device.storage),
-);
+const clients = emulatedClients(ports, getReactNativePersistence(device.storage));
 const services: Services = {
   ...device,
   ...devOperator(),
-  ...withAirplaneMode(firebaseCloud(clients, device)),
+  ...firebaseCloud(clients, device),
 };
 
 for (const { label, options, get, set } of controls.values()) {

@@ -9,6 +9,8 @@ export function appOn(page) {
     found
       .filter({ visible: true })
       .and(page.locator('xpath=//*[not(ancestor::*[@aria-hidden="true"][.//*[@role="heading"]])]'));
+  const setPhoneClock = time =>
+    app.control('clock', `${(new Date(time).getTime() - Date.now()) / 1000}s`);
   const app = {
     page,
     button: name => page.getByRole('button', { name, exact: true }),
@@ -21,7 +23,16 @@ export function appOn(page) {
     /** Sets a dev control, which lasts through reloads. */
     control: (id, value) =>
       page.evaluate(([key, to]) => window.daywickDev.controls.get(key).set(to), [id, value]),
-    setClock: time => app.control('clock', `${(new Date(time).getTime() - Date.now()) / 1000}s`),
+    /** Travels in time: the server seems to agree, though the emulators keep real time. */
+    async setClock(time) {
+      await app.control('serverClock', 'agrees with the phone');
+      await setPhoneClock(time);
+    },
+    /** Moves the phone's clock alone. */
+    async setWrongClock(time) {
+      await app.control('serverClock', 'real');
+      await setPhoneClock(time);
+    },
     goOffline: () => app.control('network', 'offline'),
     goOnline: () => app.control('network', 'online'),
     async resume() {

@@ -6,9 +6,9 @@ import type { Signal } from '../../libs/ports/device';
 import type { Services } from '../../libs/ports/services';
 import { firebaseCloud } from '../../src/services/firebase';
 import { basics } from '../../src/services/phone/basics';
-import { withAirplaneMode } from '../airplaneMode';
 import { control } from '../controls';
 import { emulatedClients } from '../emulatedCloud';
+import { installFaults } from '../faults';
 import { devOperator } from '../operator';
 import { standIns } from '../standIns';
 import { bothSignals } from '../standIns/world';
@@ -29,6 +29,7 @@ const browserOnline: Signal = {
 const screens = control('screens', 'Screens (Android can rebuild them)', ['first', 'built afresh']);
 
 installControls();
+installFaults(ports);
 
 const device = {
   ...basics,
@@ -38,7 +39,7 @@ const device = {
   Gradient: CssGradient,
 };
 const cloud = firebaseCloud(emulatedClients(ports, browserLocalPersistence), device);
-const services: Services = { ...device, ...devOperator(), ...withAirplaneMode(cloud) };
+const services: Services = { ...device, ...devOperator(), ...cloud };
 
 function Root() {
   return <App key={useSyncExternalStore(screens.watch, screens.get)} services={services} />;

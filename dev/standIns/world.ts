@@ -7,10 +7,15 @@ const UNITS: Record<string, number> = { d: DAY_MS, h: HOUR_MS, s: 1000 };
 
 const clockShift = control<string>(
   'clock',
-  'Clock (a shift, or a date and time)',
+  'Phone’s clock (a shift, or a date and time)',
   ['now', '+1h', '+1d', '-1d'],
   true,
 );
+/** The app corrects its clock by the server's, so travelling in time takes both. */
+export const serverClock = control('serverClock', 'Server’s clock', [
+  'real',
+  'agrees with the phone',
+]);
 const zone = control<string>(
   'timeZone',
   'Time zone',
