@@ -2,20 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { photoFolder } from '../../dev/functions/journal';
 import { giveReflections } from '../../dev/sample/reflections';
 import { addDays, DAY_MS } from '../../libs/domain/localDate';
+import { confirmDeletion, leave, onPhone } from '../support/account';
 import { memberOfEverything, mentionsOf } from '../support/everyFeature';
 import { beginReflection, daily, openToday } from '../support/journal';
 import { expect, test } from '../support/journey';
-
-const onPhone = app =>
-  app.page.evaluate(async () => JSON.stringify([{ ...localStorage }, await caches.keys()]));
-
-async function leave(app, way) {
-  await app.tab('Settings');
-  await app.tap(new RegExp(`^${way},`));
-  await app.inspect(way.toLowerCase().replace(' ', '-'));
-  await app.tap(way);
-  await expect(app.button('Create account')).toBeVisible();
-}
 
 test('switching shows nothing of the first account, and keeps its unsent work for it', async ({
   app,
@@ -103,7 +93,10 @@ test('screens built afresh, as Android does, leave nothing running after sign-ou
 
   await leave(app, 'Sign out');
   await app.resume();
-  await app.page.waitForTimeout(500);
+  // Reminders are planned with no network, so any would be there before the server's answer.
+  await app.tap('Sign in');
+  await app.enterCredentials({ ...member, password: 'not the one' }, 'Sign in');
+  await expect(app.text('That email and password don’t match')).toBeVisible();
   expect(await planned()).toBe(0);
 });
 
@@ -136,11 +129,6 @@ test('a lapsed member exports everything, whole, as JSON and as a journal', asyn
   await app.tap('Save as JSON');
   await expect(app.text('We couldn’t reach Daywick')).toBeVisible();
 });
-
-async function confirmDeletion(app) {
-  await app.tap('Delete my account');
-  await app.tap('Delete for good');
-}
 
 test('deletion leaves nothing in the database, the photo store or on either phone', async ({
   app,

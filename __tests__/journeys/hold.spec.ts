@@ -1,4 +1,5 @@
 import { addDays, DAY_MS, HOUR_MS, startOfDate } from '../../libs/domain/localDate';
+import { HOLD_DURATION_MS } from '../../libs/domain/prayerLog';
 import { fullDate, weekdayName } from '../support/dates';
 import { expect, test } from '../support/journey';
 
@@ -7,6 +8,13 @@ const dayCell = (app, date, status) =>
     .getByLabel(`${fullDate(date)}, ${status}`)
     .filter({ visible: true })
     .last();
+
+/** Runs any timer that a press left behind, and waits for the ring to empty. It needs `page.clock`. */
+async function expectHoldAbandoned(app) {
+  await app.page.clock.runFor(HOLD_DURATION_MS);
+  const arc = app.button('Mark today’s prayer').locator('circle[stroke-dasharray]');
+  await expect(arc).toHaveCSS('stroke-opacity', '0');
+}
 
 test('acceptance 1: the first hold gives a streak of 1 and a prayed day', async ({
   app,
@@ -32,9 +40,10 @@ test('acceptance 1: the first hold gives a streak of 1 and a prayed day', async 
 
 test('acceptance 2: releasing after one second creates no log', async ({ app, server }) => {
   const member = await server.member();
+  await app.page.clock.install();
   await app.signIn(member);
   await app.hold(1000);
-  await app.page.waitForTimeout(1500);
+  await expectHoldAbandoned(app);
 
   await expect(app.text('Hold to mark today')).toBeVisible();
   expect(await server.read(`prayerLogs/${member.uid}_${member.today}`)).toBeNull();
@@ -78,10 +87,11 @@ test('acceptance 11: an offline hold shows done, survives a restart and arrives 
 
 test('a finger can hold, and a tap is not enough', async ({ newApp, server }) => {
   const app = await newApp({ hasTouch: true });
+  await app.page.clock.install();
   await app.signIn(await server.member());
   const ring = app.button('Mark today’s prayer');
   await ring.tap();
-  await app.page.waitForTimeout(300);
+  await expectHoldAbandoned(app);
   await app.expectStreak(0);
 
   const { x, y, width, height } = await ring.boundingBox();
