@@ -26,6 +26,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'emulated',
+      testEnvironment: '<rootDir>/__tests__/support/environment.ts',
       roots: ['__tests__'],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/emulated.ts'],
       testMatch: ['**/{rules,functions,sync,simulation}/**/*.test.ts'],

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { RETRIES } from './__tests__/support/retries';
+import { EMULATOR_FAULT, RETRIES } from './__tests__/support/emulatorFault';
 import { LOOPBACK, portsFrom } from './scripts/support/project';
 import { chromiumOptions } from './scripts/support/prerequisites';
 
@@ -17,7 +17,7 @@ export default defineConfig({
   outputDir: 'build/journeys',
   fullyParallel: true,
   forbidOnly: true,
-  retries: RETRIES,
+  retries: [{ count: RETRIES, condition: new RegExp(EMULATOR_FAULT) }],
   reporter: 'list',
   // A function's first call starts its process, which on a busy machine takes a while.
   timeout: 180_000,

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { appOn } from './app';
+import { EMULATOR_FAULT, watchFailedCommits } from './emulatorFault';
 import { expectIndexesDeclared } from './indexes';
 import { waitOutMidnight } from './midnight';
 import { liveProject } from './project';
@@ -17,6 +18,18 @@ export const test = base.extend({
       await expectIndexesDeclared(liveProject().projectId);
     },
     { scope: 'worker' },
+  ],
+
+  /** Adds to a failure the one error that playwright.config.ts retries. */
+  emulatorFault: [
+    async ({ playwright: _playwright }, provide, testInfo) => {
+      const hasFailedCommit = watchFailedCommits();
+      await provide();
+      if (testInfo.status !== testInfo.expectedStatus && hasFailedCommit()) {
+        throw new Error(EMULATOR_FAULT);
+      }
+    },
+    { auto: true },
   ],
 
   /** Opens another phone. A console error or a request beyond loopback on any of them fails the journey. */

@@ -1,2 +1,31 @@
-/** For tests with live listeners, whose streams the Firestore emulator now and then breaks. */
-export const RETRIES = Number(process.env.RETRIES ?? 1);
+import { setLogLevel } from 'firebase/firestore';
+import { RETRIES, watchFailedCommits } from './emulatorFault';
+
+export { RETRIES };
+
+/** The emulator mixed two messages up, so the SDK read some of their bytes as a length. */
+const GARBLED_STREAM = 'RESOURCE_EXHAUSTED: Received message larger than max';
+
+/**
+ * Gives a failed test another run if the emulator's own fault occurred during it, and silences
+ * Firestore's log. Call it once, at the top of a file. `environment.ts` refuses every other retry.
+ */
+export function retryOnEmulatorFault() {
+  const printError = console.error;
+  let isGarbled = false;
+  console.error = (...parts) => {
+    if (typeof parts[0] === 'string' && parts[0].includes('@firebase/firestore')) {
+      isGarbled ||= parts.join().includes(GARBLED_STREAM);
+    } else {
+      printError(...parts);
+    }
+  };
+
+  jest.retryTimes(RETRIES);
+  beforeEach(() => {
+    setLogLevel('error');
+    isGarbled = false;
+    const hasFailedCommit = watchFailedCommits();
+    globalThis.sawEmulatorFault = () => isGarbled || hasFailedCommit();
+  });
+}
