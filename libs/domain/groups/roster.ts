@@ -17,7 +17,7 @@ export const rosterEntrySchema = v.object({
   streakUntil: instant,
 });
 
-export type RosterEntry = v.InferOutput<typeof rosterEntrySchema>;
+type RosterEntry = v.InferOutput<typeof rosterEntrySchema>;
 
 export function rosterEntryOf(
   { displayName, timeZone }: Pick<Member, 'displayName' | 'timeZone'>,
