@@ -6,11 +6,14 @@ const TESTS = ['**/*.test.ts', '__tests__/**', 'bench/**'];
 
 const zone = (target, from, message, except) => ({ target, from, message, except });
 
+const foldersIn = parent =>
+  readdirSync(path.join(__dirname, parent), { withFileTypes: true }).filter(entry =>
+    entry.isDirectory(),
+  );
+
 // A folder of src/screens imports only itself and shared/. The exception is tabs/, which composes the features.
-const SCREEN_FOLDER_ZONES = readdirSync(path.join(__dirname, 'src/screens'), {
-  withFileTypes: true,
-})
-  .filter(entry => entry.isDirectory() && entry.name !== 'tabs')
+const SCREEN_FOLDER_ZONES = foldersIn('src/screens')
+  .filter(({ name }) => name !== 'tabs')
   .map(({ name }) =>
     zone(
       `./src/screens/${name}`,
@@ -19,6 +22,15 @@ const SCREEN_FOLDER_ZONES = readdirSync(path.join(__dirname, 'src/screens'), {
       [...new Set([name, 'shared'])],
     ),
   );
+
+const SERVER_FOLDER_ZONES = foldersIn('functions/src').map(({ name }) =>
+  zone(
+    `./functions/src/${name}`,
+    './functions/src',
+    'A server feature imports only itself and core/. Use a hook of core/feature.ts to reach another.',
+    [...new Set([name, 'core'])],
+  ),
+);
 
 // entries → navigation → screens → libs → libs/domain
 const IMPORT_DIRECTION = [
@@ -54,6 +66,8 @@ const IMPORT_DIRECTION = [
   ),
   zone('./src', './functions', 'The app reaches the server through its ports.'),
   zone('./functions', './src', 'Functions share only libs/domain and libs/ports.'),
+  ...SERVER_FOLDER_ZONES,
+  zone('./scripts', './dev', 'dev/ imports scripts/, not the reverse.'),
 ];
 
 const ADAPTER_LIBRARIES = {
@@ -115,7 +129,7 @@ module.exports = {
       },
     },
     {
-      files: [...APP, 'functions/src/**'],
+      files: [...APP, 'functions/src/**', 'scripts/**'],
       excludedFiles: TESTS,
       rules: {
         'import/no-restricted-paths': ['error', { zones: IMPORT_DIRECTION }],
