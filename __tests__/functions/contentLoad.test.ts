@@ -2,7 +2,6 @@ import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { LOOPBACK, portsFrom } from '../../scripts/support/project';
-import { CATALOGUE_PATH } from '../../libs/domain/content/catalogue';
 import { publish } from '../../scripts/content/publish';
 import { readContent } from '../../scripts/content/readContent';
 import { guideFile, testFolders } from '../support/content';
@@ -72,7 +71,7 @@ test('a load names what it adds, changes and removes, and its dry run names the 
   const quotes = await server.db.collection('quotes').get();
   expect(quotes.docs.map(quote => quote.id)).toEqual(['0', '1', '2', '3']);
   expect(await server.read('guides/walking')).toBeNull();
-  expect(await server.read(CATALOGUE_PATH)).toMatchObject({
+  expect(await server.read('catalogue/content')).toMatchObject({
     rotation: { free: 3, premium: 1 },
     guides: [{ id: 'sitting' }, { id: 'bowing' }],
   });

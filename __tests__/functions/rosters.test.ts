@@ -1,6 +1,7 @@
+import { readDoc } from '../../functions/src/core/collections';
 import { groupsFeature } from '../../functions/src/groups';
+import { groupRef } from '../../functions/src/groups/records';
 import { deleteGroup, removeGroupMember } from '../../libs/domain/groups/endpoints';
-import { groupFromStored } from '../../libs/domain/groups/group';
 import { matesAt, tallyOf } from '../../libs/domain/groups/roster';
 import { openDay } from '../../libs/domain/openDay';
 import { deliverRosterSignal, fillGroup, groupOf } from '../support/groups';
@@ -10,7 +11,7 @@ const server = testServer();
 let owner, ben, group;
 
 async function matesOf({ id }) {
-  const { roster } = groupFromStored(id, await server.read(`groups/${id}`));
+  const { roster } = await readDoc(groupRef(server.db, id));
   return matesAt(roster, server.now(), []);
 }
 
