@@ -76,8 +76,8 @@ test('once that day is marked, the warning gives way to a plain switch', async (
 });
 
 test('a refused change rolls back, and says so', async ({ app, server }) => {
-  // The rules accept no change to a record that holds a tradition they do not know.
-  await app.signIn(await server.member({ tradition: 'unlisted' }));
+  // The rules accept no change to a record whose name is too short.
+  await app.signIn(await server.member({ displayName: 'X' }));
   await app.tab('Settings');
   await app.toggle('Private profile');
   await expect(app.text('we put it back as it was')).toBeVisible();
