@@ -23,6 +23,22 @@ const SCREEN_FOLDER_ZONES = foldersIn('src/screens')
     ),
   );
 
+// Each of these may import those before it, and any other feature may import them all.
+const STATE_BASE = ['core', 'member', 'streak', 'times'];
+
+const STATE_FOLDER_ZONES = foldersIn('libs/redux').map(({ name }) => {
+  const base = STATE_BASE.includes(name)
+    ? STATE_BASE.slice(0, STATE_BASE.indexOf(name))
+    : STATE_BASE;
+  return zone(
+    `./libs/redux/${name}`,
+    './libs/redux',
+    'A feature imports only itself and the base below it.',
+    // Export gathers the journal.
+    [name, ...base, ...(name === 'account' ? ['journal'] : [])],
+  );
+});
+
 const SERVER_FOLDER_ZONES = foldersIn('functions/src').map(({ name }) =>
   zone(
     `./functions/src/${name}`,
@@ -54,6 +70,7 @@ const IMPORT_DIRECTION = [
   ),
   zone('./src/screens', './src/navigation', 'Navigation imports screens, not the reverse.'),
   ...SCREEN_FOLDER_ZONES,
+  ...STATE_FOLDER_ZONES,
   zone(
     ['./App.tsx', './src/screens', './src/navigation'],
     './src/services',

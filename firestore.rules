@@ -74,6 +74,12 @@ service cloud.firestore {
           && (user.get('pushToken', null) == null || isText(user.pushToken, 1, 4096));
       }
 
+      // Onboarding can be sent late, but cannot have happened before the sign-in.
+      function validJoining(time) {
+        return time == request.time
+          || (time < request.time && time >= timestamp.value(request.auth.token.auth_time * 1000));
+      }
+
       function profileAgrees() {
         return getAfter(/databases/$(database)/documents/profiles/$(uid)).data.displayName
           == incoming().displayName;
@@ -82,7 +88,7 @@ service cloud.firestore {
       allow get: if isMe(uid);
       allow create: if isMe(uid)
         && incoming().keys().hasOnly(choices().concat(['createdAt']))
-        && incoming().createdAt == request.time
+        && validJoining(incoming().createdAt)
         && validChoices(incoming())
         && profileAgrees()
         && !exists(/databases/$(database)/documents/deletions/$(uid));

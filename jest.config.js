@@ -28,6 +28,8 @@ module.exports = {
       displayName: 'emulated',
       testEnvironment: '<rootDir>/__tests__/support/environment.ts',
       roots: ['__tests__'],
+      // The build that phones run, which keeps its sign-in in the phone's storage.
+      moduleNameMapper: { '^@firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn' },
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/emulated.ts'],
       testMatch: ['**/{rules,functions,sync,simulation}/**/*.test.ts'],
     },

@@ -15,5 +15,9 @@ export function emulatedClients(ports: Ports, persistence: Persistence, appName?
   connectAuthEmulator(clients.auth, authUrl, { disableWarnings: true });
   connectFirestoreEmulator(clients.db, LOOPBACK, ports.firestore);
   connectFunctionsEmulator(clients.functions, LOOPBACK, ports.functions);
-  return { ...clients, identityApi: `${authUrl}/identitytoolkit.googleapis.com` };
+  return {
+    ...clients,
+    identityApi: `${authUrl}/identitytoolkit.googleapis.com`,
+    tokenApi: `${authUrl}/securetoken.googleapis.com`,
+  };
 }

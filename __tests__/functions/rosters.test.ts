@@ -2,7 +2,7 @@ import { readDoc } from '../../functions/src/core/collections';
 import { groupsFeature } from '../../functions/src/groups';
 import { groupRef } from '../../functions/src/groups/records';
 import { deleteGroup, removeGroupMember } from '../../libs/domain/groups/endpoints';
-import { matesAt, tallyOf } from '../../libs/domain/groups/roster';
+import { membersAt, tallyOf } from '../../libs/domain/groups/roster';
 import { openDay } from '../../libs/domain/openDay';
 import { deliverRosterSignal, fillGroup, groupOf } from '../support/groups';
 import { testServer } from '../support/server';
@@ -12,7 +12,7 @@ let owner, ben, group;
 
 async function matesOf({ id }) {
   const { roster } = await readDoc(groupRef(server.db, id));
-  return matesAt(roster, server.now(), []);
+  return membersAt(roster, server.now(), []);
 }
 
 const lineOf = async ({ uid }, within = group) =>

@@ -14,7 +14,7 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 import { TRADITIONS } from '../../libs/domain/member';
-import { daysFromNow, testRules, userRecord } from '../support/rules';
+import { daysFromNow, SIGNED_IN_DAYS, testRules, userRecord } from '../support/rules';
 
 const rules = testRules();
 
@@ -129,4 +129,10 @@ test('members read names, twenty at a time', async () => {
   await assertFails(names('ben', 21));
   await assertFails(names(null, 20));
   await assertFails(names('gone', 20));
+});
+
+test('a record that is sent late may be dated back, as far as the sign-in', async () => {
+  await assertFails(join('late', { createdAt: daysFromNow(-SIGNED_IN_DAYS - 1) }));
+  await assertFails(join('late', { createdAt: daysFromNow(1) }));
+  await assertSucceeds(join('late', { createdAt: daysFromNow(-SIGNED_IN_DAYS + 1) }));
 });

@@ -38,6 +38,7 @@ export function testDevice(baseTime = Date.now) {
   let beforeStorage = async _operation => {};
 
   return {
+    online,
     controls: {
       disk,
       isOnline: online.get,
@@ -72,6 +73,7 @@ export function testDevice(baseTime = Date.now) {
         online,
         foreground,
         newId: randomUUID,
+        billing: { status: async () => ({ unfinished: [] }) },
         clock: {
           now: () => baseTime() + clockShift,
           timeZone: () => timeZone,

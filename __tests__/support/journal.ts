@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { fullDate } from './dates';
+import { draftChanged } from '../../libs/redux/journal/draftsSlice';
+import { selectDraft } from '../../libs/redux/journal/selectors';
+import { draftFor, saveDraft } from '../../libs/redux/journal/writing';
+import { selectToday } from '../../libs/redux/member/selectors';
 
 /** Sketches of one reflection a day, from yesterday back. */
 export const daily = count => Array.from({ length: count }, (_, index) => ({ daysAgo: index + 1 }));
@@ -22,6 +26,13 @@ export const edited = (reflection, fields) => ({
   revisions: [...reflection.revisions, randomUUID()],
   ...fields,
 });
+
+/** Writes a new reflection on a phone, and saves it. */
+export function writeOn(phone, fields, date = phone.select(selectToday)) {
+  const { id } = phone.dispatch(draftFor(date));
+  phone.dispatch(draftChanged({ id, ...fields }));
+  return phone.dispatch(saveDraft(phone.select(state => selectDraft(state, id))));
+}
 
 export async function ownedIn({ db }, collection, { uid }) {
   const { docs } = await db.collection(collection).where('userId', '==', uid).get();

@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { deleteApp } from 'firebase/app';
-import { inMemoryPersistence } from 'firebase/auth';
-import { setLogLevel, terminate } from 'firebase/firestore';
+import { getReactNativePersistence } from 'firebase/auth';
+import { terminate } from 'firebase/firestore';
 import { emulatedClients } from '../../dev/emulatedCloud';
-import { portsFrom } from '../../scripts/support/project';
-import { unreachable } from '../../libs/ports/errors';
-import { followAccounts } from '../../libs/redux/session/followAccounts';
+import { clockChecked, readTime } from '../../libs/redux/core/clock';
+import { selectNotices } from '../../libs/redux/core/notices';
+import { watchAccounts } from '../../libs/redux/session/watchAccounts';
+import { features } from '../../src/features';
 import { firebaseCloud } from '../../src/services/firebase';
 import { testDevice } from './device';
+import { testNetwork } from './network';
 import { liveProject } from './project';
-import { RETRIES } from './retries';
+import { retryOnEmulatorFault } from './retries';
 
 /** Repeats a check until it passes. */
 export async function eventually(check, timeout = 30_000) {
@@ -27,47 +29,62 @@ export async function eventually(check, timeout = 30_000) {
   }
 }
 
+export const newLogin = () => ({ email: `${randomUUID()}@example.test`, password: 'long enough' });
+
+export const diskOf = phone => [...phone.disk].join();
+
+export const lastNoticeOn = phone => phone.select(selectNotices).at(-1);
+
+export const noticesOn = phone => phone.select(selectNotices).map(notice => notice.text);
+
+/** Waits until the phone's copy of the server's data reflects all of its work. */
+export const allSent = phone =>
+  eventually(() => expect(phone.select(state => state.outbox.entries)).toEqual({}));
+
+/** The emulator's clock cannot be moved, so a long spell offline is lived through in the past. */
+export function offlineSince(phone, time) {
+  phone.setOnline(false);
+  phone.setClock(time);
+  phone.dispatch(clockChecked({ offset: 0, checkedAt: new Date(time).getTime() }));
+  phone.dispatch(readTime());
+}
+
 /** The whole app but its screens: the real store, outbox and Firebase adapters, on the emulators. */
-function createPhone(deviceParts) {
+async function createPhone(deviceParts) {
   const hardware = testDevice();
+  const network = await testNetwork(hardware.online);
+  const ports = Object.fromEntries(Object.entries(network).map(([name, { port }]) => [name, port]));
+  const appName = randomUUID();
   let session;
-  let login;
-  let running;
+  let stopRun;
 
   const phone = {
     ...hardware.controls,
+    network,
+    /** What was sent to the crash reporter. */
+    reported: [],
+    revocations: [],
+    session: () => session,
     select: selector => selector(session.store.getState()),
     dispatch: action => session.store.dispatch(action),
 
     async launch() {
       const { device, die } = hardware.boot();
-      const clients = emulatedClients(
-        portsFrom(process.env.DAYWICK_PORT),
-        inMemoryPersistence,
-        randomUUID(),
-      );
+      const clients = emulatedClients(ports, getReactNativePersistence(device.storage), appName);
       const cloud = firebaseCloud(clients, { ...device, ...deviceParts });
-      // Stands for the sign-in that Firebase keeps on a real phone.
-      if (login) {
-        await cloud.auth.signIn(login);
-      }
       phone.services = hardware.withQuietRest({
         ...device,
+        crashReports: { identify() {}, report: error => phone.reported.push(error.message) },
         ...deviceParts,
         ...cloud,
         setNetworkEnabled: enabled => cloud.setNetworkEnabled(enabled && phone.isOnline()),
-        backendFor(uid) {
-          const backend = cloud.backendFor(uid);
-          return {
-            ...backend,
-            call: (...args) =>
-              phone.isOnline() ? backend.call(...args) : Promise.reject(unreachable()),
-          };
-        },
       });
       session = 'opening';
-      const stop = followAccounts(phone.services, state => (session = state));
-      running = async () => {
+      const stop = watchAccounts(features, phone.services, {
+        onChange: state => (session = state),
+        onRevoked: revocation => phone.revocations.push(revocation),
+      });
+      stopRun = async () => {
         die();
         stop();
         await session.close?.();
@@ -79,8 +96,8 @@ function createPhone(deviceParts) {
 
     /** Nothing reaches storage from here on, as when the system ends the process. */
     async kill() {
-      await running?.();
-      running = null;
+      await stopRun?.();
+      stopRun = null;
     },
 
     async restart() {
@@ -89,22 +106,25 @@ function createPhone(deviceParts) {
     },
 
     async signIn(member) {
-      login = member;
       await phone.services.auth.signIn(member);
       await eventually(() => {
         expect(session.account.uid).toBe(member.uid);
-        expect(phone.select(state => state.practice)).toMatchObject({
-          member: {},
-          history: expect.anything(),
+        expect(session.store.getState()).toMatchObject({
+          member: { record: { displayName: expect.any(String) } },
+          history: { receivedOn: expect.any(String) },
+          clock: { uptimeGap: expect.any(Number) },
         });
-        expect(phone.select(state => state.practice.lastServerTime)).toBeGreaterThan(0);
       });
     },
 
     async signOut() {
-      login = null;
       await session.signOut();
       await eventually(() => expect(session).toBe('signedOut'));
+    },
+
+    async discard() {
+      await phone.kill();
+      Object.values(network).forEach(line => line.close());
     },
   };
   return phone;
@@ -114,18 +134,19 @@ function createPhone(deviceParts) {
 export function testPhones() {
   const server = liveProject();
   const phones = [];
-  setLogLevel('silent');
-  jest.retryTimes(RETRIES, { logErrorsBeforeRetry: true });
-  afterEach(() => Promise.all(phones.splice(0).map(phone => phone.kill())));
+  retryOnEmulatorFault();
+  afterEach(() => Promise.all(phones.splice(0).map(phone => phone.discard())));
   afterAll(() => server.db.terminate());
   return {
     ...server,
-    /** A launched phone, signed in as `member`. `deviceParts` replace the parts that a test cares about. */
+    /** A launched phone, signed in as `member` if one is given. `deviceParts` replace the parts that a test cares about. */
     async phoneOf(member, deviceParts = {}) {
-      const phone = createPhone(deviceParts);
+      const phone = await createPhone(deviceParts);
       phones.push(phone);
       await phone.launch();
-      await phone.signIn(member);
+      if (member) {
+        await phone.signIn(member);
+      }
       return phone;
     },
   };

@@ -1,8 +1,6 @@
 import { setLogLevel } from 'firebase/firestore';
 import { RETRIES, watchFailedCommits } from './emulatorFault';
 
-export { RETRIES };
-
 /** The emulator mixed two messages up, so the SDK read some of their bytes as a length. */
 const GARBLED_STREAM = 'RESOURCE_EXHAUSTED: Received message larger than max';
 

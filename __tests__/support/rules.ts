@@ -6,6 +6,9 @@ import { DAY_MS } from '../../libs/domain/localDate';
 
 export const daysFromNow = days => Timestamp.fromMillis(Date.now() + days * DAY_MS);
 
+/** How long ago everyone here signed in. */
+export const SIGNED_IN_DAYS = 5;
+
 export const userRecord = fields => ({
   displayName: 'Sam Rivers',
   tradition: null,
@@ -34,7 +37,9 @@ export function testRules(projectId = `demo-${randomUUID().slice(0, 8)}`) {
         clients.set(
           uid,
           (uid
-            ? environment.authenticatedContext(uid)
+            ? environment.authenticatedContext(uid, {
+                auth_time: daysFromNow(-SIGNED_IN_DAYS).seconds,
+              })
             : environment.unauthenticatedContext()
           ).firestore(),
         );

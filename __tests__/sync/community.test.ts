@@ -10,20 +10,20 @@ import {
 } from '../../libs/redux/community/encourage';
 import { selectFeed, watchFeed } from '../../libs/redux/community/feed';
 import { followLane, selectFollowStatus, toggleFollow } from '../../libs/redux/community/follows';
-import { loadPeople, searchPeople, selectPeople } from '../../libs/redux/community/people';
+import { peopleApi } from '../../libs/redux/community/peopleApi';
 import { selectPost, watchPost } from '../../libs/redux/community/posts';
-import { loadProfile, selectProfile, watchProfile } from '../../libs/redux/community/profile';
-import { selectNotice } from '../../libs/redux/noticesSlice';
-import { selectUnsentCount } from '../../libs/redux/outbox/outboxSlice';
+import { selectProfile, watchFollow } from '../../libs/redux/community/profile';
+import { selectUnsentCount } from '../../libs/redux/core/outbox/outboxSlice';
 import { shareReflection } from '../support/community';
-import { eventually, testPhones } from '../support/phone';
+import { allSent, diskOf, eventually, lastNoticeOn, testPhones } from '../support/phone';
 
 const world = testPhones();
 
 const openFeed = phone => phone.dispatch(watchFeed({ next() {} }));
 const postOn = (phone, { shareId }) => phone.select(state => selectPost(state, shareId));
-const diskOf = phone => [...phone.disk.values()].join();
-const allSent = phone => eventually(() => expect(phone.select(selectUnsentCount)).toBe(0));
+
+const { endpoints } = peopleApi;
+const loadProfile = uid => endpoints.profile.initiate(uid, { subscribe: false });
 
 /** As when a post scrolls into view and out again. */
 async function glanceAt(phone, post, expected = expect.anything()) {
@@ -137,13 +137,11 @@ test('Encourage shows at once, the last tap wins, and a second phone learns of i
 test('a profile that opens while an unfollow is on its way ends up closed', async () => {
   const { phone, author } = await followedPost();
   const practice = () => phone.select(state => selectProfile(state, author.uid)).practice;
-  const { community } = phone.dispatch((_dispatch, _getState, { backend }) => backend);
-  const slowListener = jest.spyOn(community, 'watchFollow').mockImplementationOnce(() => {});
-  phone.dispatch(watchProfile(author.uid)({ next() {} }));
+  phone.dispatch(endpoints.profile.initiate(author.uid));
   await eventually(() => expect(practice()).not.toBeNull());
   phone.dispatch(followLane.queue(author.uid, { uid: author.uid, following: false }));
   await allSent(phone);
-  community.watchFollow(...slowListener.mock.lastCall);
+  phone.dispatch(watchFollow(author.uid));
   await eventually(() => expect(practice()).toBeNull());
 });
 
@@ -154,13 +152,13 @@ test('refreshing a list of people covers every page on show', async () => {
   const block = blockedIds => world.db.doc(`users/${member.uid}`).update({ blockedIds });
   await block(ids.slice(0, -1));
   const phone = await world.phoneOf(member);
-  const listed = () => phone.select(state => selectPeople(state, 'blocked'));
-  await phone.dispatch(loadPeople('blocked', null));
-  await phone.dispatch(loadPeople('blocked', listed().next));
+  const list = phone.dispatch(endpoints.people.initiate('blocked'));
+  await list;
+  await phone.dispatch(endpoints.people.initiate('blocked', { direction: 'forward' }));
 
   await block(ids.toSpliced(21, 1));
-  await phone.dispatch(loadPeople('blocked', null));
-  expect(listed().people.map(({ uid }) => uid)).toEqual(ids.toSpliced(21, 1));
+  const { pages } = await list.refetch().unwrap();
+  expect(pages.flatMap(page => page.people).map(({ uid }) => uid)).toEqual(ids.toSpliced(21, 1));
 });
 
 test('Follow shows at once, the last tap wins, and a refusal rolls it back', async () => {
@@ -177,7 +175,7 @@ test('Follow shows at once, the last tap wins, and a refusal rolls it back', asy
   await allSent(phone);
   expect(await world.read(`follows/${member.uid}_${other.uid}`)).toBeNull();
   expect([status(other.uid), status('departed')]).toEqual(['none', 'none']);
-  expect(phone.select(selectNotice)).toMatchObject({ text: 'community.follow.refused' });
+  expect(lastNoticeOn(phone)).toMatchObject({ text: 'community.follow.refused' });
 });
 
 test('search finds either end of a name in any script, and tells only the name', async () => {
@@ -187,7 +185,8 @@ test('search finds either end of a name in any script, and tells only the name',
     [tag, ...names].map(displayName => world.member({ displayName })),
   );
   const phone = await world.phoneOf(seeker);
-  const search = typed => phone.dispatch(searchPeople(searchPrefixOf(typed)));
+  const search = typed =>
+    phone.dispatch(endpoints.searchPeople.initiate(searchPrefixOf(typed))).unwrap();
   expect((await search(tag.toUpperCase())).map(one => one.displayName).sort()).toEqual(
     [...names].sort(),
   );
@@ -214,7 +213,7 @@ test('the phone last opened holds the push token, and only its own sign-out deta
     };
     const phone = await world.phoneOf(member, { push });
     await eventually(() =>
-      expect(phone.select(state => state.practice.member.pushToken)).toBe(token),
+      expect(phone.select(state => state.member.record.pushToken)).toBe(token),
     );
     phone.setForeground(false);
     return { ...phone, push, token };

@@ -2,18 +2,18 @@ import { devServerDeps } from '../../dev/functions/deps';
 import { range } from '../../dev/sample/members';
 import { addDays, DAY_MS } from '../../libs/domain/localDate';
 import { TRADITIONS } from '../../libs/domain/member';
+import { contentFeature } from '../../libs/redux/content';
 import { loadCatalogue } from '../../libs/redux/content/catalogue';
 import { loadGuide, selectGuideSummary, selectSavedGuide } from '../../libs/redux/content/guides';
 import { loadQuotes, selectQuote } from '../../libs/redux/content/quotes';
-import { contentTasks } from '../../libs/redux/content/tasks';
-import { selectIsPremium, selectToday } from '../../libs/redux/practice/member';
-import { memberReceived } from '../../libs/redux/practice/practiceSlice';
-import { observerOf } from '../../libs/redux/session/observe';
-import { clockRead } from '../../libs/redux/statusSlice';
-import { openStore } from '../../libs/redux/store';
+import { clockRead } from '../../libs/redux/core/statusSlice';
+import { memberFeature } from '../../libs/redux/member';
+import { memberReceived } from '../../libs/redux/member/memberSlice';
+import { selectIsPremium, selectToday } from '../../libs/redux/member/selectors';
+import { openStore } from '../../libs/redux/session/store';
 import { publish } from '../../scripts/content/publish';
 import { readContent } from '../../scripts/content/readContent';
-import { contentBackend } from '../../src/services/firebase/content';
+import { firestoreDatabase } from '../../src/services/firebase/database';
 import { guideFile, testFolders } from '../support/content';
 import { testDevice } from '../support/device';
 import { daysFromNow, testRules, userRecord } from '../support/rules';
@@ -39,10 +39,10 @@ function editorLoads(rows = ROWS, guides = GUIDES) {
 
 async function phoneOf(uid, premiumDays = 0) {
   const hardware = testDevice();
-  const content = contentBackend({ db: rules.as(uid) });
-  const spies = Object.keys(content).map(method => jest.spyOn(content, method));
-  const services = { ...hardware.boot().device, backendFor: () => ({ content }) };
-  const { store, tools } = await openStore(services, { uid });
+  const backend = firestoreDatabase(rules.as(uid), () => true);
+  const reads = jest.spyOn(backend, 'get');
+  const services = { ...hardware.boot().device, crashReports: {}, backendFor: () => backend };
+  const { store, tools } = await openStore([memberFeature, contentFeature], services, { uid });
   const { dispatch } = store;
   const phone = {
     dispatch,
@@ -55,9 +55,9 @@ async function phoneOf(uid, premiumDays = 0) {
         memberReceived({ timeZone: 'UTC', premiumUntil: Date.parse(START) + days * DAY_MS }),
       ),
     async readsOf(thunk) {
-      spies.forEach(spy => spy.mockClear());
+      reads.mockClear();
       await dispatch(thunk);
-      return spies.flatMap(spy => spy.mock.calls).length;
+      return reads.mock.calls.length;
     },
     openToday: () =>
       phone.readsOf(loadQuotes(phone.select(selectToday), phone.select(selectIsPremium))),
@@ -68,7 +68,7 @@ async function phoneOf(uid, premiumDays = 0) {
   };
   phone.turnTo(0);
   phone.setPremiumDays(premiumDays);
-  contentTasks.always.forEach(task => task({ dispatch, observe: observerOf(store) }));
+  contentFeature.tasks.forEach(task => task({ ...tools, dispatch }));
   await phone.openToday();
   return phone;
 }

@@ -1,5 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { joinGlobe, selectSharedPosition } from '../../libs/redux/globe/sharing';
+import { amendMember } from '../../libs/redux/member/updateMember';
 import { chooseCity, forgetPlace } from '../../libs/redux/times/place';
 import { eventually, testPhones } from '../support/phone';
 
@@ -40,7 +40,8 @@ test('a move on one phone does not undo leaving the globe on another', async () 
   phone.setForeground(true);
 
   await eventually(() => expect(phone.select(selectSharedPosition)).toBeNull());
-  await sleep(1000);
+  // Transactions run in order, so the move's has ended by the time that this one has.
+  await phone.dispatch(amendMember(() => false));
   expect(await world.read(`users/${member.uid}`)).toMatchObject({ coarseLat: null });
 });
 

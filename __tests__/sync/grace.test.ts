@@ -1,17 +1,14 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { addDays, DAY_MS } from '../../libs/domain/localDate';
-import { markToday } from '../../libs/redux/practice/markToday';
-import { serverTimeSeen } from '../../libs/redux/practice/practiceSlice';
-import { eventually, testPhones } from '../support/phone';
+import { markToday } from '../../libs/redux/streak/holds';
+import { offlineSince, testPhones } from '../support/phone';
 
 const world = testPhones();
 
 test('yesterday’s unsent hold goes before the open, so no grace is spent on it', async () => {
   const { uid, ...member } = await world.member({ prayedDaysAgo: [2] });
   const phone = await world.phoneOf({ uid, ...member });
-  phone.setOnline(false);
-  phone.setClock(Date.now() - DAY_MS);
-  phone.dispatch(serverTimeSeen(0));
+  offlineSince(phone, Date.now() - DAY_MS);
   await phone.dispatch(markToday());
   await phone.kill();
   await world.db
@@ -20,10 +17,9 @@ test('yesterday’s unsent hold goes before the open, so no grace is spent on it
 
   phone.setClock(Date.now());
   phone.setOnline(true);
+  const opened = phone.network.functions.holdAnswer('openDay');
   await phone.launch();
-  await eventually(() =>
-    expect(phone.select(state => state.practice.lastServerTime)).toBeGreaterThan(0),
-  );
+  await opened;
   expect(await world.read(`prayerLogs/${uid}_${addDays(member.today, -1)}`)).toMatchObject({
     kind: 'prayed',
   });

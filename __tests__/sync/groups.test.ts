@@ -1,7 +1,9 @@
 import { removeGroupMember } from '../../libs/domain/groups/endpoints';
-import { selectGroups, selectMates } from '../../libs/redux/groups/selectors';
+import { groups } from '../../libs/domain/groups/group';
+import { deniedAsMissing } from '../../libs/redux/core/liveQuery';
+import { selectGroupMembers, selectGroups } from '../../libs/redux/groups/selectors';
 import { watchGroups } from '../../libs/redux/groups/watchGroups';
-import { markToday } from '../../libs/redux/practice/markToday';
+import { markToday } from '../../libs/redux/streak/holds';
 import { groupOf } from '../support/groups';
 import { eventually, testPhones } from '../support/phone';
 
@@ -26,7 +28,7 @@ test('a saved group outlasts an offline restart, and shows the member’s unsent
   watch();
   await phone.dispatch(markToday());
   const [saved] = phone.select(selectGroups);
-  expect(phone.select(state => selectMates(state, saved, ben.uid))).toMatchObject([
+  expect(phone.select(state => selectGroupMembers(state, saved, ben.uid))).toMatchObject([
     { uid: ben.uid, status: 'prayedToday', streak: 1 },
     { uid: owner.uid, status: 'notYet' },
   ]);
@@ -41,7 +43,11 @@ test('a removed member’s open listener never hears the new code', async () => 
   const heard = [];
   phone.services
     .backendFor(ben.uid)
-    .groups.watchGroup(group.id, { next: seen => heard.push(seen && seen.inviteCode) });
+    .watch(
+      groups,
+      group.id,
+      deniedAsMissing({ next: seen => heard.push(seen && seen.inviteCode) }),
+    );
   await eventually(() => expect(heard).toContain(group.inviteCode));
   await world.call(owner.uid, removeGroupMember, { groupId: group.id, memberId: ben.uid });
   await eventually(() => expect([...new Set(heard)]).toEqual([group.inviteCode, null]));

@@ -1,21 +1,25 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { range } from '../../dev/sample/members';
 import { addDays, DAY_MS, localDateAt, MINUTE_MS, startOfDate } from '../../libs/domain/localDate';
-import { selectNotice } from '../../libs/redux/noticesSlice';
+import { deleteOwnAccount } from '../../libs/redux/account/deletion';
+import { zoneDeclined } from '../../libs/redux/member/memberSlice';
+import { selectMember } from '../../libs/redux/member/selectors';
+import { updateMember } from '../../libs/redux/member/updateMember';
+import { markToday } from '../../libs/redux/streak/holds';
 import {
+  holdsLane,
   selectPrayedToday,
   selectStreak,
-  selectUnsentHolds,
   selectZoneOffer,
-} from '../../libs/redux/practice/history';
-import { markToday } from '../../libs/redux/practice/markToday';
-import { choose, selectMember } from '../../libs/redux/practice/member';
+} from '../../libs/redux/streak/selectors';
 import {
-  deletionReached,
-  serverTimeSeen,
-  zoneDeclined,
-} from '../../libs/redux/practice/practiceSlice';
-import { eventually, testPhones } from '../support/phone';
+  allSent,
+  eventually,
+  lastNoticeOn,
+  noticesOn,
+  offlineSince,
+  testPhones,
+} from '../support/phone';
 
 const world = testPhones();
 
@@ -24,15 +28,6 @@ async function loggedDates({ uid }) {
   return logs.docs
     .sort((a, b) => a.createTime.valueOf().localeCompare(b.createTime.valueOf()))
     .map(log => log.get('localDate'));
-}
-
-const allSent = phone => eventually(() => expect(phone.select(selectUnsentHolds)).toBe(0));
-
-/** The emulator's clock cannot be moved, so a long spell offline is lived through in the past. */
-function offlineSince(phone, time) {
-  phone.setOnline(false);
-  phone.setClock(time);
-  phone.dispatch(serverTimeSeen(new Date(time).getTime()));
 }
 
 async function memberWithPhone(sketch) {
@@ -83,21 +78,22 @@ test('a second device sending the same day ends done, with one log and no error'
   second.setOnline(true);
   await allSent(second);
   expect(second.select(selectPrayedToday)).toBe(true);
-  expect(second.select(selectNotice)).toBeUndefined();
+  expect(lastNoticeOn(second)).toBeUndefined();
   expect(await loggedDates(member)).toEqual([member.today]);
 });
 
 test('a hold that the rules refuse is rolled back, and the one behind it still goes', async () => {
   const [member, phone] = await memberWithPhone();
   phone.setOnline(false);
-  phone.setClock(Date.now() + 5 * DAY_MS);
-  await phone.dispatch(markToday());
-  phone.setClock(Date.now());
+  const localDate = addDays(member.today, -5);
+  phone.dispatch(
+    holdsLane.queue('misdated', { localDate, heldAt: Date.now(), utcOffsetMinutes: 0 }),
+  );
   await phone.dispatch(markToday());
 
   phone.setOnline(true);
   await allSent(phone);
-  expect(phone.select(selectNotice).text).toBe('today.holdRefused');
+  expect(lastNoticeOn(phone).text).toBe('today.holdRefused');
   expect(phone.select(selectStreak)).toMatchObject({ total: 1, lastDate: member.today });
   expect(await loggedDates(member)).toEqual([member.today]);
 });
@@ -129,9 +125,12 @@ test('signing out online sends what is waiting first', async () => {
 });
 
 test('a deletion cut off by a kill does not make a later forced sign-out wipe unsent holds', async () => {
-  const [, phone] = await memberWithPhone();
-  phone.dispatch(deletionReached('requested'));
-  await eventually(() => expect([...phone.disk.values()].join()).toContain('requested'));
+  const [member, phone] = await memberWithPhone();
+  const requested = new Promise(resolve =>
+    phone.network.functions.intercept('deleteAccount', () => resolve() ?? never),
+  );
+  phone.dispatch(deleteOwnAccount(member.password)).catch(() => {});
+  await requested;
   phone.setOnline(false);
   await phone.restart();
   await phone.dispatch(markToday());
@@ -165,7 +164,9 @@ test.each([
     await phone.dispatch(markToday());
 
     phone.setClock(Date.now());
-    phone.interceptStorage(async (operation, key) => operation === 'read' && onRead(key));
+    phone.interceptStorage(
+      async (operation, key) => operation === 'read' && !key?.startsWith('firebase') && onRead(key),
+    );
     await phone.restart();
     await phone.dispatch(markToday());
 
@@ -180,23 +181,23 @@ test.each([
 test('a failed write is reported, and made good by the next one', async () => {
   const [, phone] = await memberWithPhone();
   phone.setOnline(false);
-  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   phone.interceptStorage(
     async operation => operation === 'write' && Promise.reject(new Error('disk full')),
   );
   await phone.dispatch(markToday());
-  expect(phone.select(selectNotice).text).toBe('common.storageFailed');
+  expect(lastNoticeOn(phone).text).toBe('common.storageFailed');
 
   phone.interceptStorage();
-  phone.dispatch(choose({ tradition: 'taoism' }));
+  phone.dispatch(updateMember({ tradition: 'taoism' }));
   await eventually(() => expect([...phone.disk.keys()].join()).toContain('outbox:hold'));
-  logged.mockRestore();
+  await eventually(() => expect(noticesOn(phone)).toEqual([]));
 });
 
 test.each(['left open', 'resumed'])(
   'done at 23:58, the button is live again at 00:01 when %s',
   async way => {
     const [member, phone] = await memberWithPhone();
+    phone.setOnline(false);
     phone.setClock(`${member.today}T23:58Z`);
     await phone.dispatch(markToday());
     expect(phone.select(selectPrayedToday)).toBe(true);
@@ -223,12 +224,13 @@ test.each([
     phone.setClock(instant);
     await phone.dispatch(markToday());
   }
+  phone.setClock(Date.now());
   phone.setOnline(true);
   await allSent(phone);
   expect(await loggedDates(member)).toEqual([addDays(date, -1), date, addDays(date, 1)]);
 });
 
-test('a clock set back to a missed day makes no log, even after a restart offline', async () => {
+test('a clock set back to a missed day marks today instead, even after a restart offline', async () => {
   const [member, phone] = await memberWithPhone({ prayedDaysAgo: [2] });
   phone.setOnline(false);
   await phone.dispatch((_dispatch, _getState, { saveNow }) => saveNow());
@@ -236,8 +238,9 @@ test('a clock set back to a missed day makes no log, even after a restart offlin
   await phone.restart();
   await phone.dispatch(markToday());
 
-  expect(phone.select(selectNotice).text).toBe('today.checkClock');
-  expect(phone.select(selectUnsentHolds)).toBe(0);
+  expect(phone.select(selectStreak).lastDate).toBe(member.today);
+  phone.setOnline(true);
+  await allSent(phone);
   expect(await loggedDates(member)).not.toContain(localDateAt(Date.now() - DAY_MS, 'UTC'));
 });
 
@@ -246,7 +249,7 @@ test('listeners rest in the background and catch up on resume', async () => {
   const other = await world.phoneOf(member);
   resting.setForeground(false);
   await other.dispatch(markToday());
-  await eventually(() => expect(other.select(state => state.practice.history.days)).toBe('p'));
+  await eventually(() => expect(other.select(state => state.history.saved.days)).toBe('p'));
   expect(resting.select(selectPrayedToday)).toBe(false);
 
   resting.setForeground(true);
@@ -255,9 +258,9 @@ test('listeners rest in the background and catch up on resume', async () => {
 
 test('a refused choice shows at once, then rolls back with a notice', async () => {
   const [, phone] = await memberWithPhone({ displayName: 'Mira' });
-  phone.dispatch(choose({ displayName: 'M' }));
+  phone.dispatch(updateMember({ displayName: 'M' }));
   expect(phone.select(selectMember).displayName).toBe('M');
 
   await eventually(() => expect(phone.select(selectMember).displayName).toBe('Mira'));
-  expect(phone.select(selectNotice).text).toBe('common.changeRefused');
+  expect(lastNoticeOn(phone).text).toBe('common.changeRefused');
 });

@@ -1,6 +1,7 @@
 import { giveReflections, samplePhoto } from '../../dev/sample/reflections';
 import { getPhotoUrl } from '../../libs/domain/journal/endpoints';
 import { DAY_MS } from '../../libs/domain/localDate';
+import { selectUnsentCount } from '../../libs/redux/core/outbox/outboxSlice';
 import { draftChanged } from '../../libs/redux/journal/draftsSlice';
 import { attachPhoto } from '../../libs/redux/journal/photos';
 import { loadOlder } from '../../libs/redux/journal/reading';
@@ -8,9 +9,9 @@ import {
   selectDraft,
   selectDrafts,
   selectIsLeavingFeed,
-  selectJournalKnown,
   selectJournal,
-  selectRoomLeft,
+  selectJournalKnown,
+  selectReflectionsLeft,
   selectSummary,
 } from '../../libs/redux/journal/selectors';
 import {
@@ -21,14 +22,11 @@ import {
   tidyDrafts,
   unshare,
 } from '../../libs/redux/journal/writing';
-import { selectNotice } from '../../libs/redux/noticesSlice';
-import { selectUnsentCount } from '../../libs/redux/outbox/outboxSlice';
-import { selectToday } from '../../libs/redux/practice/member';
+import { selectToday } from '../../libs/redux/member/selectors';
 import { daily, ownedIn, savedTexts } from '../support/journal';
-import { eventually, testPhones } from '../support/phone';
+import { eventually, lastNoticeOn, testPhones } from '../support/phone';
 
 const world = testPhones();
-afterEach(() => jest.restoreAllMocks());
 
 async function writerOf(member) {
   const files = new Map();
@@ -79,21 +77,6 @@ async function memberWithPhone(sketches = [], sketch) {
   return [member, await writerOf(member)];
 }
 
-/** Lets the next save reach the server, and holds its answer until `deliver` is called. */
-function holdNextAnswer() {
-  const realFetch = globalThis.fetch;
-  return new Promise(held => {
-    const spy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
-      const response = await realFetch(url, init);
-      if (String(init?.body).includes('saveReflection')) {
-        spy.mockRestore();
-        await new Promise(deliver => held({ deliver }));
-      }
-      return response;
-    });
-  });
-}
-
 async function expectPhotoStored(member) {
   const [{ id, photoKey }] = await ownedIn(world, 'reflections', member);
   const { url } = await world.call(member.uid, getPhotoUrl, { reflectionId: id, photoKey });
@@ -103,16 +86,16 @@ async function expectPhotoStored(member) {
 test('a save whose answer is lost counts once and arrives once, even as the thirtieth', async () => {
   const [member, phone] = await memberWithPhone(daily(28));
   for (const left of [1, 0]) {
-    const held = holdNextAnswer();
+    const held = phone.network.functions.holdAnswer('saveReflection');
     await phone.write('Once.');
     await held;
     await phone.restart();
-    expect(phone.select(selectRoomLeft)).toBe(left);
+    expect(phone.select(selectReflectionsLeft)).toBe(left);
     await phone.allSent();
-    expect(phone.select(selectRoomLeft)).toBe(left);
+    expect(phone.select(selectReflectionsLeft)).toBe(left);
   }
   expect(await savedTexts(world, member)).toHaveLength(30);
-  expect([phone.draftTexts(), phone.select(selectNotice)]).toEqual([[], undefined]);
+  expect([phone.draftTexts(), lastNoticeOn(phone)]).toEqual([[], undefined]);
 });
 
 test.each([
@@ -120,15 +103,15 @@ test.each([
   ['deleted', phone => phone.dispatch(removeReflection(phone.newest())), []],
 ])('a reflection can be %s while its save is in flight', async (_how, change, expected) => {
   const [member, phone] = await memberWithPhone();
-  const held = holdNextAnswer();
+  const held = phone.network.functions.holdAnswer('saveReflection');
   await phone.writeWithPhoto('First.');
-  const { deliver } = await held;
+  const deliver = await held;
   await change(phone);
   deliver();
   await phone.allSent();
   expect(await savedTexts(world, member)).toEqual(expected);
   expect(phone.select(selectJournal).map(({ text }) => text)).toEqual(expected);
-  expect(phone.select(selectNotice)).toBeUndefined();
+  expect(lastNoticeOn(phone)).toBeUndefined();
   await eventually(() => expect(phone.files.size).toBe(0));
 });
 
@@ -190,15 +173,11 @@ test('finishing an edit begun before an unshare does not share again', async () 
   ]);
 });
 
-test('words written under a wrong clock return, and save once it is right', async () => {
+test('words written under a wrong clock are saved', async () => {
   const [member, phone] = await memberWithPhone();
   phone.setClock(Date.now() + 5 * DAY_MS);
   phone.resume();
   await phone.write('Ahead of time.');
-  await phone.allSent();
-  phone.setClock(Date.now());
-  phone.resume();
-  await phone.save(phone.select(selectDrafts)[0].id);
   await phone.allSent();
   expect(await savedTexts(world, member)).toEqual(['Ahead of time.']);
 });
@@ -235,7 +214,6 @@ test('a launch that cannot read its storage costs no draft and no photo', async 
 });
 
 function fillDisk(phone) {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
   phone.interceptStorage(async (_operation, _key, value) => {
     if (value) {
       throw new Error('The disk is full');
@@ -312,7 +290,7 @@ test('a photo whose file has vanished is reported, and its words arrive', async 
   phone.files.clear();
   phone.setOnline(true);
   await phone.allSent();
-  expect(phone.select(selectNotice).text).toBe('journal.notices.photoRefused');
+  expect(lastNoticeOn(phone).text).toBe('journal.notices.photoRefused');
   expect(await ownedIn(world, 'reflections', member)).toMatchObject([
     { text: 'Still here.', photoKey: null },
   ]);

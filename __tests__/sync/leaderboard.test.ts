@@ -3,9 +3,8 @@ import { HOUR_MS } from '../../libs/domain/localDate';
 import { chooseListing, selectOptedIn } from '../../libs/redux/leaderboard/listing';
 import { selectRows } from '../../libs/redux/leaderboard/selectors';
 import { watchFullBoard } from '../../libs/redux/leaderboard/watchBoard';
-import { selectNotice } from '../../libs/redux/noticesSlice';
 import { fillBoard } from '../support/leaderboard';
-import { eventually, testPhones } from '../support/phone';
+import { eventually, lastNoticeOn, testPhones } from '../support/phone';
 
 const world = testPhones();
 
@@ -67,7 +66,7 @@ test('a refused choice rolls back with a notice', async () => {
   phone.dispatch(chooseListing(true));
   expect(phone.select(selectOptedIn)).toBe(true);
   await eventually(() => expect(phone.select(selectOptedIn)).toBe(false));
-  expect(phone.select(selectNotice)).toEqual({
+  expect(lastNoticeOn(phone)).toMatchObject({
     text: 'leaderboard.listing.refused',
     tone: 'error',
   });

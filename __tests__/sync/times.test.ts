@@ -1,7 +1,8 @@
 import { timesFeature } from '../../functions/src/times';
 import { addDays, DAY_MS } from '../../libs/domain/localDate';
-import { selectUnsentCount } from '../../libs/redux/outbox/outboxSlice';
-import { markToday } from '../../libs/redux/practice/markToday';
+import { selectUnsentCount } from '../../libs/redux/core/outbox/outboxSlice';
+import { switchAlert, switchDailyReminder } from '../../libs/redux/reminders/reminders';
+import { markToday } from '../../libs/redux/streak/holds';
 import {
   chooseCity,
   enableLocation,
@@ -9,10 +10,9 @@ import {
   selectPlace,
   selectPlaceSource,
 } from '../../libs/redux/times/place';
-import { switchAlert, switchDailyReminder } from '../../libs/redux/times/reminders';
 import { changePrayerSettings, selectSettingsKnown } from '../../libs/redux/times/settings';
 import { cities } from '../../src/services/cities';
-import { eventually, testPhones } from '../support/phone';
+import { allSent, eventually, testPhones } from '../support/phone';
 
 const world = testPhones();
 
@@ -37,7 +37,6 @@ async function memberWithPhone(position = 'denied') {
 
 const placeBecomes = (phone, name) =>
   eventually(() => expect(phone.select(selectPlace)).toMatchObject({ name }));
-const allSent = phone => eventually(() => expect(phone.select(selectUnsentCount)).toBe(0));
 
 test('a position is kept to two decimals on the phone, and not sent at all', async () => {
   const { member, phone } = await memberWithPhone(HOME);
@@ -50,6 +49,7 @@ test('a position is kept to two decimals on the phone, and not sent at all', asy
   expect(await world.read(`prayerSettings/${member.uid}`)).toEqual({
     userId: member.uid,
     alerts: { fajr: true },
+    chosenAt: { 'alerts.fajr': expect.any(Number) },
   });
 });
 
@@ -107,12 +107,13 @@ test('a city that is sent before the saved settings have arrived stays in use', 
   const { backendFor } = phone.services;
   phone.services.backendFor = uid => {
     const backend = backendFor(uid);
-    backend.times.watchSettings = () => () => {};
-    return backend;
+    const watch = (from, ...rest) =>
+      from.name === 'prayerSettings' ? () => {} : backend.watch(from, ...rest);
+    return { ...backend, watch };
   };
   phone.setOnline(true);
   await phone.signIn(member);
-  await allSent(phone);
+  await eventually(() => expect(phone.select(selectUnsentCount)).toBe(0));
   expect(phone.select(selectPlace)).toMatchObject({ name: 'Cairo' });
 });
 

@@ -24,6 +24,15 @@ export function route<Params = undefined>(
 
 export type Routes = Record<string, Route<unknown>>;
 
+/** Every route's parameters. Each feature adds its own to this interface in its `routes.ts`. @public */
+export interface RouteParams {}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}
+
 export type ParamsOf<Table> = {
   [Name in keyof Table]: Table[Name] extends Route<infer Params> ? Params : never;
 };

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import type { Session } from '../redux/session/openSession';
-import type { AppDispatch, RootState } from '../redux/store';
+import type { AppDispatch, RootState } from '../redux/core/types';
 import { requiredContext } from './requiredContext';
 
 export const [SessionContext, useSession] = requiredContext<Session>('Session');

@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { reportOnce } from '../common/reportOnce';
 import { errorText, type TextKey } from '../localization';
 import { reasonOf } from '../ports/errors';
+import { useServices } from './services';
 
 /** An action that has to wait for an answer: one at a time, with its spinner and its failure in words. */
 export function useAttempt<Args extends unknown[]>(
@@ -9,6 +11,7 @@ export function useAttempt<Args extends unknown[]>(
   knownReasons?: Record<string, TextKey>,
 ) {
   const { t } = useTranslation();
+  const { crashReports } = useServices();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<TextKey | null>(null);
@@ -23,6 +26,7 @@ export function useAttempt<Args extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
+      reportOnce(crashReports, error);
       // Closing a system sheet is a choice, not a fault.
       setFailure(reasonOf(error) === 'canceled' ? null : errorText(error, knownReasons));
     }

@@ -1,57 +1,56 @@
-import { useCallback, useState } from 'react';
-import type { Freshness, LoadState } from '../components';
-import { isRefusal } from '../ports/errors';
-import { refreshRequested, selectOnline } from '../redux/statusSlice';
-import type { LiveQuery } from '../redux/store';
-import { useAppDispatch, useAppSelector } from './store';
+import { useCallback, useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import type { LoadState, LoadStatus } from '../components';
+import { retryRequested } from '../redux/core/events';
+import { loadOnce } from '../redux/core/liveQuery';
+import { selectOnline } from '../redux/core/statusSlice';
+import { retryOnReconnect, stopAll } from '../redux/core/tasks';
+import type { LiveQuery } from '../redux/core/types';
+import { useAppSelector, useSession } from './store';
 import { useWhileOnScreen } from './useOnScreen';
 
-/** A server this slow is shown as offline until it answers. */
-const PATIENCE_MS = 6_000;
-
 /**
- * Runs a query while the screen is in view, and afresh on resume, reconnect and refresh.
- * `query` must keep its identity between renders.
+ * Runs a query while the screen is in view. It starts afresh on resume and on a pull to refresh,
+ * and on reconnect if it had failed. `query` must keep its identity between renders.
  */
 export function useLive(query: LiveQuery): LoadState {
-  const dispatch = useAppDispatch();
+  const { store, on } = useSession();
   const online = useAppSelector(selectOnline);
-  const [outcome, setOutcome] = useState<{ query: LiveQuery; status: Freshness }>();
-  const [pulled, setPulled] = useState(false);
+  const [pulls, setPulls] = useState(0);
+  const [outcome, setOutcome] = useState<{ query: LiveQuery; pulls: number; status: LoadStatus }>();
 
-  const listen = useCallback(() => {
-    let current = true;
-    function settle(status: Freshness) {
-      clearTimeout(patience);
-      if (current) {
-        setOutcome(last =>
-          last?.query === query && last.status === status ? last : { query, status },
-        );
-        setPulled(false);
+  useWhileOnScreen(
+    useCallback(() => {
+      let stopped = false;
+      function report(status: LoadStatus) {
+        const next = { query, pulls, status };
+        setOutcome(last => (stopped || shallowEqual(last, next) ? last : next));
       }
-    }
-    const patience = setTimeout(() => settle('offline'), PATIENCE_MS);
-    const stop = dispatch(
-      query({
-        next: () => settle('ready'),
-        error: error => settle(isRefusal(error) ? 'failed' : 'offline'),
-      }),
-    );
-    return () => {
-      current = false;
-      clearTimeout(patience);
-      stop();
-    };
-  }, [dispatch, query]);
-  useWhileOnScreen(listen);
+      const progress = { next: () => report('ready'), error: () => report('failed') };
+      return stopAll(retryOnReconnect(query, progress)({ ...store, on }), () => (stopped = true));
+    }, [store, on, query, pulls]),
+  );
 
   const status = outcome?.query === query ? outcome.status : 'loading';
   return {
     status: online ? status : 'offline',
-    refreshing: pulled,
+    refreshing: online && pulls > (outcome?.pulls ?? 0),
     refresh() {
-      setPulled(true);
-      dispatch(refreshRequested());
+      store.dispatch(retryRequested());
+      setPulls(pulls + 1);
     },
   };
+}
+
+/** The same for the result of an RTK Query hook. */
+export function useLiveResult(
+  { refetch }: { refetch(): { unwrap(): Promise<unknown> } },
+  arg: string,
+) {
+  // The hook's `refetch` keeps its identity when its argument changes.
+  const { query } = useMemo(
+    () => ({ arg, query: loadOnce(() => refetch().unwrap()) }),
+    [refetch, arg],
+  );
+  return useLive(query);
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { addDays, daysBetween, localDateSchema, type LocalDate } from './localDate';
-import type { LogKind } from './prayerLog';
+import type { Hold, LogKind } from './prayerLog';
 
 /** A member's whole history at one character a day, from `start` to the latest log. */
 export const historySchema = v.object({ start: v.nullable(localDateSchema), days: v.string() });
@@ -28,6 +28,9 @@ export function withLog(history: History, date: LocalDate, kind: LogKind): Histo
   const before = history.days.slice(0, index).padEnd(index, MARKS.none);
   return { start, days: before + MARKS[kind] + history.days.slice(index + 1) };
 }
+
+export const withHolds = (history: History, holds: Pick<Hold, 'localDate'>[]) =>
+  holds.reduce((built, { localDate }) => withLog(built, localDate, 'prayed'), history);
 
 export function lastDateOf({ start, days }: History): LocalDate | null {
   return start && addDays(start, days.length - 1);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { collection, instant, orNull, parseRecord, type RecordOf } from './collection';
 import { chosenAtSchema } from './choices';
+import { collection, instant, orNull, type RecordOf } from './collection';
 import { localDateSchema, timeZoneSchema } from './localDate';
 import { nameSchema } from './text';
 
@@ -22,9 +22,10 @@ export type Tradition = (typeof TRADITIONS)[number];
 export const traditionSchema = v.picklist(TRADITIONS);
 
 /** The fields that the member writes. */
-const choicesSchema = v.object({
+export const choicesSchema = v.object({
   displayName: v.string(),
-  tradition: orNull(traditionSchema),
+  // A later release may know more traditions than this one.
+  tradition: v.fallback(orNull(traditionSchema), null),
   // Rules cannot tell a real zone from a made-up one, and no date can be worked out without one.
   timeZone: v.fallback(timeZoneSchema, 'UTC'),
   /** The member's date when they last changed zone. Earlier dates had ended, and stay ended. */
@@ -69,8 +70,6 @@ export const MEMBER_DEFAULTS = v.parse(memberSchema, {
   timeZone: 'UTC',
   createdAt: 0,
 });
-
-export const memberFromStored = (data: object) => parseRecord(users, '', data);
 
 export function isPremiumAt(member: Pick<Member, 'premiumUntil'>, now: number) {
   return (member.premiumUntil ?? 0) > now;

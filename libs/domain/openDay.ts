@@ -5,4 +5,4 @@ import { endpoint } from './endpoint';
  * Called when the app opens or the date turns, once unsent holds have been sent. It adds to the
  * streak any log that is missing from it, and gives a grace day if one is due.
  */
-export const openDay = endpoint<{ serverTime: number }>()('openDay', v.object({}));
+export const openDay = endpoint()('openDay', v.object({}));

@@ -1,12 +1,6 @@
 import * as v from 'valibot';
 import { collection, instant, type RecordOf } from './collection';
-import {
-  HOUR_MS,
-  localDateAt,
-  localDateSchema,
-  utcOffsetMinutesAt,
-  type LocalDate,
-} from './localDate';
+import { localDateAt, localDateSchema, utcOffsetMinutesAt, type LocalDate } from './localDate';
 
 export const HOLD_DURATION_MS = 1500;
 
@@ -37,15 +31,10 @@ export function prayerLogId(uid: string, date: LocalDate) {
   return `${uid}_${date}`;
 }
 
-export function holdAt(instant: number, timeZone: string): Hold {
+export function holdAt(heldAt: number, timeZone: string): Hold {
   return {
-    localDate: localDateAt(instant, timeZone),
-    heldAt: instant,
-    utcOffsetMinutes: utcOffsetMinutesAt(instant, timeZone),
+    localDate: localDateAt(heldAt, timeZone),
+    heldAt,
+    utcOffsetMinutes: utcOffsetMinutesAt(heldAt, timeZone),
   };
-}
-
-/** A clock this far behind the server's has been set back, and could mark a past day. */
-export function isClockBehind(now: number, lastServerTime: number) {
-  return now < lastServerTime - HOUR_MS;
 }

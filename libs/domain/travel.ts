@@ -1,5 +1,31 @@
 import { logOn, type History } from './history';
-import { addDays, localDateAt, utcOffsetMinutesAt, type LocalDate } from './localDate';
+import { addDays, localDateAt, MINUTE_MS, utcOffsetMinutesAt, type LocalDate } from './localDate';
+import type { Member } from './member';
+import { holdAt, type Hold } from './prayerLog';
+
+type Whereabouts = Pick<Member, 'timeZone' | 'zoneChangedOn'>;
+
+/** The member's date. Picking a zone further west reopens an ended date only if the phone is on that date too. */
+export function memberDateAt(
+  instant: number,
+  { timeZone, zoneChangedOn }: Whereabouts,
+  phoneZone: string,
+) {
+  const date = localDateAt(instant, timeZone);
+  if (!zoneChangedOn || date >= zoneChangedOn) {
+    return date;
+  }
+  const [, middle = date] = [date, localDateAt(instant, phoneZone), zoneChangedOn].sort();
+  return middle;
+}
+
+export function memberHoldAt(instant: number, member: Whereabouts, phoneZone: string): Hold {
+  const hold = holdAt(instant, member.timeZone);
+  const localDate = memberDateAt(instant, member, phoneZone);
+  // The rules want an offset that agrees with the date: here, the first at which it has begun.
+  const utcOffsetMinutes = Math.ceil((Date.parse(localDate) - instant) / MINUTE_MS);
+  return localDate === hold.localDate ? hold : { ...hold, localDate, utcOffsetMinutes };
+}
 
 export interface ZoneOffer {
   from: string;
@@ -14,12 +40,13 @@ export function zoneOffer(
   now: number,
   from: string,
   to: string,
+  today = localDateAt(now, from),
 ): ZoneOffer | null {
   if (utcOffsetMinutesAt(now, from) === utcOffsetMinutesAt(now, to)) {
     return null;
   }
   const arrival = localDateAt(now, to);
-  let date = localDateAt(now, from);
+  let date = today;
   while (date < arrival && logOn(history, date)) {
     date = addDays(date, 1);
   }

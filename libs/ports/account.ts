@@ -1,11 +1,3 @@
-import type { Reflection } from '../domain/journal/reflection';
-import type { PrayerLog } from '../domain/prayerLog';
-
-export interface AccountBackend {
-  allLogs(): Promise<PrayerLog[]>;
-  allReflections(): Promise<Reflection[]>;
-}
-
 export interface CrashReports {
   identify(uid: string | null): void;
   report(error: unknown): void;

@@ -5,11 +5,24 @@ export interface Account {
   uid: string;
   email: string | null;
   provider: 'password' | 'apple';
+  /** Created a moment ago, so it has no data to wait for. */
+  isNew?: boolean;
+}
+
+/** A sign-in that the server ended. A changed password is the usual cause of `expired`. */
+export interface Revocation {
+  account: Account;
+  reason: 'deleted' | 'suspended' | 'expired';
 }
 
 export interface AuthService {
-  /** Answers from the phone first, so that a returning member never waits for the network. */
-  watch(listener: (account: Account | null) => void): Stop;
+  /**
+   * Answers from the phone first, so that a returning member never waits for the network.
+   * A revocation is repeated at each launch until the listener's promise has resolved.
+   */
+  watch(listener: (account: Account | null, revocation?: Revocation) => Promise<void>): Stop;
+  /** Asks the server whether the sign-in still stands. `watch` hears if it does not. */
+  recheck(): Promise<void>;
   signUp(credentials: Credentials): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
   signInWithApple(): Promise<void>;

@@ -1,16 +1,4 @@
 import type { ComponentType, Ref } from 'react';
-import type { Reflection } from '../domain/journal/reflection';
-import type { JournalSummary } from '../domain/journal/summary';
-import type { LocalDate } from '../domain/localDate';
-import type { Observer, Stop } from './listening';
-
-export interface JournalBackend {
-  watchSummary(observer: Observer<JournalSummary>): Stop;
-  watchFirstPage(observer: Observer<Reflection[]>): Stop;
-  watchDay(date: LocalDate, observer: Observer<Reflection[]>): Stop;
-  /** Newest first, from just past `after`. A page shorter than `PAGE_SIZE` is the last. */
-  readPage(after?: Reflection): Promise<Reflection[]>;
-}
 
 /** `denied` can be asked again; `blocked` is changed only in the phone's settings. */
 export type CameraAccess = 'granted' | 'denied' | 'blocked' | 'unavailable';

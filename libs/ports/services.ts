@@ -1,17 +1,13 @@
 import type { ComponentType } from 'react';
-import type { AccountBackend, AccountDevice, Operator } from './account';
+import type { AccountDevice, Operator } from './account';
 import type { AppleSignIn, AuthService } from './auth';
-import type { CommunityBackend, CommunityDevice } from './community';
-import type { ContentBackend } from './content';
+import type { Backend } from './backend';
+import type { CommunityDevice } from './community';
 import type { Clock, Haptics, KeyValueStorage, ShareSheet, Signal } from './device';
-import type { GlobeBackend } from './globe';
-import type { GroupsBackend } from './groups';
-import type { JournalBackend, JournalDevice } from './journal';
-import type { LeaderboardBackend } from './leaderboard';
+import type { JournalDevice } from './journal';
 import type { LocationService } from './location';
-import type { Call, PracticeBackend } from './practice';
 import type { PremiumDevice } from './premium';
-import type { TimesBackend, TimesDevice } from './times';
+import type { TimesDevice } from './times';
 import type { GradientProps } from './views';
 
 /** What the phone itself provides. */
@@ -28,20 +24,6 @@ export interface Device
   /** A random UUID. */
   newId(): string;
   Gradient: ComponentType<GradientProps>;
-}
-
-/** The server, as one account sees it. */
-export interface Backend {
-  call: Call;
-  practice: PracticeBackend;
-  journal: JournalBackend;
-  times: TimesBackend;
-  content: ContentBackend;
-  community: CommunityBackend;
-  groups: GroupsBackend;
-  leaderboard: LeaderboardBackend;
-  globe: GlobeBackend;
-  account: AccountBackend;
 }
 
 export interface Cloud {

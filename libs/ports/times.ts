@@ -1,14 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { City, Position } from '../domain/times/place';
 import type { ReminderKind } from '../domain/times/reminders';
-import type { ChosenSettings } from '../domain/times/settings';
 import type { Observer, Stop } from './listening';
-
-export interface TimesBackend {
-  /** Gives only the fields that the member has set. */
-  watchSettings(observer: Observer<ChosenSettings>): Stop;
-  updateSettings(changes: ChosenSettings): Promise<void>;
-}
 
 /** The list is loaded by the first call. */
 export interface CityList {

@@ -1,8 +1,8 @@
 import { Provider } from 'react-redux';
+import { ScreenFooterContext } from '../../libs/components';
 import { route } from '../../libs/core/route';
 import { SessionContext, useAppSelector } from '../../libs/core/store';
-import { useAccount } from '../../libs/core/useAccount';
-import { selectMembership } from '../../libs/redux/practice/member';
+import { selectMembership } from '../../libs/redux/member/selectors';
 import { AccountLoadingScreen } from '../screens/account/launch/AccountLoadingScreen';
 import { LaunchScreen } from '../screens/account/launch/LaunchScreen';
 import { OnboardingScreen } from '../screens/account/onboarding/OnboardingScreen';
@@ -11,20 +11,22 @@ import { MemberTabs } from './MemberTabs';
 import { Navigator } from './Navigator';
 import { Notices } from './Notices';
 import { modalRoutes } from './routes';
+import { useAccount } from './useAccount';
 
 const ROUTES_BY_MEMBERSHIP = {
-  unknown: { Arriving: route(AccountLoadingScreen) },
+  unknown: { AccountLoading: route(AccountLoadingScreen) },
   newcomer: { Onboarding: route(OnboardingScreen) },
   member: { Tabs: route(MemberTabs), ...modalRoutes },
 };
 
+const NOTICES = <Notices />;
+
 function SignedIn() {
   const membership = useAppSelector(selectMembership);
   return (
-    <>
+    <ScreenFooterContext value={NOTICES}>
       <Navigator key={membership} routes={ROUTES_BY_MEMBERSHIP[membership]} />
-      <Notices />
-    </>
+    </ScreenFooterContext>
   );
 }
 

@@ -1,37 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, shadow, space } from '../../libs/common/metrics';
+import { ScrollView, View } from 'react-native';
+import { radius, space } from '../../libs/common/metrics';
 import { themedStyles } from '../../libs/common/theme';
-import { Banner, IconButton } from '../../libs/components';
+import { Banner, IconButton, usePagePadding } from '../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../libs/core/store';
 import { useAnnouncement } from '../../libs/core/useAnnouncement';
-import { noticeDismissed, selectNotice } from '../../libs/redux/noticesSlice';
+import {
+  noticeKey,
+  noticeRemoved,
+  selectNotices,
+  type Notice,
+} from '../../libs/redux/core/notices';
 
 const GOOD_NEWS_MS = 4_000;
 
-function Notice() {
+function NoticeBanner({ notice }: { notice: Notice }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
-  const notice = useAppSelector(selectNotice);
-  const message = notice && t(notice.text, { ...notice.values });
+  const message = t(notice.text, { ...notice.values });
   useAnnouncement(message);
 
   useEffect(() => {
-    if (notice?.tone === 'success') {
-      const timer = setTimeout(() => dispatch(noticeDismissed()), GOOD_NEWS_MS);
+    if (notice.tone === 'success') {
+      const timer = setTimeout(() => dispatch(noticeRemoved(notice)), GOOD_NEWS_MS);
       return () => clearTimeout(timer);
     }
   }, [dispatch, notice]);
 
-  if (!notice || !message) {
-    return null;
-  }
   return (
-    <View style={[styles.notice, { marginBottom: insets.bottom }]}>
+    <View style={styles.notice}>
       <Banner
         icon={notice.tone === 'error' ? 'alert-circle' : 'check-circle'}
         tone={notice.tone}
@@ -41,35 +41,49 @@ function Notice() {
           icon="close"
           tone="muted"
           label={t('common.dismiss')}
-          onPress={() => dispatch(noticeDismissed())}
+          onPress={() => dispatch(noticeRemoved(notice))}
         />
       </Banner>
     </View>
   );
 }
 
-/** It stays mounted, so that it knows of a keyboard that opened before the notice came. */
-export function Notices() {
-  return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, layer]}>
-      <Notice />
-    </KeyboardAvoidingView>
-  );
+function NoticeList({ notices }: { notices: Notice[] }) {
+  const styles = useStyles();
+  const marginBottom = usePagePadding().paddingBottom - space.xl;
+  return useIsFocused() ? (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={[styles.list, { marginBottom }]}
+      contentContainerStyle={styles.notices}
+    >
+      {notices.map(notice => (
+        <NoticeBanner key={noticeKey(notice)} notice={notice} />
+      ))}
+    </ScrollView>
+  ) : null;
 }
 
-const { layer } = StyleSheet.create({
-  layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
-});
+/** They take their own room under the open screen's content, so they cover nothing. */
+export function Notices() {
+  const notices = useAppSelector(selectNotices);
+  return notices.length > 0 ? <NoticeList notices={notices} /> : null;
+}
 
 const useStyles = themedStyles(({ colors }) => ({
+  list: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '45%',
+    width: '100%',
+    maxWidth: 600,
+    alignSelf: 'center',
+  },
+  notices: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
   notice: {
-    marginHorizontal: space.lg,
-    // Above the tab bar, and clear of the header's buttons.
-    bottom: 72,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: colors.outline,
     overflow: 'hidden',
-    boxShadow: shadow.raised,
   },
 }));

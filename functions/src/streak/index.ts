@@ -16,17 +16,16 @@ export function streakFeature(context: ServerContext, features: Feature[]): Feat
     handlers: [
       handle(openDay, async (_input, { uid, member }) => {
         await applyMissedLogs(context, features, uid);
-        const serverTime = now();
-        if (isPremiumAt(member, serverTime)) {
+        const openedAt = now();
+        if (isPremiumAt(member, openedAt)) {
           await updateStreak(
             context,
             features,
             uid,
-            localDateAt(serverTime, member.timeZone),
-            serverTime,
+            localDateAt(openedAt, member.timeZone),
+            openedAt,
           );
         }
-        return { serverTime };
       }),
     ],
     functions: {

@@ -6,10 +6,10 @@ import { IconButton } from '../Button/IconButton';
 import { PromptCard } from '../Card/PromptCard';
 import { SkeletonCard } from '../Skeleton/SkeletonCard';
 
-export type Freshness = 'loading' | 'ready' | 'offline' | 'failed';
+export type LoadStatus = 'loading' | 'ready' | 'offline' | 'failed';
 
 export interface LoadState {
-  status: Freshness;
+  status: LoadStatus;
   refreshing: boolean;
   refresh(): void;
 }

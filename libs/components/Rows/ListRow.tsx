@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../common/metrics';
 import type { BadgeHue, Tone } from '../../common/palette';
@@ -7,11 +8,14 @@ import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconBadge } from '../Icon/IconBadge';
 import { Column, Row } from '../Layout/Layout';
+import { PendingNote } from '../Loadable/PendingNote';
 import { Touchable } from '../Touchable/Touchable';
 
 export interface ListRowProps {
   title: string;
   description?: string;
+  /** Says that the row's value has not reached the server yet. */
+  pending?: boolean;
   tone?: Tone;
   icon?: IconName;
   hue?: BadgeHue;
@@ -26,6 +30,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   description,
+  pending,
   tone,
   icon,
   hue = 'teal',
@@ -34,6 +39,7 @@ export function ListRow({
   accessibilityLabel,
   onPress,
 }: ListRowProps) {
+  const { t } = useTranslation();
   const content = (
     <Row gap="md" style={styles.row}>
       {icon ? <IconBadge icon={icon} hue={hue} /> : leading}
@@ -46,6 +52,7 @@ export function ListRow({
             {description}
           </AppText>
         ) : null}
+        {pending && <PendingNote />}
       </Column>
       {trailing ?? (onPress && <Icon name="chevron-right" tone="muted" />)}
     </Row>
@@ -55,7 +62,10 @@ export function ListRow({
   }
   return (
     <Touchable
-      label={accessibilityLabel ?? formatList([title, description], 'comma')}
+      label={
+        accessibilityLabel ??
+        formatList([title, description, pending && t('common.pending')], 'comma')
+      }
       onPress={() => onPress()}
     >
       {content}

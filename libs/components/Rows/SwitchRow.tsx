@@ -3,7 +3,7 @@ import { WHITE } from '../../common/palette';
 import { useTheme } from '../../common/theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface Props extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'hue'> {
+interface Props extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'hue' | 'pending'> {
   value: boolean;
   onChange(value: boolean): void;
 }

@@ -1,12 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
-import { use, type PropsWithChildren } from 'react';
+import { use, createContext, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../common/metrics';
 import { themedStyles, useTheme } from '../../common/theme';
 import { useServices } from '../../core/services';
 import type { LoadState } from '../Loadable/Loadable';
+
+/** What every screen shows under its content, above the keyboard. */
+export const ScreenFooterContext = createContext<ReactNode>(null);
 
 /** A page's padding. It includes the bottom safe area when there is no tab bar. */
 export function usePagePadding() {
@@ -71,6 +74,7 @@ export function Screen({ wash, live, fixed, children }: Props) {
           </ScrollView>
         )}
       </View>
+      {use(ScreenFooterContext)}
     </KeyboardAvoidingView>
   );
 }

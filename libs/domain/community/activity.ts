@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { collection, instant } from '../collection';
 
 /** `activity/uid` holds this many of the latest entries, so that checking it is always one read. */
-const MAX_ACTIVITY = 50;
+export const MAX_ACTIVITY = 50;
 
 export const activityEntrySchema = v.object({
   id: v.string(),

@@ -98,5 +98,5 @@ export function referencesOf(feed: Feed) {
 }
 
 /** An emptied item still has its post's `shareId`, after the owner's uid in its id. */
-export const recalledIn = (page: FeedItem[], uid: string) =>
+export const revokedIn = (page: FeedItem[], uid: string) =>
   page.filter(item => !item.post).map(({ id }) => id.slice(uid.length + 1));

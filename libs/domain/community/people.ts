@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { collection, instant, type RecordOf } from '../collection';
+import { collection, instant } from '../collection';
 import { endpoint } from '../endpoint';
 import type { Tradition } from '../member';
 import { idSchema } from '../text';
@@ -27,8 +27,6 @@ export const follows = collection(
     chunkId: v.optional(v.string()),
   }),
 );
-
-export type Follow = RecordOf<typeof follows>;
 
 export function followId(followerId: string, followeeId: string) {
   return `${followerId}_${followeeId}`;

@@ -14,6 +14,5 @@ export const catalogues = collection(
 );
 
 export const CATALOGUE_ID = 'content';
-export const CATALOGUE_PATH = 'catalogue/content';
 
 export type Catalogue = RecordOf<typeof catalogues>;

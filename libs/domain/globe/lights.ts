@@ -13,7 +13,6 @@ export const globes = collection('globe', v.object({ lights: v.string() }));
 export type GlobeRecord = RecordOf<typeof globes>;
 
 export const GLOBE_ID = 'today';
-export const GLOBE_PATH = 'globe/today';
 
 const NEAR_KM = 500;
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { collection, instant, parseRecord, type RecordOf } from '../collection';
+import { collection, instant, type RecordOf } from '../collection';
 import { rosterEntrySchema } from './roster';
 
 export const MAX_GROUP_MEMBERS = 200;
@@ -19,5 +19,3 @@ export const groups = collection(
 );
 
 export type Group = RecordOf<typeof groups>;
-
-export const groupFromStored = (id: string, data: object) => parseRecord(groups, id, data);

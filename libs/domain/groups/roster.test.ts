@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { EMPTY_HISTORY, logOn, withLog } from '../history';
 import { addDays, DAY_MS, localDateAt } from '../localDate';
 import { streakOf } from '../streak';
-import { matesAt, rosterEntryOf, tallyOf } from './roster';
+import { membersAt, rosterEntryOf, tallyOf } from './roster';
 
 const ZONES = [
   'Pacific/Kiritimati',
@@ -27,7 +27,7 @@ test('with no further write, a group sees just what the member sees on their own
         );
         const roster = { ana: rosterEntryOf({ displayName: 'Ana', timeZone }, history) };
         const today = localDateAt(writtenAt + later, timeZone);
-        expect(matesAt(roster, writtenAt + later, [])).toMatchObject([
+        expect(membersAt(roster, writtenAt + later, [])).toMatchObject([
           {
             status: logOn(history, today) ? 'prayedToday' : 'notYet',
             streak: streakOf(history, today).current,
@@ -45,9 +45,11 @@ test('a day ends on the stroke of the member’s midnight', () => {
     { start: '2026-03-01', days: 'pp' },
   );
   const midnight = Date.parse('2026-03-02T18:15Z');
-  expect(matesAt({ ana }, midnight - 1, [])).toMatchObject([{ status: 'prayedToday', streak: 2 }]);
-  expect(matesAt({ ana }, midnight, [])).toMatchObject([{ status: 'notYet', streak: 2 }]);
-  expect(matesAt({ ana }, midnight + DAY_MS, [])).toMatchObject([{ streak: 0 }]);
+  expect(membersAt({ ana }, midnight - 1, [])).toMatchObject([
+    { status: 'prayedToday', streak: 2 },
+  ]);
+  expect(membersAt({ ana }, midnight, [])).toMatchObject([{ status: 'notYet', streak: 2 }]);
+  expect(membersAt({ ana }, midnight + DAY_MS, [])).toMatchObject([{ streak: 0 }]);
 });
 
 test('those who prayed come first, and a blocked person last, hidden and uncounted', () => {
@@ -64,14 +66,14 @@ test('those who prayed come first, and a blocked person last, hidden and uncount
     d: entry('élodie', 3, true),
     e: entry('Steady', 9, true),
   };
-  const mates = matesAt(roster, 1, ['b']);
-  expect(mates.map(mate => mate.displayName)).toEqual([
+  const members = membersAt(roster, 1, ['b']);
+  expect(members.map(member => member.displayName)).toEqual([
     'Steady',
     'élodie',
     'Zara',
     'Waiting',
     'Blocked',
   ]);
-  expect(mates.at(-1)).toMatchObject({ status: 'blocked', streak: 0 });
-  expect(tallyOf(mates)).toEqual({ prayed: 3, total: 4 });
+  expect(members.at(-1)).toMatchObject({ status: 'blocked', streak: 0 });
+  expect(tallyOf(members)).toEqual({ prayed: 3, total: 4 });
 });

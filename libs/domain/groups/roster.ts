@@ -37,7 +37,7 @@ export function rosterEntryOf(
 
 const STATUS_ORDER = ['prayedToday', 'notYet', 'blocked'] as const;
 
-export interface GroupMate {
+export interface GroupMember {
   uid: string;
   displayName: string;
   status: (typeof STATUS_ORDER)[number];
@@ -54,11 +54,11 @@ function progressAt(entry: RosterEntry, now: number) {
 const HIDDEN_PROGRESS = { status: 'blocked', streak: 0 } as const;
 
 /** The roster as one reader sees it now: those who have prayed first, then by streak and name. */
-export function matesAt(
+export function membersAt(
   roster: Record<string, RosterEntry>,
   now: number,
   blockedIds: string[],
-): GroupMate[] {
+): GroupMember[] {
   return Object.entries(roster)
     .map(([uid, entry]) => ({
       uid,
@@ -75,9 +75,9 @@ export function matesAt(
 }
 
 /** Blocked people are left out of both figures, or the count would tell what their row hides. */
-export function tallyOf(mates: GroupMate[]) {
+export function tallyOf(members: GroupMember[]) {
   return {
-    prayed: mates.filter(mate => mate.status === 'prayedToday').length,
-    total: mates.filter(mate => mate.status !== 'blocked').length,
+    prayed: members.filter(member => member.status === 'prayedToday').length,
+    total: members.filter(member => member.status !== 'blocked').length,
   };
 }

@@ -1,6 +1,6 @@
-import type { LocalDate } from '../localDate';
+import * as v from 'valibot';
+import { localDateSchema } from '../localDate';
 import type { Reflection } from './reflection';
-import type { Revisions } from './revisions';
 
 const RETURN_REASONS = ['limit', 'changedElsewhere', 'deleted', 'futureDate'] as const;
 
@@ -8,22 +8,24 @@ export const returnReason = (refusal: string) =>
   RETURN_REASONS.find(reason => reason === refusal) ?? 'other';
 
 /** Words that are not saved yet. A date, or a reflection, can have several. */
-export interface Draft {
-  id: string;
-  reflectionId: string;
-  localDate: LocalDate;
-  text: string;
-  shared: boolean;
-  photoKey: string | null;
+export const draftSchema = v.object({
+  id: v.string(),
+  reflectionId: v.string(),
+  localDate: localDateSchema,
+  text: v.string(),
+  shared: v.boolean(),
+  photoKey: v.nullable(v.string()),
   /** Whether its photo is still only on this phone. */
-  newPhoto: boolean;
-  /** The version that it edits; empty for a new reflection. */
-  basedOn: Revisions;
+  newPhoto: v.boolean(),
+  /** The revisions of the version that it edits; empty for a new reflection. */
+  basedOn: v.array(v.string()),
   /** False while the editor has only been opened. */
-  touched: boolean;
+  touched: v.boolean(),
   /** Why the server sent it back. */
-  returned: ReturnType<typeof returnReason> | null;
-}
+  returned: v.nullable(v.picklist([...RETURN_REASONS, 'other'])),
+});
+
+export type Draft = v.InferOutput<typeof draftSchema>;
 
 export const isNewReflection = (draft: Draft) => draft.basedOn.length === 0;
 

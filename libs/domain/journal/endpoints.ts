@@ -17,7 +17,7 @@ export interface ChangeReceipt {
 }
 
 // Bounds the summary, which holds a number for each month.
-const EARLIEST_DATE = '2000-01-01';
+export const EARLIEST_DATE = '2000-01-01';
 // JSON spells a control character in six bytes.
 const MAX_TEXT_BYTES = 6 * MAX_CHARACTERS;
 const OTHER_FIELDS_BYTES = 3_000;

@@ -18,7 +18,7 @@ export function reaches({ reflections, complete }: LoadedReflections, reflection
   return complete || (last !== undefined && newestFirst(reflection, last) <= 0);
 }
 
-export function holdsAllOf({ reflections, complete }: LoadedReflections, date: LocalDate) {
+export function coversDate({ reflections, complete }: LoadedReflections, date: LocalDate) {
   const last = reflections.at(-1);
   return complete || (last !== undefined && last.localDate < date);
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { collection, instant, parseRecord, type RecordOf } from '../collection';
+import { collection, instant, type RecordOf } from '../collection';
 import { localDateSchema } from '../localDate';
 import { characterCount, toWellFormed } from '../text';
 
@@ -32,10 +32,6 @@ export const reflectionTextSchema = v.pipe(
   v.minLength(1, 'journal.invalid.empty'),
   v.check(text => characterCount(text) <= MAX_CHARACTERS, 'journal.invalid.tooLong'),
 );
-
-export function reflectionFromStored(id: string, data: object) {
-  return parseRecord(reflections, id, data);
-}
 
 const descending = (a: string, b: string) => Number(a < b) - Number(a > b);
 

@@ -2,7 +2,7 @@
  * The ids of the changes that led to one version of a reflection, oldest first. They tell a
  * replay from an edit, and an edit from a clash, without trusting any phone's clock.
  */
-export type Revisions = string[];
+type Revisions = string[];
 
 /** Past this many, two versions look unrelated, so the member is asked and nothing is overwritten. */
 export const MAX_REVISIONS = 40;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { instant } from '../collection';
 import { endpoint } from '../endpoint';
 
 export const PLANS = ['monthly', 'yearly'] as const;
@@ -16,12 +17,14 @@ const receiptSchema = v.object({
 
 export type Receipt = v.InferOutput<typeof receiptSchema>;
 
-export interface Subscription {
-  plan: PlanId;
+export const subscriptionSchema = v.object({
+  plan: v.picklist(PLANS),
   /** `canceled` runs to the end of what was paid for; `past_due` does while the store allows. */
-  status: 'active' | 'past_due' | 'canceled' | 'expired';
-  currentPeriodEnd: number;
-}
+  status: v.picklist(['active', 'past_due', 'canceled', 'expired']),
+  currentPeriodEnd: instant,
+});
+
+export type Subscription = v.InferOutput<typeof subscriptionSchema>;
 
 /** The account's own UUID, which the stores attach to a purchase. */
 export const getBillingId = endpoint<string>()('getBillingId', v.object({}), { perMinute: 10 });

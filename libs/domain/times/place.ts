@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { isTimeZone, utcOffsetMinutesAt } from '../localDate';
 
 export interface Position {
@@ -5,12 +6,16 @@ export interface Position {
   lon: number;
 }
 
-export interface Place extends Position {
-  name: string;
+export const placeSchema = v.object({
+  name: v.string(),
+  lat: v.number(),
+  lon: v.number(),
   /** An ISO 3166 code, or null far from any town. */
-  country: string | null;
-  timeZone: string;
-}
+  country: v.nullable(v.string()),
+  timeZone: v.string(),
+});
+
+export type Place = v.InferOutput<typeof placeSchema>;
 
 export interface City extends Place {
   id: number;

@@ -33,19 +33,21 @@ const settingsSchema = v.object({
   alerts: v.record(v.picklist(PRAYERS), v.boolean()),
 });
 
+export const chosenSettingsSchema = v.partial(settingsSchema);
+
 /** By uid. It holds only what the member has set. */
 export const prayerSettings = collection(
   'prayerSettings',
   v.object({
-    ...v.partial(settingsSchema).entries,
+    ...chosenSettingsSchema.entries,
     userId: v.optional(v.string()),
     chosenAt: chosenAtSchema,
   }),
 );
 
-export type ChosenSettings = Partial<v.InferOutput<typeof settingsSchema>>;
+export type ChosenSettings = v.InferOutput<typeof chosenSettingsSchema>;
 
-export interface PrayerSettings extends Required<Omit<ChosenSettings, 'offsets' | 'alerts'>> {
+interface PrayerSettings extends Required<Omit<ChosenSettings, 'offsets' | 'alerts'>> {
   offsets: Offsets;
   alerts: Prayer[];
 }
@@ -63,15 +65,6 @@ const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
   remindAt: null,
   alerts: [],
 };
-
-export function withChanges(chosen: ChosenSettings, changes: ChosenSettings): ChosenSettings {
-  return {
-    ...chosen,
-    ...changes,
-    offsets: { ...chosen.offsets, ...changes.offsets },
-    alerts: { ...chosen.alerts, ...changes.alerts },
-  };
-}
 
 export function settingsFrom({ offsets, alerts, ...chosen }: ChosenSettings): PrayerSettings {
   return {

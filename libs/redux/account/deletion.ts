@@ -1,26 +1,33 @@
 import { deleteAccount } from '../../domain/account/deletion';
 import { reasonOf, refused } from '../../ports/errors';
-import { deletionReached } from '../practice/practiceSlice';
-import type { Thunk } from '../store';
+import type { Thunk } from '../core/types';
+import { accountDeleted } from '../member/memberSlice';
+import { selectHasRecord } from '../member/selectors';
 
-/** The session sees the result, signs out and clears the phone. An Apple account has no password to give. */
-export const deleteOwnAccount =
+const confirmIdentity =
   (password: string): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { services: { auth, crashReports }, backend, account }) => {
+  async (_dispatch, _getState, { services: { auth, crashReports }, account }) => {
     if (account.provider === 'password') {
       await auth.confirmPassword(password);
     } else if (!(await auth.confirmAndRevokeApple()).revoked) {
       // A fault in our set-up with Apple must not keep anyone from leaving.
       crashReports.report(refused('appleNotRevoked'));
     }
-    dispatch(deletionReached('requested'));
+  };
+
+/** The session sees the result, signs out and clears the phone. An Apple account has no password to give. */
+export const deleteOwnAccount =
+  (password: string): Thunk<Promise<void>> =>
+  async (dispatch, getState, { services, backend }) => {
     try {
+      await dispatch(confirmIdentity(password));
       await backend.call(deleteAccount, {});
     } catch (error) {
-      if (reasonOf(error) !== 'noAccount') {
-        dispatch(deletionReached('none'));
+      // This try or an earlier one may have gone through unanswered. If so, Auth ends the sign-in.
+      await services.auth.recheck().catch(() => {});
+      if (reasonOf(error) !== 'noAccount' || !selectHasRecord(getState())) {
         throw error;
       }
     }
-    dispatch(deletionReached('done'));
+    dispatch(accountDeleted());
   };

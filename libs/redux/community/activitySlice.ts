@@ -1,9 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ActivityEntry } from '../../domain/community/activity';
-import { reporting } from '../liveQuery';
-import type { LiveQuery, RootState } from '../store';
+import * as v from 'valibot';
+import {
+  activities,
+  activityEntrySchema,
+  type ActivityEntry,
+} from '../../domain/community/activity';
+import { reporting } from '../core/liveQuery';
+import { cached, kept } from '../core/storage/persist';
+import type { LiveQuery, RootState } from '../core/types';
 
-export const activitySlice = createSlice({
+const slice = createSlice({
   name: 'activity',
   initialState: { entries: null as ActivityEntry[] | null },
   reducers: {
@@ -13,8 +19,12 @@ export const activitySlice = createSlice({
   },
 });
 
+export const activitySlice = cached(slice, {
+  schema: v.object({ entries: v.nullable(v.array(activityEntrySchema)) }),
+});
+
 /** How far the member has read. It lives on the phone, so that looking costs no write. */
-export const activitySeenSlice = createSlice({
+const seenSlice = createSlice({
   name: 'activitySeen',
   initialState: { entries: {} as { upTo?: number } },
   reducers: {
@@ -24,8 +34,10 @@ export const activitySeenSlice = createSlice({
   },
 });
 
-export const { activityReceived } = activitySlice.actions;
-export const { activitySeen } = activitySeenSlice.actions;
+export const activitySeenSlice = kept(seenSlice, { schema: v.number() });
+
+export const { activityReceived } = slice.actions;
+export const { activitySeen } = seenSlice.actions;
 
 export const selectActivity = (state: RootState) => state.activity.entries;
 
@@ -36,7 +48,9 @@ export const selectUnreadActivity = (state: RootState) =>
 
 export const watchActivity: LiveQuery =
   progress =>
-  (dispatch, _getState, { backend }) =>
-    backend.community.watchActivity(
-      reporting(progress, entries => dispatch(activityReceived(entries))),
+  (dispatch, _getState, { backend, account }) =>
+    backend.watch(
+      activities,
+      account.uid,
+      reporting(progress, saved => dispatch(activityReceived(saved?.entries ?? []))),
     );

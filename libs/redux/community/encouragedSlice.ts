@@ -1,12 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 import { REMEMBERED_ENCOURAGEMENTS, type Encouragement } from '../../domain/community/post';
-import { encouragementSettled } from './postsSlice';
+import { cached } from '../core/storage/persist';
 
 const remembered = (shareIds: string[]) =>
   [...new Set(shareIds)].slice(0, REMEMBERED_ENCOURAGEMENTS);
 
 /** The posts that the member has encouraged, latest first, so that no other post needs a read to tell. */
-export const encouragedSlice = createSlice({
+const slice = createSlice({
   name: 'encouraged',
   initialState: { shareIds: [] as string[], readTo: 0 },
   reducers: {
@@ -17,13 +18,19 @@ export const encouragedSlice = createSlice({
             readTo: payload[0].createdAt,
           }
         : state,
-  },
-  extraReducers: builder =>
-    builder.addCase(encouragementSettled, (state, { payload: { shareId, given } }) => {
+    encouragementConfirmed(
+      state,
+      { payload: { shareId, given } }: PayloadAction<{ shareId: string; given: boolean }>,
+    ) {
       state.shareIds = given
         ? remembered([shareId, ...state.shareIds])
         : state.shareIds.filter(id => id !== shareId);
-    }),
+    },
+  },
 });
 
-export const { encouragementsReceived } = encouragedSlice.actions;
+export const encouragedSlice = cached(slice, {
+  schema: v.object({ shareIds: v.array(v.string()), readTo: v.number() }),
+});
+
+export const { encouragementsReceived, encouragementConfirmed } = slice.actions;

@@ -1,15 +1,26 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { recalledIn, referencesOf, type FeedCursor } from '../../domain/community/feed';
-import { reporting } from '../liveQuery';
-import type { LiveQuery, RootState, Thunk } from '../store';
+import type { RecordOf } from '../../domain/collection';
+import {
+  FEED_PAGE_SIZE,
+  feedItems,
+  referencesOf,
+  revokedIn,
+  type FeedCursor,
+} from '../../domain/community/feed';
+import type { Query } from '../../ports/backend';
+import { reporting } from '../core/liveQuery';
+import type { LiveQuery, RootState, Thunk } from '../core/types';
 import { catchUpOnEncouragements } from './encourage';
 import { latestReceived, olderReceived } from './feedSlice';
 import { followLane } from './follows';
-import { postsRecalled } from './peopleSlice';
+import { peopleApi } from './peopleApi';
 import { selectPost } from './posts';
+import { postsRevoked } from './postsSlice';
 
 /** A write's timestamp is taken just before it commits, so two can become visible out of order. */
 export const OVERLAP_MS = 5_000;
+
+type FeedQuery = Query<RecordOf<typeof feedItems>>;
 
 export const selectFeedKnown = (state: RootState) => state.feed.known !== null;
 
@@ -25,25 +36,39 @@ export const selectFeed = createSelector(
 );
 
 /** The part of the feed that can be shown with no network. */
-export const selectFeedAtHand = (state: RootState) =>
+export const selectOfflineFeed = (state: RootState) =>
   selectFeed(state).filter(({ shareId }) => selectPost(state, shareId));
+
+const pageOf = (uid: string, ...filters: NonNullable<FeedQuery['where']>): FeedQuery => ({
+  where: [['ownerId', '==', uid], ...filters],
+  orderBy: [
+    ['changedAt', 'desc'],
+    ['id', 'desc'],
+  ],
+  limit: FEED_PAGE_SIZE,
+});
 
 /** Reads only what has changed since the saved feed. */
 export const watchFeed: LiveQuery =
   progress =>
   (dispatch, getState, { backend, account }) => {
     dispatch(catchUpOnEncouragements());
-    return backend.community.watchFeed(
-      (getState().feed.known?.newest ?? 0) - OVERLAP_MS,
+    return backend.watchList(
+      feedItems,
+      pageOf(account.uid, ['changedAt', '>', (getState().feed.known?.newest ?? 0) - OVERLAP_MS]),
       reporting(progress, page => {
         dispatch(latestReceived(page));
-        dispatch(postsRecalled(recalledIn(page, account.uid)));
+        const revoked = revokedIn(page, account.uid);
+        dispatch(postsRevoked(revoked));
+        // Whatever ended the access may have closed the whole profile.
+        dispatch(peopleApi.util.invalidateTags(revoked.map(id => ({ type: 'Profile', id }))));
       }),
     );
   };
 
 export const loadOlderPosts =
   (after: FeedCursor): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { backend }) => {
-    dispatch(olderReceived({ after, page: await backend.community.readFeedAfter(after) }));
+  async (dispatch, _getState, { backend, account }) => {
+    const older = { ...pageOf(account.uid), startAfter: [after.changedAt, after.id] };
+    dispatch(olderReceived({ after, page: await backend.list(feedItems, older) }));
   };

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 import {
+  feedSchema,
   trimmed,
   withLatest,
   withOlder,
@@ -8,19 +10,22 @@ import {
   type FeedItem,
   type PostReference,
 } from '../../domain/community/feed';
-import type { Post } from '../../domain/community/post';
-import { followReceived } from './peopleSlice';
+import { postSchema } from '../../domain/community/post';
+import { cached } from '../core/storage/persist';
+import { followReceived } from './followsSlice';
 import { postLost, postReceived } from './postsSlice';
 
 /** Even at 5,000 characters each, this many stay under Android's limit for one stored value. */
 const SAVED_POSTS = 60;
 
-interface FeedState {
+const schema = v.object({
   /** Null until the server has answered once. */
-  known: Feed | null;
+  known: v.nullable(feedSchema),
   /** Copies of the latest posts by `shareId`, for a restart or a spell offline. */
-  saved: Record<string, Post>;
-}
+  saved: v.record(v.string(), postSchema),
+});
+
+type FeedState = v.InferOutput<typeof schema>;
 
 const initialState: FeedState = { known: null, saved: {} };
 
@@ -44,7 +49,7 @@ function dropPosts(state: FeedState, matches: (post: PostReference) => boolean) 
   }
 }
 
-export const feedSlice = createSlice({
+const slice = createSlice({
   name: 'feed',
   initialState,
   reducers: {
@@ -77,4 +82,6 @@ export const feedSlice = createSlice({
       }),
 });
 
-export const { latestReceived, olderReceived, feedTrimmed } = feedSlice.actions;
+export const feedSlice = cached(slice, { schema });
+
+export const { latestReceived, olderReceived, feedTrimmed } = slice.actions;

@@ -1,23 +1,25 @@
 import { setFollowing, type FollowStatus } from '../../domain/community/people';
-import { notify } from '../noticesSlice';
-import { outboxLane } from '../outbox/outboxSlice';
-import { sender } from '../outbox/sender';
-import type { RootState, Thunk } from '../store';
-import { followReceived } from './peopleSlice';
+import { outboxLane } from '../core/outbox/lane';
+import { sender } from '../core/outbox/sender';
+import type { RootState, Thunk } from '../core/types';
+import { followReceived } from './followsSlice';
+import { selectProfile } from './profile';
 
-export const followLane = outboxLane<{ uid: string; following: boolean }>('follow');
+export const followLane = outboxLane('follow', { schema: setFollowing.input });
 
 /** The server's record with the member's last tap laid over it. */
 export function selectFollowStatus(state: RootState, uid: string): FollowStatus {
-  const { follows, profiles } = state.people;
+  const saved = state.follows[uid] ?? 'none';
   const tap = followLane.selectWaiting(state).find(waiting => waiting.uid === uid);
   if (!tap) {
-    return follows[uid] ?? 'none';
+    return saved;
   }
   if (!tap.following) {
     return 'none';
   }
-  return follows[uid] === 'accepted' || profiles[uid]?.isPrivate === false ? 'accepted' : 'pending';
+  return saved === 'accepted' || selectProfile(state, uid)?.isPrivate === false
+    ? 'accepted'
+    : 'pending';
 }
 
 export const toggleFollow =
@@ -29,9 +31,8 @@ export const toggleFollow =
   };
 
 export const sendFollows = sender(followLane, {
-  async send(tap, { backend, dispatch }) {
+  async send({ payload: tap }, { backend, dispatch }) {
     dispatch(followReceived({ uid: tap.uid, status: await backend.call(setFollowing, tap) }));
   },
-  onRefused: (_tap, { dispatch }) =>
-    dispatch(notify({ text: 'community.follow.refused', tone: 'error' })),
+  onRefused: () => ({ text: 'community.follow.refused' }),
 });

@@ -1,6 +1,7 @@
-import type { PostKey } from '../../domain/community/post';
+import { feedPosts, visiblePost, type PostKey } from '../../domain/community/post';
 import type { Stop } from '../../ports/listening';
-import type { RootState, Thunk } from '../store';
+import { deniedAsMissing } from '../core/liveQuery';
+import type { RootState, Thunk } from '../core/types';
 import { postLost, postReceived } from './postsSlice';
 
 /** Undefined until it has been read; null once it may no longer be seen. */
@@ -11,6 +12,13 @@ export function selectPost({ posts, feed }: RootState, shareId: string) {
 export const watchPost =
   (key: PostKey): Thunk<Stop> =>
   (dispatch, _getState, { backend }) =>
-    backend.community.watchPost(key, {
-      next: post => dispatch(post ? postReceived(post) : postLost(key.shareId)),
-    });
+    backend.watch(
+      feedPosts,
+      key.postId,
+      deniedAsMissing({
+        next(record) {
+          const post = visiblePost(record);
+          dispatch(post?.shareId === key.shareId ? postReceived(post) : postLost(key.shareId));
+        },
+      }),
+    );

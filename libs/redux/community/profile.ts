@@ -1,12 +1,14 @@
-import { getProfile } from '../../domain/community/people';
-import { selectMember } from '../practice/member';
-import type { LiveQuery, RootState, Thunk } from '../store';
-import { catchUpOnEncouragements } from './encourage';
-import { followReceived, profileReceived } from './peopleSlice';
+import { followId, follows } from '../../domain/community/people';
+import type { Stop } from '../../ports/listening';
+import type { RootState, Thunk } from '../core/types';
+import { selectMember } from '../member/selectors';
+import { followReceived } from './followsSlice';
+import { peopleApi } from './peopleApi';
 import { selectPost } from './posts';
 
 /** Undefined until it has been read; null for an account that is gone. */
-export const selectProfile = (state: RootState, uid: string) => state.people.profiles[uid];
+export const selectProfile = (state: RootState, uid: string) =>
+  peopleApi.endpoints.profile.select(uid)(state).data;
 
 export const selectBlocked = (state: RootState, uid: string) =>
   selectMember(state).blockedIds.includes(uid);
@@ -16,27 +18,16 @@ export function selectProfilePosts(state: RootState, uid: string) {
   return posts.filter(({ shareId }) => selectPost(state, shareId));
 }
 
-export const loadProfile =
-  (uid: string): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { backend }) => {
-    dispatch(profileReceived({ uid, profile: await backend.call(getProfile, { uid }) }));
-  };
-
-/** Reads a profile, and again whenever the member's follow of them changes. */
-export const watchProfile =
-  (uid: string): LiveQuery =>
-  progress =>
-  (dispatch, getState, { backend }) => {
-    const load = () => dispatch(loadProfile(uid)).then(progress.next, progress.error);
-    // In turn, so that an earlier answer never lands on a later one.
-    let loading = load();
-    dispatch(catchUpOnEncouragements());
-    return backend.community.watchFollow(uid, {
-      next(status) {
-        dispatch(followReceived({ uid, status }));
-        const isCurrent = () =>
-          selectProfile(getState(), uid)?.followed === (status === 'accepted');
-        loading = loading.then(() => (isCurrent() ? undefined : load()));
+/** Keeps the member's follow of someone live, and has their profile read again when it changes. */
+export const watchFollow =
+  (uid: string): Thunk<Stop> =>
+  (dispatch, getState, { backend, account }) =>
+    backend.watch(follows, followId(account.uid, uid), {
+      async next(follow) {
+        dispatch(followReceived({ uid, status: follow?.status ?? 'none' }));
+        await dispatch(peopleApi.util.getRunningQueryThunk('profile', uid));
+        if (selectProfile(getState(), uid)?.followed !== (follow?.status === 'accepted')) {
+          dispatch(peopleApi.util.invalidateTags([{ type: 'Profile', id: uid }]));
+        }
       },
     });
-  };

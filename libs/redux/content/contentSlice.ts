@@ -1,25 +1,25 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Catalogue } from '../../domain/content/catalogue';
-import type { Guide } from '../../domain/content/guide';
-import type { Quote } from '../../domain/content/quote';
-import type { LocalDate } from '../../domain/localDate';
+import * as v from 'valibot';
+import { catalogues, type Catalogue } from '../../domain/content/catalogue';
+import { guides, type Guide } from '../../domain/content/guide';
+import { quoteSchema } from '../../domain/content/quote';
+import { localDateSchema } from '../../domain/localDate';
+import { cached } from '../core/storage/persist';
 
 const GUIDES_KEPT = 50;
 
-interface DatedQuote extends Quote {
-  date: LocalDate;
-}
-
-interface ContentState {
-  catalogue: Catalogue | null;
-  quotes: DatedQuote[];
+const schema = v.object({
+  catalogue: v.nullable(catalogues.schema),
+  quotes: v.array(v.object({ ...quoteSchema.entries, date: localDateSchema })),
   /** Most recently fetched first. */
-  guides: Guide[];
-}
+  guides: v.array(guides.schema),
+});
+
+type ContentState = v.InferOutput<typeof schema>;
 
 const initialState: ContentState = { catalogue: null, quotes: [], guides: [] };
 
-export const contentSlice = createSlice({
+const slice = createSlice({
   name: 'content',
   initialState,
   reducers: {
@@ -30,7 +30,7 @@ export const contentSlice = createSlice({
         payload?.guides.some(({ id, premium }) => id === saved.id && premium === saved.premium),
       );
     },
-    quotesReceived(state, { payload }: PayloadAction<DatedQuote[]>) {
+    quotesReceived(state, { payload }: PayloadAction<ContentState['quotes']>) {
       state.quotes = payload;
     },
     guideReceived(state, { payload }: PayloadAction<Guide>) {
@@ -44,5 +44,7 @@ export const contentSlice = createSlice({
   },
 });
 
+export const contentSlice = cached(slice, { schema });
+
 export const { catalogueReceived, quotesReceived, guideReceived, premiumTextDropped } =
-  contentSlice.actions;
+  slice.actions;

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { guides } from '../../domain/content/guide';
 import type { Tradition } from '../../domain/member';
 import { refused } from '../../ports/errors';
-import type { RootState, Thunk } from '../store';
-import { loadCatalogue, selectCatalogue } from './catalogue';
+import type { RootState, Thunk } from '../core/types';
+import { loadCatalogue, nullIfDenied, selectCatalogue } from './catalogue';
 import { guideReceived } from './contentSlice';
 
 export const selectGuidesOf = createSelector(
@@ -23,7 +24,7 @@ export const loadGuide =
     if (selectSavedGuide(getState(), id)?.revision === selectGuideSummary(getState(), id)?.revision) {
       return;
     }
-    const guide = await backend.content.readGuide(id);
+    const guide = await backend.get(guides, id).catch(nullIfDenied);
     if (!guide) {
       // The catalogue will say whether it was withdrawn or locked.
       await dispatch(loadCatalogue);

@@ -1,17 +1,17 @@
-import { dayIndexOn, turnOn, type Rotation } from '../../domain/content/quote';
+import { dayIndexOn, quotes, turnOn, type Rotation } from '../../domain/content/quote';
 import { addDays, type LocalDate } from '../../domain/localDate';
-import { selectIsPremium, selectToday } from '../practice/member';
-import type { RootState, Thunk } from '../store';
-import { loadCatalogue, selectCatalogue } from './catalogue';
+import type { RootState, Thunk } from '../core/types';
+import { selectIsPremium, selectToday } from '../member/selectors';
+import { loadCatalogue, nullIfDenied, selectCatalogue } from './catalogue';
 import { quotesReceived } from './contentSlice';
 
 const DAYS_AHEAD = 14;
 
 /** With none saved for today, after a long spell offline or once Premium ends, the saved ones take turns. */
 export function selectQuote(state: RootState) {
-  const { quotes } = state.content;
+  const saved = state.content.quotes;
   const today = selectToday(state);
-  return quotes.find(quote => quote.date === today) ?? quotes[turnOn(today, quotes.length)];
+  return saved.find(quote => quote.date === today) ?? saved[turnOn(today, saved.length)];
 }
 
 /** Resolves to whether the server still has the quotes that `rotation` promises. */
@@ -24,18 +24,18 @@ const topUp =
       const dayIndex = dayIndexOn(date, rotation, isPremium);
       const quote =
         saved.find(one => one.date === date && one.dayIndex === dayIndex) ??
-        (await backend.content.readQuote(dayIndex));
+        (await backend.get(quotes, String(dayIndex)).catch(nullIfDenied));
       return quote?.edition === rotation.edition ? [{ ...quote, date }] : [];
     }
 
     const dates = Array.from({ length: DAYS_AHEAD + 1 }, (_, ahead) => addDays(today, ahead));
-    const quotes = (await Promise.all(dates.map(quoteOn))).flat();
+    const fetched = (await Promise.all(dates.map(quoteOn))).flat();
     const overtaken =
       selectToday(getState()) !== today || selectIsPremium(getState()) !== isPremium;
-    if (quotes.length > 0 && !overtaken) {
-      dispatch(quotesReceived(quotes));
+    if (fetched.length > 0 && !overtaken) {
+      dispatch(quotesReceived(fetched));
     }
-    return quotes.length === dates.length;
+    return fetched.length === dates.length;
   };
 
 /** Keeps the coming two weeks on the phone. On most days that is one read, which also reveals any edit. */

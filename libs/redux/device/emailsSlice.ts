@@ -1,6 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { signInRevoked } from './revocationSlice';
 
 const MOST_REMEMBERED = 5;
+
+export const emailsSchema = v.object({ remembered: v.array(v.string()) });
 
 /** Emails of the accounts that chose "Switch account" here. A plain sign-out leaves none. */
 export const emailsSlice = createSlice({
@@ -14,6 +18,12 @@ export const emailsSlice = createSlice({
       state.remembered = state.remembered.filter(email => email !== payload);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(signInRevoked, (state, { payload: { account, reason } }) => {
+      if (reason === 'deleted') {
+        state.remembered = state.remembered.filter(email => email !== account.email);
+      }
+    }),
 });
 
 export const { emailRemembered, emailForgotten } = emailsSlice.actions;

@@ -1,15 +1,21 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { appearanceSchema } from '../../common/appearance';
 import type { KeyValueStorage } from '../../ports/device';
-import { onDevice, restore } from '../persistence';
+import { DEVICE_PREFIX } from '../core/storage/keys';
+import { persistWhole, restore } from '../core/storage/persist';
 import { appearanceSlice } from './appearanceSlice';
-import { emailsSlice } from './emailsSlice';
+import { emailsSchema, emailsSlice } from './emailsSlice';
+import { revocationSlice } from './revocationSlice';
 
 /** What belongs to the phone, whoever is signed in. */
 export async function openDeviceStore(storage: KeyValueStorage) {
   const store = configureStore({
     reducer: combineReducers({
-      appearance: onDevice(storage, appearanceSlice),
-      emails: onDevice(storage, emailsSlice),
+      appearance: persistWhole(storage, DEVICE_PREFIX, appearanceSlice, {
+        schema: appearanceSchema,
+      }),
+      emails: persistWhole(storage, DEVICE_PREFIX, emailsSlice, { schema: emailsSchema }),
+      revocation: revocationSlice.reducer,
     }),
     middleware: defaults => defaults({ serializableCheck: false }),
   });

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { cached } from '../core/storage/persist';
 
-export const globeSlice = createSlice({
+const slice = createSlice({
   name: 'globe',
   /** Kept packed: an unchanged answer is then the same string, and redraws nothing. */
   initialState: { lights: null as string | null },
@@ -11,4 +13,6 @@ export const globeSlice = createSlice({
   },
 });
 
-export const { lightsReceived } = globeSlice.actions;
+export const globeSlice = cached(slice, { schema: v.object({ lights: v.nullable(v.string()) }) });
+
+export const { lightsReceived } = slice.actions;

@@ -1,15 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { lightsNear, unpackLights } from '../../domain/globe/lights';
-import { reporting } from '../liveQuery';
-import { selectPrayedToday } from '../practice/history';
-import type { LiveQuery, RootState } from '../store';
+import { GLOBE_ID, globes, lightsNear, packLights, unpackLights } from '../../domain/globe/lights';
+import { reporting } from '../core/liveQuery';
+import type { LiveQuery, RootState } from '../core/types';
+import { selectPrayedToday } from '../streak/selectors';
 import { lightsReceived } from './globeSlice';
 import { selectSharedPosition } from './sharing';
 
 export const watchLights: LiveQuery =
   progress =>
   (dispatch, _getState, { backend }) =>
-    backend.globe.watchLights(reporting(progress, lights => dispatch(lightsReceived(lights))));
+    backend.watch(
+      globes,
+      GLOBE_ID,
+      reporting(progress, record => dispatch(lightsReceived(record?.lights ?? packLights([])))),
+    );
 
 export const selectLightsKnown = (state: RootState) => state.globe.lights !== null;
 

@@ -1,10 +1,12 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { Group } from '../../domain/groups/group';
+import * as v from 'valibot';
+import { groups, type Group } from '../../domain/groups/group';
+import { cached } from '../core/storage/persist';
 
 const initialState: { byId: Record<string, Group> } = { byId: {} };
 
 /** The member's groups as last seen. The limit of 20 groups of 200 is its cap. */
-export const groupsSlice = createSlice({
+const slice = createSlice({
   name: 'groups',
   initialState,
   reducers: {
@@ -20,4 +22,8 @@ export const groupsSlice = createSlice({
   },
 });
 
-export const { groupReceived, groupDropped } = groupsSlice.actions;
+export const groupsSlice = cached(slice, {
+  schema: v.object({ byId: v.record(v.string(), groups.schema) }),
+});
+
+export const { groupReceived, groupDropped } = slice.actions;

@@ -1,24 +1,20 @@
 import * as endpoints from '../../domain/groups/endpoints';
 import type { Group } from '../../domain/groups/group';
-import { notify } from '../noticesSlice';
-import { memberUpdated } from '../practice/practiceSlice';
-import type { Thunk } from '../store';
+import { notify } from '../core/notices';
+import { waitUntil } from '../core/tasks';
+import type { Thunk } from '../core/types';
 import { groupReceived } from './groupsSlice';
-import { selectGroupIds } from './selectors';
+import { selectGroup, selectGroupIds } from './selectors';
 
 const entered =
-  (group: Group): Thunk<string> =>
-  (dispatch, getState) => {
-    dispatch(memberUpdated({ groupIds: [...new Set([...selectGroupIds(getState()), group.id])] }));
+  (group: Group): Thunk<Promise<string>> =>
+  async dispatch => {
+    await dispatch(waitUntil(state => selectGroupIds(state).includes(group.id)));
     dispatch(groupReceived(group));
     return group.id;
   };
 
-const exited =
-  (groupId: string): Thunk =>
-  (dispatch, getState) => {
-    dispatch(memberUpdated({ groupIds: selectGroupIds(getState()).filter(id => id !== groupId) }));
-  };
+const exited = (groupId: string) => waitUntil(state => !selectGroup(state, groupId));
 
 /** Resolves to the group's id. */
 export const createGroup =
@@ -36,14 +32,14 @@ export const leaveGroup =
   (groupId: string): Thunk<Promise<void>> =>
   async (dispatch, _getState, { backend }) => {
     await backend.call(endpoints.leaveGroup, { groupId });
-    dispatch(exited(groupId));
+    await dispatch(exited(groupId));
   };
 
 export const deleteGroup =
   (groupId: string): Thunk<Promise<void>> =>
   async (dispatch, _getState, { backend }) => {
     await backend.call(endpoints.deleteGroup, { groupId });
-    dispatch(exited(groupId));
+    await dispatch(exited(groupId));
   };
 
 export const renewInviteCode =

@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { Group } from '../../domain/groups/group';
-import { matesAt, rosterEntryOf } from '../../domain/groups/roster';
-import { selectHistory } from '../practice/history';
-import { selectMember } from '../practice/member';
-import { createClockSelector, selectNow } from '../statusSlice';
-import type { RootState } from '../store';
+import { membersAt, rosterEntryOf } from '../../domain/groups/roster';
+import { selectHistory } from '../streak/selectors';
+import { selectMember } from '../member/selectors';
+import { createClockSelector, selectNow } from '../core/statusSlice';
+import type { RootState } from '../core/types';
 
 export const selectGroupIds = createSelector([selectMember], member => member.groupIds, {
   memoizeOptions: { resultEqualityCheck: shallowEqual },
@@ -22,7 +22,7 @@ export const selectGroups = createSelector(
 const selectOwnEntry = createSelector([selectMember, selectHistory], rosterEntryOf);
 
 /** The member's own line comes from the phone, so an unsent hold already shows in it. */
-export const selectMates = createClockSelector(
+export const selectGroupMembers = createClockSelector(
   [
     (_state: RootState, group: Group) => group.roster,
     (_state: RootState, _group: Group, ownUid: string) => ownUid,
@@ -31,5 +31,5 @@ export const selectMates = createClockSelector(
     selectMember,
   ],
   (roster, ownUid, ownEntry, now, member) =>
-    matesAt({ ...roster, [ownUid]: ownEntry }, now, member.blockedIds),
+    membersAt({ ...roster, [ownUid]: ownEntry }, now, member.blockedIds),
 );

@@ -1,5 +1,7 @@
-import { stopAll } from '../session/tasks';
-import type { LiveQuery } from '../store';
+import { deniedAsMissing } from '../core/liveQuery';
+import { stopAll } from '../core/tasks';
+import type { LiveQuery } from '../core/types';
+import { groups } from '../../domain/groups/group';
 import { groupDropped, groupReceived } from './groupsSlice';
 
 /** One listener a group. It is ready once they have all answered. */
@@ -16,14 +18,18 @@ export const watchGroups =
     reportIfReady();
     return stopAll(
       ...groupIds.map(groupId =>
-        backend.groups.watchGroup(groupId, {
-          ...progress,
-          next(group) {
-            dispatch(group ? groupReceived(group) : groupDropped(groupId));
-            unanswered.delete(groupId);
-            reportIfReady();
-          },
-        }),
+        backend.watch(
+          groups,
+          groupId,
+          deniedAsMissing({
+            ...progress,
+            next(group) {
+              dispatch(group ? groupReceived(group) : groupDropped(groupId));
+              unanswered.delete(groupId);
+              reportIfReady();
+            },
+          }),
+        ),
       ),
     );
   };

@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Draft } from '../../domain/journal/draft';
+import { draftSchema, type Draft } from '../../domain/journal/draft';
 import type { Reflection } from '../../domain/journal/reflection';
 import { hasSeen } from '../../domain/journal/revisions';
+import { kept } from '../core/storage/persist';
 
 const initialState: { entries: Record<string, Draft> } = { entries: {} };
 
-export const draftsSlice = createSlice({
+const slice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
@@ -48,6 +49,8 @@ export const draftsSlice = createSlice({
   },
 });
 
+export const draftsSlice = kept(slice, { schema: draftSchema });
+
 export const {
   draftStarted,
   draftChanged,
@@ -55,4 +58,4 @@ export const {
   draftReturned,
   draftsUnshared,
   draftsDiscarded,
-} = draftsSlice.actions;
+} = slice.actions;

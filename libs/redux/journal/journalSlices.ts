@@ -1,14 +1,16 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 import type { ChangeReceipt } from '../../domain/journal/endpoints';
 import {
-  NOTHING_LOADED,
   firstPageOf,
+  NOTHING_LOADED,
   withReflection,
   type LoadedReflections,
 } from '../../domain/journal/paging';
-import type { Reflection } from '../../domain/journal/reflection';
-import type { JournalSummary } from '../../domain/journal/summary';
+import { reflections, type Reflection } from '../../domain/journal/reflection';
+import { journals, type JournalSummary } from '../../domain/journal/summary';
 import type { LocalDate } from '../../domain/localDate';
+import { cached } from '../core/storage/persist';
 
 const MAX_VISITED = 200;
 
@@ -20,18 +22,22 @@ export const caughtUp = createAction<{ loaded: LoadedReflections; summary: Journ
 
 export const pagesReceived = createAction<LoadedReflections>('journal/pagesReceived');
 
-interface JournalState {
+const schema = v.object({
   /** Null until the server has answered once. */
-  summary: JournalSummary | null;
-  recent: LoadedReflections;
+  summary: v.nullable(journals.schema),
+  recent: v.object({ reflections: v.array(reflections.schema), complete: v.boolean() }),
   /** The version of the journal that `recent` was taken from. */
-  recentVersion: number | null;
-}
+  recentVersion: v.nullable(v.number()),
+});
 
-const unknownJournal: JournalState = { summary: null, recent: NOTHING_LOADED, recentVersion: null };
+const unknownJournal: v.InferOutput<typeof schema> = {
+  summary: null,
+  recent: NOTHING_LOADED,
+  recentVersion: null,
+};
 
 /** What reads offline. */
-export const journalSlice = createSlice({
+const slice = createSlice({
   name: 'journal',
   initialState: unknownJournal,
   reducers: {},
@@ -53,6 +59,8 @@ export const journalSlice = createSlice({
         }
       }),
 });
+
+export const journalSlice = cached(slice, { schema });
 
 interface BrowsingState {
   /** The newest summary heard of, which `journal` may not have caught up with. */
@@ -78,7 +86,7 @@ export const browsingSlice = createSlice({
   name: 'journalBrowsing',
   initialState: nothingBrowsed,
   reducers: {
-    summaryHeard(state, { payload }: PayloadAction<JournalSummary>) {
+    summaryReceived(state, { payload }: PayloadAction<JournalSummary>) {
       state.latest = newer(state.latest, payload);
     },
     dayReceived(state, { payload }: PayloadAction<{ date: LocalDate; reflections: Reflection[] }>) {
@@ -105,4 +113,4 @@ export const browsingSlice = createSlice({
       }),
 });
 
-export const { summaryHeard, dayReceived, pagesReleased } = browsingSlice.actions;
+export const { summaryReceived, dayReceived, pagesReleased } = browsingSlice.actions;

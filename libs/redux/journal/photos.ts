@@ -1,8 +1,7 @@
 import { getPhotoUrl } from '../../domain/journal/endpoints';
 import type { PhotoRef } from '../../domain/journal/photo';
 import { refused } from '../../ports/errors';
-import type { Task } from '../session/tasks';
-import type { Thunk } from '../store';
+import type { Task, Thunk } from '../core/types';
 import { draftChanged } from './draftsSlice';
 import { selectDraft, selectIsPhotoUnsent, selectUnsentPhotoKeys } from './selectors';
 

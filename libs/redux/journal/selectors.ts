@@ -6,8 +6,8 @@ import { reaches } from '../../domain/journal/paging';
 import { FREE_REFLECTIONS, newestFirst } from '../../domain/journal/reflection';
 import { EMPTY_SUMMARY, summaryAfter } from '../../domain/journal/summary';
 import type { LocalDate } from '../../domain/localDate';
-import { selectIsPremium } from '../practice/member';
-import type { RootState } from '../store';
+import { selectIsPremium } from '../member/selectors';
+import type { RootState } from '../core/types';
 import { changesLane, photosLane } from './lanes';
 
 export const selectJournalKnown = (state: RootState) => state.journal.recentVersion !== null;
@@ -61,7 +61,7 @@ export const selectSummary = createSelector(
 );
 
 /** How many more the member may save. */
-export const selectRoomLeft = (state: RootState) =>
+export const selectReflectionsLeft = (state: RootState) =>
   selectIsPremium(state) ? Infinity : Math.max(0, FREE_REFLECTIONS - selectSummary(state).count);
 
 export const selectUnsentChange = (state: RootState, id: string) =>

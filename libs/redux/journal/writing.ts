@@ -1,11 +1,14 @@
 import type { Change } from '../../domain/journal/change';
 import { draftOf, isNewReflection, type Draft } from '../../domain/journal/draft';
+import { EARLIEST_DATE } from '../../domain/journal/endpoints';
 import type { PhotoRef } from '../../domain/journal/photo';
 import type { Reflection } from '../../domain/journal/reflection';
 import { revised } from '../../domain/journal/revisions';
 import type { LocalDate } from '../../domain/localDate';
-import { selectToday } from '../practice/member';
-import type { Thunk } from '../store';
+import { toWellFormed } from '../../domain/text';
+import { readTime } from '../core/clock';
+import type { Thunk } from '../core/types';
+import { selectToday } from '../member/selectors';
 import { draftsDiscarded, draftStarted, draftsUnshared } from './draftsSlice';
 import { changesLane } from './lanes';
 import {
@@ -66,7 +69,8 @@ const queue =
     const next = {
       ...reflection,
       userId: account.uid,
-      updatedAt: services.clock.now(),
+      text: toWellFormed(reflection.text),
+      updatedAt: dispatch(readTime()),
       revisions: revised(reflection.revisions, services.newId()),
     };
     const state = getState();
@@ -86,20 +90,22 @@ const queue =
 /** It shows as saved before this returns; the promise is for it reaching the disk. */
 export const saveDraft =
   (draft: Draft): Thunk<Promise<void>> =>
-  (dispatch, getState, { services }) => {
+  (dispatch, getState) => {
+    const now = dispatch(readTime());
     const saved = selectReflection(getState(), draft.reflectionId);
     const today = selectToday(getState());
     // A draft begun under a wrong clock would otherwise be refused again and again.
-    const isAhead = isNewReflection(draft) && draft.localDate > today;
+    const isMisdated =
+      isNewReflection(draft) && (draft.localDate > today || draft.localDate < EARLIEST_DATE);
     dispatch(
       queue('save', {
         id: draft.reflectionId,
         revisions: draft.basedOn,
-        localDate: isAhead ? today : draft.localDate,
+        localDate: isMisdated ? today : draft.localDate,
         text: draft.text.trim(),
         shared: draft.shared,
         photoKey: draft.photoKey,
-        createdAt: saved?.createdAt ?? services.clock.now(),
+        createdAt: saved?.createdAt ?? now,
       }),
     );
     return dispatch(discardWhenSafe([draft]));

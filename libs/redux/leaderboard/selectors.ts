@@ -1,10 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { EMPTY_HISTORY } from '../../domain/history';
 import { earnsRank, ranked, rankWithin, type OwnRank } from '../../domain/leaderboard/ranking';
 import { scoresOf, type Board } from '../../domain/leaderboard/scores';
-import { selectHistory } from '../practice/history';
-import { selectMember, selectToday } from '../practice/member';
-import type { RootState } from '../store';
+import type { RootState } from '../core/types';
+import { selectMember, selectToday } from '../member/selectors';
+import { selectHistory, selectSavedHistory } from '../streak/selectors';
 
 /** Undefined until the board has been seen once. */
 export const selectRows = createSelector(
@@ -19,7 +18,7 @@ const selectOwnScores = createSelector([selectMember, selectHistory, selectToday
 
 /** The member's scores without their unsent holds: those that the server would rank. */
 export const selectConfirmedScores = createSelector(
-  [selectMember, (state: RootState) => state.practice.history ?? EMPTY_HISTORY, selectToday],
+  [selectMember, selectSavedHistory, selectToday],
   scoresOf,
 );
 

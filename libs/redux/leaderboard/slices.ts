@@ -1,6 +1,8 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 import { FREE_ROWS, type BoardRow, type OwnRank } from '../../domain/leaderboard/ranking';
 import { BOARDS, type Board } from '../../domain/leaderboard/scores';
+import { cached } from '../core/storage/persist';
 
 /** The first page of a full board, which is also as much of it as the phone saves. */
 export const FIRST_PAGE = 50;
@@ -12,17 +14,26 @@ export const rowsReceived = createAction<{ board: Board; rows: BoardRow[] }>(
 );
 export const fullAccessEnded = createAction('leaderboard/fullAccessEnded');
 
-const initialState: { rows: ByBoard<BoardRow[]>; places: ByBoard<OwnRank> } = {
+const byBoard = <Schema extends v.GenericSchema>(value: Schema) =>
+  v.record(v.picklist(BOARDS), value);
+
+const schema = v.object({
+  rows: byBoard(v.array(v.object({ uid: v.string(), displayName: v.string(), score: v.number() }))),
+  /** The member's own rank on each board. */
+  places: byBoard(v.object({ score: v.number(), rank: v.nullable(v.number()) })),
+});
+
+const initialState: v.InferOutput<typeof schema> = {
   rows: {},
   places: {},
 };
 
-export const leaderboardSlice = createSlice({
+const slice = createSlice({
   name: 'leaderboard',
   initialState,
   reducers: {
-    ownRankReceived({ places }, { payload }: PayloadAction<{ board: Board; place: OwnRank }>) {
-      places[payload.board] = payload.place;
+    ownRankReceived({ places }, { payload }: PayloadAction<{ board: Board; own: OwnRank }>) {
+      places[payload.board] = payload.own;
     },
   },
   extraReducers: builder =>
@@ -34,6 +45,8 @@ export const leaderboardSlice = createSlice({
         BOARDS.forEach(board => rows[board]?.splice(FREE_ROWS));
       }),
 });
+
+export const leaderboardSlice = cached(slice, { schema });
 
 /** The rows past each board's first page, in memory only. */
 export const laterRowsSlice = createSlice({
@@ -48,4 +61,4 @@ export const laterRowsSlice = createSlice({
       .addCase(fullAccessEnded, () => ({})),
 });
 
-export const { ownRankReceived } = leaderboardSlice.actions;
+export const { ownRankReceived } = slice.actions;

@@ -1,15 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Subscription } from '../../domain/premium/subscription';
+import * as v from 'valibot';
+import { subscriptionSchema } from '../../domain/premium/subscription';
+import { cached } from '../core/storage/persist';
 
-interface PremiumState {
-  subscription: Subscription | null;
+const schema = v.object({
+  subscription: v.nullable(subscriptionSchema),
   /** The occasion on which the store was last asked. */
-  checkedFor: string | null;
-}
+  checkedFor: v.nullable(v.string()),
+});
+
+type PremiumState = v.InferOutput<typeof schema>;
 
 const initialState: PremiumState = { subscription: null, checkedFor: null };
 
-export const premiumSlice = createSlice({
+const slice = createSlice({
   name: 'premium',
   initialState,
   reducers: {
@@ -21,5 +25,7 @@ export const premiumSlice = createSlice({
   selectors: { selectSubscription: state => state.subscription },
 });
 
-export const { subscriptionChecked, checkOutdated } = premiumSlice.actions;
-export const { selectSubscription } = premiumSlice.selectors;
+export const premiumSlice = cached(slice, { schema });
+
+export const { subscriptionChecked, checkOutdated } = slice.actions;
+export const { selectSubscription } = slice.selectors;

@@ -1,3 +1,4 @@
+import { isPremiumAt } from '../../domain/member';
 import {
   getBillingId,
   verifySubscription,
@@ -5,29 +6,32 @@ import {
   type Receipt,
 } from '../../domain/premium/subscription';
 import { isRefusal, refused, unreachable } from '../../ports/errors';
-import { notify } from '../noticesSlice';
-import { selectIsPremium, selectMember, selectToday } from '../practice/member';
-import { memberUpdated } from '../practice/practiceSlice';
-import type { RootState, Thunk } from '../store';
+import { notify } from '../core/notices';
+import { selectNow } from '../core/statusSlice';
+import { waitUntil } from '../core/tasks';
+import type { RootState, Thunk } from '../core/types';
+import { selectIsPremium, selectMember, selectToday } from '../member/selectors';
 import { subscriptionChecked } from './premiumSlice';
 
 /** Changes whenever the store is worth asking again: each new day, and when Premium changes or runs out. */
-export function selectCheckOccasion(state: RootState) {
-  const { premiumUntil } = selectMember(state);
-  return premiumUntil === null
-    ? null
-    : [selectToday(state), premiumUntil, selectIsPremium(state)].join();
+export function selectCheckOccasion(
+  state: RootState,
+  premiumUntil = selectMember(state).premiumUntil,
+) {
+  const isPremium = isPremiumAt({ premiumUntil }, selectNow(state));
+  return premiumUntil === null ? null : [selectToday(state), premiumUntil, isPremium].join();
 }
 
 export const checkSubscription =
   (receipt: Receipt | null): Thunk<Promise<void>> =>
   async (dispatch, getState, { backend, services }) => {
     const { subscription, premiumUntil } = await backend.call(verifySubscription, { receipt });
-    dispatch(memberUpdated({ premiumUntil }));
-    dispatch(subscriptionChecked({ subscription, checkedFor: selectCheckOccasion(getState()) }));
+    const checkedFor = selectCheckOccasion(getState(), premiumUntil);
+    dispatch(subscriptionChecked({ subscription, checkedFor }));
     if (receipt) {
       await services.billing.finish(receipt);
     }
+    await dispatch(waitUntil(state => selectMember(state).premiumUntil === premiumUntil));
   };
 
 export const subscribe =

@@ -1,51 +1,40 @@
-import { MINUTE_MS } from '../../domain/localDate';
 import { isPremiumAt } from '../../domain/member';
-import { selectIsPremium, selectMember } from '../practice/member';
-import {
-  clockRead,
-  foregroundChanged,
-  onlineChanged,
-  selectForeground,
-  selectNow,
-  selectRefreshCount,
-} from '../statusSlice';
-import type { RootState } from '../store';
-import { during, stopAll, type SessionTasks, type Task } from './tasks';
+import { readTime } from '../core/clock';
+import { appBackgrounded, appResumed } from '../core/events';
+import { clockRead, selectForeground } from '../core/statusSlice';
+import { during } from '../core/tasks';
+import type { Task, Thunk } from '../core/types';
+import { selectIsPremium, selectMember } from '../member/selectors';
 
-export const selectForegroundRun = (state: RootState) =>
-  selectForeground(state) ? selectRefreshCount(state) : null;
+const refreshClock: Thunk = (dispatch, _getState, { services }) => {
+  dispatch(clockRead({ now: dispatch(readTime()), phoneTimeZone: services.clock.timeZone() }));
+};
 
 // Looking every second catches midnight, a clock jump and the end of Premium alike.
-const followClock: Task = ({ services: { clock }, dispatch, getState }) => {
-  const read = () => dispatch(clockRead({ now: clock.now(), phoneTimeZone: clock.timeZone() }));
-  read();
+const tick: Task = ({ dispatch, getState }) => {
   const timer = setInterval(() => {
-    const state = getState();
-    const now = clock.now();
-    const minuteTurned = Math.floor(now / MINUTE_MS) !== Math.floor(selectNow(state) / MINUTE_MS);
-    if (minuteTurned || selectIsPremium(state) !== isPremiumAt(selectMember(state), now)) {
-      read();
+    const now = dispatch(readTime());
+    if (selectIsPremium(getState()) !== isPremiumAt(selectMember(getState()), now)) {
+      dispatch(refreshClock);
     }
   }, 1000);
   return () => clearInterval(timer);
 };
 
-const followConnection: Task = ({ services, dispatch, observe }) =>
-  stopAll(
-    observe(selectRefreshCount, () => services.setNetworkEnabled(true)),
-    services.online.watch(online => {
-      dispatch(onlineChanged(online));
-      services.setNetworkEnabled(online);
-    }),
-  );
-
-const followForeground: Task = ({ services, dispatch, saveNow }) =>
-  services.foreground.watch(foreground => {
-    dispatch(foregroundChanged(foreground));
-    saveNow();
+const watchForeground: Task = ({ services, dispatch, getState, saveNow }) => {
+  dispatch(refreshClock);
+  return services.foreground.watch(foreground => {
+    if (foreground === selectForeground(getState())) {
+      return;
+    }
+    if (foreground) {
+      dispatch(refreshClock);
+      dispatch(appResumed());
+    } else {
+      dispatch(appBackgrounded());
+      saveNow();
+    }
   });
-
-export const phoneTasks: SessionTasks = {
-  // The clock comes first, so that it is read once even by a launch into the background.
-  always: [during(selectForegroundRun, followClock), followConnection, followForeground],
 };
+
+export const phoneTasks = [watchForeground, during(selectForeground, tick)];

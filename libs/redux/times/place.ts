@@ -9,8 +9,8 @@ import {
   type Position,
 } from '../../domain/times/place';
 import { NO_CITY } from '../../domain/times/settings';
-import { selectTimeZone } from '../practice/member';
-import type { RootState, Thunk } from '../store';
+import { selectTimeZone } from '../member/selectors';
+import type { RootState, Thunk } from '../core/types';
 import { locationAnswered, selectLocationObstacle } from './accessSlice';
 import {
   changePrayerSettings,
@@ -23,11 +23,11 @@ import { fixChanged } from './timesSlice';
 /** A move this short shifts prayer times by seconds. */
 const SAME_PLACE_KM = 3;
 
-export const selectFollowsPhone = (state: RootState) =>
+export const selectUsesLocation = (state: RootState) =>
   selectChosenSettings(state).followsPhone ?? selectSettingsKnown(state);
 
 const selectPhonePlace = (state: RootState) =>
-  selectFollowsPhone(state) ? (state.times.fix?.place ?? null) : null;
+  selectUsesLocation(state) ? (state.times.fix?.place ?? null) : null;
 
 /** The phone's last position or the chosen city. It keeps its identity until it changes. */
 export const selectPlace = createSelector(
@@ -54,7 +54,7 @@ export function selectPlaceSource(state: RootState) {
 
 /** The phone has been asked for its first position, and has not answered yet. */
 export const selectIsLocating = (state: RootState) =>
-  selectFollowsPhone(state) && !state.times.fix && !selectLocationObstacle(state);
+  selectUsesLocation(state) && !state.times.fix && !selectLocationObstacle(state);
 
 export const chooseCity = ({ name, lat, lon, country, timeZone }: Place) =>
   changePrayerSettings({ followsPhone: false, manualCity: name, lat, lon, country, timeZone });
@@ -80,7 +80,7 @@ export const locate =
     if (typeof found === 'object') {
       dispatch(locationAnswered(null));
       // The member may have chosen a city while the phone was looking.
-      if (selectFollowsPhone(getState())) {
+      if (selectUsesLocation(getState())) {
         dispatch(arriveAt(blurred(found)));
       }
     } else if (found !== 'denied' || selectLocationObstacle(getState()) !== 'blocked') {

@@ -2,8 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { localDateAt } from '../../domain/localDate';
 import { momentsAround, prayerTimesOn } from '../../domain/prayerTimes';
 import { customaryIn, type Calculation } from '../../domain/times/calculation';
-import { createClockSelector, selectNow } from '../statusSlice';
-import type { RootState } from '../store';
+import { createClockSelector, selectNow } from '../core/statusSlice';
+import type { RootState } from '../core/types';
 import { selectPlace } from './place';
 import { selectPrayerSettings } from './settings';
 

@@ -1,42 +1,36 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Place } from '../../domain/times/place';
-import { withChanges, type ChosenSettings } from '../../domain/times/settings';
+import * as v from 'valibot';
+import { placeSchema } from '../../domain/times/place';
+import { prayerSettings } from '../../domain/times/settings';
+import { cached } from '../core/storage/persist';
 
-interface Fix {
-  place: Place;
-  /** The phone's zone at the time, which had a say in the place's. */
-  phoneZone: string;
-}
+const schema = v.object({
+  settings: prayerSettings.schema,
+  /** False until the server has answered once. */
+  settingsKnown: v.boolean(),
+  /** Where this phone last found itself, and its zone at the time. It is never sent anywhere. */
+  fix: v.nullable(v.object({ place: placeSchema, phoneZone: v.string() })),
+  askedToRemind: v.boolean(),
+});
 
-interface TimesState {
-  settings: ChosenSettings;
-  /** Until the server has answered once, `settings` holds only what this phone has sent. */
-  settingsKnown: boolean;
-  /** Where this phone last found itself. It is never sent anywhere. */
-  fix: Fix | null;
-  askedToRemind: boolean;
-}
+type TimesState = v.InferOutput<typeof schema>;
 
 const initialState: TimesState = {
-  settings: {},
+  settings: { chosenAt: {} },
   settingsKnown: false,
   fix: null,
   askedToRemind: false,
 };
 
-export const timesSlice = createSlice({
+const slice = createSlice({
   name: 'times',
   initialState,
   reducers: {
-    settingsReceived(state, { payload }: PayloadAction<ChosenSettings>) {
-      state.settings = payload;
+    settingsReceived(state, { payload }: PayloadAction<TimesState['settings'] | null>) {
+      state.settings = payload ?? initialState.settings;
       state.settingsKnown = true;
     },
-    /** Bridges the moment between a confirmed write and its echo from the listener. */
-    settingsUpdated(state, { payload }: PayloadAction<ChosenSettings>) {
-      state.settings = withChanges(state.settings, payload);
-    },
-    fixChanged(state, { payload }: PayloadAction<Fix | null>) {
+    fixChanged(state, { payload }: PayloadAction<TimesState['fix']>) {
       state.fix = payload;
     },
     reminderAccessAsked(state) {
@@ -45,5 +39,6 @@ export const timesSlice = createSlice({
   },
 });
 
-export const { settingsReceived, settingsUpdated, fixChanged, reminderAccessAsked } =
-  timesSlice.actions;
+export const timesSlice = cached(slice, { schema });
+
+export const { settingsReceived, fixChanged, reminderAccessAsked } = slice.actions;

@@ -1,4 +1,4 @@
-import { route } from '../../../libs/core/route';
+import { route, type ParamsOf } from '../../../libs/core/route';
 import { AboutScreen } from './about/AboutScreen';
 import { PrivacyScreen, TermsScreen } from './about/LegalScreens';
 import { ExportScreen } from './export/ExportScreen';
@@ -27,3 +27,7 @@ export const signedOutRoutes = {
   ResetPassword: route(ResetPasswordScreen, { title: 'account.reset.title' }),
   ...legalRoutes,
 };
+
+declare module '../../../libs/core/route' {
+  interface RouteParams extends ParamsOf<typeof routes & typeof signedOutRoutes> {}
+}

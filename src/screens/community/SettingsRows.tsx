@@ -2,20 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, SwitchRow } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
-import { choose, selectMember } from '../../../libs/redux/practice/member';
+import { selectChoicePending, selectMember } from '../../../libs/redux/member/selectors';
+import { updateMember } from '../../../libs/redux/member/updateMember';
 
 export function PrivateProfileSwitch() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const member = useAppSelector(selectMember);
+  const pending = useAppSelector(state => selectChoicePending(state, 'isPrivate'));
   return (
     <SwitchRow
       icon="lock"
       hue="teal"
       title={t('settings.private')}
       description={t(member.isPrivate ? 'settings.privateOn' : 'settings.privateOff')}
+      pending={pending}
       value={member.isPrivate}
-      onChange={isPrivate => dispatch(choose({ isPrivate }))}
+      onChange={isPrivate => dispatch(updateMember({ isPrivate }))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { route } from '../../../libs/core/route';
+import { route, type ParamsOf } from '../../../libs/core/route';
 import { ActivityScreen } from './activity/ActivityScreen';
 import { FindPeopleScreen } from './people/FindPeopleScreen';
 import { BlockedPeopleScreen, PeopleScreen } from './people/PeopleScreen';
@@ -11,3 +11,7 @@ export const routes = {
   BlockedPeople: route(BlockedPeopleScreen, { title: 'community.people.blocked.title' }),
   Activity: route(ActivityScreen, { title: 'community.activity.title' }),
 };
+
+declare module '../../../libs/core/route' {
+  interface RouteParams extends ParamsOf<typeof routes> {}
+}

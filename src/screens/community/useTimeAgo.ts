@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../libs/core/store';
 import { DAY_MS, HOUR_MS, localDateAt, MINUTE_MS } from '../../../libs/domain/localDate';
 import { formatDate } from '../../../libs/localization/formats';
-import { selectTimeZone } from '../../../libs/redux/practice/member';
-import { selectNow } from '../../../libs/redux/statusSlice';
+import { selectNow } from '../../../libs/redux/core/statusSlice';
+import { selectTimeZone } from '../../../libs/redux/member/selectors';
 
 /** Formats an instant as "3 hours ago". Pass `toTheHour` for a prayer, whose time is known only to the hour. */
 export function useTimeAgo() {

@@ -1,24 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Banner,
-  Card,
-  Column,
-  IconButton,
-  InlineError,
-  Row,
-  SkeletonCard,
-  TintedIcon,
-} from '../../../libs/components';
+import { AppText, Banner, Card, Column, IconButton, InlineError, Row, SkeletonCard, TintedIcon } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAppSelector } from '../../../libs/core/store';
 import { useAttempt } from '../../../libs/core/useAttempt';
 import { useLive } from '../../../libs/core/useLive';
 import type { Passage } from '../../../libs/domain/content/quote';
 import { loadQuotes, selectQuote } from '../../../libs/redux/content/quotes';
-import { loadOnce } from '../../../libs/redux/liveQuery';
-import { selectIsPremium, selectToday } from '../../../libs/redux/practice/member';
+import { loadOnce } from '../../../libs/redux/core/liveQuery';
+import { selectIsPremium, selectToday } from '../../../libs/redux/member/selectors';
 
 function PassageCard({ passage: { text, source, tradition } }: { passage: Passage }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { route } from '../../../libs/core/route';
+import { route, type ParamsOf } from '../../../libs/core/route';
 import { GuideScreen } from './guides/GuideScreen';
 import { GuidesScreen } from './guides/GuidesScreen';
 import { TraditionScreen } from './guides/TraditionScreen';
@@ -8,3 +8,7 @@ export const routes = {
   TraditionGuides: route(TraditionScreen, { title: 'content.guides.title' }),
   Guide: route(GuideScreen, { title: 'content.guide.title' }),
 };
+
+declare module '../../../libs/core/route' {
+  interface RouteParams extends ParamsOf<typeof routes> {}
+}

@@ -6,6 +6,8 @@ import { useAppSelector } from '../../../libs/core/store';
 import { useLive } from '../../../libs/core/useLive';
 import { lightsNear, peopleIn } from '../../../libs/domain/globe/lights';
 import { formatList, formatNumber } from '../../../libs/localization/formats';
+import { selectNow } from '../../../libs/redux/core/statusSlice';
+import type { RootState } from '../../../libs/redux/core/types';
 import {
   selectLights,
   selectLightsKnown,
@@ -13,9 +15,7 @@ import {
   watchLights,
 } from '../../../libs/redux/globe/lights';
 import { selectSharedPosition } from '../../../libs/redux/globe/sharing';
-import { selectTimeZone } from '../../../libs/redux/practice/member';
-import { selectNow } from '../../../libs/redux/statusSlice';
-import type { RootState } from '../../../libs/redux/store';
+import { selectTimeZone } from '../../../libs/redux/member/selectors';
 import { selectPlace } from '../../../libs/redux/times/place';
 import { positionOfZone } from './drawing/earth';
 import { Globe } from './drawing/Globe';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { joinGlobe, leaveGlobe, selectSharedPosition } from '../../../libs/redux/globe/sharing';
+import { selectChoicePending } from '../../../libs/redux/member/selectors';
 import { selectPlace } from '../../../libs/redux/times/place';
 import { PlacePrompt } from '../shared/PlacePrompt';
 
@@ -12,6 +13,7 @@ export function GlobeSwitch() {
   const dispatch = useAppDispatch();
   const place = useAppSelector(selectPlace);
   const sharing = useAppSelector(selectSharedPosition) !== null;
+  const pending = useAppSelector(state => selectChoicePending(state, 'coarseLat'));
   const [joining, setJoining] = useState(false);
   const needsPlace = joining && !place;
 
@@ -36,6 +38,7 @@ export function GlobeSwitch() {
         hue="night"
         title={t('globe.switch.title')}
         description={t(needsPlace ? 'globe.switch.placeFirst' : 'globe.switch.description')}
+        pending={pending}
         value={sharing || joining}
         onChange={change}
       />

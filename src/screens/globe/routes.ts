@@ -1,4 +1,8 @@
-import { route } from '../../../libs/core/route';
+import { route, type ParamsOf } from '../../../libs/core/route';
 import { GlobeScreen } from './GlobeScreen';
 
 export const routes = { Globe: route(GlobeScreen, { title: 'globe.title' }) };
+
+declare module '../../../libs/core/route' {
+  interface RouteParams extends ParamsOf<typeof routes> {}
+}

@@ -1,4 +1,4 @@
-import { route } from '../../../libs/core/route';
+import { route, type ParamsOf } from '../../../libs/core/route';
 import { CreateGroupScreen } from './CreateGroupScreen';
 import { GroupDetailScreen } from './detail/GroupDetailScreen';
 import { GroupSettingsScreen } from './detail/GroupSettingsScreen';
@@ -12,3 +12,7 @@ export const routes = {
   GroupDetail: route(GroupDetailScreen, { title: 'groups.detail.title' }),
   GroupSettings: route(GroupSettingsScreen, { title: 'groups.settings.title' }),
 };
+
+declare module '../../../libs/core/route' {
+  interface RouteParams extends ParamsOf<typeof routes> {}
+}

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useAppDispatch } from '../../../libs/core/store';
 import { useAttempt } from '../../../libs/core/useAttempt';
 import type { TextKey } from '../../../libs/localization';
-import type { Thunk } from '../../../libs/redux/store';
+import type { Thunk } from '../../../libs/redux/core/types';
 
 const REFUSALS: Record<string, TextKey> = {
   groupNotFound: 'groups.join.notFound',

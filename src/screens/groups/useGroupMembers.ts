@@ -1,8 +1,8 @@
 import { useAppSelector, useSession } from '../../../libs/core/store';
 import type { Group } from '../../../libs/domain/groups/group';
-import { selectMates } from '../../../libs/redux/groups/selectors';
+import { selectGroupMembers } from '../../../libs/redux/groups/selectors';
 
 export function useGroupMembers(group: Group) {
   const { uid } = useSession().account;
-  return useAppSelector(state => selectMates(state, group, uid));
+  return useAppSelector(state => selectGroupMembers(state, group, uid));
 }

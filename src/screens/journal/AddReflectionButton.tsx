@@ -5,7 +5,7 @@ import { Button } from '../../../libs/components';
 import { useAppSelector, useSession } from '../../../libs/core/store';
 import type { Draft } from '../../../libs/domain/journal/draft';
 import { selectReflection } from '../../../libs/redux/journal/selectors';
-import { selectToday } from '../../../libs/redux/practice/member';
+import { selectToday } from '../../../libs/redux/member/selectors';
 import { useOpenEditor } from './editor/useOpenEditor';
 
 export function AddReflectionButton() {

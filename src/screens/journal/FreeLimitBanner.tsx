@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, IconButton } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { FREE_REFLECTIONS } from '../../../libs/domain/journal/reflection';
-import { selectRoomLeft } from '../../../libs/redux/journal/selectors';
+import { selectReflectionsLeft } from '../../../libs/redux/journal/selectors';
 
 const CLOSE_TO_LIMIT = 5;
 
@@ -11,7 +11,7 @@ const CLOSE_TO_LIMIT = 5;
 export function FreeLimitBanner() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const count = useAppSelector(selectRoomLeft);
+  const count = useAppSelector(selectReflectionsLeft);
   if (count > CLOSE_TO_LIMIT) {
     return null;
   }

@@ -1,4 +1,4 @@
-import { route } from '../../../libs/core/route';
+import { route, type ParamsOf } from '../../../libs/core/route';
 import { CameraScreen } from './camera/CameraScreen';
 import { DayDetailScreen } from './day/DayDetailScreen';
 import { ReflectionEditorScreen } from './editor/ReflectionEditorScreen';
@@ -12,3 +12,7 @@ export const routes = {
   Camera: route(CameraScreen, { title: 'journal.camera.title', modal: true }),
   Photo: route(PhotoScreen, { title: 'journal.photo.label', modal: true }),
 };
+
+declare module '../../../libs/core/route' {
+  interface RouteParams extends ParamsOf<typeof routes> {}
+}

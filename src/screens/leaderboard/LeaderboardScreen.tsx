@@ -5,7 +5,7 @@ import { space } from '../../../libs/common/metrics';
 import { AppText, Column, Screen, Segments } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { BOARDS, type Board } from '../../../libs/domain/leaderboard/scores';
-import { selectIsPremium } from '../../../libs/redux/practice/member';
+import { selectIsPremium } from '../../../libs/redux/member/selectors';
 import { FreeBoard } from './FreeBoard';
 import { FullBoard } from './FullBoard';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
-import { chooseListing, selectOptedIn } from '../../../libs/redux/leaderboard/listing';
-import { selectIsPremium } from '../../../libs/redux/practice/member';
+import { chooseListing, listingLane, selectOptedIn } from '../../../libs/redux/leaderboard/listing';
+import { selectIsPremium } from '../../../libs/redux/member/selectors';
 
 export function LeaderboardSwitch() {
   const { t } = useTranslation();
@@ -11,6 +11,7 @@ export function LeaderboardSwitch() {
   const dispatch = useAppDispatch();
   const premium = useAppSelector(selectIsPremium);
   const optedIn = useAppSelector(selectOptedIn);
+  const pending = useAppSelector(listingLane.selectIsPending);
   const withoutPremium = optedIn ? 'paused' : 'locked';
   return (
     <SwitchRow
@@ -18,6 +19,7 @@ export function LeaderboardSwitch() {
       hue="amber"
       title={t('leaderboard.listing.title')}
       description={t(`leaderboard.listing.${premium ? 'description' : withoutPremium}`)}
+      pending={pending}
       value={optedIn}
       onChange={listed =>
         listed && !premium

@@ -5,7 +5,7 @@ import { earnsRank } from '../../../libs/domain/leaderboard/ranking';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
 import { formatList } from '../../../libs/localization/formats';
 import { selectOwnRank } from '../../../libs/redux/leaderboard/selectors';
-import { selectIsPremium, selectMember } from '../../../libs/redux/practice/member';
+import { selectIsPremium, selectMember } from '../../../libs/redux/member/selectors';
 import { RankRow } from './RankRow';
 
 export function OwnRank({ board }: { board: Board }) {

@@ -7,7 +7,7 @@ import { useAppSelector, useSession } from '../../../libs/core/store';
 import type { RankedRow } from '../../../libs/domain/leaderboard/ranking';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
 import { formatList } from '../../../libs/localization/formats';
-import { selectMember } from '../../../libs/redux/practice/member';
+import { selectMember } from '../../../libs/redux/member/selectors';
 import { RankRow } from './RankRow';
 
 /** The first three ranks get a flame. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
-import { selectGracedYesterday } from '../../../libs/redux/practice/history';
+import { selectGracedYesterday } from '../../../libs/redux/streak/selectors';
 
 export function GraceBanner() {
   const { t } = useTranslation();

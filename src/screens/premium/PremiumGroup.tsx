@@ -7,9 +7,9 @@ import { localDateAt, monthOf } from '../../../libs/domain/localDate';
 import { isGraceSpent } from '../../../libs/domain/premium/grace';
 import type { Subscription } from '../../../libs/domain/premium/subscription';
 import { formatDate } from '../../../libs/localization/formats';
-import { selectHistory } from '../../../libs/redux/practice/history';
-import { selectIsPremium, selectMember, selectToday } from '../../../libs/redux/practice/member';
+import { selectIsPremium, selectMember, selectToday } from '../../../libs/redux/member/selectors';
 import { checkOutdated, selectSubscription } from '../../../libs/redux/premium/premiumSlice';
+import { selectHistory } from '../../../libs/redux/streak/selectors';
 import { RestoreButton } from './RestoreButton';
 
 /** Once Premium has run out, an "active" status from the app store is stale and is ignored. */

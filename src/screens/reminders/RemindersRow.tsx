@@ -5,7 +5,7 @@ import { useServices } from '../../../libs/core/services';
 import { useAppSelector } from '../../../libs/core/store';
 import { formatList, formatTimeOfDay } from '../../../libs/localization/formats';
 import { selectPlace } from '../../../libs/redux/times/place';
-import { selectReminderObstacle } from '../../../libs/redux/times/reminders';
+import { selectReminderObstacle } from '../../../libs/redux/reminders/reminders';
 import { selectPrayerSettings } from '../../../libs/redux/times/settings';
 
 function useReminderSummary() {

@@ -3,9 +3,9 @@ import { useTheme } from '../../../libs/common/theme';
 import {
   Button,
   ListRow,
+  PRAYER_BADGES,
   RowGroup,
   Screen,
-  PRAYER_BADGES,
   SwitchRow,
 } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
@@ -13,11 +13,12 @@ import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { useFormatTime } from '../../../libs/core/useFormatTime';
 import { PRAYERS } from '../../../libs/domain/times/calculation';
 import { formatList, formatTimeOfDay } from '../../../libs/localization/formats';
+import { switchAlert, switchDailyReminder } from '../../../libs/redux/reminders/reminders';
 import { selectPlace } from '../../../libs/redux/times/place';
-import { switchAlert, switchDailyReminder } from '../../../libs/redux/times/reminders';
 import { selectTimesToday } from '../../../libs/redux/times/schedule';
 import { changePrayerSettings, selectPrayerSettings } from '../../../libs/redux/times/settings';
 import { PlacePrompt } from '../shared/PlacePrompt';
+import { PrayerSettingsPending } from '../shared/PrayerSettingsPending';
 import { PermissionBanner } from './PermissionBanner';
 
 function DailyGroup() {
@@ -98,6 +99,7 @@ export function RemindersScreen() {
       <PermissionBanner />
       <DailyGroup />
       <AlertsGroup />
+      <PrayerSettingsPending />
     </Screen>
   );
 }

@@ -1,6 +1,10 @@
-import { route } from '../../../libs/core/route';
+import { route, type ParamsOf } from '../../../libs/core/route';
 import { RemindersScreen } from './RemindersScreen';
 
 export const routes = {
   Reminders: route(RemindersScreen, { title: 'times.reminders.title' }),
 };
+
+declare module '../../../libs/core/route' {
+  interface RouteParams extends ParamsOf<typeof routes> {}
+}

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../libs/core/store';
-import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
+import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
 import { dayStatus } from '../../../libs/domain/history';
 import type { LocalDate } from '../../../libs/domain/localDate';
 import { formatDate } from '../../../libs/localization/formats';
-import { selectHistory } from '../../../libs/redux/practice/history';
-import { selectJoinedOn, selectToday } from '../../../libs/redux/practice/member';
+import { selectJoinedOn, selectToday } from '../../../libs/redux/member/selectors';
+import { selectHistory } from '../../../libs/redux/streak/selectors';
 
 /** Gives a date's status (prayed, missed and so on) and its accessibility label. */
 export function useDescribeDay() {
   const { t } = useTranslation();
-  const history = useUnhurriedSelector(selectHistory);
+  const history = useDeferredSelector(selectHistory);
   const today = useAppSelector(selectToday);
   const joinedOn = useAppSelector(selectJoinedOn);
   return (date: LocalDate) => {

@@ -1,18 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner } from '../../../libs/components';
+import { Banner, OfflineBanner } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
-import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
-import { selectPrayedToday, selectUnsentHolds } from '../../../libs/redux/practice/history';
-import { selectOnline } from '../../../libs/redux/statusSlice';
+import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
+import { selectOnline } from '../../../libs/redux/core/statusSlice';
+import {
+  holdsLane,
+  selectPrayedToday,
+  selectUnsentHolds,
+} from '../../../libs/redux/streak/selectors';
 
 export function OfflineHoldBanner() {
   const { t } = useTranslation();
-  const unsent = useUnhurriedSelector(selectUnsentHolds);
-  const done = useUnhurriedSelector(selectPrayedToday);
-  if (useAppSelector(selectOnline) || (done && !unsent)) {
-    return null;
+  const unsent = useDeferredSelector(selectUnsentHolds);
+  const done = useDeferredSelector(selectPrayedToday);
+  const pending = useAppSelector(holdsLane.selectIsPending);
+  if (!useAppSelector(selectOnline)) {
+    const otherwise = done ? 'common.offlineSaved' : 'today.offline';
+    return <OfflineBanner body={unsent ? t('today.unsent', { count: unsent }) : t(otherwise)} />;
   }
-  return (
-    <OfflineBanner body={unsent ? t('today.unsent', { count: unsent }) : t('today.offline')} />
-  );
+  return pending ? (
+    <Banner
+      icon="cloud-upload-outline"
+      tone="warning"
+      title={t('common.pending')}
+      body={t('today.pending')}
+    />
+  ) : null;
 }

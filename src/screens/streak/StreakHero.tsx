@@ -5,11 +5,11 @@ import { withOpacity } from '../../../libs/common/palette';
 import { themedStyles, useTheme } from '../../../libs/common/theme';
 import { AppText, Column, Flame, HeroCard, HeroFigure, Icon } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
-import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
+import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
 import { addDays } from '../../../libs/domain/localDate';
 import { formatDate } from '../../../libs/localization/formats';
-import { selectStreak } from '../../../libs/redux/practice/history';
-import { selectToday } from '../../../libs/redux/practice/member';
+import { selectToday } from '../../../libs/redux/member/selectors';
+import { selectStreak } from '../../../libs/redux/streak/selectors';
 import { useDescribeDay } from '../shared/useDescribeDay';
 
 function LastSevenDays() {
@@ -45,7 +45,7 @@ function LastSevenDays() {
 export function StreakHero() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { current } = useUnhurriedSelector(selectStreak);
+  const { current } = useDeferredSelector(selectStreak);
   return (
     <HeroCard>
       <HeroFigure

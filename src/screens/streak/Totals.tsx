@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Row, TintedIcon, type IconName } from '../../../libs/components';
-import { useUnhurriedSelector } from '../../../libs/core/useUnhurriedSelector';
+import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
 import { formatLabeled, formatNumber } from '../../../libs/localization/formats';
-import { selectStreak } from '../../../libs/redux/practice/history';
+import { selectStreak } from '../../../libs/redux/streak/selectors';
 
 function Total({ icon, label, days }: { icon: IconName; label: string; days: number }) {
   const figure = formatNumber(days);
@@ -28,7 +28,7 @@ function Total({ icon, label, days }: { icon: IconName; label: string; days: num
 
 export function Totals() {
   const { t } = useTranslation();
-  const { longest, total } = useUnhurriedSelector(selectStreak);
+  const { longest, total } = useDeferredSelector(selectStreak);
   return (
     <Row gap="md">
       <Total icon="star-four-points" label={t('today.longest')} days={longest} />

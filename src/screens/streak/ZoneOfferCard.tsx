@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Card, Row, TintedIcon, ZoneQuestion } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { zoneCity } from '../../../libs/domain/travel';
-import { selectZoneOffer } from '../../../libs/redux/practice/history';
-import { choose } from '../../../libs/redux/practice/member';
-import { zoneDeclined } from '../../../libs/redux/practice/practiceSlice';
+import { zoneDeclined } from '../../../libs/redux/member/memberSlice';
+import { updateMember } from '../../../libs/redux/member/updateMember';
+import { selectZoneOffer } from '../../../libs/redux/streak/selectors';
 
 /** Offers to switch when the phone's time zone differs from the profile's. It never switches by itself. */
 export function ZoneOfferCard() {
@@ -24,7 +24,7 @@ export function ZoneOfferCard() {
       </Row>
       <ZoneQuestion
         offer={offer}
-        onSwitch={() => dispatch(choose({ timeZone: offer.to }))}
+        onSwitch={() => dispatch(updateMember({ timeZone: offer.to }))}
         onKeep={() => dispatch(zoneDeclined(offer.to))}
       />
     </Card>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton, PageTitle } from '../../../libs/components';
 import { useAppSelector, useSession } from '../../../libs/core/store';
-import { selectMember } from '../../../libs/redux/practice/member';
+import { selectMember } from '../../../libs/redux/member/selectors';
 import { ActivityBell } from '../community/activity/ActivityBell';
 import { Feed } from '../community/feed/Feed';
 import { CommunityShortcuts } from './CommunityShortcuts';

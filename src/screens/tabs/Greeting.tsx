@@ -3,8 +3,8 @@ import { AppText, Column } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { wallClockAt } from '../../../libs/domain/localDate';
 import { formatDate } from '../../../libs/localization/formats';
-import { selectToday } from '../../../libs/redux/practice/member';
-import { selectNow, selectPhoneTimeZone } from '../../../libs/redux/statusSlice';
+import { selectNow, selectPhoneTimeZone } from '../../../libs/redux/core/statusSlice';
+import { selectToday } from '../../../libs/redux/member/selectors';
 
 function partOfDay(hour: number) {
   if (hour >= 3 && hour < 12) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner, PageTitle, RowGroup, Screen } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
-import { selectOnline } from '../../../libs/redux/statusSlice';
+import { selectOnline } from '../../../libs/redux/core/statusSlice';
 import { AboutRow } from '../account/about/AboutRow';
 import { AccountGroup } from '../account/settings/AccountGroup';
 import { AppearanceGroup } from '../account/settings/AppearanceGroup';

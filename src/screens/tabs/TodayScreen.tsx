@@ -1,6 +1,6 @@
 import { Screen, SkeletonCard } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
-import { selectHistoryKnown } from '../../../libs/redux/practice/history';
+import { selectHistoryKnown } from '../../../libs/redux/streak/selectors';
 import { QuoteCard } from '../content/QuoteCard';
 import { AddReflectionButton } from '../journal/AddReflectionButton';
 import { GraceBanner } from '../premium/GraceBanner';

@@ -6,15 +6,15 @@ import {
   Column,
   IconButton,
   ListRow,
+  PRAYER_BADGES,
   Row,
   RowGroup,
-  PRAYER_BADGES,
 } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { MINUTE_MS } from '../../../libs/domain/localDate';
 import { formatList } from '../../../libs/localization/formats';
-import { notify } from '../../../libs/redux/noticesSlice';
-import { selectNow } from '../../../libs/redux/statusSlice';
+import { notify } from '../../../libs/redux/core/notices';
+import { selectNow } from '../../../libs/redux/core/statusSlice';
 import { changePrayerSettings, selectPrayerSettings } from '../../../libs/redux/times/settings';
 import { useNextPrayer } from './prayerTimes/useNextPrayer';
 

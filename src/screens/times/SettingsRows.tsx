@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, SwitchRow } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { selectPlace } from '../../../libs/redux/times/place';
-import { changePrayerSettings, selectPrayerSettings } from '../../../libs/redux/times/settings';
+import {
+  changePrayerSettings,
+  prayerSettingsLane,
+  selectPrayerSettings,
+} from '../../../libs/redux/times/settings';
 
 export function LocationRow() {
   const { t } = useTranslation();
@@ -24,12 +28,16 @@ export function ShowOnTodaySwitch() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectPrayerSettings);
+  const pending = useAppSelector(state =>
+    prayerSettingsLane.selectIsPending(state, changes => 'showOnToday' in changes),
+  );
   return (
     <SwitchRow
       icon="mosque"
       hue="night"
       title={t('times.settings.showOnToday')}
       description={t('times.settings.showOnTodayHint')}
+      pending={pending}
       value={settings.showOnToday}
       onChange={showOnToday => dispatch(changePrayerSettings({ showOnToday }))}
     />

@@ -1,4 +1,4 @@
-import { route } from '../../../libs/core/route';
+import { route, type ParamsOf } from '../../../libs/core/route';
 import { CalculationScreen } from './calculation/CalculationScreen';
 import { CompassScreen } from './compass/CompassScreen';
 import { CitySearchScreen } from './location/CitySearchScreen';
@@ -14,3 +14,7 @@ export const routes = {
   Location: route(LocationScreen, { title: 'times.place.title' }),
   CitySearch: route(CitySearchScreen, { title: 'times.search.title' }),
 };
+
+declare module '../../../libs/core/route' {
+  interface RouteParams extends ParamsOf<typeof routes> {}
+}

@@ -1,4 +1,5 @@
 import {
+  beforeAuthStateChanged,
   createUserWithEmailAndPassword,
   EmailAuthProvider,
   OAuthProvider,
@@ -11,14 +12,16 @@ import {
   type Auth,
   type User,
 } from 'firebase/auth';
+import type { Credentials } from '../../../libs/domain/credentials';
 import type { Account, AuthService } from '../../../libs/ports/auth';
-import { reasonOf, unreachable } from '../../../libs/ports/errors';
+import { isRefusal, reasonOf, unreachable } from '../../../libs/ports/errors';
 import type { Device } from '../../../libs/ports/services';
+import { lastAccountOn } from './lastAccount';
 import { request } from './requests';
 import { revokeApple } from './revokeApple';
+import { watchSessionChecks } from './sessionChecks';
 
 const APPLE = 'apple.com';
-const LAST_ACCOUNT_KEY = 'device:account';
 
 function accountOf({ uid, email, providerData }: User): Account {
   return {
@@ -29,9 +32,39 @@ function accountOf({ uid, email, providerData }: User): Account {
 }
 
 export function firebaseAuth(
-  { auth, identityApi }: { auth: Auth; identityApi: string },
+  { auth, identityApi, tokenApi }: { auth: Auth; identityApi: string; tokenApi: string },
   { storage, apple }: Pick<Device, 'storage' | 'apple'>,
 ): AuthService {
+  const lastAccount = lastAccountOn(storage);
+  watchSessionChecks([`${identityApi}/v1/accounts:lookup`, tokenApi], async revoked => {
+    const account = await lastAccount.read();
+    await lastAccount.write(account && { ...account, revoked });
+  });
+
+  /** The latest attempt to sign in: its email, or none for Apple. */
+  let intent: { email?: string; isNew?: boolean } | null = null;
+
+  function isWanted(user: User) {
+    if (auth.currentUser) {
+      return user.uid === auth.currentUser.uid;
+    }
+    return intent?.email
+      ? user.email === intent.email.toLowerCase()
+      : !!intent && accountOf(user).provider === 'apple';
+  }
+
+  // A sign-in that timed out can still land, after the member has moved on.
+  beforeAuthStateChanged(auth, user => {
+    if (user && !isWanted(user)) {
+      throw unreachable('superseded');
+    }
+  });
+
+  async function signIn({ email, password }: Credentials) {
+    intent = { email };
+    await request(signInWithEmailAndPassword(auth, email, password));
+  }
+
   async function askApple() {
     const { identityToken, rawNonce, authorizationCode } = await apple.requestIdentity();
     return {
@@ -50,36 +83,51 @@ export function firebaseAuth(
   return {
     // Firebase asks its server about a saved user before it reports them, so our own note of the account speaks first.
     watch(listener) {
-      let outdated = false;
-      storage
-        .getItem(LAST_ACCOUNT_KEY)
-        .then(saved => saved && !outdated && listener(JSON.parse(saved) as Account))
-        .catch(() => {});
-      const unsubscribe = onAuthStateChanged(auth, user => {
-        outdated = true;
-        const account = user && accountOf(user);
-        const noted = account
-          ? storage.setItem(LAST_ACCOUNT_KEY, JSON.stringify(account))
-          : storage.removeItem(LAST_ACCOUNT_KEY);
-        noted.catch(() => {});
-        listener(account);
+      const noted = lastAccount.read().then(account => {
+        if (account && !account.revoked) {
+          listener(account);
+        }
       });
-      return () => {
-        outdated = true;
-        unsubscribe();
-      };
+      return onAuthStateChanged(auth, async user => {
+        await noted;
+        const last = await lastAccount.read();
+        if (user) {
+          lastAccount.write(accountOf(user));
+          await listener({ ...accountOf(user), isNew: intent?.isNew });
+        } else {
+          await listener(
+            null,
+            last ? { account: last, reason: last.revoked ?? 'expired' } : undefined,
+          );
+          if (last === (await lastAccount.read())) {
+            await lastAccount.write(null);
+          }
+        }
+      });
     },
+
+    recheck: async () => request(currentUser().reload()),
+
+    signIn,
 
     async signUp({ email, password }) {
-      await request(createUserWithEmailAndPassword(auth, email, password));
-    },
-
-    async signIn({ email, password }) {
-      await request(signInWithEmailAndPassword(auth, email, password));
+      intent = { email, isNew: true };
+      try {
+        await request(createUserWithEmailAndPassword(auth, email, password));
+      } catch (error) {
+        if (reasonOf(error) !== 'emailInUse') {
+          throw error;
+        }
+        // An earlier try whose answer was lost may have made this very account.
+        await signIn({ email, password }).catch((failure: unknown) => {
+          throw isRefusal(failure) ? error : failure;
+        });
+      }
     },
 
     async signInWithApple() {
       const { credential } = await askApple();
+      intent = {};
       await request(signInWithCredential(auth, credential));
     },
 
@@ -111,8 +159,9 @@ export function firebaseAuth(
     },
 
     async signOut() {
+      intent = null;
       // First, so that a kill in between cannot reopen the account for a moment.
-      await storage.removeItem(LAST_ACCOUNT_KEY).catch(() => {});
+      await lastAccount.write(null);
       await signOut(auth);
     },
   };

@@ -1,62 +1,59 @@
 import {
-  getDocFromServer,
-  getDocsFromServer,
-  onSnapshot,
-  type DocumentReference,
+  collection,
+  documentId,
+  endAt,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  startAfter,
+  startAt,
+  Timestamp,
+  where,
   type DocumentSnapshot,
-  type Query,
+  type Firestore,
   type QuerySnapshot,
-  type SnapshotMetadata,
 } from 'firebase/firestore';
-import { fromStored } from '../../../libs/domain/stored';
-import type { Observer } from '../../../libs/ports/listening';
-import { request, toServiceError } from './requests';
+import { parseRecord, toDocument, type Collection } from '../../../libs/domain/collection';
+import { SERVER_TIME, type Query } from '../../../libs/ports/backend';
+import { failed } from '../../../libs/ports/errors';
 
-function recordOf<Plain>(snapshot: DocumentSnapshot) {
+export function recordIn<Data>(from: Collection<Data>, snapshot: DocumentSnapshot) {
   const data = snapshot.data();
-  return data ? fromStored<Plain>(data) : null;
+  try {
+    return data ? parseRecord(from, snapshot.id, data) : null;
+  } catch (cause) {
+    throw failed('unreadable', cause);
+  }
 }
 
-function recordsOf<Plain>(snapshot: QuerySnapshot) {
-  return snapshot.docs.map(document =>
-    fromStored<Plain & { id: string }>({ ...document.data(), id: document.id }),
+export const recordsIn = <Data>(from: Collection<Data>, snapshot: QuerySnapshot) =>
+  snapshot.docs.flatMap(document => recordIn(from, document) ?? []);
+
+export function documentOf(of: Collection<unknown>, fields: object) {
+  const entries = Object.entries(fields).map(([name, value]: [string, unknown]) => [
+    name,
+    value === SERVER_TIME ? serverTimestamp() : value,
+  ]);
+  return toDocument(of, Object.fromEntries(entries), Timestamp.fromMillis);
+}
+
+export function firestoreQuery<Data>(db: Firestore, from: Collection<Data>, plain: Query<Data>) {
+  const { where: filters = [], orderBy: order = [] } = plain;
+  const pathOf = (field: string) => (field === 'id' ? documentId() : field);
+  const stored = (field: string, value: unknown) =>
+    field === 'id' ? value : documentOf(from, { [field]: value })[field];
+  const cursor = (values: unknown[]) =>
+    values.map((value, index) => stored(order[index]?.[0] ?? 'id', value));
+  return query(
+    collection(db, from.name),
+    ...filters.map(([field, operator, value]) =>
+      where(pathOf(field), operator, stored(field, value)),
+    ),
+    ...order.map(([field, direction]) => orderBy(pathOf(field), direction)),
+    ...(plain.startAt ? [startAt(...cursor(plain.startAt))] : []),
+    ...(plain.startAfter ? [startAfter(...cursor(plain.startAfter))] : []),
+    ...(plain.endAt ? [endAt(...cursor(plain.endAt))] : []),
+    ...(plain.limit ? [limit(plain.limit)] : []),
   );
-}
-
-function confirmedOnly<Snapshot extends { metadata: SnapshotMetadata }, Value>(
-  read: (snapshot: Snapshot) => Value,
-  observer: Observer<Value>,
-) {
-  return {
-    next(snapshot: Snapshot) {
-      if (!snapshot.metadata.fromCache && !snapshot.metadata.hasPendingWrites) {
-        observer.next(read(snapshot));
-      }
-    },
-    error: (error: unknown) => observer.error?.(toServiceError(error)),
-  };
-}
-
-export function watchDocument<Plain>(ref: DocumentReference, observer: Observer<Plain | null>) {
-  return onSnapshot(
-    ref,
-    { includeMetadataChanges: true },
-    confirmedOnly(recordOf<Plain>, observer),
-  );
-}
-
-export function watchQuery<Plain>(query: Query, observer: Observer<(Plain & { id: string })[]>) {
-  return onSnapshot(
-    query,
-    { includeMetadataChanges: true },
-    confirmedOnly(recordsOf<Plain>, observer),
-  );
-}
-
-export async function readDocument<Plain>(ref: DocumentReference) {
-  return recordOf<Plain>(await request(getDocFromServer(ref)));
-}
-
-export async function readQuery<Plain>(query: Query) {
-  return recordsOf<Plain>(await request(getDocsFromServer(query)));
 }

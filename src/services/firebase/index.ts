@@ -9,17 +9,9 @@ import {
 } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type { Cloud, Device } from '../../../libs/ports/services';
-import { accountBackend } from './account';
 import { firebaseAuth } from './auth';
-import { communityBackend } from './community';
-import { callAs } from './connection';
-import { contentBackend } from './content';
-import { globeBackend } from './globe';
-import { groupsBackend } from './groups';
-import { journalBackend } from './journal';
-import { leaderboardBackend } from './leaderboard';
-import { practiceBackend } from './practice';
-import { timesBackend } from './times';
+import { callAs } from './calls';
+import { firestoreDatabase } from './database';
 
 export function firebaseClients(app: FirebaseApp, persistence: Persistence) {
   return {
@@ -30,6 +22,7 @@ export function firebaseClients(app: FirebaseApp, persistence: Persistence) {
     }),
     functions: getFunctions(app),
     identityApi: 'https://identitytoolkit.googleapis.com',
+    tokenApi: 'https://securetoken.googleapis.com',
   };
 }
 
@@ -41,21 +34,10 @@ export function firebaseCloud(
   return {
     auth: firebaseAuth(identity, device),
 
-    backendFor(uid) {
-      const connection = { db, uid, call: callAs(functions, uid) };
-      return {
-        call: connection.call,
-        practice: practiceBackend(connection),
-        journal: journalBackend(connection),
-        times: timesBackend(connection),
-        content: contentBackend(connection),
-        community: communityBackend(connection),
-        groups: groupsBackend(connection),
-        leaderboard: leaderboardBackend(connection),
-        globe: globeBackend(connection),
-        account: accountBackend(connection),
-      };
-    },
+    backendFor: uid => ({
+      call: callAs(functions, uid),
+      ...firestoreDatabase(db, () => identity.auth.currentUser?.uid === uid),
+    }),
 
     setNetworkEnabled(enabled) {
       if (enabled !== networkEnabled) {

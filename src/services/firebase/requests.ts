@@ -1,13 +1,14 @@
 import { FirebaseError } from 'firebase/app';
 import { FunctionsError } from 'firebase/functions';
+import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import * as v from 'valibot';
-import { refused, ServiceError, unreachable } from '../../../libs/ports/errors';
+import { failed, refused, ServiceError, unreachable } from '../../../libs/ports/errors';
 
 const TIMEOUT_MS = 15_000;
 
 const serverFailureSchema = v.object({
-  failure: v.picklist(['refused', 'unreachable']),
+  failure: v.picklist(['refused', 'unreachable', 'failed']),
   reason: v.string(),
 });
 
@@ -26,6 +27,13 @@ const REFUSALS: Record<string, string> = {
   'auth/too-many-requests': 'tooManyRequests',
 };
 
+const NO_ANSWER =
+  /(^|\/)(unavailable|deadline-exceeded|cancelled|unauthenticated|network-request-failed)$/;
+
+// The Functions SDK calls a failed fetch `internal`, as it does a 500. Its message ends in the HTTP status.
+const gotNoAnswer = ({ code, message }: FirebaseError) =>
+  NO_ANSWER.test(code) || message.endsWith('[0]');
+
 /** Only a known, final answer is a refusal. Anything else may pass later, so no work is dropped for it. */
 export function toServiceError(error: unknown) {
   if (error instanceof ServiceError) {
@@ -34,8 +42,14 @@ export function toServiceError(error: unknown) {
   if (error instanceof FunctionsError && v.is(serverFailureSchema, error.details)) {
     return new ServiceError(error.details.failure, error.details.reason, error);
   }
-  const reason = error instanceof FirebaseError && REFUSALS[error.code];
-  return reason ? refused(reason, error) : unreachable('network', error);
+  if (!(error instanceof FirebaseError)) {
+    return failed('bug', error);
+  }
+  const reason = REFUSALS[error.code];
+  if (reason) {
+    return refused(reason, error);
+  }
+  return gotNoAnswer(error) ? unreachable('network', error) : failed(error.code, error);
 }
 
 /** Bounds a Firebase request, which offline would stay pending, and fails only with a ServiceError. */
@@ -49,12 +63,10 @@ export function request<Result>(pending: Promise<Result>, milliseconds = TIMEOUT
 
 /** Like `request`, but one at a time. One that was given up on may yet land, and must not land last. */
 export function orderedRequests() {
-  let last: Promise<unknown> = Promise.resolve();
+  const oneAtATime = pLimit(1);
   return <Result>(start: () => Promise<Result>) => {
     let givenUp = false;
-    const takeTurn = () => (givenUp ? Promise.reject(unreachable('timeout')) : start());
-    const pending = last.then(takeTurn, takeTurn);
-    last = pending;
+    const pending = oneAtATime(() => (givenUp ? Promise.reject(unreachable('timeout')) : start()));
     return request(pending).finally(() => (givenUp = true));
   };
 }

@@ -1,5 +1,6 @@
 import type { Auth, User } from 'firebase/auth';
 import app from '../../../app.json';
+import { unreachable } from '../../../libs/ports/errors';
 import { request } from './requests';
 
 /**
@@ -25,7 +26,7 @@ export async function revokeApple(
         token: authorizationCode,
         idToken: await user.getIdToken(),
       }),
-    }),
+    }).catch((cause: unknown) => Promise.reject(unreachable('network', cause))),
   );
   return response.ok;
 }

@@ -6,6 +6,7 @@ import notifee, {
   TriggerType,
   type NotificationSettings,
 } from '@notifee/react-native';
+import pLimit from 'p-limit';
 import { Linking, Platform } from 'react-native';
 import type { Reminder, ReminderAccess, ReminderService } from '../../../libs/ports/times';
 
@@ -61,7 +62,7 @@ async function replaceNow(planned: Reminder[]) {
   }
 }
 
-let lastReplacement = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 export const reminders: ReminderService = {
   checkAccess,
@@ -76,9 +77,5 @@ export const reminders: ReminderService = {
       : notifee.openNotificationSettings();
   },
 
-  replaceAll(planned) {
-    const replace = () => replaceNow(planned);
-    lastReplacement = lastReplacement.then(replace, replace);
-    return lastReplacement;
-  },
+  replaceAll: planned => oneAtATime(replaceNow, planned),
 };

@@ -5,7 +5,7 @@ import app from '../../../../app.json';
 import { AppText, Column, Flame, ListRow, RowGroup, Screen } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
 import { useAppDispatch } from '../../../../libs/core/store';
-import { notify } from '../../../../libs/redux/noticesSlice';
+import { notify } from '../../../../libs/redux/core/notices';
 
 export function AboutScreen() {
   const { t } = useTranslation();

@@ -13,8 +13,8 @@ import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { useAttempt } from '../../../../libs/core/useAttempt';
 import type { Archive } from '../../../../libs/domain/account/archive';
 import { gatherArchive } from '../../../../libs/redux/account/gatherArchive';
-import { selectToday } from '../../../../libs/redux/practice/member';
-import { selectOnline } from '../../../../libs/redux/statusSlice';
+import { selectOnline } from '../../../../libs/redux/core/statusSlice';
+import { selectToday } from '../../../../libs/redux/member/selectors';
 import { readableJournal } from './readableJournal';
 
 function useExport(extension: string, mimeType: string, write: (archive: Archive) => string) {

@@ -2,16 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, Loadable, Screen, SkeletonCard } from '../../../../libs/components';
 import { useSession } from '../../../../libs/core/store';
 import { useLive } from '../../../../libs/core/useLive';
-import type { LiveQuery } from '../../../../libs/redux/store';
-
-// Fetches nothing: the session already listens for the member record, and AccountGate then switches screens.
-const waitForSession: LiveQuery = () => () => () => {};
+import { watchMember } from '../../../../libs/redux/member';
 
 /** Shown after sign-in until the member record loads, when the phone has no cached copy. */
 export function AccountLoadingScreen() {
   const { t } = useTranslation();
   const session = useSession();
-  const live = useLive(waitForSession);
+  const live = useLive(watchMember);
   return (
     <Screen wash>
       <Loadable

@@ -7,9 +7,9 @@ import { IconButton, PageTitle, Row, Screen } from '../../../../libs/components'
 import { useServices } from '../../../../libs/core/services';
 import { useAppDispatch, useSession } from '../../../../libs/core/store';
 import { onboardingSchema, type OnboardingAnswers } from '../../../../libs/domain/member';
-import { introduce } from '../../../../libs/redux/practice/member';
+import { completeOnboarding } from '../../../../libs/redux/account/onboarding';
 import { StepDots } from './StepDots';
-import { NameStep, LocationStep, TraditionStep } from './steps';
+import { LocationStep, NameStep, TraditionStep } from './steps';
 
 const STEPS = [
   { title: 'account.onboarding.nameTitle', Step: NameStep },
@@ -29,7 +29,7 @@ export function OnboardingScreen() {
   });
   const advance = handleSubmit(() => setIndex(index + 1));
   const finish = (usesLocation: boolean) =>
-    handleSubmit(answers => dispatch(introduce(answers, usesLocation)))();
+    handleSubmit(answers => dispatch(completeOnboarding(answers, usesLocation)))();
   useEffect(() => {
     if (Platform.OS === 'android' && index > 0) {
       return BackHandler.addEventListener('hardwareBackPress', () => {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText, ConfirmSheet, ListRow, RowGroup } from '../../../../libs/components';
 import { useDeviceDispatch } from '../../../../libs/core/deviceStore';
 import { useAppSelector, useSession } from '../../../../libs/core/store';
+import { selectUnsentCount } from '../../../../libs/redux/core/outbox/outboxSlice';
 import { emailForgotten, emailRemembered } from '../../../../libs/redux/device/emailsSlice';
-import { selectUnsentCount } from '../../../../libs/redux/outbox/outboxSlice';
 
 type Leaving = 'switch' | 'signOut';
 

@@ -37,6 +37,8 @@ export function DeleteAccountScreen() {
     defaultValues: { password: '' },
   });
   const deletion = useAttempt(() => dispatch(deleteOwnAccount(getValues('password'))), {
+    network: 'settings.deletion.unconfirmed',
+    timeout: 'settings.deletion.unconfirmed',
     wrongCredentials: hasPassword
       ? 'settings.deletion.wrongPassword'
       : 'settings.deletion.wrongAppleId',

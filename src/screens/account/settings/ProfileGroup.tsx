@@ -14,7 +14,8 @@ import {
 } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { displayNameSchema } from '../../../../libs/domain/member';
-import { choose, selectMember } from '../../../../libs/redux/practice/member';
+import { selectChoicePending, selectMember } from '../../../../libs/redux/member/selectors';
+import { updateMember } from '../../../../libs/redux/member/updateMember';
 import { TimeZoneSetting } from '../timeZone/TimeZoneSetting';
 import { useTraditionOptions } from '../useTraditionOptions';
 
@@ -29,7 +30,7 @@ function NameSheet({ onClose }: { onClose(): void }) {
     defaultValues: { displayName },
   });
   const save = handleSubmit(choices => {
-    dispatch(choose(choices));
+    dispatch(updateMember(choices));
     onClose();
   });
   return (
@@ -52,6 +53,8 @@ export function ProfileGroup() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const member = useAppSelector(selectMember);
+  const namePending = useAppSelector(state => selectChoicePending(state, 'displayName'));
+  const traditionPending = useAppSelector(state => selectChoicePending(state, 'tradition'));
   const traditions = useTraditionOptions();
   const [sheet, setSheet] = useState<'name' | 'tradition' | null>(null);
   const close = () => setSheet(null);
@@ -64,6 +67,7 @@ export function ProfileGroup() {
           hue="teal"
           title={t('settings.name')}
           description={member.displayName}
+          pending={namePending}
           onPress={() => setSheet('name')}
         />
         <ListRow
@@ -71,6 +75,7 @@ export function ProfileGroup() {
           hue="violet"
           title={t('account.tradition')}
           description={traditions.find(({ value }) => value === member.tradition)?.label}
+          pending={traditionPending}
           onPress={() => setSheet('tradition')}
         />
         <TimeZoneSetting />
@@ -81,7 +86,7 @@ export function ProfileGroup() {
           title={t('account.tradition')}
           options={traditions}
           value={member.tradition}
-          onChoose={tradition => dispatch(choose({ tradition }))}
+          onChoose={tradition => dispatch(updateMember({ tradition }))}
           onClose={close}
         >
           <AppText tone="muted">{t('account.traditionHint')}</AppText>

@@ -6,6 +6,7 @@ import { withOpacity } from '../../../../libs/common/palette';
 import { themedStyles } from '../../../../libs/common/theme';
 import {
   AppText,
+  Banner,
   Button,
   Column,
   Flame,
@@ -13,6 +14,7 @@ import {
   LegalLinks,
   Screen,
 } from '../../../../libs/components';
+import { useDeviceSelector } from '../../../../libs/core/deviceStore';
 import { useServices } from '../../../../libs/core/services';
 import { useAttempt } from '../../../../libs/core/useAttempt';
 import { RememberedEmails } from './RememberedEmails';
@@ -22,6 +24,7 @@ export function WelcomeScreen() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { auth, apple } = useServices();
+  const revocation = useDeviceSelector(state => state.revocation);
   const appleSignIn = useAttempt(auth.signInWithApple);
   return (
     <Screen wash>
@@ -40,6 +43,13 @@ export function WelcomeScreen() {
         <AppText centered>{t('account.welcome.body')}</AppText>
       </Column>
       <Column gap="md">
+        {revocation && (
+          <Banner
+            icon="information-outline"
+            title={t(`account.revoked.${revocation}.title`)}
+            body={t(`account.revoked.${revocation}.body`)}
+          />
+        )}
         <RememberedEmails />
         <InlineError message={appleSignIn.error} />
         <Button label={t('account.signUp')} onPress={() => navigation.navigate('SignUp')} />

@@ -2,26 +2,30 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, ChoiceSheet, ListRow, TextField } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
+import { useAppSelector } from '../../../../libs/core/store';
 import { useFormatTime } from '../../../../libs/core/useFormatTime';
 import { zoneCity } from '../../../../libs/domain/travel';
 import { formatList } from '../../../../libs/localization/formats';
+import { selectNow } from '../../../../libs/redux/core/statusSlice';
 import { searchZones } from './searchZones';
 
 interface Props {
   value: string;
+  pending?: boolean;
   onChange(timeZone: string): void;
 }
 
 function TimeZoneSheet({ value, onChange, onClose }: Props & { onClose(): void }) {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const now = useAppSelector(selectNow);
   const formatTime = useFormatTime();
   const [query, setQuery] = useState('');
   const zones = query.trim() ? searchZones(query) : [...new Set([value, clock.timeZone()])];
   const options = zones.map(zone => ({
     value: zone,
     label: zoneCity(zone),
-    description: formatList([formatTime(clock.now(), zone), zone], 'dot'),
+    description: formatList([formatTime(now, zone), zone], 'dot'),
   }));
   return (
     <ChoiceSheet
@@ -54,6 +58,7 @@ export function TimeZoneRow(props: Props) {
         hue="blue"
         title={t('account.timeZone.title')}
         description={zoneCity(props.value)}
+        pending={props.pending}
         onPress={() => setChoosing(true)}
       />
       {choosing && <TimeZoneSheet {...props} onClose={() => setChoosing(false)} />}

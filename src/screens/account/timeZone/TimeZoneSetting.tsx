@@ -3,12 +3,17 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../../../libs/common/metrics';
 import { Column, ZoneQuestion } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
-import { useUnhurriedSelector } from '../../../../libs/core/useUnhurriedSelector';
+import { useDeferredSelector } from '../../../../libs/core/useDeferredSelector';
 import { zoneOffer } from '../../../../libs/domain/travel';
-import { selectHistory } from '../../../../libs/redux/practice/history';
-import { choose, selectTimeZone } from '../../../../libs/redux/practice/member';
-import { zoneDeclined } from '../../../../libs/redux/practice/practiceSlice';
-import { selectNow, selectPhoneTimeZone } from '../../../../libs/redux/statusSlice';
+import { selectNow, selectPhoneTimeZone } from '../../../../libs/redux/core/statusSlice';
+import { zoneDeclined } from '../../../../libs/redux/member/memberSlice';
+import {
+  selectChoicePending,
+  selectTimeZone,
+  selectToday,
+} from '../../../../libs/redux/member/selectors';
+import { updateMember } from '../../../../libs/redux/member/updateMember';
+import { selectHistory } from '../../../../libs/redux/streak/selectors';
 import { TimeZoneRow } from './TimeZoneRow';
 
 /** Asks for confirmation when the new zone would skip a day that is not marked yet. */
@@ -16,20 +21,22 @@ export function TimeZoneSetting() {
   const dispatch = useAppDispatch();
   const current = useAppSelector(selectTimeZone);
   const phoneZone = useAppSelector(selectPhoneTimeZone);
-  const history = useUnhurriedSelector(selectHistory);
+  const history = useDeferredSelector(selectHistory);
   const now = useAppSelector(selectNow);
+  const today = useAppSelector(selectToday);
+  const pending = useAppSelector(state => selectChoicePending(state, 'timeZone'));
   const [picked, setPicked] = useState<string | null>(null);
-  const move = picked === null ? null : zoneOffer(history, now, current, picked);
+  const move = picked === null ? null : zoneOffer(history, now, current, picked, today);
 
   function switchTo(timeZone: string) {
     setPicked(null);
-    dispatch(choose({ timeZone }));
+    dispatch(updateMember({ timeZone }));
     // Someone who picks another zone on purpose need not be offered the phone's.
     dispatch(zoneDeclined(timeZone === phoneZone ? null : phoneZone));
   }
 
   function pick(timeZone: string) {
-    if (zoneOffer(history, now, current, timeZone)?.skips) {
+    if (zoneOffer(history, now, current, timeZone, today)?.skips) {
       setPicked(timeZone);
     } else {
       switchTo(timeZone);
@@ -38,7 +45,7 @@ export function TimeZoneSetting() {
 
   return (
     <>
-      <TimeZoneRow value={current} onChange={pick} />
+      <TimeZoneRow value={current} pending={pending} onChange={pick} />
       {move && (
         <Column gap="md" style={styles.question}>
           <ZoneQuestion

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../../libs/core/store';
 import { useLive } from '../../../../libs/core/useLive';
 import {
   selectFeed,
-  selectFeedAtHand,
+  selectOfflineFeed,
   selectFeedCursor,
   selectFeedKnown,
   watchFeed,
@@ -21,7 +21,7 @@ export function Feed({ children }: PropsWithChildren) {
   const { navigate } = useNavigation();
   const live = useLive(watchFeed);
   const reachable = live.status === 'ready' || live.status === 'loading';
-  const posts = useAppSelector(reachable ? selectFeed : selectFeedAtHand, shallowEqual);
+  const posts = useAppSelector(reachable ? selectFeed : selectOfflineFeed, shallowEqual);
   const known = useAppSelector(selectFeedKnown);
   const cursor = useAppSelector(selectFeedCursor);
   const empty = useAppSelector(selectFeed).length === 0 && !cursor;

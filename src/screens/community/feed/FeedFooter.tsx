@@ -4,7 +4,7 @@ import { AppText, Icon, Loadable, Row } from '../../../../libs/components';
 import { useLive } from '../../../../libs/core/useLive';
 import type { FeedCursor } from '../../../../libs/domain/community/feed';
 import { loadOlderPosts } from '../../../../libs/redux/community/feed';
-import { loadOnce } from '../../../../libs/redux/liveQuery';
+import { loadOnce } from '../../../../libs/redux/core/liveQuery';
 
 /** Loads the next page of posts while it is mounted. */
 export function OlderPosts({ after }: { after: FeedCursor }) {

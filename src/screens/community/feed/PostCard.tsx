@@ -9,6 +9,7 @@ import {
   Column,
   Flame,
   IconButton,
+  PendingNote,
   Row,
   SkeletonCard,
   Touchable,
@@ -16,6 +17,7 @@ import {
 import { useAppSelector, useSession } from '../../../../libs/core/store';
 import type { Post, PostKey } from '../../../../libs/domain/community/post';
 import { formatList } from '../../../../libs/localization/formats';
+import { selectEncouragementPending } from '../../../../libs/redux/community/encourage';
 import { selectPost } from '../../../../libs/redux/community/posts';
 import { useTimeAgo } from '../useTimeAgo';
 import { EncourageButton } from './EncourageButton';
@@ -33,6 +35,7 @@ const PostBody = memo(({ post, onReport }: Pick<Props, 'onReport'> & { post: Pos
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { uid } = useSession().account;
+  const pending = useAppSelector(state => selectEncouragementPending(state, post.shareId));
   const timeAgo = useTimeAgo();
   const { userId, authorName: name, type, text, streak } = post;
   const meta = t(`community.post.meta.${type}`, {
@@ -75,6 +78,7 @@ const PostBody = memo(({ post, onReport }: Pick<Props, 'onReport'> & { post: Pos
         )}
         <EncourageButton post={post} />
       </Row>
+      {pending && <PendingNote />}
     </Card>
   );
 });

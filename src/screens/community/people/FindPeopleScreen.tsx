@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../../libs/core/store';
 import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
 import { searchPrefixOf } from '../../../../libs/domain/community/nameSearch';
 import { PEOPLE_PAGE_SIZE } from '../../../../libs/domain/community/people';
-import { selectMember } from '../../../../libs/redux/practice/member';
+import { selectMember } from '../../../../libs/redux/member/selectors';
 import { FollowButton } from './FollowButton';
 import { PersonActionButton } from './PersonActionSheet';
 import { PersonRow } from './PersonRow';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -10,13 +10,11 @@ import {
   Screen,
   type IconName,
 } from '../../../../libs/components';
-import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { useAttempt } from '../../../../libs/core/useAttempt';
 import { useFirstRowsFirst } from '../../../../libs/core/useFirstRowsFirst';
-import { useLive } from '../../../../libs/core/useLive';
+import { useLiveResult } from '../../../../libs/core/useLive';
 import type { PeopleList, Person } from '../../../../libs/domain/community/people';
-import { loadPeople, selectPeople } from '../../../../libs/redux/community/people';
-import { loadOnce } from '../../../../libs/redux/liveQuery';
+import { peopleApi } from '../../../../libs/redux/community/peopleApi';
 import { FollowButton } from './FollowButton';
 import { PersonActionButton } from './PersonActionSheet';
 import { PersonRow } from './PersonRow';
@@ -45,16 +43,16 @@ const LISTS: Record<PeopleList, { icon: IconName; actionFor(person: Person): Rea
 export function PeopleListPage({ list, children }: PropsWithChildren<{ list: PeopleList }>) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const dispatch = useAppDispatch();
-  const live = useLive(useMemo(() => loadOnce(loadPeople(list, null)), [list]));
-  const page = useAppSelector(state => selectPeople(state, list));
-  const people = useFirstRowsFirst(page?.people ?? []);
-  const more = useAttempt(() => dispatch(loadPeople(list, page?.next ?? null)));
+  const result = peopleApi.usePeopleInfiniteQuery(list);
+  const live = useLiveResult(result, list);
+  const { currentData, hasNextPage, fetchNextPage } = result;
+  const people = useFirstRowsFirst(currentData?.pages.flatMap(page => page.people) ?? []);
+  const more = useAttempt(() => fetchNextPage().unwrap());
   const { icon, actionFor } = LISTS[list];
   return (
     <Screen live={live}>
       {children}
-      <Loadable state={live} saved={!!page}>
+      <Loadable state={live} saved={!!currentData}>
         {people.length > 0 ? (
           <RowGroup key={list} footnote={t(`community.people.${list}.note`)}>
             {people.map(person => (
@@ -64,7 +62,7 @@ export function PeopleListPage({ list, children }: PropsWithChildren<{ list: Peo
             ))}
           </RowGroup>
         ) : (
-          !page?.next && (
+          !hasNextPage && (
             <PromptCard
               icon={icon}
               title={t(`community.people.${list}.emptyTitle`)}
@@ -79,7 +77,7 @@ export function PeopleListPage({ list, children }: PropsWithChildren<{ list: Peo
             </PromptCard>
           )
         )}
-        {page?.next ? (
+        {hasNextPage ? (
           <>
             <InlineError message={more.error} />
             <Button

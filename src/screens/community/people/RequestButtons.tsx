@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../../../libs/core/store';
 import type { Person } from '../../../../libs/domain/community/people';
 import { errorText } from '../../../../libs/localization';
 import { answerFollowRequest } from '../../../../libs/redux/community/people';
-import { notify } from '../../../../libs/redux/noticesSlice';
+import { notify } from '../../../../libs/redux/core/notices';
 
 const ANSWERS = ['decline', 'accept'] as const;
 

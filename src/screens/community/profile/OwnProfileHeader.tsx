@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
-import { selectStreak } from '../../../../libs/redux/practice/history';
-import { selectMember } from '../../../../libs/redux/practice/member';
+import { selectMember } from '../../../../libs/redux/member/selectors';
+import { selectStreak } from '../../../../libs/redux/streak/selectors';
 import { ProfileCard } from './ProfileCard';
 
 const LISTS = [

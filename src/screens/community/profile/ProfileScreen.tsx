@@ -1,18 +1,21 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { AppText, Loadable, PromptCard } from '../../../../libs/components';
-import { useAppSelector, useSession } from '../../../../libs/core/store';
-import { useLive } from '../../../../libs/core/useLive';
+import { useAppDispatch, useAppSelector, useSession } from '../../../../libs/core/store';
+import { useLiveResult } from '../../../../libs/core/useLive';
+import { useWhileOnScreen } from '../../../../libs/core/useOnScreen';
+import { catchUpOnEncouragements } from '../../../../libs/redux/community/encourage';
 import { selectFollowStatus } from '../../../../libs/redux/community/follows';
+import { peopleApi } from '../../../../libs/redux/community/peopleApi';
 import {
   selectBlocked,
   selectProfile,
   selectProfilePosts,
-  watchProfile,
+  watchFollow,
 } from '../../../../libs/redux/community/profile';
-import type { RootState } from '../../../../libs/redux/store';
+import type { RootState } from '../../../../libs/redux/core/types';
 import { PostList } from '../feed/PostList';
 import { BlockAndReportRows } from './BlockAndReportRows';
 import { OtherProfileHeader } from './OtherProfileHeader';
@@ -46,8 +49,16 @@ export function ProfileScreen({
   const { t } = useTranslation();
   const { uid } = params;
   const own = useSession().account.uid === uid;
-  const live = useLive(useMemo(() => watchProfile(uid), [uid]));
-  const profile = useAppSelector(state => selectProfile(state, uid));
+  const dispatch = useAppDispatch();
+  const result = peopleApi.useProfileQuery(uid);
+  const live = useLiveResult(result, uid);
+  const profile = result.currentData;
+  useWhileOnScreen(
+    useCallback(() => {
+      dispatch(catchUpOnEncouragements());
+      return dispatch(watchFollow(uid));
+    }, [dispatch, uid]),
+  );
   const blocked = useAppSelector(state => selectBlocked(state, uid));
   const posts = useAppSelector(state => selectProfilePosts(state, uid), shallowEqual);
   const why = useAppSelector(state => selectWhyNoPosts(state, uid));

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, TintedIcon } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import type { GuideSummary } from '../../../../libs/domain/content/guide';
-import { selectIsPremium } from '../../../../libs/redux/practice/member';
-import { TRADITION_BADGES, KIND_ICONS } from './icons';
+import { selectIsPremium } from '../../../../libs/redux/member/selectors';
+import { KIND_ICONS, TRADITION_BADGES } from './icons';
 
 function GuideRow({ guide }: { guide: GuideSummary }) {
   const { t } = useTranslation();

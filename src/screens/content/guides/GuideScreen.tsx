@@ -1,25 +1,13 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Button,
-  Loadable,
-  PromptCard,
-  Screen,
-  SkeletonCard,
-} from '../../../../libs/components';
+import { AppText, Button, Loadable, PromptCard, Screen, SkeletonCard } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useLive } from '../../../../libs/core/useLive';
 import type { GuideSummary } from '../../../../libs/domain/content/guide';
-import {
-  loadGuide,
-  selectGuideSummary,
-  selectGuidesOf,
-  selectSavedGuide,
-} from '../../../../libs/redux/content/guides';
-import { loadOnce } from '../../../../libs/redux/liveQuery';
-import { selectIsPremium } from '../../../../libs/redux/practice/member';
+import { loadGuide, selectGuidesOf, selectGuideSummary, selectSavedGuide } from '../../../../libs/redux/content/guides';
+import { loadOnce } from '../../../../libs/redux/core/liveQuery';
+import { selectIsPremium } from '../../../../libs/redux/member/selectors';
 import { Article } from './Article';
 import { GuideRows } from './GuideRows';
 import { TraditionHero } from './TraditionHero';

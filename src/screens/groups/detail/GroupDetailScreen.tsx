@@ -15,7 +15,7 @@ import {
 } from '../../../../libs/components';
 import { useAppDispatch, useSession } from '../../../../libs/core/store';
 import { type Group } from '../../../../libs/domain/groups/group';
-import { tallyOf, type GroupMate } from '../../../../libs/domain/groups/roster';
+import { tallyOf, type GroupMember } from '../../../../libs/domain/groups/roster';
 import { removeGroupMember } from '../../../../libs/redux/groups/membership';
 import { useGroupMembers } from '../useGroupMembers';
 import { GroupHero } from './GroupHero';
@@ -28,7 +28,7 @@ function MemberList({ group, live }: { group: Group; live: LoadState }) {
   const dispatch = useAppDispatch();
   const { uid } = useSession().account;
   const members = useGroupMembers(group);
-  const [removing, setRemoving] = useState<GroupMate | null>(null);
+  const [removing, setRemoving] = useState<GroupMember | null>(null);
   return (
     <Screen fixed>
       <LiveList

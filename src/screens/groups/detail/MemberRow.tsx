@@ -13,14 +13,14 @@ import {
   IconButton,
   ListRow,
 } from '../../../../libs/components';
-import type { GroupMate } from '../../../../libs/domain/groups/roster';
+import type { GroupMember } from '../../../../libs/domain/groups/roster';
 import { formatList, formatNumber } from '../../../../libs/localization/formats';
 
 interface Props {
-  member: GroupMate;
+  member: GroupMember;
   own: boolean;
   owner: boolean;
-  onRemove?(member: GroupMate): void;
+  onRemove?(member: GroupMember): void;
 }
 
 export function MemberRow({ member, own, owner, onRemove }: Props) {

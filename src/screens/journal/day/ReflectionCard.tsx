@@ -15,7 +15,7 @@ import type { Reflection } from '../../../../libs/domain/journal/reflection';
 import { localDateAt } from '../../../../libs/domain/localDate';
 import { formatDate } from '../../../../libs/localization/formats';
 import { removeReflection, unshare } from '../../../../libs/redux/journal/writing';
-import { selectTimeZone } from '../../../../libs/redux/practice/member';
+import { selectTimeZone } from '../../../../libs/redux/member/selectors';
 import { useOpenEditor } from '../editor/useOpenEditor';
 import { PhotoPreview } from '../photo/PhotoPreview';
 import { ReflectionTags } from '../ReflectionTags';
@@ -59,7 +59,7 @@ export function ReflectionCard({ reflection }: { reflection: Reflection }) {
         {text}
       </AppText>
       {photoKey && <PhotoPreview key={photoKey} reflectionId={id} photoKey={photoKey} />}
-      <UnsentPhotoNote photoKey={photoKey} />
+      <UnsentPhotoNote reflection={reflection} />
       <Row>
         <Column fill>
           <ReflectionTags reflection={reflection} />

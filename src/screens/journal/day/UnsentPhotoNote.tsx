@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
+import type { Reflection } from '../../../../libs/domain/journal/reflection';
+import { retryRequested } from '../../../../libs/redux/core/events';
+import { selectOnline } from '../../../../libs/redux/core/statusSlice';
+import { photosLane } from '../../../../libs/redux/journal/lanes';
 import { selectIsPhotoUnsent } from '../../../../libs/redux/journal/selectors';
-import { refreshRequested, selectOnline } from '../../../../libs/redux/statusSlice';
 import { Tag } from '../Tag';
 
-export function UnsentPhotoNote({ photoKey }: { photoKey: string | null }) {
+export function UnsentPhotoNote({ reflection: { id, photoKey } }: { reflection: Reflection }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const stalled = useAppSelector(state => state.photosStalled || !selectOnline(state));
+  const stalled = useAppSelector(state => {
+    const progress = photosLane.selectProgress(state, id);
+    return progress === 'stalled' || progress === 'failed' || !selectOnline(state);
+  });
   if (!useAppSelector(state => selectIsPhotoUnsent(state, photoKey))) {
     return null;
   }
@@ -25,7 +31,7 @@ export function UnsentPhotoNote({ photoKey }: { photoKey: string | null }) {
         kind="secondary"
         label={t('journal.photo.retry')}
         accessibilityLabel={t('journal.photo.retrySpoken')}
-        onPress={() => dispatch(refreshRequested())}
+        onPress={() => dispatch(retryRequested())}
       />
     </Row>
   );

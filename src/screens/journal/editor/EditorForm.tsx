@@ -13,7 +13,7 @@ import { reflectionTextSchema } from '../../../../libs/domain/journal/reflection
 import { hasSeen } from '../../../../libs/domain/journal/revisions';
 import { formatDate } from '../../../../libs/localization/formats';
 import { draftChanged } from '../../../../libs/redux/journal/draftsSlice';
-import { selectReflection, selectRoomLeft } from '../../../../libs/redux/journal/selectors';
+import { selectReflection, selectReflectionsLeft } from '../../../../libs/redux/journal/selectors';
 import { saveDraft } from '../../../../libs/redux/journal/writing';
 import { useLiveDay } from '../day/useLiveDay';
 import { FreeLimitBanner } from '../FreeLimitBanner';
@@ -34,7 +34,7 @@ export function EditorForm({ draft }: { draft: Draft }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const saved = useAppSelector(state => selectReflection(state, draft.reflectionId));
-  const isFull = useAppSelector(selectRoomLeft) === 0;
+  const isFull = useAppSelector(selectReflectionsLeft) === 0;
   // The field scrolls within this height, which keeps the cursor above the keyboard.
   const height = useWindowDimensions().height / 4;
   const library = useAttachPhoto(id, useServices().pictures.pickFromLibrary);

@@ -3,14 +3,14 @@ import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import type { Draft } from '../../../../libs/domain/journal/draft';
 import type { Reflection } from '../../../../libs/domain/journal/reflection';
 import type { LocalDate } from '../../../../libs/domain/localDate';
-import { selectRoomLeft } from '../../../../libs/redux/journal/selectors';
+import { selectReflectionsLeft } from '../../../../libs/redux/journal/selectors';
 import { draftFor, editOf } from '../../../../libs/redux/journal/writing';
 
 /** Opens the editor on a draft, an existing reflection or a new one. */
 export function useOpenEditor() {
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
-  const hasRoom = useAppSelector(state => selectRoomLeft(state) > 0);
+  const hasRoom = useAppSelector(state => selectReflectionsLeft(state) > 0);
 
   function resume(draft: Draft) {
     navigate('ReflectionEditor', { draftId: draft.id });

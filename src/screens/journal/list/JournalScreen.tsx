@@ -6,7 +6,7 @@ import { useLive } from '../../../../libs/core/useLive';
 import { pagesReleased } from '../../../../libs/redux/journal/journalSlices';
 import { liveFirstPage, liveSummary } from '../../../../libs/redux/journal/reading';
 import { selectJournalKnown, selectSummary } from '../../../../libs/redux/journal/selectors';
-import { selectToday } from '../../../../libs/redux/practice/member';
+import { selectToday } from '../../../../libs/redux/member/selectors';
 import { Drafts } from '../Drafts';
 import { useOpenEditor } from '../editor/useOpenEditor';
 import { JournalList } from './JournalList';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Column, InlineError } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
+import { selectOnline } from '../../../../libs/redux/core/statusSlice';
 import { selectJournal, selectSummary } from '../../../../libs/redux/journal/selectors';
-import { selectOnline } from '../../../../libs/redux/statusSlice';
 
 interface Props {
   searching: boolean;

@@ -4,7 +4,7 @@ import { space } from '../../../../libs/common/metrics';
 import { useTheme } from '../../../../libs/common/theme';
 import { AppText, Button, Column, Icon } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
-import { selectOnline } from '../../../../libs/redux/statusSlice';
+import { selectOnline } from '../../../../libs/redux/core/statusSlice';
 import type { Photo } from './usePhoto';
 
 /** A spinner or an error, until the photo has loaded. */

@@ -1,30 +1,28 @@
 import type { ImageProps } from 'expo-image';
 import { useEffect, useRef, useState } from 'react';
-import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
+import { useSession } from '../../../../libs/core/store';
 import type { PhotoRef } from '../../../../libs/domain/journal/photo';
+import { appResumed, reconnected, retryRequested } from '../../../../libs/redux/core/events';
 import { locatePhoto } from '../../../../libs/redux/journal/photos';
-import { selectRefreshCount } from '../../../../libs/redux/statusSlice';
 
 /**
  * Loads one photo; use `photoKey` as the caller's React key. A URI can stop working when a
  * link expires or an uploaded file is removed, so the first failure only requests a new one.
  */
 export function usePhoto({ reflectionId, photoKey }: PhotoRef, knownUri?: string) {
-  const dispatch = useAppDispatch();
-  const refreshCount = useAppSelector(selectRefreshCount);
+  const { store, on } = useSession();
   const [uri, setUri] = useState(knownUri);
-  const [failedAt, setFailedAt] = useState<number>();
+  const [failed, setFailed] = useState(false);
   const [loaded, setLoaded] = useState(false);
   const renewed = useRef(false);
-  const failed = failedAt === refreshCount;
+
+  useEffect(() => on([appResumed, reconnected, retryRequested], () => setFailed(false)), [on]);
 
   useEffect(() => {
     if (!uri && !failed) {
-      dispatch(locatePhoto({ reflectionId, photoKey })).then(setUri, () =>
-        setFailedAt(refreshCount),
-      );
+      store.dispatch(locatePhoto({ reflectionId, photoKey })).then(setUri, () => setFailed(true));
     }
-  }, [dispatch, reflectionId, photoKey, uri, failed, refreshCount]);
+  }, [store, reflectionId, photoKey, uri, failed]);
 
   const image = {
     source: { uri, cacheKey: photoKey },
@@ -37,12 +35,12 @@ export function usePhoto({ reflectionId, photoKey }: PhotoRef, knownUri?: string
     onError() {
       setUri(undefined);
       setLoaded(false);
-      setFailedAt(renewed.current ? refreshCount : undefined);
+      setFailed(renewed.current);
       renewed.current = true;
     },
   } satisfies ImageProps;
 
-  return { uri, image, loaded, failed: failed && !uri, retry: () => setFailedAt(undefined) };
+  return { uri, image, loaded, failed: failed && !uri, retry: () => setFailed(false) };
 }
 
 export type Photo = ReturnType<typeof usePhoto>;

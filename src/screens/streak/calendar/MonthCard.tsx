@@ -12,12 +12,12 @@ import {
   WrittenDot,
 } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
-import { useUnhurriedSelector } from '../../../../libs/core/useUnhurriedSelector';
+import { useDeferredSelector } from '../../../../libs/core/useDeferredSelector';
 import { lastDateOf, logOn } from '../../../../libs/domain/history';
 import { datesOfMonth, monthOf, type Month } from '../../../../libs/domain/localDate';
 import { selectSummary } from '../../../../libs/redux/journal/selectors';
-import { selectHistory } from '../../../../libs/redux/practice/history';
-import { selectJoinedOn, selectToday } from '../../../../libs/redux/practice/member';
+import { selectJoinedOn, selectToday } from '../../../../libs/redux/member/selectors';
+import { selectHistory } from '../../../../libs/redux/streak/selectors';
 import { GRID_MIN_WIDTH, MonthGrid } from './MonthGrid';
 
 const LEGEND = ['prayed', 'graced', 'missed'] as const;
@@ -27,7 +27,7 @@ const latest = (...months: Month[]) => months.reduce((a, b) => (a > b ? a : b));
 
 export function MonthCard() {
   const { t } = useTranslation();
-  const history = useUnhurriedSelector(selectHistory);
+  const history = useDeferredSelector(selectHistory);
   const today = useAppSelector(selectToday);
   const joinedOn = useAppSelector(selectJoinedOn);
   const writtenMonths = Object.keys(useAppSelector(selectSummary).months);

@@ -14,7 +14,7 @@ import {
 } from '../../../../libs/domain/localDate';
 import { formatDate } from '../../../../libs/localization/formats';
 import { selectSummary } from '../../../../libs/redux/journal/selectors';
-import { selectToday } from '../../../../libs/redux/practice/member';
+import { selectToday } from '../../../../libs/redux/member/selectors';
 import { useDescribeDay } from '../../shared/useDescribeDay';
 import { DayCell } from './DayCell';
 

@@ -5,9 +5,13 @@ import { space } from '../../../../libs/common/metrics';
 import { AppText, Column } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
-import { selectPrayedToday, selectStreak } from '../../../../libs/redux/practice/history';
-import { markToday } from '../../../../libs/redux/practice/markToday';
-import type { RootState } from '../../../../libs/redux/store';
+import type { RootState } from '../../../../libs/redux/core/types';
+import { markToday } from '../../../../libs/redux/streak/holds';
+import {
+  selectHistoryCurrent,
+  selectPrayedToday,
+  selectStreak,
+} from '../../../../libs/redux/streak/selectors';
 import { HoldRing } from './HoldRing';
 
 function selectHoldState(state: RootState) {
@@ -18,7 +22,10 @@ function selectHoldState(state: RootState) {
   if (total === 0) {
     return 'first';
   }
-  return current === 0 ? 'returning' : 'continuing';
+  if (current > 0) {
+    return 'continuing';
+  }
+  return selectHistoryCurrent(state) ? 'returning' : 'unconfirmed';
 }
 
 /** The hold ring and its caption. `children` appear once the day is marked. */
@@ -30,9 +37,12 @@ export function HoldPanel({ children }: PropsWithChildren) {
   const deferredDone = useDeferredValue(done);
   useAnnouncement(deferredDone ? t('today.hold.doneTitle') : null);
   const { height } = useWindowDimensions();
-  const complete = useCallback(() => {
-    dispatch(markToday());
-  }, [dispatch]);
+  const complete = useCallback(
+    (heldForMs: number) => {
+      dispatch(markToday(heldForMs));
+    },
+    [dispatch],
+  );
   return (
     <Column gap="lg" centered style={styles.panel}>
       <HoldRing size={height < 700 ? 156 : 200} done={done} onComplete={complete} />

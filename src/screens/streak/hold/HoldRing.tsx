@@ -27,7 +27,7 @@ interface Props {
   size: number;
   done: boolean;
   /** Also called when the day is already done. It must keep its identity, or a render in mid-hold would restart the gesture. */
-  onComplete(): void;
+  onComplete(heldForMs: number): void;
 }
 
 export function HoldRing({ size, done, onComplete }: Props) {
@@ -55,7 +55,7 @@ export function HoldRing({ size, done, onComplete }: Props) {
             }),
           );
         })
-        .onStart(() => scheduleOnRN(onComplete))
+        .onStart(() => scheduleOnRN(onComplete, HOLD_DURATION_MS))
         .onFinalize(() => held.set(withTiming(0, { duration: 250 }))),
     [held, onComplete],
   );
@@ -72,9 +72,9 @@ export function HoldRing({ size, done, onComplete }: Props) {
           role="button"
           aria-label={t(done ? 'today.hold.doneLabel' : 'today.hold.label')}
           accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={onComplete}
-          onAccessibilityTap={onComplete}
-          onPress={event => isAssistive(event) && onComplete()}
+          onAccessibilityAction={() => onComplete(0)}
+          onAccessibilityTap={() => onComplete(0)}
+          onPress={event => isAssistive(event) && onComplete(0)}
           style={[styles.disc, { width: size, height: size, backgroundColor: colors.card }]}
         >
           <RingFace size={size} progress={progress} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, RowGroup, Screen, PRAYER_BADGES } from '../../../../libs/components';
+import { AppText, PRAYER_BADGES, RowGroup, Screen } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import {
   ASR_SCHOOLS,
@@ -8,6 +8,7 @@ import {
 } from '../../../../libs/domain/times/calculation';
 import { selectCalculation, selectCustomary } from '../../../../libs/redux/times/schedule';
 import { changePrayerSettings, selectPrayerSettings } from '../../../../libs/redux/times/settings';
+import { PrayerSettingsPending } from '../../shared/PrayerSettingsPending';
 import { ChoiceRow } from './ChoiceRow';
 import { OffsetsGroup } from './OffsetsGroup';
 
@@ -66,6 +67,7 @@ export function CalculationScreen() {
         )}
       </RowGroup>
       <OffsetsGroup />
+      <PrayerSettingsPending />
     </Screen>
   );
 }

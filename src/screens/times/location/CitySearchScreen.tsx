@@ -16,7 +16,7 @@ import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
 import { LONGEST_CITY_QUERY, type City } from '../../../../libs/domain/times/place';
 import { zoneCity } from '../../../../libs/domain/travel';
 import { formatList } from '../../../../libs/localization/formats';
-import { selectPhoneTimeZone } from '../../../../libs/redux/statusSlice';
+import { selectPhoneTimeZone } from '../../../../libs/redux/core/statusSlice';
 import { chooseCity } from '../../../../libs/redux/times/place';
 
 export function CitySearchScreen() {

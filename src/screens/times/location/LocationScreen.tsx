@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Button, RowGroup, Screen } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
-import { notify } from '../../../../libs/redux/noticesSlice';
+import { notify } from '../../../../libs/redux/core/notices';
 import { forgetPlace, selectPlace, selectPlaceSource } from '../../../../libs/redux/times/place';
 import { EnableLocationButton, EnterCityButton, PlacePrompt } from '../../shared/PlacePrompt';
+import { PrayerSettingsPending } from '../../shared/PrayerSettingsPending';
 import { PlaceRow } from './PlaceRow';
 
 export function LocationScreen() {
@@ -31,6 +32,7 @@ export function LocationScreen() {
       ) : (
         <PlacePrompt body={t('times.place.promptBody')} />
       )}
+      <PrayerSettingsPending />
     </Screen>
   );
 }

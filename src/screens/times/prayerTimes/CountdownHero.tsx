@@ -4,11 +4,12 @@ import {
   AppText,
   HeroCard,
   HeroFigure,
-  Row,
   PRAYER_BADGES,
+  Row,
   type IconName,
 } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
+import { useAppSelector } from '../../../../libs/core/store';
 import { useOnScreen } from '../../../../libs/core/useOnScreen';
 import type { LocalDate } from '../../../../libs/domain/localDate';
 import {
@@ -30,7 +31,8 @@ function Countdown({ to, icon, label }: { to: number; icon: IconName; label: str
       return () => clearTimeout(timer);
     }
   }, [clock, onScreen, ticks]);
-  const seconds = Math.max(0, Math.ceil((to - clock.now()) / 1000));
+  const offset = useAppSelector(state => state.clock.offset);
+  const seconds = Math.max(0, Math.ceil((to - offset - clock.now()) / 1000));
   return <HeroFigure icon={icon} label={label} figure={formatCountdown(seconds)} />;
 }
 

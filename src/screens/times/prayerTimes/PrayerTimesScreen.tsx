@@ -4,7 +4,7 @@ import { useAppSelector } from '../../../../libs/core/store';
 import { useFormatTime } from '../../../../libs/core/useFormatTime';
 import { utcOffsetMinutesAt } from '../../../../libs/domain/localDate';
 import type { Place } from '../../../../libs/domain/times/place';
-import { selectNow, selectPhoneTimeZone } from '../../../../libs/redux/statusSlice';
+import { selectNow, selectPhoneTimeZone } from '../../../../libs/redux/core/statusSlice';
 import { selectPlace } from '../../../../libs/redux/times/place';
 import { selectTimesToday } from '../../../../libs/redux/times/schedule';
 import { PlacePrompt } from '../../shared/PlacePrompt';

@@ -1,0 +1,18 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { FollowStatus, ListedPerson } from '../../domain/community/people';
+
+/** The member's follow of each person met since launch. */
+export const followsSlice = createSlice({
+  name: 'follows',
+  initialState: {} as Record<string, FollowStatus>,
+  reducers: {
+    followReceived(state, { payload }: PayloadAction<{ uid: string; status: FollowStatus }>) {
+      state[payload.uid] = payload.status;
+    },
+    peopleFound(state, { payload }: PayloadAction<ListedPerson[]>) {
+      payload.forEach(({ uid, status }) => status && (state[uid] = status));
+    },
+  },
+});
+
+export const { followReceived, peopleFound } = followsSlice.actions;

@@ -1,0 +1,60 @@
+import { readTime } from '../core/clock';
+import type { Feature, StateOf } from '../core/feature';
+import { retryOnReconnect } from '../core/tasks';
+import type { LiveQuery, Task } from '../core/types';
+import { amendMember } from '../member/updateMember';
+import { activitySeenSlice, activitySlice, watchActivity } from './activitySlice';
+import { sendEncouragements } from './encourage';
+import { encouragedSlice } from './encouragedSlice';
+import { feedSlice, feedTrimmed } from './feedSlice';
+import { sendFollows } from './follows';
+import { followsSlice } from './followsSlice';
+import { postsSlice } from './postsSlice';
+import { pushSlice, tokenReceived } from './pushSlice';
+
+const slices = [
+  feedSlice,
+  encouragedSlice,
+  activitySlice,
+  activitySeenSlice,
+  postsSlice,
+  followsSlice,
+  pushSlice,
+];
+
+declare module '../core/types' {
+  interface RootState extends StateOf<typeof slices> {}
+}
+
+// Only at launch: later it would pull the list from under someone who has scrolled far down.
+const trimFeed: Task = ({ dispatch }) => {
+  dispatch(feedTrimmed(dispatch(readTime())));
+};
+
+const attachPushToken: LiveQuery =
+  progress =>
+  (dispatch, _getState, { services: { push } }) => {
+    const stop = push.onToken(pushToken => {
+      dispatch(tokenReceived(pushToken));
+      dispatch(amendMember(saved => saved.pushToken !== pushToken && { pushToken })).catch(
+        progress.error,
+      );
+    });
+    push.register().catch(progress.error);
+    return stop;
+  };
+
+export const communityFeature: Feature = {
+  slices,
+  senders: [sendFollows, sendEncouragements],
+  tasks: [trimFeed],
+  foregroundTasks: [retryOnReconnect(watchActivity), retryOnReconnect(attachPushToken)],
+  async beforeSignOut({ dispatch, getState }) {
+    const { token } = getState().push;
+    if (token) {
+      await dispatch(amendMember(saved => saved.pushToken === token && { pushToken: null }));
+    }
+  },
+  // Covers a sign-out that could not reach the server.
+  afterSignOut: ({ services }) => services.push.unregister(),
+};

@@ -1,0 +1,73 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { clockCheckSchema, likelyOffset, measureOffset, type ClockCheck } from '../../domain/clock';
+import { MINUTE_MS } from '../../domain/localDate';
+import { getServerTime } from '../../domain/serverTime';
+import type { Call } from '../../ports/backend';
+import { clockRead } from './statusSlice';
+import { cached } from './storage/persist';
+import type { Thunk } from './types';
+
+interface ClockState extends ClockCheck {
+  /** The phone's clock minus its uptime at the check. It is not restored, so each launch checks again. */
+  uptimeGap?: number;
+}
+
+const JUMP_MS = 30_000;
+
+const initialState: ClockState = { offset: 0, checkedAt: 0 };
+
+const slice = createSlice({
+  name: 'clock',
+  initialState,
+  reducers: {
+    clockChecked: (_state, { payload }: PayloadAction<ClockState>) => payload,
+    clockJumped: ({ checkedAt }, { payload: offset }: PayloadAction<number>) => ({
+      offset,
+      checkedAt,
+    }),
+  },
+});
+
+export const clockSlice = cached(slice, {
+  schema: clockCheckSchema,
+  formerName: 'practice',
+  migrations: { 2: ({ lastServerTime }) => ({ checkedAt: lastServerTime }) },
+});
+
+export const { clockChecked } = slice.actions;
+
+/** Whether the clock has been compared with the server's since launch, and has not jumped since. */
+export const selectClockTrusted = (state: { clock: ClockState }) =>
+  state.clock.uptimeGap !== undefined;
+
+/** The time by the server's clock, as well as the phone can tell. Use it in place of `services.clock.now()`. */
+export const readTime =
+  (): Thunk<number> =>
+  (dispatch, getState, { services }) => {
+    const { clock, status } = getState();
+    const phoneTime = services.clock.now();
+    const offset = likelyOffset(phoneTime, clock);
+    const uptimeGap = phoneTime - performance.now();
+    if (offset !== clock.offset || Math.abs(uptimeGap - (clock.uptimeGap ?? uptimeGap)) > JUMP_MS) {
+      dispatch(slice.actions.clockJumped(offset));
+    }
+    const now = phoneTime + offset;
+    if (Math.floor(now / MINUTE_MS) !== Math.floor(status.now / MINUTE_MS)) {
+      dispatch(clockRead({ now, phoneTimeZone: services.clock.timeZone() }));
+    }
+    return now;
+  };
+
+/** Measures how far the phone's clock is from the server's. */
+export const checkClock =
+  (call?: Call): Thunk<Promise<void>> =>
+  async (dispatch, getState, { services, backend }) => {
+    const started = performance.now();
+    const checkedAt = await (call ?? backend.call)(getServerTime, {});
+    const receivedAt = services.clock.now();
+    const uptimeGap = receivedAt - performance.now();
+    const trip = { sentAt: started + uptimeGap, receivedAt };
+    const offset = measureOffset(trip, checkedAt, getState().clock.offset);
+    dispatch(clockChecked({ offset, checkedAt, uptimeGap }));
+    dispatch(readTime());
+  };

@@ -1,0 +1,12 @@
+import { createAction, type ActionCreatorWithoutPayload } from '@reduxjs/toolkit';
+
+export type AppEvent = ActionCreatorWithoutPayload;
+
+export const appResumed = createAction('app/resumed');
+export const appBackgrounded = createAction('app/backgrounded');
+/** Firestore or the functions have started to answer again. */
+export const reconnected = createAction('app/reconnected');
+/** The member's date has changed. */
+export const dayChanged = createAction('app/dayChanged');
+/** The member pulled to refresh or tapped Retry, so unsent work should not wait out its delay. */
+export const retryRequested = createAction('app/retryRequested');

@@ -1,0 +1,30 @@
+import type { Reducer } from '@reduxjs/toolkit';
+import type { Sender } from './outbox/sender';
+import type { StoredSlice } from './storage/persist';
+import type { SessionContext, Task } from './types';
+
+/** What one feature adds to a signed-in account's session. `src/features.ts` lists them all. */
+export interface Feature {
+  slices?: StoredSlice[];
+  /** One for each of its outbox lanes. */
+  senders?: Sender[];
+  /** These run from sign-in to sign-out. */
+  tasks?: Task[];
+  /** These run for an onboarded member. They stop in the background, and start afresh on resume. */
+  foregroundTasks?: Task[];
+  /** Its fields in the member's JSON export, unsent work included. */
+  exportData?(context: SessionContext): Promise<Record<string, unknown>>;
+  /** While the account can still reach the server. Sign-out waits only briefly for it. */
+  beforeSignOut?(context: SessionContext): Promise<void>;
+  /** Clears what the account left on the phone outside the store. */
+  afterSignOut?(context: Pick<SessionContext, 'services'>): Promise<void>;
+  /** Removes what sign-out would have kept for the account's return. */
+  afterDeletion?(context: Pick<SessionContext, 'services' | 'account'>): Promise<void>;
+}
+
+/** The state that a list of slices makes, by their names. */
+export type StateOf<Slices extends StoredSlice[]> = {
+  [Slice in Slices[number] as Slice['name']]: Slice['reducer'] extends Reducer<infer State>
+    ? State
+    : never;
+};

@@ -1,4 +1,0 @@
-import type { Persistence } from '../persistence';
-import { globeSlice } from './globeSlice';
-
-export const globeReducers = ({ cached }: Persistence) => ({ globe: cached(globeSlice) });

@@ -1,9 +1,0 @@
-/** Every stored key starts with one of these, which decides how long it lives. */
-export const DEVICE_PREFIX = 'device:';
-export const CACHE_PREFIX = 'cache:';
-
-/** Copies of what the server holds, cleared at sign-out. */
-export const cachePrefix = (uid: string) => `${CACHE_PREFIX}${uid}:`;
-
-/** What exists nowhere else yet, kept for its owner through sign-out. */
-export const keptPrefix = (uid: string) => `kept:${uid}:`;

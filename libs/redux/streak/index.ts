@@ -1,0 +1,77 @@
+import { EMPTY_HISTORY } from '../../domain/history';
+import { openDay } from '../../domain/openDay';
+import { streaks } from '../../domain/streak';
+import { appResumed, dayChanged, reconnected } from '../core/events';
+import type { Feature, StateOf } from '../core/feature';
+import { reporting } from '../core/liveQuery';
+import { selectForeground } from '../core/statusSlice';
+import { during, retryOnReconnect, stopAll } from '../core/tasks';
+import type { LiveQuery, Task } from '../core/types';
+import { selectHasRecord, selectIsPremium, selectToday } from '../member/selectors';
+import { historyReceived, historySlice } from './historySlice';
+import { sendHolds } from './holds';
+import { holdsLane, selectUnsentHolds } from './selectors';
+
+const slices = [historySlice];
+
+declare module '../core/types' {
+  interface RootState extends StateOf<typeof slices> {}
+}
+
+const watchHistory: LiveQuery =
+  progress =>
+  (dispatch, getState, { backend, account }) =>
+    backend.watch(
+      streaks,
+      account.uid,
+      reporting(progress, record => {
+        const { start, days } = record ?? EMPTY_HISTORY;
+        dispatch(historyReceived({ saved: { start, days }, receivedOn: selectToday(getState()) }));
+      }),
+    );
+
+/** Has the server give any grace day, and count any log that its trigger missed. */
+const openEachDay: Task = context => {
+  const { backend, getState, on } = context;
+  let opened: string | null = null;
+
+  function open() {
+    const state = getState();
+    // Premium starting opens the day again, for its grace.
+    const day = [selectToday(state), selectIsPremium(state)].join();
+    // Unsent holds go first, or the server would take their days for missed ones.
+    if (
+      selectHasRecord(state) &&
+      selectForeground(state) &&
+      !selectUnsentHolds(state) &&
+      day !== opened
+    ) {
+      opened = day;
+      backend.call(openDay, {}).catch(() => (opened = null));
+    }
+  }
+
+  function reopenIfUncounted() {
+    if (holdsLane.selectEntries(getState()).length > 0) {
+      opened = null;
+    }
+    open();
+  }
+
+  return stopAll(
+    on([dayChanged, reconnected], open),
+    on([appResumed], reopenIfUncounted),
+    ...[selectHasRecord, selectUnsentHolds, selectIsPremium].map(select =>
+      context.observe<unknown>(select, open),
+    ),
+  );
+};
+
+export const streakFeature: Feature = {
+  slices,
+  senders: [sendHolds],
+  tasks: [
+    during(state => selectForeground(state) && selectToday(state), retryOnReconnect(watchHistory)),
+    openEachDay,
+  ],
+};
