@@ -1,19 +1,23 @@
 import { fakeReceipt } from '../../dev/fakeReceipt';
-import { DAY_MS } from '../../libs/domain/localDate';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../libs/domain/localDate';
 import { verifySubscription } from '../../libs/domain/premium/subscription';
+import { selectUnsentCount } from '../../libs/redux/core/outbox/outboxSlice';
+import { clockRead, selectNow } from '../../libs/redux/core/statusSlice';
 import { draftChanged } from '../../libs/redux/journal/draftsSlice';
 import { selectDraft, selectDrafts, selectJournal } from '../../libs/redux/journal/selectors';
 import { draftFor, editOf, removeReflection, saveDraft } from '../../libs/redux/journal/writing';
-import { selectUnsentCount } from '../../libs/redux/outbox/outboxSlice';
-import { selectPrayedToday, selectStreak } from '../../libs/redux/practice/history';
-import { markToday } from '../../libs/redux/practice/markToday';
-import { choose, selectTimeZone } from '../../libs/redux/practice/member';
+import { selectTimeZone } from '../../libs/redux/member/selectors';
+import { updateMember } from '../../libs/redux/member/updateMember';
+import { markToday } from '../../libs/redux/streak/holds';
+import { selectPrayedToday, selectStreak } from '../../libs/redux/streak/selectors';
 import { dateIn, memberModel } from './model';
 import { simulatedPhone } from './phone';
 import { simulatedServer } from './server';
 
 const START = Date.parse('2027-01-20T00:00Z');
 const DAYS_BETWEEN_AUDITS = 20;
+const FAULTS = ['hangs', 'errors', ...Array(12).fill(null)];
+const CLOCK_ERRORS = [365 * DAY_MS, 3 * HOUR_MS, -61 * MINUTE_MS, -DAY_MS, -START];
 const ZONES = [
   'UTC',
   'America/New_York',
@@ -34,6 +38,13 @@ function remove(store, model, reflection) {
   return [store.dispatch(removeReflection(reflection)), accept];
 }
 
+const andSave =
+  action =>
+  (dispatch, _getState, { saveNow }) => {
+    dispatch(action);
+    return saveNow();
+  };
+
 /** What a member may do on a visit, and how likely it is. Each gives its promise and the model's receipt. */
 const ACTS = [
   [0.75, ({ store, model, today }) => [store.dispatch(markToday()), model.tryHold(today)]],
@@ -44,7 +55,14 @@ const ACTS = [
       reflection && addWord(store, model, store.dispatch(editOf(reflection))),
   ],
   [0.15, ({ store, model, reflection }) => reflection && remove(store, model, reflection)],
-  [0.03, ({ store, zone }) => [store.dispatch(choose({ timeZone: zone }))]],
+  [
+    0.15,
+    ({ store, model, coin }) => [
+      store.dispatch(andSave(updateMember({ isPrivate: coin }))),
+      model.tryPrivacy(coin),
+    ],
+  ],
+  [0.03, ({ store, zone }) => zone && [store.dispatch(updateMember({ timeZone: zone }))]],
 ];
 
 /** Two members who share two phones, through `days` of bad luck. Gives what happened, in figures. */
@@ -73,26 +91,62 @@ export async function liveThrough(days, random) {
       phone.setOnline(!phone.isOnline());
     }
     phone.replyLoss = 0.15;
+    phone.faults = { firestore: pick(FAULTS), functions: pick(FAULTS) };
     phone.openAs(model.uid, random() < 0.3 ? Math.floor(random() * 40) : Infinity);
     await phone.settle();
+    await actOn(phone, model, ZONES);
+    await phone.settle();
+    phone.setForeground(false);
+  }
+
+  async function connect(phone, model) {
+    Object.assign(phone, { replyLoss: 0, faults: {} });
+    phone.openAs(model.uid);
+    phone.setOnline(true);
+    await phone.settle();
+  }
+
+  /** The clock goes wrong while the phone is offline, and is put right after it has reconnected. */
+  async function visitWithWrongClock(phone, model) {
+    await connect(phone, model);
+    phone.setOnline(false);
+    phone.setClock(server.now() + pick(CLOCK_ERRORS));
+    await actOn(phone, model, []);
+    await connect(phone, model);
+    phone.setClock(server.now());
+    await connect(phone, model);
+    phone.setForeground(false);
+  }
+
+  async function actOn(phone, model, zones) {
     for (const [chance, act] of ACTS) {
       const session = phone.session();
       const state = session?.store.getState();
-      if (!state?.practice.member || random() > chance) {
+      if (!state?.member.record || random() > chance) {
         continue;
       }
+      // The phone travels with its member.
+      phone.setTimeZone(selectTimeZone(state));
+      session.store.dispatch(
+        clockRead({ now: selectNow(state), phoneTimeZone: selectTimeZone(state) }),
+      );
       const today = dateIn(selectTimeZone(state), server.now());
       const reflection = pick(selectJournal(state).slice(0, 3));
       const [saved, accept] =
-        act({ store: session.store, model, today, reflection, zone: pick(ZONES) }) ?? [];
+        act({
+          store: session.store,
+          model,
+          today,
+          reflection,
+          zone: pick(zones),
+          coin: random() < 0.5,
+        }) ?? [];
       await saved;
       if (phone.session() === session) {
         accept?.();
         checkPrivacy(phone, model);
       }
     }
-    await phone.settle();
-    phone.setForeground(false);
   }
 
   async function changePremium(model) {
@@ -112,22 +166,23 @@ export async function liveThrough(days, random) {
   async function audit(model) {
     const onEachPhone = async () => {
       for (const phone of phones) {
-        phone.openAs(model.uid);
-        phone.replyLoss = 0;
-        phone.setOnline(true);
-        await phone.settle();
+        phone.kill();
+        phone.setTimeZone((await server.everythingOf(model.uid)).member.timeZone);
+        await connect(phone, model);
       }
     };
     await onEachPhone();
+    await server.landLateRequests(random, 1);
     await server.deliverTriggers(random, 1);
     await onEachPhone();
 
-    const { logs, reflections, streak } = await server.everythingOf(model.uid);
+    const { member, logs, reflections, streak } = await server.everythingOf(model.uid);
     const states = phones.map(phone => phone.session().store.getState());
     const drafts = states.flatMap(state => selectDrafts(state));
     model.checkLogs(logs);
+    model.checkPrivacy(member);
     model.checkWords(reflections, drafts);
-    const today = dateIn((await server.views.member(model.uid)).timeZone, server.now());
+    const today = dateIn(member.timeZone, server.now());
     const { current, ...totals } = model.streakFrom(logs, today);
     expect(streak ?? { longest: 0, total: 0 }).toMatchObject(totals);
     for (const state of states) {
@@ -153,7 +208,11 @@ export async function liveThrough(days, random) {
           await changePremium(models[index]);
         }
         // Mostly their own phone; sometimes the other's, which is an account switch.
-        await visit(phones[random() < 0.85 ? index : 1 - index], models[index]);
+        await (random() < 0.05 ? visitWithWrongClock : visit)(
+          phones[random() < 0.85 ? index : 1 - index],
+          models[index],
+        );
+        await server.landLateRequests(random, random());
         await server.deliverTriggers(random, random());
       }
       if (day % DAYS_BETWEEN_AUDITS === 0 || day === days) {

@@ -15,6 +15,7 @@ export function memberModel(uid) {
   const words = { tried: new Set(), accepted: new Set() };
   const deletedAfter = new Map();
   const premiumSpells = [];
+  let possiblyPrivate = [true];
 
   function checkLogs(logs) {
     const datesOf = kind => logs.filter(log => log.kind === kind).map(log => log.localDate);
@@ -47,6 +48,7 @@ export function memberModel(uid) {
     uid,
     checkLogs,
     checkWords,
+    checkPrivacy: ({ isPrivate }) => expect(possiblyPrivate).toContain(isPrivate),
     premiumUntil: end => premiumSpells.push(end),
     counts: () => ({ holds: holds.accepted.size, words: words.tried.size }),
 
@@ -54,10 +56,16 @@ export function memberModel(uid) {
       holds.tried.add(date);
       return () => holds.accepted.add(date);
     },
+    tryPrivacy(isPrivate) {
+      possiblyPrivate.push(isPrivate);
+      return () => (possiblyPrivate = [isPrivate]);
+    },
     tryWord() {
-      const word = `${uid}-${words.tried.size}`;
+      // Every tenth ends in half an emoji.
+      const typed = `${uid}-${words.tried.size}${words.tried.size % 10 ? '' : '\ud83d'}`;
+      const word = typed.toWellFormed();
       words.tried.add(word);
-      return [word, () => words.accepted.add(word)];
+      return [typed, () => words.accepted.add(word)];
     },
     /** The member is told that its unsaved changes on this phone go with it. */
     tryDelete({ id, text }, drafts) {

@@ -1,20 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { unreachable } from '../../libs/ports/errors';
-import { followAccounts } from '../../libs/redux/session/followAccounts';
+import { watchAccounts } from '../../libs/redux/session/watchAccounts';
+import { features } from '../../src/features';
 import { testDevice } from '../support/device';
+import { unreliableBackend } from './backend';
 
-const never = new Promise(() => {});
-// Features outside the simulation ask, and are never answered.
-const silence = () =>
-  Object.assign(() => {}, { then: () => never, catch: () => never, finally: () => never });
-const withSilentRest = given => new Proxy(given, { get: (_given, name) => given[name] ?? silence });
-
-/** The real store, outbox and session, on a phone that loses replies and can die between any two steps. */
+/** The real store, outbox and session, on a phone with a bad connection that can die between any two steps. */
 export function simulatedPhone(server, random) {
   const hardware = testDevice(server.now);
   let run = null;
   let account = null;
-  let requestsInFlight = 0;
 
   /** Every read, write, request and reply is a step, and any one may be the run's last. */
   function step(of) {
@@ -24,50 +18,13 @@ export function simulatedPhone(server, random) {
     return of === run;
   }
 
-  async function overNetwork(of, work) {
-    if (!step(of) || !phone.isOnline()) {
-      throw unreachable();
-    }
-    requestsInFlight++;
-    const answer = await work().finally(() => requestsInFlight--);
-    phone.stale = true;
-    if (!step(of) || random() < phone.replyLoss) {
-      throw unreachable('timeout');
-    }
-    return answer;
-  }
-
-  function backendFor(of, uid) {
-    const ask =
-      work =>
-      (...input) =>
-        overNetwork(of, () => work(uid, ...input));
-    const watch = view => observer => {
-      const listener = { read: () => server.views[view](uid), observer };
-      of.listeners.add(listener);
-      phone.stale = true;
-      return () => of.listeners.delete(listener);
-    };
-    const backend = {
-      call: ask(server.call),
-      practice: {
-        watchMember: watch('member'),
-        watchHistory: watch('history'),
-        updateMember: ask(server.updateMember),
-        sendHold: ask(server.sendHold),
-      },
-      journal: withSilentRest({
-        watchSummary: watch('summary'),
-        watchFirstPage: watch('firstPage'),
-        readPage: ask(server.views.firstPage),
-      }),
-    };
-    return new Proxy(backend, { get: (_backend, name) => backend[name] ?? withSilentRest({}) });
-  }
-
   const phone = {
     ...hardware.controls,
     replyLoss: 0,
+    /** By part of the server: 'hangs' or 'errors'. */
+    faults: {},
+    faultsMet: 0,
+    requestsInFlight: 0,
     stale: false,
     kills: 0,
     session: () => (typeof run?.session === 'object' ? run.session : null),
@@ -84,10 +41,16 @@ export function simulatedPhone(server, random) {
             listener(account);
           },
         },
-        backendFor: uid => backendFor(of, uid),
+        backendFor: uid =>
+          unreliableBackend(
+            { server, phone, listeners: of.listeners, step: () => step(of), random },
+            uid,
+          ),
         setNetworkEnabled() {},
       });
-      followAccounts(services, state => (of === run ? (of.session = state) : state.close?.()));
+      watchAccounts(features, services, {
+        onChange: state => (of === run ? (of.session = state) : state.close?.()),
+      });
     },
 
     kill() {
@@ -116,9 +79,9 @@ export function simulatedPhone(server, random) {
     async settle() {
       for (let calmTicks = 0; calmTicks < 2; calmTicks++) {
         await sleep(1);
-        if (requestsInFlight > 0 || run?.session === 'opening') {
+        if (phone.requestsInFlight > 0 || run?.session === 'opening') {
           calmTicks = -1;
-        } else if (phone.stale && run && phone.isOnline()) {
+        } else if (phone.stale && run && phone.isOnline() && !phone.faults.firestore) {
           phone.stale = false;
           calmTicks = -1;
           const { listeners } = run;

@@ -1,11 +1,13 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { createApi } from '../../functions/src/core/api';
-import { readMember } from '../../functions/src/core/members';
-import { EMPTY_HISTORY } from '../../libs/domain/history';
-import { PAGE_SIZE } from '../../libs/domain/journal/paging';
-import { reflectionFromStored } from '../../libs/domain/journal/reflection';
-import { EMPTY_SUMMARY } from '../../libs/domain/journal/summary';
+import { parseRecord, toDocument } from '../../libs/domain/collection';
+import { reflections } from '../../libs/domain/journal/reflection';
+import { users } from '../../libs/domain/member';
+import { prayerLogs } from '../../libs/domain/prayerLog';
+import { refused } from '../../libs/ports/errors';
 import { isolatedProject } from '../support/project';
+
+const SIMULATED = ['users', 'prayerLogs', 'streaks', 'journals'];
 
 /**
  * The real handlers on a clock of our own. Security rules use the real clock, so the few direct
@@ -17,9 +19,49 @@ export function simulatedServer() {
   const triggers = [];
   let api;
 
-  const own = (collection, uid) => db.collection(collection).where('userId', '==', uid);
-  const reflectionsIn = async query =>
-    (await query.get()).docs.map(found => reflectionFromStored(found.id, found.data()));
+  const lateRequests = [];
+
+  async function get(from, id) {
+    const data = SIMULATED.includes(from.name) && (await db.doc(`${from.name}/${id}`).get()).data();
+    return data ? parseRecord(from, id, data) : null;
+  }
+
+  async function list(from, { where, orderBy = [], limit = 10_000 }) {
+    let query = db.collection(from.name).limit(limit);
+    where.forEach(filter => (query = query.where(...filter)));
+    orderBy.forEach(
+      ([field, way]) => (query = query.orderBy(field === 'id' ? '__name__' : field, way)),
+    );
+    return (await query.get()).docs.map(found => parseRecord(from, found.id, found.data()));
+  }
+
+  function write(into, id, fields) {
+    const dated = fields.createdAt ? { ...fields, createdAt: project.now() } : fields;
+    return db
+      .doc(`${into.name}/${id}`)
+      .set(toDocument(into, dated, Timestamp.fromMillis), { merge: true });
+  }
+
+  const backendFor = uid => ({
+    get,
+    list,
+    ping: async () => {},
+    call: (endpoint, input) =>
+      api(JSON.parse(JSON.stringify({ endpoint: endpoint.name, uid, input })), { uid, token: {} }),
+    async set(logs, id, log) {
+      if ((await get(logs, id))?.kind === 'prayed') {
+        throw refused('denied');
+      }
+      await write(logs, id, log);
+      triggers.push([uid, log.localDate]);
+    },
+    async transact(work) {
+      const writes = [];
+      const result = await work({ get, merge: (...change) => writes.push(change) });
+      await Promise.all(writes.map(change => write(...change)));
+      return result;
+    },
+  });
 
   return {
     ...project,
@@ -31,55 +73,34 @@ export function simulatedServer() {
         project.features.flatMap(feature => feature.handlers ?? []),
       );
     },
-    call: (uid, endpoint, input) =>
-      api(JSON.parse(JSON.stringify({ endpoint: endpoint.name, uid, input })), { uid, token: {} }),
-    updateMember: (uid, choices) => db.doc(`users/${uid}`).update(choices),
+    backendFor,
+    landLater: request => lateRequests.push(request),
 
-    async sendHold(uid, hold) {
-      const ref = db.doc(`prayerLogs/${uid}_${hold.localDate}`);
-      if ((await ref.get()).get('kind') !== 'prayed') {
-        await ref.set({
-          ...hold,
-          userId: uid,
-          kind: 'prayed',
-          heldAt: Timestamp.fromMillis(hold.heldAt),
-          createdAt: Timestamp.fromMillis(project.now()),
-        });
-        triggers.push([uid, hold.localDate]);
+    /** Lands some of the requests that hung, out of order. Nobody hears their answers. */
+    async landLateRequests(random, share) {
+      for (let count = Math.round(lateRequests.length * share); count > 0; count--) {
+        const [request] = lateRequests.splice(Math.floor(random() * count), 1);
+        await request().catch(error => expect(error.failure).toBe('refused'));
       }
     },
 
-    /** Delivers some of the waiting triggers, out of order, and leaves some to come again. */
+    /** Delivers some of the waiting triggers, out of order. A few never run, and some come again. */
     async deliverTriggers(random, share) {
       for (let count = Math.round(triggers.length * share); count > 0; count--) {
         const [trigger] = triggers.splice(Math.floor(random() * count), 1);
-        await project.deliverLog(...trigger);
+        if (random() > 0.1) {
+          await project.deliverLog(...trigger);
+        }
         if (share < 1 && random() < 0.3) {
           triggers.push(trigger);
         }
       }
     },
 
-    /** What a phone can listen to. */
-    views: {
-      member: uid => readMember(db, uid),
-      async history(uid) {
-        const { start, days } = (await project.read(`streaks/${uid}`)) ?? EMPTY_HISTORY;
-        return { start, days };
-      },
-      summary: async uid => (await project.read(`journals/${uid}`)) ?? EMPTY_SUMMARY,
-      firstPage: uid =>
-        reflectionsIn(
-          own('reflections', uid)
-            .orderBy('localDate', 'desc')
-            .orderBy('createdAt', 'desc')
-            .limit(PAGE_SIZE),
-        ),
-    },
-
     everythingOf: async uid => ({
-      logs: (await own('prayerLogs', uid).get()).docs.map(log => log.data()),
-      reflections: await reflectionsIn(own('reflections', uid)),
+      member: await get(users, uid),
+      logs: await list(prayerLogs, { where: [['userId', '==', uid]] }),
+      reflections: await list(reflections, { where: [['userId', '==', uid]] }),
       streak: await project.read(`streaks/${uid}`),
     }),
   };
