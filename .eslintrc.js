@@ -24,7 +24,7 @@ const SCREEN_FOLDER_ZONES = foldersIn('src/screens')
   );
 
 // Each of these may import those before it, and any other feature may import them all.
-const STATE_BASE = ['core', 'member', 'streak', 'times'];
+const STATE_BASE = ['core', 'member', 'streak', 'times', 'rest'];
 
 const STATE_FOLDER_ZONES = foldersIn('libs/redux').map(({ name }) => {
   const base = STATE_BASE.includes(name)

@@ -196,10 +196,11 @@ service cloud.firestore {
       allow create, update: if isMe(uid) && existsAfter(userPath(uid))
         && incoming().keys().hasOnly(['userId', 'method', 'asr', 'highLatitudeRule', 'offsets',
           'followsPhone', 'manualCity', 'lat', 'lon', 'country', 'timeZone', 'showOnToday',
-          'remindAt', 'alerts', 'chosenAt'])
+          'remindAt', 'alerts', 'rest', 'chosenAt'])
         && incoming().userId == uid
         && incoming().get('followsPhone', true) is bool
         && incoming().get('showOnToday', true) is bool
+        && incoming().get('rest', []) is list && incoming().get('rest', []).size() <= 5000
         && isUnsetOr(setting('remindAt'), '([01][0-9]|2[0-3]):[0-5][0-9]')
         && validCalculation() && validCity() && validForEachPrayer() && validChosenAt();
     }

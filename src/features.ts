@@ -9,6 +9,7 @@ import { leaderboardFeature } from '../libs/redux/leaderboard';
 import { memberFeature } from '../libs/redux/member';
 import { premiumFeature } from '../libs/redux/premium';
 import { remindersFeature } from '../libs/redux/reminders';
+import { restFeature } from '../libs/redux/rest';
 import { streakFeature } from '../libs/redux/streak';
 import { timesFeature } from '../libs/redux/times';
 import type { Feature } from '../libs/redux/core/feature';
@@ -25,6 +26,7 @@ export const features: AppFeature[] = [
   { ...journalFeature, screens: () => require('./screens/journal/routes') },
   { ...premiumFeature, screens: () => require('./screens/premium/routes') },
   { ...timesFeature, screens: () => require('./screens/times/routes') },
+  restFeature,
   { ...remindersFeature, screens: () => require('./screens/reminders/routes') },
   { ...contentFeature, screens: () => require('./screens/content/routes') },
   { ...communityFeature, screens: () => require('./screens/community/routes') },

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { chosenAtSchema } from '../choices';
 import { collection } from '../collection';
+import { restChangeSchema } from '../rest/changes';
 import {
   ASR_SCHOOLS,
   HIGH_LATITUDE_RULES,
@@ -41,6 +42,7 @@ export const prayerSettings = collection(
   v.object({
     ...chosenSettingsSchema.entries,
     userId: v.optional(v.string()),
+    rest: v.optional(v.array(restChangeSchema)),
     chosenAt: chosenAtSchema,
   }),
 );
