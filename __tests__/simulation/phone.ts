@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { unreachable } from '../../libs/ports/errors';
 import { watchAccounts } from '../../libs/redux/session/watchAccounts';
 import { features } from '../../src/features';
 import { testDevice } from '../support/device';
@@ -36,6 +37,7 @@ export function simulatedPhone(server, random) {
       const services = hardware.withQuietRest({
         ...device,
         auth: {
+          serverTime: async () => (phone.isOnline() ? server.now() : Promise.reject(unreachable())),
           watch(listener) {
             of.tellAccount = listener;
             listener(account);

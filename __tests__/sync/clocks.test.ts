@@ -5,6 +5,7 @@ import { updateMember } from '../../libs/redux/member/updateMember';
 import { markToday } from '../../libs/redux/streak/holds';
 import { selectStreak } from '../../libs/redux/streak/selectors';
 import { ownedIn, writeOn } from '../support/journal';
+import { errorAnswer } from '../support/network';
 import { allSent, offlineSince, testPhones } from '../support/phone';
 
 const world = testPhones();
@@ -51,6 +52,14 @@ test.each([
 ])('a clock that is %s marks today', async (_how, hour, error) => {
   const [member, phone] = await memberWithPhone({ timeZone: zoneWhereHourIs(hour) });
   phone.setClock(Date.now() + error);
+  await phone.dispatch(markToday());
+  expect(await loggedDaysAgo(member, phone)).toEqual([0]);
+});
+
+test('with the functions down, a fast clock is corrected by Auth’s', async () => {
+  const [member, phone] = await memberWithPhone({ timeZone: zoneWhereHourIs(22) });
+  phone.network.functions.intercept('', () => errorAnswer(503, 'UNAVAILABLE'));
+  phone.setClock(Date.now() + 3 * HOUR_MS);
   await phone.dispatch(markToday());
   expect(await loggedDaysAgo(member, phone)).toEqual([0]);
 });

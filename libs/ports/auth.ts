@@ -23,6 +23,8 @@ export interface AuthService {
   watch(listener: (account: Account | null, revocation?: Revocation) => Promise<void>): Stop;
   /** Asks the server whether the sign-in still stands. `watch` hears if it does not. */
   recheck(): Promise<void>;
+  /** The time on a freshly issued token, to the second. */
+  serverTime(): Promise<number>;
   signUp(credentials: Credentials): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
   signInWithApple(): Promise<void>;

@@ -1,8 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { clockCheckSchema, likelyOffset, measureOffset, type ClockCheck } from '../../domain/clock';
 import { MINUTE_MS } from '../../domain/localDate';
-import { getServerTime } from '../../domain/serverTime';
-import type { Call } from '../../ports/backend';
 import { clockRead } from './statusSlice';
 import { cached } from './storage/persist';
 import type { Thunk } from './types';
@@ -60,10 +58,10 @@ export const readTime =
 
 /** Measures how far the phone's clock is from the server's. */
 export const checkClock =
-  (call?: Call): Thunk<Promise<void>> =>
-  async (dispatch, getState, { services, backend }) => {
+  (askServer: () => Promise<number>): Thunk<Promise<void>> =>
+  async (dispatch, getState, { services }) => {
     const started = performance.now();
-    const checkedAt = await (call ?? backend.call)(getServerTime, {});
+    const checkedAt = await askServer();
     const receivedAt = services.clock.now();
     const uptimeGap = receivedAt - performance.now();
     const trip = { sentAt: started + uptimeGap, receivedAt };

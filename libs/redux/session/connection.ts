@@ -1,4 +1,5 @@
 import { reportOnce } from '../../common/reportOnce';
+import { getServerTime } from '../../domain/serverTime';
 import type { Backend } from '../../ports/backend';
 import { failed, isUnreachable, reasonOf, ServiceError } from '../../ports/errors';
 import type { Observer, Stop } from '../../ports/listening';
@@ -24,7 +25,7 @@ export function monitorConnection(
   };
   const firestore = serviceMonitor(server.ping, onChange('firestore'));
   const functions = serviceMonitor(
-    () => getDispatch()(checkClock(server.call)),
+    () => getDispatch()(checkClock(() => server.call(getServerTime, {}))),
     onChange('functions'),
   );
 

@@ -108,6 +108,11 @@ export function firebaseAuth(
 
     recheck: async () => request(currentUser().reload()),
 
+    async serverTime() {
+      const { issuedAtTime } = await request(currentUser().getIdTokenResult(true));
+      return Date.parse(issuedAtTime);
+    },
+
     signIn,
 
     async signUp({ email, password }) {

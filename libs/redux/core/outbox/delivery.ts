@@ -1,5 +1,6 @@
 import { correctTimes } from '../../../domain/clock';
-import { isRefusal, unreachable } from '../../../ports/errors';
+import { getServerTime } from '../../../domain/serverTime';
+import { isRefusal } from '../../../ports/errors';
 import { checkClock, readTime, selectClockTrusted } from '../clock';
 import { notify, type Notice } from '../notices';
 import type { RootState, SessionContext } from '../types';
@@ -33,15 +34,18 @@ export interface Delivery<Payload, Answer> {
 
 const CHANGE_REFUSED: Refusal = { text: 'common.changeRefused' };
 
-/** Corrects the work that was dated by an unchecked clock. If the server cannot be asked, it stays as it is. */
+/** Corrects the work that was dated by an unchecked clock. */
 export async function redateLane<Payload>(
   lane: Lane<Payload>,
   { redate, earliestGuess }: Delivery<Payload, unknown>,
-  { dispatch, getState }: SessionContext,
+  { dispatch, getState, backend, services }: SessionContext,
 ) {
   dispatch(readTime());
   if (!selectClockTrusted(getState())) {
-    await Promise.allSettled([dispatch(checkClock())]);
+    // Auth is asked next, so that an outage of the functions holds up no prayer.
+    await dispatch(checkClock(() => backend.call(getServerTime, {}))).catch(() =>
+      dispatch(checkClock(services.auth.serverTime)),
+    );
   }
   const now = dispatch(readTime());
   const state = getState();
@@ -73,15 +77,11 @@ export async function finish(entry: OutboxEntry, { dispatch, saveNow }: SessionC
 export async function rollBack<Payload>(
   entry: OutboxEntry<Payload>,
   error: unknown,
-  { redate, onRefused = () => CHANGE_REFUSED }: Delivery<Payload, unknown>,
+  { onRefused = () => CHANGE_REFUSED }: Delivery<Payload, unknown>,
   context: SessionContext,
 ) {
   if (!isRefusal(error)) {
     throw error;
-  }
-  if (redate && entry.uncheckedClock) {
-    // The date may be all that is wrong with it.
-    throw unreachable('clockUnchecked', error);
   }
   const refusal = await onRefused(entry.payload, error.reason, context);
   await finish(entry, context);

@@ -94,12 +94,10 @@ function sendLane<Payload, Answer>(
       return;
     }
     sending = true;
-    let clockAsked = false;
     for (let entry; (entry = selectNext(getState()));) {
       const failuresBefore = failures;
       try {
-        clockAsked = entry.uncheckedClock !== null && !clockAsked;
-        await (clockAsked ? redateLane(lane, delivery, context) : deliver(entry));
+        await (entry.uncheckedClock ? redateLane(lane, delivery, context) : deliver(entry));
       } catch (error) {
         // A reconnect during a doomed attempt should not have to wait out a delay.
         if (!stopped && failures === failuresBefore) {
