@@ -34,4 +34,5 @@ export const features: AppFeature[] = [
   { ...leaderboardFeature, screens: () => require('./screens/leaderboard/routes') },
   { ...globeFeature, screens: () => require('./screens/globe/routes') },
   { ...accountFeature, screens: () => require('./screens/account/routes') },
+  { screens: () => require('./screens/tabs/routes') },
 ];

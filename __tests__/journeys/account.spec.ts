@@ -66,7 +66,7 @@ test('a reply meant for one account does not reach the next', async ({ app, serv
   await expect.poll(() => held.length).toBeGreaterThan(0);
   await leave(app, 'Sign out');
   await app.signIn(next);
-  await app.tab('Settings');
+  await app.openSettings('Premium');
 
   await app.everShown();
   await Promise.all(held.map(release => release()));
@@ -108,7 +108,7 @@ test('a lapsed member exports everything, whole, as JSON and as a journal', asyn
   const member = await server.member({ prayedDaysAgo: [0, 2], premiumUntil: Date.now() - DAY_MS });
   await giveReflections(server, member.uid, [{ text, photo: true }, ...daily(230)]);
   await app.signIn(member);
-  await app.tab('Settings');
+  await app.openSettings('Account');
   await app.tap(/^Export/);
   await app.inspect('export');
   async function saved(button) {
@@ -146,7 +146,7 @@ test('deletion leaves nothing in the database, the photo store or on either phon
   await beginReflection(app, 'A draft that was never saved.');
   await app.tap('Close');
 
-  await app.tab('Settings');
+  await app.openSettings('Account');
   await app.tap(/^Delete account/);
   await expect(app.text('Groups you own are deleted')).toBeVisible();
   await app.field('Password').fill('not my password');
@@ -174,7 +174,7 @@ test('deleting an Apple account revokes Apple’s token first', async ({ app, se
   for (const button of ['Continue', 'Continue', 'Not now']) {
     await app.tap(button);
   }
-  await app.tab('Settings');
+  await app.openSettings('Account');
   const { uid } = await server.auth.getUserByEmail(`${appleId}@example.test`);
   // The Auth emulator does not implement this call.
   const revoked = [];

@@ -99,7 +99,7 @@ test('a share waits for the switch to private that came before it', async ({ app
   await app.tap('Back');
 
   await app.control('firestore', 'hangs');
-  await app.tab('Settings');
+  await app.openSettings('Privacy');
   await app.toggle('Private profile');
   await openToday(app, member);
   await beginReflection(app, 'For my followers alone.');
@@ -129,7 +129,7 @@ test('onboarding does not wait for Firestore, and the last answers are the ones 
   await onboard(app, 'First Answer', 'Sikhism');
   await app.page.clock.fastForward(PAST_TIMEOUTS_MS);
 
-  await app.tab('Settings');
+  await app.openSettings('Profile');
   await app.tap(/^Name/);
   await app.field('Display name').fill('Last Answer');
   await app.tap('Save');
@@ -209,7 +209,7 @@ test('a deletion whose reply is lost still clears the phone', async ({ app, serv
   await expect.poll(tracesOnPhone).toEqual(traces);
   await app.tap('Close');
 
-  await app.tab('Settings');
+  await app.openSettings('Account');
   await app.tap(/^Delete account/);
   await app.field('Password').fill(member.password);
   await app.control('firestore', 'hangs');
@@ -282,7 +282,7 @@ test('two notices show together, and cover no control', async ({ app, server }) 
   await giveReflections(server, member.uid, daily(30));
   await app.goOnline();
   await expect(returned).toBeVisible();
-  await app.tab('Settings');
+  await app.openSettings('Privacy');
   await app.toggle('Private profile');
 
   await expect(refused).toBeInViewport({ ratio: 1 });

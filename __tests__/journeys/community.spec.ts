@@ -199,7 +199,7 @@ test('a member reports a post, blocks its author and unblocks them', async ({ ap
   await app.tap('Back');
   await expect(app.text('It’s quiet here')).toBeVisible();
 
-  await app.tab('Settings');
+  await app.openSettings('Privacy');
   await app.tap(/^Blocked people/i);
   await expect(app.button('Unblock Max Power')).toBeVisible();
   await app.inspect('blocked-people');

@@ -3,7 +3,7 @@ import { expect, test } from '../support/journey';
 
 async function openPaywall(app, member, controls) {
   await app.signIn(member, controls);
-  await app.tab('Settings');
+  await app.openSettings('Premium');
   await app.tap(/^Get Premium/);
 }
 
@@ -84,7 +84,7 @@ test('a purchase whose verification is cut off is finished on the next launch', 
 
   await app.page.unrouteAll();
   await app.restart();
-  await app.tab('Settings');
+  await app.openSettings('Premium');
   await expect(app.text('Monthly plan')).toBeVisible();
 });
 
@@ -129,7 +129,7 @@ test('what was changed or paid in the store shows on coming back', async ({ app,
 
 test('Premium lapses on time, offline and with no write', async ({ app, server }) => {
   await app.signIn(await server.member({ premium: true }));
-  await app.tab('Settings');
+  await app.openSettings('Premium');
   await expect(app.text('Ready if you need it this month')).toBeVisible();
   await app.goOffline();
   await app.setClock(Date.now() + 31 * DAY_MS);

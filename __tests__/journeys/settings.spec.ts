@@ -10,6 +10,7 @@ test('name, tradition, zone and privacy apply at once, offline too, and reach th
   await app.signIn(member);
   await app.tab('Settings');
   await app.inspect('settings');
+  await app.openSettings('Profile');
   await app.goOffline();
 
   await app.tap(/^Name/);
@@ -22,8 +23,9 @@ test('name, tradition, zone and privacy apply at once, offline too, and reach th
   await app.tap(/^Time zone/);
   await app.field('Search by city or country').fill('sao paulo');
   await choose(app, 'Sao Paulo');
-  await app.toggle('Private profile');
   await expect(app.button(/^Name, Élodie Marchand(, Waiting to be sent)?$/)).toBeVisible();
+  await app.openSettings('Privacy');
+  await app.toggle('Private profile');
   await expect(app.text('Any member can follow you')).toBeVisible();
 
   await app.goOnline();
@@ -44,7 +46,7 @@ test('name, tradition, zone and privacy apply at once, offline too, and reach th
 
 test('a change of zone that would skip an unmarked day asks first', async ({ app, server }) => {
   await app.signIn(await server.member({ timeZone: 'Pacific/Honolulu' }));
-  await app.tab('Settings');
+  await app.openSettings('Profile');
   for (const [answer, zone] of [
     ['Keep Honolulu', 'Honolulu'],
     ['Switch anyway', 'Kiritimati'],
@@ -64,7 +66,7 @@ test('once that day is marked, the warning gives way to a plain switch', async (
 }) => {
   const timeZone = 'Pacific/Honolulu';
   await app.signIn(await server.member({ timeZone }), { timeZone });
-  await app.tab('Settings');
+  await app.openSettings('Profile');
   await app.tap(/^Time zone/);
   await app.field('Search by city or country').fill('kiritimati');
   await choose(app, 'Kiritimati');
@@ -78,7 +80,7 @@ test('once that day is marked, the warning gives way to a plain switch', async (
 test('a refused change rolls back, and says so', async ({ app, server }) => {
   // The rules accept no change to a record whose name is too short.
   await app.signIn(await server.member({ displayName: 'X' }));
-  await app.tab('Settings');
+  await app.openSettings('Privacy');
   await app.toggle('Private profile');
   await expect(app.text('we put it back as it was')).toBeVisible();
   await expect(app.page.getByRole('switch', { name: 'Private profile' })).toBeChecked();
@@ -96,8 +98,9 @@ test('the globe and leaderboard switches work from Settings', async ({ app, serv
   };
   await server.db.doc(`prayerSettings/${member.uid}`).set({ userId: member.uid, ...place });
   await app.signIn(member);
-  await app.tab('Settings');
+  await app.openSettings('Times and place');
   await expect(app.button('Location, Suva')).toBeVisible();
+  await app.openSettings('Privacy');
   for (const saved of [
     { publicOnLeaderboard: true, coarseLat: -18.1 },
     { publicOnLeaderboard: false, coarseLat: null },
@@ -110,7 +113,7 @@ test('the globe and leaderboard switches work from Settings', async ({ app, serv
 
 test('mode, accent and text size apply at once and are remembered', async ({ app, server }) => {
   await app.signIn(await server.member());
-  await app.tab('Settings');
+  await app.openSettings('Appearance');
   for (const name of ['Dark', 'Orange', 'Extra large']) {
     await choose(app, name);
   }
@@ -126,8 +129,6 @@ test('mode, accent and text size apply at once and are remembered', async ({ app
 test('About gives the version, a contact, credits and the terms', async ({ app, server }) => {
   await app.signIn(await server.member());
   await app.tab('Settings');
-  await app.button(/^About/).scrollIntoViewIfNeeded();
-  await app.inspect('settings-end');
   await app.tap(/^About/);
   for (const words of [/^Version \d/, 'hello@example.test', /^GeoNames/, 'Natural Earth']) {
     await expect(app.text(words)).toBeVisible();

@@ -157,7 +157,7 @@ test('Today shows the next prayer until it is hidden, or the location forgotten'
   await app.tap('Hide prayer times');
   await expect(tile).toHaveCount(0);
 
-  await app.tab('Settings');
+  await app.openSettings('Times and place');
   await app.toggle('Next prayer on Today');
   await app.inspect('settings-times');
   await app.tab('Today');
@@ -168,7 +168,7 @@ test('Today shows the next prayer until it is hidden, or the location forgotten'
   await expect(app.button('Enable location')).toBeVisible();
 
   await app.restart();
-  await app.tab('Settings');
+  await app.openSettings('Times and place');
   await expect(app.button('Location, Not set')).toBeVisible();
 });
 

@@ -5,7 +5,7 @@ export const onPhone = app =>
   app.page.evaluate(async () => JSON.stringify([{ ...localStorage }, await caches.keys()]));
 
 export async function leave(app, way) {
-  await app.tab('Settings');
+  await app.openSettings('Account');
   await app.tap(new RegExp(`^${way},`));
   await app.inspect(way.toLowerCase().replace(' ', '-'));
   await app.tap(way);

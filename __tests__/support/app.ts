@@ -18,6 +18,12 @@ export function appOn(page) {
     field: label => page.getByLabel(label, { exact: true }).filter({ visible: true }),
     tap: name => app.button(name).click(),
     tab: name => page.getByRole('tab', { name }).click(),
+    /** Opens a page of Settings. The second tap on the tab closes any page that was left open. */
+    async openSettings(title) {
+      await app.tab('Settings');
+      await app.tab('Settings');
+      await app.tap(new RegExp(`^${title},`));
+    },
     toggle: title => page.getByTestId(`switch:${title}`).filter({ visible: true }).click(),
 
     /** Sets a dev control, which lasts through reloads. */

@@ -5,6 +5,7 @@ export { Button } from './Button/Button';
 export { IconButton } from './Button/IconButton';
 export { Card } from './Card/Card';
 export { HeroCard, HeroFigure } from './Card/HeroCard';
+export { OfferCard } from './Card/OfferCard';
 export { PromptCard } from './Card/PromptCard';
 export { Chip } from './Chip/Chip';
 export { DayMark, WrittenDot } from './DayMark/DayMark';

@@ -1,43 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner, PageTitle, RowGroup, Screen } from '../../../libs/components';
-import { useAppSelector } from '../../../libs/core/store';
-import { selectOnline } from '../../../libs/redux/core/statusSlice';
+import { ListRow, PageTitle, RowGroup, Screen } from '../../../libs/components';
 import { AboutRow } from '../account/about/AboutRow';
-import { AccountGroup } from '../account/settings/AccountGroup';
-import { AppearanceGroup } from '../account/settings/AppearanceGroup';
-import { ProfileGroup } from '../account/settings/ProfileGroup';
-import { BlockedPeopleRow, PrivateProfileSwitch } from '../community/SettingsRows';
-import { GlobeSwitch } from '../globe/GlobeSwitch';
-import { LeaderboardSwitch } from '../leaderboard/LeaderboardSwitch';
-import { PremiumGroup } from '../premium/PremiumGroup';
 import { RemindersRow } from '../reminders/RemindersRow';
-import { MethodRow } from '../times/calculation/MethodRow';
-import { LocationRow, ShowOnTodaySwitch } from '../times/SettingsRows';
+
+const BADGES = {
+  Times: { icon: 'sun-clock', hue: 'amber' },
+  Profile: { icon: 'account', hue: 'teal' },
+  Privacy: { icon: 'lock', hue: 'night' },
+  Appearance: { icon: 'palette', hue: 'violet' },
+  Premium: { icon: 'creation', hue: 'amber' },
+  Account: { icon: 'key-variant', hue: 'coral' },
+} as const;
+
+function PageRow({ page }: { page: keyof typeof BADGES }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <ListRow
+      {...BADGES[page]}
+      title={t(`settings.pages.${page}.title`)}
+      description={t(`settings.pages.${page}.description`)}
+      onPress={() => navigate(`${page}Settings`)}
+    />
+  );
+}
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const online = useAppSelector(selectOnline);
   return (
     <Screen>
       <PageTitle title={t('common.tabs.Settings')} />
-      {!online && <OfflineBanner body={t('settings.offline')} />}
-      <ProfileGroup />
-      <RowGroup title={t('settings.whoSees')}>
-        <PrivateProfileSwitch />
-        <LeaderboardSwitch />
-        <GlobeSwitch />
-        <BlockedPeopleRow />
-      </RowGroup>
-      <RowGroup title={t('times.settings.title')}>
-        <RemindersRow />
-        <LocationRow />
-        <MethodRow />
-        <ShowOnTodaySwitch />
-      </RowGroup>
-      <AppearanceGroup />
-      <PremiumGroup />
-      <AccountGroup />
       <RowGroup>
+        <RemindersRow />
+        <PageRow page="Times" />
+      </RowGroup>
+      <RowGroup>
+        <PageRow page="Profile" />
+        <PageRow page="Privacy" />
+        <PageRow page="Appearance" />
+      </RowGroup>
+      <RowGroup>
+        <PageRow page="Premium" />
+        <PageRow page="Account" />
         <AboutRow />
       </RowGroup>
     </Screen>

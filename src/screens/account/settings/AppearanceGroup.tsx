@@ -45,7 +45,7 @@ export function AppearanceGroup() {
   const appearance = useDeviceSelector(state => state.appearance);
   const change = (part: Partial<Appearance>) => dispatch(appearanceChanged(part));
   return (
-    <RowGroup title={t('settings.appearance')}>
+    <RowGroup>
       <Column gap="md" style={styles.body}>
         <Segments
           inCard

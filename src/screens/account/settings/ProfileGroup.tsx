@@ -61,7 +61,7 @@ export function ProfileGroup() {
 
   return (
     <>
-      <RowGroup title={t('settings.you')}>
+      <RowGroup>
         <ListRow
           icon="account"
           hue="teal"

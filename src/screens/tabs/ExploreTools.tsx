@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup } from '../../../libs/components';
+import { useAppSelector } from '../../../libs/core/store';
+import { selectMember } from '../../../libs/redux/member/selectors';
+
+const BADGES = {
+  Guides: { icon: 'book-open-page-variant', hue: 'violet' },
+  PrayerTimes: { icon: 'weather-sunset', hue: 'amber' },
+  Compass: { icon: 'compass', hue: 'teal' },
+} as const;
+
+function ToolRow({ tool }: { tool: keyof typeof BADGES }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <ListRow
+      {...BADGES[tool]}
+      title={t(`common.explore.${tool}.title`)}
+      description={t(`common.explore.${tool}.description`)}
+      onPress={() => navigate(tool)}
+    />
+  );
+}
+
+/** The tools of the member's own tradition, then those of others, which are open to all. */
+export function ExploreTools() {
+  const { t } = useTranslation();
+  const muslim = useAppSelector(selectMember).tradition === 'islam';
+  return (
+    <>
+      <RowGroup title={t('common.explore.own')}>
+        {muslim && <ToolRow tool="PrayerTimes" />}
+        {muslim && <ToolRow tool="Compass" />}
+        <ToolRow tool="Guides" />
+      </RowGroup>
+      {!muslim && (
+        <RowGroup title={t('common.explore.islam')}>
+          <ToolRow tool="PrayerTimes" />
+          <ToolRow tool="Compass" />
+        </RowGroup>
+      )}
+    </>
+  );
+}

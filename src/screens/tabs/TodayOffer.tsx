@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
+import type { RootState } from '../../../libs/redux/core/types';
+import { selectZoneOffer } from '../../../libs/redux/streak/selectors';
+import { ZoneOfferCard } from '../streak/ZoneOfferCard';
+
+interface Offer {
+  /** Truthy while the card has something to offer. */
+  isDue(state: RootState): unknown;
+  Card: ComponentType;
+}
+
+/** The most pressing first. */
+const OFFERS: Offer[] = [
+  // The day's date depends on it.
+  { isDue: selectZoneOffer, Card: ZoneOfferCard },
+];
+
+const selectOffer = (state: RootState) => OFFERS.find(offer => offer.isDue(state));
+
+/** Today asks one thing at a time. The others wait until it is answered. */
+export function TodayOffer() {
+  const offer = useDeferredSelector(selectOffer);
+  return offer ? <offer.Card /> : null;
+}
