@@ -8,15 +8,17 @@ import { Touchable } from '../Touchable/Touchable';
 interface Props {
   label: string;
   selected: boolean;
+  /** `checkbox` where several may be chosen at once. */
+  role?: 'radio' | 'checkbox';
   onPress(): void;
 }
 
 /** One choice of several; put them in a view with the radiogroup role. */
-export function Chip({ label, selected, onPress }: Props) {
+export function Chip({ label, selected, role = 'radio', onPress }: Props) {
   const { colors } = useTheme();
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={selected}
       label={label}
       onPress={onPress}

@@ -5,6 +5,7 @@ import { DEVICE_PREFIX } from '../core/storage/keys';
 import { persistWhole, restore } from '../core/storage/persist';
 import { appearanceSlice } from './appearanceSlice';
 import { emailsSchema, emailsSlice } from './emailsSlice';
+import { readingSchema, readingSlice } from './readingSlice';
 import { revocationSlice } from './revocationSlice';
 
 /** What belongs to the phone, whoever is signed in. */
@@ -15,6 +16,7 @@ export async function openDeviceStore(storage: KeyValueStorage) {
         schema: appearanceSchema,
       }),
       emails: persistWhole(storage, DEVICE_PREFIX, emailsSlice, { schema: emailsSchema }),
+      reading: persistWhole(storage, DEVICE_PREFIX, readingSlice, { schema: readingSchema }),
       revocation: revocationSlice.reducer,
     }),
     middleware: defaults => defaults({ serializableCheck: false }),

@@ -8,7 +8,8 @@ import type { GuideSummary } from '../../../../libs/domain/content/guide';
 import { loadGuide, selectGuidesOf, selectGuideSummary, selectSavedGuide } from '../../../../libs/redux/content/guides';
 import { loadOnce } from '../../../../libs/redux/core/liveQuery';
 import { selectIsPremium } from '../../../../libs/redux/member/selectors';
-import { Article } from './Article';
+import { Article } from '../../shared/article/Article';
+import { LayerChoice } from '../../shared/article/LayerChoice';
 import { GuideRows } from './GuideRows';
 import { TraditionHero } from './TraditionHero';
 
@@ -18,6 +19,7 @@ function GuideText({ id }: { id: string }) {
   const markdown = useAppSelector(state => selectSavedGuide(state, id)?.bodyMarkdown);
   return (
     <Loadable state={live} saved={!!markdown} skeleton={<SkeletonCard lines={8} />}>
+      <LayerChoice markdown={markdown ?? ''} />
       <Article markdown={markdown ?? ''} />
       <AppText variant="caption" tone="muted" centered>
         {t('content.guide.note')}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Markdown, {
@@ -8,10 +8,16 @@ import Markdown, {
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
-import { radius, space } from '../../../../libs/common/metrics';
-import { themedStyles } from '../../../../libs/common/theme';
+import { radius } from '../../../../libs/common/metrics';
+import { ThemeContext, themedStyles, useTheme } from '../../../../libs/common/theme';
 import { AppText, Card, Column, Row } from '../../../../libs/components';
+import { markIn, POSTURES } from '../../../../libs/domain/content/marks';
 import { formatNumber } from '../../../../libs/localization/formats';
+import { OriginalText } from './OriginalText';
+import { PostureDrawing } from './PostureDrawing';
+import { isAll, RecitedWords } from './RecitedWords';
+
+const LARGE_TYPE = 1.25;
 
 // Whatever is not named here stays plain text, so a guide can fetch no picture and open no link.
 const parser = MarkdownIt('zero', { typographer: true }).enable([
@@ -24,14 +30,11 @@ const parser = MarkdownIt('zero', { typographer: true }).enable([
   'smartquotes',
 ]);
 
-/** A prayer's text, set apart from the instructions. */
-function Blockquote({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  return (
-    <Column gap="sm" style={styles.words}>
-      {children}
-    </Column>
-  );
+function textOf({ type, content, children }: ASTNode): string {
+  if (children.length > 0) {
+    return children.map(textOf).join(type === 'blockquote' ? '\n' : '');
+  }
+  return type === 'softbreak' ? '\n' : content;
 }
 
 /** Only the first paragraph is indented beside the marker, so that a blockquote gets the full width. */
@@ -85,9 +88,7 @@ function textPropsOf({ children: spans }: ASTNode, parents: ASTNode[]) {
   if (hasParents(parents, 'heading3')) {
     return { variant: 'heading', role: 'heading' } as const;
   }
-  const isCitation =
-    hasParents(parents, 'blockquote') && spans.every(span => span.type === 'strong');
-  return isCitation
+  return hasParents(parents, 'blockquote') && isAll('strong', spans)
     ? ({ variant: 'label', tone: 'accent' } as const)
     : ({ variant: 'passage' } as const);
 }
@@ -98,9 +99,19 @@ const list: RenderFunction = (node, items) => (
   </Column>
 );
 
+const paragraph: RenderFunction = (node, children) => {
+  const mark = markIn(textOf(node));
+  if (!mark) {
+    return <View key={node.key}>{children}</View>;
+  }
+  // Any other mark draws nothing: it is for stepping, or from a later release.
+  const posture = POSTURES.find(name => mark.name === 'posture' && mark.value === name);
+  return posture ? <PostureDrawing key={node.key} posture={posture} /> : null;
+};
+
 const RULES: RenderRules = {
   body: sections,
-  paragraph: (node, children) => <View key={node.key}>{children}</View>,
+  paragraph,
   textgroup: (node, children, parents) => (
     <AppText key={node.key} {...textPropsOf(node, parents)}>
       {children}
@@ -108,7 +119,12 @@ const RULES: RenderRules = {
   ),
   text: node => node.content,
   softbreak: (_node, _children, parents) => (hasParents(parents, 'blockquote') ? '\n' : ' '),
-  blockquote: (node, children) => <Blockquote key={node.key}>{children}</Blockquote>,
+  blockquote: (node, blocks, parents) =>
+    hasParents(parents, 'blockquote') ? (
+      <OriginalText key={node.key} text={textOf(node)} />
+    ) : (
+      <RecitedWords key={node.key} node={node} blocks={blocks} />
+    ),
   bullet_list: list,
   ordered_list: list,
   list_item: (node, blocks, [parent]) => (
@@ -122,16 +138,38 @@ const RULES: RenderRules = {
   ),
 };
 
-export function Article({ markdown }: { markdown: string }) {
-  return (
-    <Markdown markdownit={parser} rules={RULES}>
-      {markdown}
-    </Markdown>
-  );
+interface Props {
+  markdown: string;
+  /** For reading at arm's length, while praying. */
+  large?: boolean;
 }
 
+export const Article = memo(({ markdown, large }: Props) => {
+  const theme = useTheme();
+  const enlarged = useMemo<typeof theme>(
+    () => ({
+      ...theme,
+      font(variant) {
+        const font = theme.font(variant);
+        return {
+          ...font,
+          fontSize: font.fontSize * LARGE_TYPE,
+          lineHeight: Math.round(font.lineHeight * LARGE_TYPE),
+        };
+      },
+    }),
+    [theme],
+  );
+  return (
+    <ThemeContext value={large ? enlarged : theme}>
+      <Markdown markdownit={parser} rules={RULES}>
+        {markdown}
+      </Markdown>
+    </ThemeContext>
+  );
+});
+
 const useStyles = themedStyles(({ colors, font }) => ({
-  words: { backgroundColor: colors.accentTint, borderRadius: radius.field, padding: space.lg },
   item: { alignItems: 'flex-start' },
   step: {
     minWidth: font('passage').lineHeight,

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Card, Chip, Row } from '../../../../libs/components';
+import { useDeviceDispatch, useDeviceSelector } from '../../../../libs/core/deviceStore';
+import { LAYERS, layerToggled } from '../../../../libs/redux/device/readingSlice';
+
+const ORIGINAL_OR_TRANSLITERATION = /^ *> ?(>|\*[^*])/m;
+
+/** Shows or hides each layer of recited words. A text that has no such layers gets no choice. */
+export function LayerChoice({ markdown }: { markdown: string }) {
+  const { t } = useTranslation();
+  const dispatch = useDeviceDispatch();
+  const hidden = useDeviceSelector(state => state.reading.hidden);
+  return ORIGINAL_OR_TRANSLITERATION.test(markdown) ? (
+    <Card tile>
+      <AppText variant="label" tone="muted">
+        {t('content.layers.title')}
+      </AppText>
+      <Row wrap role="group" aria-label={t('content.layers.title')}>
+        {LAYERS.map(layer => (
+          <Chip
+            key={layer}
+            role="checkbox"
+            label={t(`content.layers.${layer}`)}
+            selected={!hidden.includes(layer)}
+            onPress={() => dispatch(layerToggled(layer))}
+          />
+        ))}
+      </Row>
+    </Card>
+  ) : null;
+}
