@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTheme } from '../../libs/common/theme';
 import type { Routes } from '../../libs/core/route';
+import { navigationRef } from './navigationRef';
 import { RouteStack } from './RouteStack';
 
 export function Navigator({ routes }: { routes: Routes }) {
@@ -18,7 +19,7 @@ export function Navigator({ routes }: { routes: Routes }) {
     },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <RouteStack routes={routes} />
     </NavigationContainer>
   );
