@@ -48,6 +48,8 @@ export const memberSchema = v.object({
   graceMonthUsed: orNull(v.string()),
   billingId: orNull(v.string()),
   groupIds: v.optional(v.array(v.string()), []),
+  /** The groups that see only the member's name. */
+  hiddenGroupIds: v.optional(v.array(v.string()), []),
   blockedIds: v.optional(v.array(v.string()), []),
 });
 
