@@ -6,6 +6,7 @@ import { globeFeature } from '../libs/redux/globe';
 import { groupsFeature } from '../libs/redux/groups';
 import { journalFeature } from '../libs/redux/journal';
 import { leaderboardFeature } from '../libs/redux/leaderboard';
+import { lockFeature } from '../libs/redux/lock';
 import { memberFeature } from '../libs/redux/member';
 import { premiumFeature } from '../libs/redux/premium';
 import { remindersFeature } from '../libs/redux/reminders';
@@ -22,6 +23,7 @@ interface AppFeature extends Feature {
 /** Every feature of the app: its state, its background work and its screens. */
 export const features: AppFeature[] = [
   memberFeature,
+  lockFeature,
   streakFeature,
   { ...journalFeature, screens: () => require('./screens/journal/routes') },
   { ...premiumFeature, screens: () => require('./screens/premium/routes') },

@@ -3,6 +3,7 @@ import { accountStandIns } from './account';
 import { apple } from './apple';
 import { communityStandIns } from './community';
 import { location } from './location';
+import { lock } from './lock';
 import { premiumStandIns } from './premium';
 import { timesStandIns } from './times';
 import { journalStandIns } from './journal';
@@ -18,6 +19,7 @@ export const standIns = {
   clock,
   apple,
   location,
+  lock,
   online: signalFrom(network),
   foreground: signalFrom(control('app', 'App is in the', ['foreground', 'background'])),
   haptics: { success: () => record('haptic', 'success'), tick: () => record('haptic', 'tick') },

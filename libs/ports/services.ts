@@ -6,6 +6,7 @@ import type { CommunityDevice } from './community';
 import type { Clock, Haptics, KeyValueStorage, ShareSheet, Signal } from './device';
 import type { JournalDevice } from './journal';
 import type { LocationService } from './location';
+import type { PhoneLock } from './lock';
 import type { PremiumDevice } from './premium';
 import type { TimesDevice } from './times';
 import type { GradientProps } from './views';
@@ -21,6 +22,7 @@ export interface Device
   share: ShareSheet;
   location: LocationService;
   apple: AppleSignIn;
+  lock: PhoneLock;
   /** A random UUID. */
   newId(): string;
   Gradient: ComponentType<GradientProps>;

@@ -10,6 +10,7 @@ import groups from './groups.json';
 import journal from './journal.json';
 import leaderboard from './leaderboard.json';
 import legal from './legal.json';
+import lock from './lock.json';
 import premium from './premium.json';
 import settings from './settings.json';
 import times from './times.json';
@@ -28,6 +29,7 @@ export const en = {
   journal,
   leaderboard,
   legal,
+  lock,
   premium,
   settings,
   times,

@@ -1,4 +1,5 @@
 import { route, type ParamsOf } from '../../../libs/core/route';
+import { behindLock } from '../shared/lock/LockGate';
 import { CameraScreen } from './camera/CameraScreen';
 import { DayDetailScreen } from './day/DayDetailScreen';
 import { ReflectionEditorScreen } from './editor/ReflectionEditorScreen';
@@ -6,11 +7,14 @@ import { JournalScreen } from './list/JournalScreen';
 import { PhotoScreen } from './photo/PhotoScreen';
 
 export const routes = {
-  DayDetail: route(DayDetailScreen, { title: 'journal.day.title' }),
-  Journal: route(JournalScreen, { title: 'journal.title' }),
-  ReflectionEditor: route(ReflectionEditorScreen, { title: 'journal.editor.title', modal: true }),
-  Camera: route(CameraScreen, { title: 'journal.camera.title', modal: true }),
-  Photo: route(PhotoScreen, { title: 'journal.photo.label', modal: true }),
+  DayDetail: route(behindLock(DayDetailScreen), { title: 'journal.day.title' }),
+  Journal: route<undefined>(behindLock(JournalScreen), { title: 'journal.title' }),
+  ReflectionEditor: route(behindLock(ReflectionEditorScreen), {
+    title: 'journal.editor.title',
+    modal: true,
+  }),
+  Camera: route(behindLock(CameraScreen), { title: 'journal.camera.title', modal: true }),
+  Photo: route(behindLock(PhotoScreen), { title: 'journal.photo.label', modal: true }),
 };
 
 declare module '../../../libs/core/route' {

@@ -8,6 +8,7 @@ import { basics } from './basics';
 import { communityDevice } from './community';
 import { journalDevice } from './journal';
 import { location } from './location';
+import { lock } from './lock';
 import { PhoneGradient } from './PhoneGradient';
 import { premiumDevice } from './premium';
 import { timesDevice } from './times';
@@ -36,6 +37,7 @@ export const phoneDevice: Device = {
     },
   },
   location,
+  lock,
   apple,
   Gradient: PhoneGradient,
 };
