@@ -13,6 +13,8 @@ interface Holdings {
   logs: Log[];
   reflections: Reflection[];
   drafts: Draft[];
+  /** The fields that other features add. */
+  others: Record<string, unknown>;
 }
 
 const iso = (instant: number) => new Date(instant).toISOString();
@@ -21,7 +23,7 @@ const byDate = (a: Log | Reflection, b: Log | Reflection) =>
   Number(a.localDate > b.localDate) - Number(a.localDate < b.localDate);
 
 /** What a member takes with them, oldest first. docs/data.md describes the fields. */
-export function archiveOf({ member, logs, reflections, drafts }: Holdings, now: number) {
+export function archiveOf({ member, logs, reflections, drafts, others }: Holdings, now: number) {
   const { displayName, tradition, timeZone } = member;
   return {
     format: ARCHIVE_FORMAT,
@@ -45,6 +47,7 @@ export function archiveOf({ member, logs, reflections, drafts }: Holdings, now: 
         updatedAt: iso(updatedAt),
       })),
     drafts: drafts.map(({ localDate, text }) => ({ date: localDate, text })),
+    ...others,
   };
 }
 

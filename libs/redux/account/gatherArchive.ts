@@ -36,23 +36,27 @@ const readAllOwn =
   };
 
 /** Everything on the server, with whatever is still only on this phone. */
-export const gatherArchive = (): Thunk<Promise<Archive>> => async (dispatch, getState) => {
-  // Taken first, so that work which leaves the outbox during the reads is in one or the other.
-  const state = getState();
-  const [logs, saved] = await Promise.all([
-    dispatch(readAllOwn(prayerLogs, log => prayerLogId(log.userId, log.localDate))),
-    dispatch(readAllOwn(reflections, reflection => reflection.id)),
-  ]);
-  const unsentLogs = holdsLane
-    .selectWaiting(state)
-    .map(hold => ({ ...hold, kind: 'prayed' as const }));
-  return archiveOf(
-    {
-      member: selectMember(state),
-      logs: [...logs, ...unsentLogs],
-      reflections: withUnsent(saved, changesLane.selectWaiting(state)),
-      drafts: selectDrafts(state),
-    },
-    dispatch(readTime()),
-  );
-};
+export const gatherArchive =
+  (): Thunk<Promise<Archive>> =>
+  async (dispatch, getState, { exportFeatures }) => {
+    // Taken first, so that work which leaves the outbox during the reads is in one or the other.
+    const state = getState();
+    const [others, logs, saved] = await Promise.all([
+      exportFeatures(),
+      dispatch(readAllOwn(prayerLogs, log => prayerLogId(log.userId, log.localDate))),
+      dispatch(readAllOwn(reflections, reflection => reflection.id)),
+    ]);
+    const unsentLogs = holdsLane
+      .selectWaiting(state)
+      .map(hold => ({ ...hold, kind: 'prayed' as const }));
+    return archiveOf(
+      {
+        member: selectMember(state),
+        logs: [...logs, ...unsentLogs],
+        reflections: withUnsent(saved, changesLane.selectWaiting(state)),
+        drafts: selectDrafts(state),
+        others,
+      },
+      dispatch(readTime()),
+    );
+  };

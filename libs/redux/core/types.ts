@@ -20,6 +20,8 @@ export interface ThunkTools {
   observe<Value>(select: Selector<Value>, listener: (value: Value) => void): Stop;
   /** Calls `listener` after each of these events. */
   on(events: AppEvent[], listener: () => void): Stop;
+  /** What every feature's `exportData` gives, as one object. */
+  exportFeatures(): Promise<Record<string, unknown>>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;

@@ -105,6 +105,11 @@ export async function openStore(features: Feature[], services: Services, account
     observe: (select, listener) => observerOf(store)(select, listener),
     on: (names, listener) =>
       events.startListening({ matcher: isAnyOf(...names), effect: () => listener() }),
+    async exportFeatures() {
+      const context = { ...tools, dispatch: store.dispatch, getState: store.getState };
+      const parts = await Promise.all(features.map(feature => feature.exportData?.(context)));
+      return Object.assign({}, ...parts);
+    },
   };
   const reducer: Reducer = combineReducers(
     Object.fromEntries(slices.map(slice => [slice.name, reducerOf(slice)])),
