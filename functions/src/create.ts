@@ -1,7 +1,7 @@
 import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import { onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
-import { API_FUNCTION } from '../../libs/domain/endpoint';
+import { CALLABLES } from '../../libs/domain/endpoint';
 import { users } from '../../libs/domain/member';
 import { createApi, rethrowForClient } from './core/api';
 import { parseSnapshot, triggerPath } from './core/collections';
@@ -16,10 +16,6 @@ export function createFunctions(deps: ServerDeps) {
   );
 
   const functions: Record<string, object> = {
-    // One callable keeps one pool of instances warm, so a rare endpoint has no cold start of its own.
-    [API_FUNCTION]: onCall<unknown>({ memory: '1GiB', maxInstances: 20 }, ({ data, auth }) =>
-      api(data, auth).catch(rethrowForClient),
-    ),
     onMemberChange: onDocumentUpdated(
       { document: triggerPath(users), retry: true },
       async ({ data, params }) => {
@@ -32,6 +28,12 @@ export function createFunctions(deps: ServerDeps) {
       },
     ),
   };
+  // Each can serve any endpoint, since phones on version 1.0 send their photos to `api`.
+  for (const name of CALLABLES) {
+    functions[name] = onCall<unknown>({ memory: '1GiB', maxInstances: 20 }, ({ data, auth }) =>
+      api(data, auth).catch(rethrowForClient),
+    );
+  }
   for (const feature of features) {
     Object.assign(functions, feature.functions);
     for (const [name, job] of Object.entries(feature.jobs ?? {})) {

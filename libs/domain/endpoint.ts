@@ -1,9 +1,14 @@
 import type * as v from 'valibot';
 
-/** The name of the one callable function, which serves every endpoint. */
-export const API_FUNCTION = 'api';
+/**
+ * The callable functions. `api` serves nearly every endpoint, so that a rare one has no cold start
+ * of its own. `upload` takes megabytes a call, which must not queue in front of the rest.
+ */
+export const CALLABLES = ['api', 'upload'] as const;
 
 interface Limits {
+  /** The function that serves it. */
+  callable: (typeof CALLABLES)[number];
   /** The largest input, as UTF-8 JSON. */
   maxBytes: number;
   /** Calls a minute for one member, on one server instance. */
@@ -12,7 +17,7 @@ interface Limits {
   ordered?: true;
 }
 
-const DEFAULT_LIMITS: Limits = { maxBytes: 2_000, perMinute: 60 };
+const DEFAULT_LIMITS: Limits = { callable: 'api', maxBytes: 2_000, perMinute: 60 };
 
 /** One thing that the app can ask of the server, declared once for both sides. */
 export interface Endpoint<Schema extends v.GenericSchema, Output> extends Limits {

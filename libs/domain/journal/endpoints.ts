@@ -51,6 +51,7 @@ export const deleteReflection = endpoint<ChangeReceipt>()('deleteReflection', v.
 
 /** Takes base64. Refuses with `noPhoto` unless one of the caller's reflections holds the key. */
 export const putPhoto = endpoint()('putPhoto', v.object({ ...photoRef, jpeg: v.string() }), {
+  callable: 'upload',
   maxBytes: PHOTO_MAX_BASE64 + OTHER_FIELDS_BYTES,
   perMinute: 20,
 });

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { httpsCallable, type Functions } from 'firebase/functions';
-import { API_FUNCTION, type ApiRequest } from '../../../libs/domain/endpoint';
+import type { ApiRequest } from '../../../libs/domain/endpoint';
 import type { Call } from '../../../libs/ports/backend';
 import { orderedRequests, request } from './requests';
 
@@ -11,7 +11,7 @@ export function callAs(functions: Functions, uid: string): Call {
   const queueOf = weakMapMemoize((_endpoint: string) => orderedRequests());
   return async (endpoint, input) => {
     const send = (timeout?: number) =>
-      httpsCallable<ApiRequest, never>(functions, API_FUNCTION, { timeout })({
+      httpsCallable<ApiRequest, never>(functions, endpoint.callable, { timeout })({
         endpoint: endpoint.name,
         uid,
         input,
