@@ -1,6 +1,6 @@
 import { radius, space, TOUCH_TARGET } from '../../libs/common/metrics';
 import { useTheme } from '../../libs/common/theme';
-import type { TimePickerProps } from '../../libs/ports/times';
+import type { TimePickerProps } from '../../libs/ports/reminders';
 
 export function TimeInput({ label, value, onChange, scheme }: TimePickerProps) {
   const { colors, font } = useTheme();

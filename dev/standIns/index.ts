@@ -5,6 +5,7 @@ import { communityStandIns } from './community';
 import { location } from './location';
 import { lock } from './lock';
 import { premiumStandIns } from './premium';
+import { remindersStandIns } from './reminders';
 import { timesStandIns } from './times';
 import { journalStandIns } from './journal';
 import { clock, network, signalFrom } from './world';
@@ -14,6 +15,7 @@ export const standIns = {
   ...journalStandIns,
   ...premiumStandIns,
   ...timesStandIns,
+  ...remindersStandIns,
   ...communityStandIns,
   ...accountStandIns,
   clock,

@@ -1,7 +1,6 @@
-import type { Compass, ReminderService, TimesDevice } from '../../libs/ports/times';
+import type { Compass, TimesDevice } from '../../libs/ports/times';
 import { cities } from '../../src/services/cities';
 import { control, record } from '../controls';
-import { TimeInput } from './TimeInput';
 
 const heading = control<string>(
   'heading',
@@ -9,7 +8,6 @@ const heading = control<string>(
   ['0', '90', '118', '359', 'no sensor'],
   true,
 );
-const notifications = control('notifications', 'Reminders are', ['allowed', 'inexact', 'blocked']);
 
 const compass: Compass = {
   watchHeading({ next, error }) {
@@ -27,19 +25,4 @@ const compass: Compass = {
   },
 };
 
-async function checkAccess() {
-  const allowed = notifications.get() !== 'blocked';
-  return { daily: allowed, prayer: allowed, exact: notifications.get() !== 'inexact' };
-}
-
-const reminders: ReminderService = {
-  checkAccess,
-  requestAccess() {
-    record('notificationPrompt', notifications.get());
-    return checkAccess();
-  },
-  openSettings: async lacking => record('notificationSettings', lacking),
-  replaceAll: async planned => record('reminders', planned),
-};
-
-export const timesStandIns: TimesDevice = { cities, compass, reminders, TimePicker: TimeInput };
+export const timesStandIns: TimesDevice = { cities, compass };

@@ -8,12 +8,19 @@ import type { JournalDevice } from './journal';
 import type { LocationService } from './location';
 import type { PhoneLock } from './lock';
 import type { PremiumDevice } from './premium';
+import type { RemindersDevice } from './reminders';
 import type { TimesDevice } from './times';
 import type { GradientProps } from './views';
 
 /** What the phone itself provides. */
 export interface Device
-  extends JournalDevice, PremiumDevice, TimesDevice, CommunityDevice, AccountDevice {
+  extends
+    JournalDevice,
+    PremiumDevice,
+    TimesDevice,
+    RemindersDevice,
+    CommunityDevice,
+    AccountDevice {
   clock: Clock;
   online: Signal;
   foreground: Signal;

@@ -12,6 +12,8 @@ import leaderboard from './leaderboard.json';
 import legal from './legal.json';
 import lock from './lock.json';
 import premium from './premium.json';
+import reminders from './reminders.json';
+import rest from './rest.json';
 import settings from './settings.json';
 import times from './times.json';
 import today from './today.json';
@@ -31,6 +33,8 @@ export const en = {
   legal,
   lock,
   premium,
+  reminders,
+  rest,
   settings,
   times,
   today,

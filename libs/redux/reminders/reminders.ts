@@ -8,7 +8,7 @@ import {
   type ReminderWishes,
 } from '../../domain/times/reminders';
 import type { ChosenSettings } from '../../domain/times/settings';
-import type { Reminder } from '../../ports/times';
+import type { Reminder } from '../../ports/reminders';
 import { readTime } from '../core/clock';
 import { noticeRemoved, notify, type Notice } from '../core/notices';
 import { selectPhoneTimeZone } from '../core/statusSlice';
@@ -29,7 +29,7 @@ import { reminderAccessAsked } from '../times/timesSlice';
 
 const FIRST_REMINDER_TIME = '20:00';
 const REPLAN_DELAY_MS = 200;
-const PLAN_FAILED: Notice = { text: 'times.reminders.failed', tone: 'error' };
+const PLAN_FAILED: Notice = { text: 'reminders.failed', tone: 'error' };
 
 const selectWishes = createSelector(
   [
@@ -59,9 +59,11 @@ function wordedPlan(wishes: ReminderWishes, now: number) {
       id,
       at,
       kind,
-      kindName: t(`times.notifications.${kind}.kind`),
-      title: t(`times.notifications.${kind}.title`, names),
-      body: isLast ? t('times.notifications.last') : t(`times.notifications.${kind}.body`, names),
+      kindName: t(`reminders.notifications.${kind}.kind`),
+      title: t(`reminders.notifications.${kind}.title`, names),
+      body: isLast
+        ? t('reminders.notifications.last')
+        : t(`reminders.notifications.${kind}.body`, names),
     };
   });
 }

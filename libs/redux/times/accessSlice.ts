@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocationObstacle } from '../../ports/location';
-import type { ReminderAccess } from '../../ports/times';
+import type { ReminderAccess } from '../../ports/reminders';
 
 interface AccessState {
   locationObstacle: LocationObstacle | null;

@@ -11,7 +11,7 @@ export function PermissionBanner() {
   const dispatch = useAppDispatch();
   const obstacle = useAppSelector(selectReminderObstacle);
   const fault = obstacle === 'exact' ? 'inexact' : 'blocked';
-  const title = t(`times.reminders.${fault}.title`);
+  const title = t(`reminders.${fault}.title`);
   useAnnouncement(obstacle && title);
   return (
     obstacle && (
@@ -19,13 +19,13 @@ export function PermissionBanner() {
         icon={obstacle === 'exact' ? 'clock-alert-outline' : 'bell-off-outline'}
         tone="warning"
         title={title}
-        body={t(`times.reminders.${fault}.body`)}
+        body={t(`reminders.${fault}.body`)}
       >
         <Button
           compact
           kind="secondary"
-          label={t('times.reminders.allow')}
-          accessibilityLabel={t(`times.reminders.${fault}.action`)}
+          label={t('reminders.allow')}
+          accessibilityLabel={t(`reminders.${fault}.action`)}
           onPress={() =>
             obstacle === 'exact'
               ? reminders.openSettings(obstacle)

@@ -15,13 +15,13 @@ function useReminderSummary() {
   const place = useAppSelector(selectPlace);
   const obstacle = useAppSelector(selectReminderObstacle);
   if (obstacle && obstacle !== 'exact') {
-    return t('times.reminders.blocked.title');
+    return t('reminders.blocked.title');
   }
   const parts = [
-    remindAt && t('times.reminders.dailyAt', { time: formatTimeOfDay(remindAt, uses24Hours) }),
-    place && alerts.length > 0 && t('times.reminders.alertCount', { count: alerts.length }),
+    remindAt && t('reminders.dailyAt', { time: formatTimeOfDay(remindAt, uses24Hours) }),
+    place && alerts.length > 0 && t('reminders.alertCount', { count: alerts.length }),
   ];
-  return formatList(parts, 'comma') || t('times.reminders.off');
+  return formatList(parts, 'comma') || t('reminders.off');
 }
 
 export function RemindersRow() {
@@ -32,7 +32,7 @@ export function RemindersRow() {
     <ListRow
       icon="bell"
       hue="rose"
-      title={t('times.reminders.title')}
+      title={t('reminders.title')}
       description={summary}
       onPress={() => navigate('Reminders')}
     />

@@ -28,13 +28,13 @@ function DailyGroup() {
   const dispatch = useAppDispatch();
   const timeOfDay = (time: string) => formatTimeOfDay(time, clock.uses24Hours());
   const { remindAt } = useAppSelector(selectPrayerSettings);
-  const label = t('times.reminders.time');
+  const label = t('reminders.time');
   return (
-    <RowGroup footnote={t('times.reminders.dailyHint')}>
+    <RowGroup footnote={t('reminders.dailyHint')}>
       <SwitchRow
         icon="candle"
-        title={t('times.reminders.daily')}
-        description={t('times.reminders.dailyDescription')}
+        title={t('reminders.daily')}
+        description={t('reminders.dailyDescription')}
         value={remindAt !== null}
         onChange={on => dispatch(switchDailyReminder(on))}
       />
@@ -72,12 +72,12 @@ function AlertsGroup() {
   const place = useAppSelector(selectPlace);
   const day = useAppSelector(selectTimesToday);
   if (!place || !day) {
-    return <PlacePrompt body={t('times.reminders.alertsNeedPlace')} />;
+    return <PlacePrompt body={t('reminders.alertsNeedPlace')} />;
   }
   return (
     <RowGroup
-      title={t('times.reminders.alerts')}
-      footnote={t('times.reminders.alertsHint', { place: place.name })}
+      title={t('reminders.alerts')}
+      footnote={t('reminders.alertsHint', { place: place.name })}
     >
       {PRAYERS.map(prayer => (
         <SwitchRow

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 import { wallClockAt } from '../../../libs/domain/localDate';
-import type { TimePickerProps } from '../../../libs/ports/times';
+import type { TimePickerProps } from '../../../libs/ports/reminders';
 
 export function PhoneTimePicker({ label, value, onChange, scheme, renderButton }: TimePickerProps) {
   // In UTC every time of day exists, and Hermes and the picker agree on the zone after travel.

@@ -11,6 +11,7 @@ import { location } from './location';
 import { lock } from './lock';
 import { PhoneGradient } from './PhoneGradient';
 import { premiumDevice } from './premium';
+import { remindersDevice } from './remindersDevice';
 import { timesDevice } from './times';
 
 // By default NetInfo polls a Google address. Our own requests tell us all that we need.
@@ -21,6 +22,7 @@ export const phoneDevice: Device = {
   ...journalDevice,
   ...premiumDevice,
   ...timesDevice,
+  ...remindersDevice,
   ...communityDevice,
   ...accountDevice,
   online: {

@@ -8,7 +8,7 @@ import notifee, {
 } from '@notifee/react-native';
 import pLimit from 'p-limit';
 import { Linking, Platform } from 'react-native';
-import type { Reminder, ReminderAccess, ReminderService } from '../../../libs/ports/times';
+import type { Reminder, ReminderAccess, ReminderService } from '../../../libs/ports/reminders';
 
 // Notifee expects a handler. A tap has only to open the app, which it does by itself.
 notifee.onBackgroundEvent(async () => {});

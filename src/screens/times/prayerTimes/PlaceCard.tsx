@@ -9,7 +9,7 @@ import { PlaceRow } from '../location/PlaceRow';
 const SHORTCUTS = [
   { route: 'Timetable', icon: 'calendar-text', label: 'times.timetable.title' },
   { route: 'Compass', icon: 'compass-outline', label: 'times.compass.title' },
-  { route: 'Reminders', icon: 'bell-outline', label: 'times.reminders.title' },
+  { route: 'Reminders', icon: 'bell-outline', label: 'reminders.title' },
 ] as const;
 
 export function PlaceCard({ place }: { place: Place }) {
