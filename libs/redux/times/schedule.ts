@@ -1,9 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { localDateAt } from '../../domain/localDate';
 import { momentsAround, prayerTimesOn } from '../../domain/prayerTimes';
+import type { Circumstances } from '../../domain/schedule/moment';
 import { customaryIn, type Calculation } from '../../domain/times/calculation';
 import { createClockSelector, selectNow } from '../core/statusSlice';
 import type { RootState } from '../core/types';
+import { selectHijriShift, selectInIsrael } from './observance';
 import { selectPlace } from './place';
 import { selectPrayerSettings } from './settings';
 
@@ -20,6 +22,13 @@ export const selectCalculation = createSelector(
     highLatitudeRule,
     offsets,
   }),
+);
+
+/** What a schedule needs to give any date's moments, or null without a place. */
+export const selectCircumstances = createSelector(
+  [selectPlace, selectCalculation, selectHijriShift, selectInIsrael],
+  (place, calculation, hijriShift, inIsrael): Circumstances | null =>
+    place && { place, calculation, hijriShift, inIsrael },
 );
 
 /** The date at the place, which need not be the member's own. */
