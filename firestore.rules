@@ -51,7 +51,7 @@ service cloud.firestore {
     // When each setting was last chosen, so that the later of two choices wins.
     function validChosenAt() {
       let chosenAt = incoming().get('chosenAt', {});
-      return chosenAt is map && chosenAt.size() <= 60;
+      return chosenAt is map && chosenAt.size() <= 100;
     }
 
     match /users/{uid} {
@@ -183,6 +183,18 @@ service cloud.firestore {
             in ['TwilightAngle', 'SeventhOfTheNight', 'MiddleOfTheNight'];
       }
 
+      function validObservance() {
+        let branches = incoming().get('branches', {});
+        return setting('schedule') in [null, 'christianity', 'judaism', 'islam', 'hinduism',
+            'buddhism', 'sikhism', 'shinto', 'taoism', 'chinese', 'seekers']
+          && setting('hijriShift') in [null, -2, -1, 0, 1, 2]
+          && incoming().get('showHolyDays', true) is bool
+          && branches.keys().hasOnly(['christianity', 'judaism', 'islam', 'buddhism'])
+          && branches.values().hasOnly([null, 'western', 'orthodox', 'oldCalendar', 'diaspora',
+            'israel', 'sunni', 'shia', 'southeastAsian', 'southAsian', 'eastAsian', 'japanese',
+            'tibetan']);
+      }
+
       function validCity() {
         let lat = setting('lat');
         let lon = setting('lon');
@@ -196,12 +208,14 @@ service cloud.firestore {
       allow create, update: if isMe(uid) && existsAfter(userPath(uid))
         && incoming().keys().hasOnly(['userId', 'method', 'asr', 'highLatitudeRule', 'offsets',
           'followsPhone', 'manualCity', 'lat', 'lon', 'country', 'timeZone', 'showOnToday',
+          'schedule', 'hijriShift', 'branches', 'showHolyDays',
           'remindAt', 'alerts', 'rest', 'chosenAt'])
         && incoming().userId == uid
         && incoming().get('followsPhone', true) is bool
         && incoming().get('showOnToday', true) is bool
         && incoming().get('rest', []) is list && incoming().get('rest', []).size() <= 5000
         && isUnsetOr(setting('remindAt'), '([01][0-9]|2[0-3]):[0-5][0-9]')
+        && validObservance()
         && validCalculation() && validCity() && validForEachPrayer() && validChosenAt();
     }
 

@@ -1,5 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc } from 'firebase/firestore';
+import { TRADITIONS } from '../../libs/domain/member';
+import { branchesOf } from '../../libs/domain/times/branches';
 import {
   ASR_SCHOOLS,
   HIGH_LATITUDE_RULES,
@@ -8,6 +10,7 @@ import {
   NO_OFFSETS,
   PRAYERS,
 } from '../../libs/domain/times/calculation';
+import { HIJRI_SHIFTS } from '../../libs/domain/times/hijri';
 import { NO_CITY } from '../../libs/domain/times/settings';
 import { testRules, userRecord } from '../support/rules';
 
@@ -27,6 +30,10 @@ test('the owner can save everything that the app offers', async () => {
     { manualCity: 'Łódź', lat: 51.77, lon: 19.47, country: 'PL', timeZone: 'Europe/Warsaw' },
     { offsets: { ...NO_OFFSETS, fajr: -LARGEST_OFFSET_MINUTES, isha: LARGEST_OFFSET_MINUTES } },
     { showOnToday: false, followsPhone: false },
+    ...TRADITIONS.map(schedule => ({ schedule })),
+    ...TRADITIONS.flatMap(of => branchesOf(of).map(branch => ({ branches: { [of]: branch } }))),
+    ...HIJRI_SHIFTS.map(hijriShift => ({ hijriShift })),
+    { schedule: null, hijriShift: null, branches: { islam: null }, showHolyDays: false },
     ...METHODS.map(method => ({ method })),
     ...ASR_SCHOOLS.map(asr => ({ asr })),
     ...HIGH_LATITUDE_RULES.map(highLatitudeRule => ({ highLatitudeRule })),
@@ -69,6 +76,11 @@ test.each([
   { alerts: { isha: 'yes' } },
   { alerts: ['fajr'] },
   { showOnToday: 'no' },
+  { schedule: 'other' },
+  { hijriShift: 3 },
+  { branches: { islam: 'other' } },
+  { branches: { other: 'western' } },
+  { showHolyDays: 'no' },
   { premiumUntil: 1 },
   { chosenAt: 'now' },
 ])('%j is refused', fields => assertFails(save(fields)));

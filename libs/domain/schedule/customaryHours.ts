@@ -50,6 +50,12 @@ export const customaryHours =
     return MOMENTS[tradition].map(id => {
       const byDay = Math.min(Math.max(HOURS[id], SUNRISE), SUNSET);
       const exact = hourOfDay(byDay, sun) + (HOURS[id] - byDay) * nightHour;
-      return { id, name: id, at: minuteBefore(exact + MINUTE_MS / 2), date, estimated: sun.estimated };
+      return {
+        id,
+        name: id,
+        at: minuteBefore(exact + MINUTE_MS / 2),
+        date,
+        estimated: sun.estimated,
+      };
     });
   };

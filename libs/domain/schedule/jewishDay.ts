@@ -11,7 +11,14 @@ export const jewishDay: Schedule = (date, { place, inIsrael }) => {
   // Rounded inwards, so that a time shown is always inside the window.
   function prayer(id: MomentId, opens: number, closes: number): Moment {
     const [at, until] = [minuteAfter(opens), minuteBefore(closes)];
-    return { id, name: id, at, until: until > at ? until : undefined, date, estimated: sun.estimated };
+    return {
+      id,
+      name: id,
+      at,
+      until: until > at ? until : undefined,
+      date,
+      estimated: sun.estimated,
+    };
   }
 
   function threshold(): Moment[] {

@@ -6,7 +6,11 @@ import { minuteAfter, minuteBefore } from './moment';
 
 type DaysByMonth = Partial<Record<HebrewMonth, number[]>>;
 
-const FESTIVALS_IN_ISRAEL: DaysByMonth = { Tishri: [1, 2, 10, 15, 22], Nisan: [15, 21], Sivan: [6] };
+const FESTIVALS_IN_ISRAEL: DaysByMonth = {
+  Tishri: [1, 2, 10, 15, 22],
+  Nisan: [15, 21],
+  Sivan: [6],
+};
 const SECOND_DAYS: DaysByMonth = { Tishri: [16, 23], Nisan: [16, 22], Sivan: [7] };
 
 /** With no place, a Sabbath runs from 15:00 to 23:00, which covers the real one in most cities all year. */
@@ -50,7 +54,11 @@ export interface SabbathSpan {
   estimated: boolean;
 }
 
-function spanOf(firstDate: LocalDate, lastDate: LocalDate, { place, timeZone }: SabbathCircumstances) {
+function spanOf(
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+  { place, timeZone }: SabbathCircumstances,
+) {
   const eve = addDays(firstDate, -1);
   const byClock = (date: LocalDate, end: 'from' | 'until') => ({
     at: endOfDate(date, timeZone) - HOURS_BEFORE_MIDNIGHT[end] * HOUR_MS,
@@ -63,7 +71,11 @@ function spanOf(firstDate: LocalDate, lastDate: LocalDate, { place, timeZone }: 
 }
 
 /** Every span with a day from `first` to `last`, whole and in order. */
-export function sabbathsBetween(first: LocalDate, last: LocalDate, circumstances: SabbathCircumstances) {
+export function sabbathsBetween(
+  first: LocalDate,
+  last: LocalDate,
+  circumstances: SabbathCircumstances,
+) {
   const { inIsrael } = circumstances;
   const edge = (date: LocalDate, step: number): LocalDate =>
     isSabbath(addDays(date, step), inIsrael) ? edge(addDays(date, step), step) : date;

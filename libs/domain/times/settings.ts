@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { chosenAtSchema } from '../choices';
 import { collection } from '../collection';
 import { restChangeSchema } from '../rest/changes';
+import { traditionSchema } from '../member';
 import {
   ASR_SCHOOLS,
   HIGH_LATITUDE_RULES,
@@ -11,6 +12,7 @@ import {
   type Offsets,
   type Prayer,
 } from './calculation';
+import { HIJRI_SHIFTS } from './hijri';
 
 /** The phone's own position is no part of these. */
 const settingsSchema = v.object({
@@ -27,6 +29,13 @@ const settingsSchema = v.object({
   country: v.nullable(v.string()),
   timeZone: v.nullable(v.string()),
   showOnToday: v.boolean(),
+  /** Whose day to follow. Null follows the member's tradition. */
+  schedule: v.fallback(v.nullable(traditionSchema), null),
+  /** Null takes what is usual in the place's country, as it does for a branch. */
+  hijriShift: v.nullable(v.picklist(HIJRI_SHIFTS)),
+  /** By tradition. */
+  branches: v.record(v.string(), v.nullable(v.string())),
+  showHolyDays: v.boolean(),
   /** The daily reminder's time, `HH:mm`. */
   remindAt: v.nullable(v.string()),
   // Each prayer has a field of its own, so that a phone with an old copy changes only what the member touched.
@@ -64,6 +73,10 @@ const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
   offsets: NO_OFFSETS,
   followsPhone: true,
   showOnToday: true,
+  schedule: null,
+  hijriShift: null,
+  branches: {},
+  showHolyDays: true,
   remindAt: null,
   alerts: [],
 };

@@ -47,5 +47,7 @@ export function daylightOn(date: LocalDate, place: Whereabouts): Daylight {
 }
 
 /** Hours that stretch with the season: 0 is sunrise and 12 is sunset. */
-export const hourOfDay = (hour: number, { sunrise, sunset }: Pick<Daylight, 'sunrise' | 'sunset'>) =>
-  Math.round(sunrise + ((sunset - sunrise) * hour) / 12);
+export const hourOfDay = (
+  hour: number,
+  { sunrise, sunset }: Pick<Daylight, 'sunrise' | 'sunset'>,
+) => Math.round(sunrise + ((sunset - sunrise) * hour) / 12);

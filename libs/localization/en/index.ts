@@ -17,6 +17,7 @@ import rest from './rest.json';
 import settings from './settings.json';
 import times from './times.json';
 import today from './today.json';
+import traditions from './traditions.json';
 
 export const en = {
   account,
@@ -38,4 +39,5 @@ export const en = {
   settings,
   times,
   today,
+  traditions,
 };
