@@ -36,16 +36,26 @@ export function lastDateOf({ start, days }: History): LocalDate | null {
   return start && addDays(start, days.length - 1);
 }
 
-export type DayStatus = 'prayed' | 'graced' | 'missed' | 'open' | 'future' | 'beforeJoining';
+export type DayStatus =
+  'prayed' | 'graced' | 'rest' | 'missed' | 'open' | 'future' | 'beforeJoining';
+
+interface Circumstances {
+  today: LocalDate;
+  joinedOn: LocalDate;
+  isRestDay?(date: LocalDate): boolean;
+}
 
 export function dayStatus(
   history: History,
   date: LocalDate,
-  { today, joinedOn }: { today: LocalDate; joinedOn: LocalDate },
+  { today, joinedOn, isRestDay }: Circumstances,
 ): DayStatus {
   const kind = logOn(history, date);
   if (kind) {
     return kind === 'prayed' ? 'prayed' : 'graced';
+  }
+  if (isRestDay?.(date)) {
+    return 'rest';
   }
   if (date >= today) {
     return date === today ? 'open' : 'future';

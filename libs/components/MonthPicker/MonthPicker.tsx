@@ -15,16 +15,25 @@ interface Props {
   month: Month;
   first: Month;
   last: Month;
+  /** How far an arrow moves. */
+  step?: keyof typeof STEPS;
   onChange(month: Month): void;
 }
+
+const STEPS = {
+  month: { months: 1, format: 'monthYear', previous: 'previousMonth', next: 'nextMonth' },
+  year: { months: 12, format: 'year', previous: 'previousYear', next: 'nextYear' },
+} as const;
 
 const yearOf = (month: Month) => Number(month.slice(0, 4));
 
 /** Arrows for the months, and a list of years so that a long history is two taps away. */
-export function MonthPicker({ month, first, last, onChange }: Props) {
+export function MonthPicker({ month, first, last, step = 'month', onChange }: Props) {
   const { t } = useTranslation();
   const [choosingYear, setChoosingYear] = useState(false);
-  const name = formatDate(month, 'monthYear');
+  const { months, format, previous, next } = STEPS[step];
+  const [earlier, later] = [addMonths(month, -months), addMonths(month, months)];
+  const name = formatDate(month, format);
   const years = Array.from(
     { length: yearOf(last) - yearOf(first) + 1 },
     (_, back) => yearOf(last) - back,
@@ -34,9 +43,9 @@ export function MonthPicker({ month, first, last, onChange }: Props) {
       <IconButton
         tinted
         icon="chevron-left"
-        label={t('calendar.previousMonth')}
-        disabled={month <= first}
-        onPress={() => onChange(addMonths(month, -1))}
+        label={t(`calendar.${previous}`)}
+        disabled={earlier < first}
+        onPress={() => onChange(earlier)}
       />
       <Touchable
         label={t('calendar.chooseYear', { month: name })}
@@ -51,9 +60,9 @@ export function MonthPicker({ month, first, last, onChange }: Props) {
       <IconButton
         tinted
         icon="chevron-right"
-        label={t('calendar.nextMonth')}
-        disabled={month >= last}
-        onPress={() => onChange(addMonths(month, 1))}
+        label={t(`calendar.${next}`)}
+        disabled={later > last}
+        onPress={() => onChange(later)}
       />
       {choosingYear && (
         <ChoiceSheet

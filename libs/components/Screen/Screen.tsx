@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
-import { use, createContext, type PropsWithChildren, type ReactNode } from 'react';
+import { use, createContext, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../common/metrics';
@@ -38,10 +38,13 @@ interface Props extends PropsWithChildren {
   live?: LoadState;
   /** Leaves out the ScrollView and padding, for a child that scrolls by itself (see `usePagePadding`). */
   fixed?: boolean;
+  /** Buttons that stay at the bottom, above the keyboard, while the rest scrolls. */
+  actions?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A page that scrolls, and stays clear of the status bar, the home bar and the keyboard. */
-export function Screen({ wash, live, fixed, children }: Props) {
+export function Screen({ wash, live, fixed, actions, scrollRef, children }: Props) {
   const { Gradient } = useServices();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -64,6 +67,7 @@ export function Screen({ wash, live, fixed, children }: Props) {
           children
         ) : (
           <ScrollView
+            ref={scrollRef}
             // Lets a keyboard scroll a page that holds only text.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -73,6 +77,7 @@ export function Screen({ wash, live, fixed, children }: Props) {
             {children}
           </ScrollView>
         )}
+        {actions ? <View style={[padding, styles.actions]}>{actions}</View> : null}
       </View>
       {use(ScreenFooterContext)}
     </KeyboardAvoidingView>
@@ -83,5 +88,6 @@ const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   wash: { position: 'absolute', top: 0, left: 0, right: 0, height: 420 },
   frame: { flex: 1, width: '100%', maxWidth: 600, alignSelf: 'center' },
+  actions: { paddingTop: space.sm, gap: space.sm },
   content: { flexGrow: 1, gap: space.lg },
 }));

@@ -1,6 +1,8 @@
 import { users, type Member, type MemberChoices } from '../../domain/member';
+import { selectPhoneTimeZone } from '../core/statusSlice';
 import type { Thunk } from '../core/types';
 import { choicesLane } from './choicesLane';
+import { zoneDeclined } from './memberSlice';
 import { selectMembership, selectToday } from './selectors';
 
 /** Shows at once, is sent when it can be, and rolls back with a notice if refused. */
@@ -14,6 +16,11 @@ export const updateMember =
         ...(isNewZone && { zoneChangedOn: selectToday(getState()) }),
       }),
     );
+    if (choices.timeZone) {
+      // Someone who picks another zone on purpose need not be offered the phone's.
+      const phoneZone = selectPhoneTimeZone(getState());
+      dispatch(zoneDeclined(choices.timeZone === phoneZone ? null : phoneZone));
+    }
   };
 
 /** For an automatic change that depends on the server's record, which the phone's copy may lag behind. */

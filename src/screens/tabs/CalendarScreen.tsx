@@ -3,7 +3,7 @@ import { PageTitle, Screen, SkeletonCard } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { selectHistoryKnown } from '../../../libs/redux/streak/selectors';
 import { JournalRow } from '../journal/JournalRow';
-import { MonthCard } from '../streak/calendar/MonthCard';
+import { CalendarCard } from '../streak/calendar/CalendarCard';
 import { OfflineHoldBanner } from '../streak/OfflineHoldBanner';
 
 export function CalendarScreen() {
@@ -13,7 +13,7 @@ export function CalendarScreen() {
     <Screen>
       <PageTitle title={t('common.tabs.Calendar')} subtitle={t('calendar.subtitle')} />
       <OfflineHoldBanner />
-      {known ? <MonthCard /> : <SkeletonCard lines={10} />}
+      {known ? <CalendarCard /> : <SkeletonCard lines={10} />}
       <JournalRow />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Column } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
@@ -13,16 +14,20 @@ function partOfDay(hour: number) {
   return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
 }
 
-export function Greeting() {
+/** `children` is one more line under it. Its text grows only so far, to keep the ring in view. */
+export function Greeting({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
   const hour = wallClockAt(useAppSelector(selectNow), useAppSelector(selectPhoneTimeZone)).hour();
   return (
     <Column>
-      <AppText variant="label">{formatDate(today, 'weekdayDayMonthHeading')}</AppText>
-      <AppText variant="title" role="heading">
+      <AppText variant="label" maxFontSizeMultiplier={1.3}>
+        {formatDate(today, 'weekdayDayMonthHeading')}
+      </AppText>
+      <AppText variant="prompt" role="heading" maxFontSizeMultiplier={1.3}>
         {t(`today.greeting.${partOfDay(hour)}`)}
       </AppText>
+      {children}
     </Column>
   );
 }

@@ -5,8 +5,7 @@ import { Column, ZoneQuestion } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { useDeferredSelector } from '../../../../libs/core/useDeferredSelector';
 import { zoneOffer } from '../../../../libs/domain/travel';
-import { selectNow, selectPhoneTimeZone } from '../../../../libs/redux/core/statusSlice';
-import { zoneDeclined } from '../../../../libs/redux/member/memberSlice';
+import { selectNow } from '../../../../libs/redux/core/statusSlice';
 import {
   selectChoicePending,
   selectTimeZone,
@@ -20,7 +19,6 @@ import { TimeZoneRow } from './TimeZoneRow';
 export function TimeZoneSetting() {
   const dispatch = useAppDispatch();
   const current = useAppSelector(selectTimeZone);
-  const phoneZone = useAppSelector(selectPhoneTimeZone);
   const history = useDeferredSelector(selectHistory);
   const now = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
@@ -31,8 +29,6 @@ export function TimeZoneSetting() {
   function switchTo(timeZone: string) {
     setPicked(null);
     dispatch(updateMember({ timeZone }));
-    // Someone who picks another zone on purpose need not be offered the phone's.
-    dispatch(zoneDeclined(timeZone === phoneZone ? null : phoneZone));
   }
 
   function pick(timeZone: string) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, TintedIcon } from '../../../../libs/components';
+import { ListRow, RowGroup, TintedIcon, TRADITION_BADGES } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import type { GuideSummary } from '../../../../libs/domain/content/guide';
 import { selectIsPremium } from '../../../../libs/redux/member/selectors';
-import { KIND_ICONS, TRADITION_BADGES } from './icons';
+import { KIND_ICONS } from './icons';
 
 function GuideRow({ guide }: { guide: GuideSummary }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Loadable, PromptCard, RowGroup, Screen, SkeletonCard } from '../../../../libs/components';
+import { ListRow, Loadable, PromptCard, RowGroup, Screen, SkeletonCard, TRADITION_BADGES } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useLive } from '../../../../libs/core/useLive';
 import { TRADITIONS } from '../../../../libs/domain/member';
@@ -9,7 +9,6 @@ import { selectGuidesOf } from '../../../../libs/redux/content/guides';
 import { loadOnce } from '../../../../libs/redux/core/liveQuery';
 import { selectMember } from '../../../../libs/redux/member/selectors';
 import { GuideRows } from './GuideRows';
-import { TRADITION_BADGES } from './icons';
 
 const catalogueQuery = loadOnce(loadCatalogue);
 

@@ -1,6 +1,5 @@
-import { AppText, Column, HeroCard, Icon, Row } from '../../../../libs/components';
+import { AppText, Column, HeroCard, Icon, Row, TRADITION_BADGES } from '../../../../libs/components';
 import type { Tradition } from '../../../../libs/domain/member';
-import { TRADITION_BADGES } from './icons';
 
 interface Props {
   tradition: Tradition;

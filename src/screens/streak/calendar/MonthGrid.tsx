@@ -4,40 +4,36 @@ import { space, TOUCH_TARGET } from '../../../../libs/common/metrics';
 import { AppText } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
 import { useAppSelector } from '../../../../libs/core/store';
+import { isInRun, weeksOf } from '../../../../libs/domain/calendar';
 import { isWrittenOn } from '../../../../libs/domain/journal/summary';
-import {
-  addDays,
-  datesOfMonth,
-  monthOf,
-  weekdayOf,
-  type Month,
-} from '../../../../libs/domain/localDate';
+import { addDays, type LocalDate, type Month } from '../../../../libs/domain/localDate';
 import { formatDate } from '../../../../libs/localization/formats';
 import { selectSummary } from '../../../../libs/redux/journal/selectors';
 import { selectToday } from '../../../../libs/redux/member/selectors';
-import { useDescribeDay } from '../../shared/useDescribeDay';
+import { useDayStatus, useDescribeDay } from '../../shared/useDescribeDay';
 import { DayCell } from './DayCell';
 
 export const GRID_MIN_WIDTH = 7 * TOUCH_TARGET;
 
-function weeksOf(month: Month, firstWeekday: number) {
-  const first = `${month}-01`;
-  const lead = (weekdayOf(first) - firstWeekday + 7) % 7;
-  return Array.from({ length: Math.ceil((lead + datesOfMonth(month).length) / 7) }, (_week, week) =>
-    Array.from({ length: 7 }, (_day, day) => addDays(first, week * 7 + day - lead)),
-  );
+interface Props {
+  month: Month;
+  occasions?: Record<LocalDate, string>;
 }
 
-export function MonthGrid({ month }: { month: Month }) {
+export function MonthGrid({ month, occasions }: Props) {
   const weeks = weeksOf(month, useServices().clock.firstWeekday());
   const describeDay = useDescribeDay();
+  const statusOn = useDayStatus();
   const { navigate } = useNavigation();
   const today = useAppSelector(selectToday);
   const summary = useAppSelector(selectSummary);
+  const joins = (date: LocalDate, step: number) =>
+    isInRun(statusOn(date)) && isInRun(statusOn(addDays(date, step)));
+  const [, fullWeek] = weeks;
   return (
     <View>
       <View aria-hidden style={styles.week}>
-        {weeks[0]?.map(date => (
+        {fullWeek?.map(date => (
           <AppText
             key={date}
             variant="tiny"
@@ -46,22 +42,26 @@ export function MonthGrid({ month }: { month: Month }) {
             maxFontSizeMultiplier={1.3}
             style={styles.weekday}
           >
-            {formatDate(date, 'shortWeekday')}
+            {date && formatDate(date, 'shortWeekday')}
           </AppText>
         ))}
       </View>
-      {weeks.map(week => (
-        <View key={week[0]} style={styles.week}>
-          {week.map(date =>
-            monthOf(date) === month ? (
+      {weeks.map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((date, column) =>
+            date ? (
               <DayCell
                 key={date}
                 {...describeDay(date)}
+                isToday={date === today}
                 written={isWrittenOn(summary, date)}
+                occasion={occasions?.[date]}
+                joinsPrevious={joins(date, -1)}
+                joinsNext={joins(date, 1)}
                 onOpen={date <= today ? () => navigate('DayDetail', { date }) : undefined}
               />
             ) : (
-              <View key={date} style={styles.blank} />
+              <View key={column} style={styles.blank} />
             ),
           )}
         </View>
