@@ -191,6 +191,7 @@ test('a member reports a post, blocks its author and unblocks them', async ({ ap
   });
 
   await app.tap(/^Max Power, Reflection/);
+  await app.tap('Options for Max Power');
   await app.tap('Block');
   await app.tap('Block this person');
   await expect(app.button('Block this person')).toBeHidden();

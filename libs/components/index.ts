@@ -22,6 +22,7 @@ export { Column, Row } from './Layout/Layout';
 export { LegalLinks } from './LegalLinks/LegalLinks';
 export { LiveList } from './LiveList/LiveList';
 export { Loadable, OfflineBanner, type LoadStatus, type LoadState } from './Loadable/Loadable';
+export { HeaderMenu, Menu, type MenuItem } from './Menu/Menu';
 export { MonthPicker } from './MonthPicker/MonthPicker';
 export { PendingNote } from './Loadable/PendingNote';
 export { ListRow } from './Rows/ListRow';

@@ -1,5 +1,5 @@
-import { loadActivity } from '../../functions/src/community/activity';
-import { reports } from '../../functions/src/community/reports';
+import { loadActivity } from '../../functions/src/core/activity';
+import { reports } from '../../functions/src/core/reports';
 import { deleteAll } from '../../functions/src/core/bulkWrites';
 import { collectionOf, docOf, readDoc, toUpdate } from '../../functions/src/core/collections';
 import type { ServerContext } from '../../functions/src/core/feature';

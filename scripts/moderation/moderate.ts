@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { reports } from '../../functions/src/community/reports';
+import { reports } from '../../functions/src/core/reports';
 import { docOf, readDoc } from '../../functions/src/core/collections';
 import { idSchema } from '../../libs/domain/text';
 import { SetupError } from '../../scripts/support/prerequisites';

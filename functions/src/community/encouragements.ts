@@ -10,7 +10,7 @@ import {
 import { collectionOf, docOf, toUpdate } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 import { readMember } from '../core/members';
-import { loadActivity } from './activity';
+import { loadActivity } from '../core/activity';
 import type { CommunityAdapters } from './adapters';
 import { readPost } from './posts';
 

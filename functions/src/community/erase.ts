@@ -8,12 +8,12 @@ import { users } from '../../../libs/domain/member';
 import { deleteAll, drain, updateAll } from '../core/bulkWrites';
 import { collectionOf, docOf, toUpdate } from '../core/collections';
 import type { ServerContext } from '../core/feature';
+import { reports } from '../core/reports';
 import { syncActivityActor } from './activity';
 import { eraseEncouragement } from './encouragements';
 import { clearFeedItems, feedItemsBy, followerChunksOf } from './feedItems';
 import { followRequests, loadFollow } from './followRecords';
 import { postsBy } from './posts';
-import { reports } from './reports';
 
 function eraseOneByOne<Data>(query: Query<Data>, erase: (record: Data) => Promise<unknown>) {
   return drain(query, async page => {

@@ -6,7 +6,7 @@ import { refused } from '../../../libs/ports/errors';
 import { docOf, toUpdate } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 import { readMember, updateMember } from '../core/members';
-import { loadActivity } from './activity';
+import { loadActivity } from '../core/activity';
 import { clearFeedItems, feedItemsBy } from './feedItems';
 import { loadFollow } from './followRecords';
 

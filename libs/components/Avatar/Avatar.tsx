@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius } from '../../common/metrics';
 import { ACCENTS } from '../../common/palette';
 import { useTheme } from '../../common/theme';
+import { firstGrapheme } from '../../domain/text';
 import { AppText } from '../AppText/AppText';
 
 const HUES = Object.values(ACCENTS);
@@ -17,7 +18,7 @@ export function Avatar({ name, large }: { name: string; large?: boolean }) {
       style={[styles.avatar, large && styles.large, { backgroundColor: hue?.[scheme].solid }]}
     >
       <AppText variant={large ? 'hero' : 'heading'} tone="onAccent" allowFontScaling={false}>
-        {letters[0]?.toUpperCase()}
+        {firstGrapheme(name).toUpperCase()}
       </AppText>
     </View>
   );
@@ -30,6 +31,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',
+    overflow: 'hidden',
   },
   large: { width: 80, height: 80 },
 });

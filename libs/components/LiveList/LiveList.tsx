@@ -1,6 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
+import { View } from 'react-native';
 import { useFirstRowsFirst } from '../../core/useFirstRowsFirst';
+import { useTapGuard } from '../../core/useTapGuard';
 import type { LoadState } from '../Loadable/Loadable';
 import { usePagePadding, usePullToRefresh } from '../Screen/Screen';
 
@@ -16,15 +18,18 @@ export function LiveList<Row>({
   live,
   data,
   firstRows,
+  renderItem,
   onEndReached,
   ListFooterComponent,
   ...list
 }: Props<Row>) {
   const rows = useFirstRowsFirst(data ?? [], firstRows);
   const whole = rows.length === (data?.length ?? 0);
+  const guard = useTapGuard(rows.map((row, index) => list.keyExtractor?.(row, index) ?? index));
   return (
     <FlashList
       data={rows}
+      renderItem={row => <View style={guard}>{renderItem?.(row)}</View>}
       // Keeps the scroll offset when the top row changes position.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={usePagePadding()}

@@ -1,7 +1,8 @@
-import { Children, type PropsWithChildren } from 'react';
+import { Children, isValidElement, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { space } from '../../common/metrics';
 import { themedStyles } from '../../common/theme';
+import { useTapGuard } from '../../core/useTapGuard';
 import { AppText } from '../AppText/AppText';
 import { Card } from '../Card/Card';
 import { Column } from '../Layout/Layout';
@@ -14,6 +15,8 @@ interface Props extends PropsWithChildren {
 /** One card of rows with hairlines between them. */
 export function RowGroup({ title, footnote, children }: Props) {
   const styles = useStyles();
+  const rows = Children.toArray(children);
+  const guard = useTapGuard(rows.filter(isValidElement).map(row => row.key));
   return (
     <Column gap="sm">
       {title ? (
@@ -21,8 +24,8 @@ export function RowGroup({ title, footnote, children }: Props) {
           {title}
         </AppText>
       ) : null}
-      <Card style={styles.card}>
-        {Children.map(Children.toArray(children), (row, index) => (
+      <Card style={[styles.card, guard]}>
+        {Children.map(rows, (row, index) => (
           <>
             {index > 0 && <View style={styles.hairline} />}
             {row}

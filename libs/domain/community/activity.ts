@@ -13,6 +13,8 @@ export const activityEntrySchema = v.object({
     'follower',
     'accepted',
     'takedown',
+    'prayedForRequest',
+    'requestTakedown',
   ]),
   actorId: v.string(),
   actorName: v.string(),
@@ -23,14 +25,24 @@ export const activityEntrySchema = v.object({
 
 export type ActivityEntry = v.InferOutput<typeof activityEntrySchema>;
 
-export const activities = collection(
-  'activity',
-  v.object({ entries: v.array(activityEntrySchema), actorIds: v.array(v.string()) }),
-);
-
-/** Newest first. An entry replaces any other with its id. */
-export function withEntry(entries: ActivityEntry[], entry: ActivityEntry) {
-  return [entry, ...entries.filter(({ id }) => id !== entry.id)]
+/** Newest first, with only the first entry of each id. */
+function latestOf(entries: ActivityEntry[]) {
+  return entries
+    .filter(({ id }, index) => entries.findIndex(other => other.id === id) === index)
     .sort((a, b) => b.createdAt - a.createdAt)
     .slice(0, MAX_ACTIVITY);
+}
+
+export const activities = collection(
+  'activity',
+  v.object({
+    // Entries that arrive at the same moment are appended, and put in order here.
+    entries: v.pipe(v.array(activityEntrySchema), v.transform(latestOf)),
+    actorIds: v.array(v.string()),
+  }),
+);
+
+/** An entry replaces any other with its id. */
+export function withEntry(entries: ActivityEntry[], entry: ActivityEntry) {
+  return latestOf([entry, ...entries]);
 }

@@ -57,12 +57,8 @@ const SHORT_FORMS: Record<string, string> = { st: 'saint', ste: 'sainte', ft: 'f
 // Only before another word: "st" alone is as likely the start of Stockholm.
 const SHORT_FORM = /\b(ste?|ft|mt)(?=[\s.-])/g;
 
-// Arabic, Persian and Urdu keyboards each have their own form of these letters.
-const SAME_LETTERS: Record<string, string> = { ة: 'ه', ہ: 'ه', ى: 'ي', ی: 'ي', ک: 'ك', ə: 'a' };
-const VARIANT_LETTER = new RegExp(`[${Object.keys(SAME_LETTERS).join('')}]`, 'g');
-
-// Unicode counts the apostrophes of ʻEwa and Sanʿa, and the Arabic stretching stroke, as letters.
-const NOT_SPELLING = /[^\p{L}\p{M}\p{N}]|[\u02b9-\u02bf\u0640]/gu;
+// Unicode counts the apostrophes of ʻEwa and Sanʿa as letters.
+const NOT_SPELLING = /[^\p{L}\p{M}\p{N}]|[\u02b9-\u02bf]/gu;
 
 // People type a name with or without it, and GeoNames often has only one of the two.
 const ARABIC_ARTICLE = /^(ال)+/;
@@ -71,7 +67,6 @@ const ARABIC_ARTICLE = /^(ال)+/;
 export function searchKey(name: string) {
   const key = foldText(name)
     .replace(SHORT_FORM, word => SHORT_FORMS[word] ?? word)
-    .replace(VARIANT_LETTER, letter => SAME_LETTERS[letter] ?? letter)
     .replace(NOT_SPELLING, '');
   // The article alone keeps its first letter, or suggestions would vanish as it is typed.
   return key.replace(ARABIC_ARTICLE, '') || key.charAt(0);

@@ -4,7 +4,7 @@ import type { ActivityEntry } from '../../../../libs/domain/community/activity';
 import { formatList } from '../../../../libs/localization/formats';
 import { PersonRow } from '../people/PersonRow';
 import { RequestButtons } from '../people/RequestButtons';
-import { useTimeAgo } from '../useTimeAgo';
+import { useTimeAgo } from '../../shared/useTimeAgo';
 
 export function ActivityRow({
   entry: { kind, actorId, actorName, createdAt },
@@ -17,12 +17,12 @@ export function ActivityRow({
     [t(`community.activity.kinds.${kind}`), timeAgo(createdAt)],
     'dot',
   );
-  if (kind === 'takedown') {
+  if (kind === 'takedown' || kind === 'requestTakedown') {
     return (
       <ListRow
         icon="shield-alert"
         hue="amber"
-        title={t('community.activity.takedownTitle')}
+        title={t(`community.activity.${kind}Title`)}
         description={description}
       />
     );

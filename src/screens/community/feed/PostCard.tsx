@@ -19,7 +19,7 @@ import type { Post, PostKey } from '../../../../libs/domain/community/post';
 import { formatList } from '../../../../libs/localization/formats';
 import { selectEncouragementPending } from '../../../../libs/redux/community/encourage';
 import { selectPost } from '../../../../libs/redux/community/posts';
-import { useTimeAgo } from '../useTimeAgo';
+import { useTimeAgo } from '../../shared/useTimeAgo';
 import { EncourageButton } from './EncourageButton';
 import { ExpandableText } from './ExpandableText';
 import { useLivePost } from './useLivePost';

@@ -1,9 +1,12 @@
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../../libs/common/metrics';
 import { Column, LiveList, Screen, type LoadState } from '../../../../libs/components';
+import { useAppDispatch } from '../../../../libs/core/store';
 import type { Post, PostKey } from '../../../../libs/domain/community/post';
-import { ReportSheet } from '../ReportSheet';
+import { report } from '../../../../libs/redux/community/people';
+import { ReportSheet } from '../../shared/ReportSheet';
 import { PostCard } from './PostCard';
 
 const VIEWABILITY = { minimumViewTime: 1_000, itemVisiblePercentThreshold: 1 };
@@ -19,6 +22,8 @@ interface Props extends PropsWithChildren {
 
 /** A full-screen list of posts. `children` is its header. */
 export function PostList({ posts, live, footer, children }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [reported, setReported] = useState<Post | null>(null);
   const [viewedRows, setViewedRows] = useState<(number | null)[]>([]);
   // FlashList anchors its first visible row. The header is a row so that a new post cannot push it off screen.
@@ -57,8 +62,10 @@ export function PostList({ posts, live, footer, children }: Props) {
       />
       {reported && (
         <ReportSheet
-          person={{ uid: reported.userId, displayName: reported.authorName }}
-          postId={reported.postId}
+          title={t('community.report.postTitle')}
+          onSend={reason =>
+            dispatch(report({ uid: reported.userId, postId: reported.postId, reason }))
+          }
           onClose={() => setReported(null)}
         />
       )}

@@ -7,7 +7,7 @@ import { searchPrefixOf } from '../../../../libs/domain/community/nameSearch';
 import { PEOPLE_PAGE_SIZE } from '../../../../libs/domain/community/people';
 import { selectMember } from '../../../../libs/redux/member/selectors';
 import { FollowButton } from './FollowButton';
-import { PersonActionButton } from './PersonActionSheet';
+import { PersonActionButton } from '../../shared/PersonActionSheet';
 import { PersonRow } from './PersonRow';
 import { usePeopleSearch } from './usePeopleSearch';
 

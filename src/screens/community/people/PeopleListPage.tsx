@@ -16,7 +16,7 @@ import { useLiveResult } from '../../../../libs/core/useLive';
 import type { PeopleList, Person } from '../../../../libs/domain/community/people';
 import { peopleApi } from '../../../../libs/redux/community/peopleApi';
 import { FollowButton } from './FollowButton';
-import { PersonActionButton } from './PersonActionSheet';
+import { PersonActionButton } from '../../shared/PersonActionSheet';
 import { PersonRow } from './PersonRow';
 import { RequestButtons } from './RequestButtons';
 

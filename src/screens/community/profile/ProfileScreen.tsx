@@ -17,9 +17,9 @@ import {
 } from '../../../../libs/redux/community/profile';
 import type { RootState } from '../../../../libs/redux/core/types';
 import { PostList } from '../feed/PostList';
-import { BlockAndReportRows } from './BlockAndReportRows';
 import { OtherProfileHeader } from './OtherProfileHeader';
 import { OwnProfileHeader } from './OwnProfileHeader';
+import { ProfileMenu } from './ProfileMenu';
 
 const PROMPT_ICONS = {
   gone: 'account-off-outline',
@@ -63,11 +63,8 @@ export function ProfileScreen({
   const posts = useAppSelector(state => selectProfilePosts(state, uid), shallowEqual);
   const why = useAppSelector(state => selectWhyNoPosts(state, uid));
   return (
-    <PostList
-      posts={posts}
-      live={live}
-      footer={profile && !own && <BlockAndReportRows profile={profile} blocked={blocked} />}
-    >
+    <PostList posts={posts} live={live} footer={null}>
+      {profile && !own && <ProfileMenu profile={profile} blocked={blocked} />}
       {own ? (
         <OwnProfileHeader />
       ) : (

@@ -1,28 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ConfirmSheet, Row } from '../../../libs/components';
-import { useAppDispatch } from '../../../libs/core/store';
-import type { Person } from '../../../libs/domain/community/people';
 import { REPORT_REASONS, type ReportReason } from '../../../libs/domain/community/report';
-import { report } from '../../../libs/redux/community/people';
 
 interface Props {
-  person: Person;
-  /** Null reports the person. */
-  postId: string | null;
+  title: string;
+  /** The sheet waits for it, and shows its failure. */
+  onSend(reason: ReportReason): Promise<unknown>;
   onClose(): void;
 }
 
-export function ReportSheet({ person: { uid, displayName: name }, postId, onClose }: Props) {
+export function ReportSheet({ title, onSend, onClose }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [reason, setReason] = useState<ReportReason>('other');
   return (
     <ConfirmSheet
-      title={postId ? t('community.report.postTitle') : t('community.report.personTitle', { name })}
+      title={title}
       body={t('community.report.body')}
       confirmLabel={t('community.report.send')}
-      onConfirm={() => dispatch(report({ uid, postId, reason }))}
+      onConfirm={() => onSend(reason)}
       onClose={onClose}
     >
       <Row wrap role="radiogroup" aria-label={t('community.report.reason')}>

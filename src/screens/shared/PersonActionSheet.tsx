@@ -1,14 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet } from '../../../../libs/components';
-import { useAppDispatch } from '../../../../libs/core/store';
-import type { Person } from '../../../../libs/domain/community/people';
-import { formatList } from '../../../../libs/localization/formats';
-import {
-  blockPerson,
-  dismissFollower,
-  unblockPerson,
-} from '../../../../libs/redux/community/people';
+import { Button, ConfirmSheet } from '../../../libs/components';
+import { useAppDispatch } from '../../../libs/core/store';
+import type { Person } from '../../../libs/domain/community/people';
+import { formatList } from '../../../libs/localization/formats';
+import { blockPerson, dismissFollower, unblockPerson } from '../../../libs/redux/community/people';
 
 const ACTIONS = { remove: dismissFollower, block: blockPerson, unblock: unblockPerson };
 

@@ -1,0 +1,17 @@
+import * as v from 'valibot';
+import { collection, instant } from '../../../libs/domain/collection';
+import { REPORT_REASONS } from '../../../libs/domain/community/report';
+
+/** A report keeps the name and words as they were, since their author can change them. */
+export const reports = collection(
+  'reports',
+  v.object({
+    reason: v.picklist(REPORT_REASONS),
+    reporterId: v.string(),
+    reportedId: v.string(),
+    reportedName: v.string(),
+    postId: v.nullable(v.string()),
+    text: v.nullable(v.string()),
+    createdAt: instant,
+  }),
+);
