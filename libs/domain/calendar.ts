@@ -1,4 +1,5 @@
 import { MARKS, type DayStatus, type History } from './history';
+import { EARLIEST_DATE } from './journal/endpoints';
 import {
   addMonths,
   daysBetween,
@@ -8,14 +9,12 @@ import {
   type Month,
 } from './localDate';
 
-const YEARS_BEFORE_JOINING = 50;
-
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 const januaryOf = (month: Month) => `${month.slice(0, 4)}-01`;
 
-/** Back past joining, to write about an earlier date, and on through next year, for its holy days. */
-export const calendarRange = (joinedOn: LocalDate, today: LocalDate) => ({
-  first: addMonths(januaryOf(monthOf(joinedOn)), -12 * YEARS_BEFORE_JOINING),
+/** Back as far as a reflection can be dated, and on through next year, for its holy days. */
+export const calendarRange = (today: LocalDate) => ({
+  first: monthOf(EARLIEST_DATE),
   last: addMonths(januaryOf(monthOf(today)), 23),
 });
 

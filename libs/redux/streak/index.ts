@@ -10,9 +10,10 @@ import type { LiveQuery, Task } from '../core/types';
 import { selectHasRecord, selectIsPremium, selectToday } from '../member/selectors';
 import { historyReceived, historySlice } from './historySlice';
 import { sendHolds } from './holds';
+import { rewardSlice } from './rewardSlice';
 import { holdsLane, selectUnsentHolds } from './selectors';
 
-const slices = [historySlice];
+const slices = [historySlice, rewardSlice];
 
 declare module '../core/types' {
   interface RootState extends StateOf<typeof slices> {}

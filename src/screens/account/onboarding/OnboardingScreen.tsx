@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
-import { IconButton, PageTitle, Row, Screen } from '../../../../libs/components';
+import { IconButton, PageTitle, Row } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
 import { useAppDispatch, useSession } from '../../../../libs/core/store';
 import { onboardingSchema, type OnboardingAnswers } from '../../../../libs/domain/member';
@@ -39,8 +39,8 @@ export function OnboardingScreen() {
     }
   }, [index]);
   const { title, Step } = STEPS[index] ?? STEPS[0];
-  return (
-    <Screen wash key={index}>
+  const header = (
+    <>
       <Row>
         {index === 0 ? (
           <IconButton
@@ -60,7 +60,7 @@ export function OnboardingScreen() {
         <StepDots current={index} steps={STEPS.length} />
       </Row>
       <PageTitle title={t(title)} />
-      <Step control={control} onDone={() => advance()} onFinish={finish} />
-    </Screen>
+    </>
   );
+  return <Step header={header} control={control} onDone={() => advance()} onFinish={finish} />;
 }

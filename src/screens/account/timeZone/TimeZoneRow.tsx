@@ -17,11 +17,13 @@ interface Props {
 
 function TimeZoneSheet({ value, onChange, onClose }: Props & { onClose(): void }) {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const { clock, cities } = useServices();
   const now = useAppSelector(selectNow);
   const formatTime = useFormatTime();
   const [query, setQuery] = useState('');
-  const zones = query.trim() ? searchZones(query) : [...new Set([value, clock.timeZone()])];
+  const zones = query.trim()
+    ? searchZones(query, cities.search)
+    : [...new Set([value, clock.timeZone()])];
   const options = zones.map(zone => ({
     value: zone,
     label: zoneCity(zone),

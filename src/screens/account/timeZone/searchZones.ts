@@ -1,31 +1,101 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import { isTimeZone } from '../../../../libs/domain/localDate';
 import { foldText } from '../../../../libs/domain/text';
+import type { City } from '../../../../libs/domain/times/place';
+import { zoneCity } from '../../../../libs/domain/travel';
 
 const MOST_RESULTS = 20;
 
+/**
+ * The zones that win a tie, likeliest first, with what people call them that the zone data does
+ * not. Each country with several zones has its most populous one here.
+ */
+const WELL_KNOWN: Record<string, string[]> = {
+  UTC: ['GMT', 'Universal', 'Zulu'],
+  'America/New_York': ['USA', 'America', 'United States of America', 'NYC', 'Washington DC'],
+  'America/Chicago': ['USA'],
+  'America/Los_Angeles': ['USA', 'California'],
+  'America/Denver': ['USA'],
+  'America/Phoenix': ['USA'],
+  'America/Anchorage': ['USA'],
+  'Pacific/Honolulu': ['USA'],
+  'Asia/Kolkata': ['Bharat', 'New Delhi'],
+  'Europe/London': [
+    'UK',
+    'Britain',
+    'Great Britain',
+    'England',
+    'Scotland',
+    'Wales',
+    'Northern Ireland',
+  ],
+  'Asia/Shanghai': [],
+  'Asia/Jakarta': [],
+  'America/Sao_Paulo': ['Brasil'],
+  'America/Mexico_City': [],
+  'Europe/Moscow': [],
+  'Asia/Riyadh': ['Mecca', 'Medina', 'KSA'],
+  'Asia/Dubai': ['UAE'],
+  'Asia/Seoul': ['Korea'],
+  'Asia/Hebron': ['Palestine'],
+  'Europe/Istanbul': ['Türkiye'],
+  'Europe/Amsterdam': ['Netherlands', 'Holland'],
+  'Europe/Prague': ['Czech Republic'],
+  'Africa/Kinshasa': ['DRC'],
+  'Europe/Madrid': [],
+  'Europe/Kyiv': [],
+  'America/Toronto': [],
+  'Australia/Sydney': [],
+  'America/Santiago': [],
+  'America/Guayaquil': [],
+  'Europe/Lisbon': [],
+  'Pacific/Port_Moresby': [],
+  'Pacific/Auckland': [],
+  'Asia/Ulaanbaatar': [],
+  'Pacific/Tahiti': [],
+  'Pacific/Tarawa': [],
+  'Pacific/Chuuk': [],
+  'America/Nuuk': [],
+};
+
 const wordsOf = (text: string) =>
-  foldText(text)
+  foldText(text.replace(/\./g, ''))
     .split(/[\s_/,-]+/)
     .filter(Boolean);
 
-/** Zones whose name, old names, country or main cities begin with every typed word. */
-export function searchZones(query: string) {
-  const typed = wordsOf(query);
+const keyOf = (text: string) => wordsOf(text).join('_');
+
+function entryOf(name: string, places: string[], others: string[]) {
+  const names = [name, zoneCity(name), ...places, ...(WELL_KNOWN[name] ?? [])];
+  return { name, keys: names.map(keyOf), words: [...names, ...others].flatMap(wordsOf) };
+}
+
+function buildIndex() {
+  const known = Object.keys(WELL_KNOWN).reverse();
   return rawTimeZones
-    .filter(zone => {
-      const words = wordsOf(
-        [
-          zone.name,
-          zone.alternativeName,
-          zone.countryName,
-          ...zone.mainCities,
-          ...zone.group,
-        ].join(),
-      );
-      return typed.every(start => words.some(word => word.startsWith(start)));
-    })
-    .slice(0, MOST_RESULTS)
-    .map(zone => zone.name)
-    .filter(isTimeZone);
+    .map(zone =>
+      entryOf(
+        zone.name,
+        [zone.countryName, zone.countryCode, zone.abbreviation, ...zone.mainCities],
+        [zone.alternativeName, ...zone.group],
+      ),
+    )
+    .concat(entryOf('UTC', [], []))
+    .sort((a, b) => known.indexOf(b.name) - known.indexOf(a.name));
+}
+
+let index: ReturnType<typeof buildIndex> | undefined;
+
+/** Whole names come first, then their beginnings, then any word. Failing those, a town's zone. */
+export function searchZones(query: string, searchCities: (query: string) => City[]) {
+  const zones = (index ??= buildIndex());
+  const key = keyOf(query);
+  const typed = wordsOf(query);
+  const named = [
+    ...zones.filter(zone => zone.keys.includes(key)),
+    ...zones.filter(zone => zone.keys.some(name => name.startsWith(key))),
+    ...zones.filter(zone => typed.every(start => zone.words.some(word => word.startsWith(start)))),
+  ].map(zone => zone.name);
+  const found = named.length > 0 ? named : searchCities(query).map(city => city.timeZone);
+  return [...new Set(found)].slice(0, MOST_RESULTS).filter(isTimeZone);
 }

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../../libs/core/store';
 import { useDeferredSelector } from '../../../../libs/core/useDeferredSelector';
 import { calendarRange, daysPrayedIn, monthsOfYear } from '../../../../libs/domain/calendar';
 import { monthOf, type LocalDate, type Month } from '../../../../libs/domain/localDate';
-import { selectJoinedOn, selectToday } from '../../../../libs/redux/member/selectors';
+import { selectToday } from '../../../../libs/redux/member/selectors';
 import { selectHistory } from '../../../../libs/redux/streak/selectors';
 import { Legend } from './Legend';
 import { GRID_MIN_WIDTH, MonthGrid } from './MonthGrid';
@@ -27,7 +27,6 @@ export function CalendarCard({ marksOf, footer }: Props) {
   const { t } = useTranslation();
   const history = useDeferredSelector(selectHistory);
   const today = useAppSelector(selectToday);
-  const range = calendarRange(useAppSelector(selectJoinedOn), today);
   const [view, setView] = useState<(typeof VIEWS)[number]>('month');
   const [chosen, setChosen] = useState<Month | null>(null);
   const options = VIEWS.map(value => ({ value, label: t(`calendar.views.${value}`) }));
@@ -54,7 +53,7 @@ export function CalendarCard({ marksOf, footer }: Props) {
         onChange={next => setView(next)}
       />
       <Card style={[styles.card, fit]}>
-        <MonthPicker {...range} step={view} month={month} onChange={setChosen} />
+        <MonthPicker {...calendarRange(today)} step={view} month={month} onChange={setChosen} />
         {view === 'month' ? (
           <MonthGrid month={month} occasions={marksOf?.(month)} />
         ) : (

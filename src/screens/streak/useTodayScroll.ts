@@ -1,0 +1,49 @@
+import { useCallback, useRef } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSession } from '../../../libs/core/store';
+import { useWhileOnScreen } from '../../../libs/core/useOnScreen';
+import { observerOf } from '../../../libs/redux/core/observe';
+import { selectHeldOn } from '../../../libs/redux/streak/rewardSlice';
+import { selectPrayedToday } from '../../../libs/redux/streak/selectors';
+
+/** Long enough to watch the flame catch. */
+const PAUSE_MS = 1100;
+
+/** Brings the ring into view while the day is open, and what lies below it once, after the hold. */
+export function useTodayScroll() {
+  const { store } = useSession();
+  const animated = !useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const heroHeight = useRef(0);
+  const revealedOn = useRef(selectHeldOn(store.getState()));
+
+  useWhileOnScreen(
+    useCallback(() => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const stop = observerOf(store)(selectPrayedToday, done => {
+        clearTimeout(timer);
+        const heldOn = selectHeldOn(store.getState());
+        if (!done) {
+          scrollRef.current?.scrollTo({ y: 0, animated: false });
+        } else if (heldOn && heldOn !== revealedOn.current) {
+          revealedOn.current = heldOn;
+          // The quote is last, so on most phones the page ends sooner and the flame stays in view.
+          const reveal = () => scrollRef.current?.scrollTo({ y: heroHeight.current, animated });
+          timer = setTimeout(reveal, PAUSE_MS);
+        }
+      });
+      return () => {
+        stop();
+        clearTimeout(timer);
+      };
+    }, [store, animated]),
+  );
+
+  return {
+    scrollRef,
+    onHeroLayout({ nativeEvent }: LayoutChangeEvent) {
+      heroHeight.current = nativeEvent.layout.height;
+    },
+  };
+}
