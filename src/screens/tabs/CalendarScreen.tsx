@@ -5,6 +5,7 @@ import { selectHistoryKnown } from '../../../libs/redux/streak/selectors';
 import { JournalRow } from '../journal/JournalRow';
 import { CalendarCard } from '../streak/calendar/CalendarCard';
 import { OfflineHoldBanner } from '../streak/OfflineHoldBanner';
+import { Totals } from '../streak/Totals';
 
 export function CalendarScreen() {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export function CalendarScreen() {
       <OfflineHoldBanner />
       {known ? <CalendarCard /> : <SkeletonCard lines={10} />}
       <JournalRow />
+      {known && <Totals />}
     </Screen>
   );
 }

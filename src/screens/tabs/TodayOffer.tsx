@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
 import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
 import type { RootState } from '../../../libs/redux/core/types';
+import { selectHasMilestone } from '../../../libs/redux/streak/rewardSlice';
 import { selectZoneOffer } from '../../../libs/redux/streak/selectors';
+import { MilestoneCard } from '../streak/MilestoneCard';
 import { ZoneOfferCard } from '../streak/ZoneOfferCard';
 
 interface Offer {
@@ -12,6 +14,7 @@ interface Offer {
 
 /** The most pressing first. */
 const OFFERS: Offer[] = [
+  { isDue: selectHasMilestone, Card: MilestoneCard },
   // The day's date depends on it.
   { isDue: selectZoneOffer, Card: ZoneOfferCard },
 ];
