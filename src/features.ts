@@ -8,6 +8,7 @@ import { journalFeature } from '../libs/redux/journal';
 import { leaderboardFeature } from '../libs/redux/leaderboard';
 import { lockFeature } from '../libs/redux/lock';
 import { memberFeature } from '../libs/redux/member';
+import { prayFeature } from '../libs/redux/pray';
 import { premiumFeature } from '../libs/redux/premium';
 import { remindersFeature } from '../libs/redux/reminders';
 import { restFeature } from '../libs/redux/rest';
@@ -31,6 +32,7 @@ export const features: AppFeature[] = [
   restFeature,
   { ...remindersFeature, screens: () => require('./screens/reminders/routes') },
   { ...contentFeature, screens: () => require('./screens/content/routes') },
+  { ...prayFeature, screens: () => require('./screens/pray/routes') },
   { ...communityFeature, screens: () => require('./screens/community/routes') },
   { ...groupsFeature, screens: () => require('./screens/groups/routes') },
   { ...leaderboardFeature, screens: () => require('./screens/leaderboard/routes') },

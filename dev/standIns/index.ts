@@ -4,6 +4,7 @@ import { apple } from './apple';
 import { communityStandIns } from './community';
 import { location } from './location';
 import { lock } from './lock';
+import { prayStandIns } from './pray';
 import { premiumStandIns } from './premium';
 import { remindersStandIns } from './reminders';
 import { timesStandIns } from './times';
@@ -13,6 +14,7 @@ import { clock, network, signalFrom } from './world';
 /** Stand-ins for what only a phone has. */
 export const standIns = {
   ...journalStandIns,
+  ...prayStandIns,
   ...premiumStandIns,
   ...timesStandIns,
   ...remindersStandIns,
@@ -24,6 +26,10 @@ export const standIns = {
   lock,
   online: signalFrom(network),
   foreground: signalFrom(control('app', 'App is in the', ['foreground', 'background'])),
-  haptics: { success: () => record('haptic', 'success'), tick: () => record('haptic', 'tick') },
+  haptics: {
+    success: () => record('haptic', 'success'),
+    tick: () => record('haptic', 'tick'),
+    counted: (what: string) => record('haptic', what),
+  },
   share: { shareText: async (text: string) => record('share', text) },
 };

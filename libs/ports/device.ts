@@ -24,6 +24,8 @@ export interface KeyValueStorage {
 export interface Haptics {
   success(): void;
   tick(): void;
+  /** Each feels different: a bead, the last bead of one prayer, and the last of a round. */
+  counted(what: 'bead' | 'run' | 'round'): void;
 }
 
 export interface ShareSheet {

@@ -7,6 +7,7 @@ import type { Clock, Haptics, KeyValueStorage, ShareSheet, Signal } from './devi
 import type { JournalDevice } from './journal';
 import type { LocationService } from './location';
 import type { PhoneLock } from './lock';
+import type { PrayDevice } from './pray';
 import type { PremiumDevice } from './premium';
 import type { RemindersDevice } from './reminders';
 import type { TimesDevice } from './times';
@@ -16,6 +17,7 @@ import type { GradientProps } from './views';
 export interface Device
   extends
     JournalDevice,
+    PrayDevice,
     PremiumDevice,
     TimesDevice,
     RemindersDevice,

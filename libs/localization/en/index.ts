@@ -11,6 +11,7 @@ import journal from './journal.json';
 import leaderboard from './leaderboard.json';
 import legal from './legal.json';
 import lock from './lock.json';
+import pray from './pray.json';
 import premium from './premium.json';
 import reminders from './reminders.json';
 import rest from './rest.json';
@@ -33,6 +34,7 @@ export const en = {
   leaderboard,
   legal,
   lock,
+  pray,
   premium,
   reminders,
   rest,

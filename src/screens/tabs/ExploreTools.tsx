@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { selectMember } from '../../../libs/redux/member/selectors';
+import { PrayNowRow } from '../pray/entries';
 
 const BADGES = {
   Guides: { icon: 'book-open-page-variant', hue: 'violet' },
@@ -30,6 +31,7 @@ export function ExploreTools() {
   return (
     <>
       <RowGroup title={t('common.explore.own')}>
+        <PrayNowRow />
         {muslim && <ToolRow tool="PrayerTimes" />}
         {muslim && <ToolRow tool="Compass" />}
         <ToolRow tool="Guides" />

@@ -3,6 +3,7 @@ import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
 import { selectPrayedToday } from '../../../libs/redux/streak/selectors';
 import { QuoteCard } from '../content/QuoteCard';
 import { AddReflectionButton } from '../journal/AddReflectionButton';
+import { PrayNowButton } from '../pray/entries';
 import { GraceBanner } from '../premium/GraceBanner';
 import { HoldPanel } from '../streak/hold/HoldPanel';
 import { OfflineHoldBanner } from '../streak/OfflineHoldBanner';
@@ -29,7 +30,7 @@ export function TodayScreen() {
       <Column gap="sm" centered>
         <ReflectionOffer />
         <Row centered wrap>
-          {/* The ways to pray. */}
+          <PrayNowButton />
         </Row>
       </Column>
       <GraceBanner />

@@ -1,15 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
 import { Share } from 'react-native';
-import { trigger } from 'react-native-haptic-feedback';
 import type { Device } from '../../../libs/ports/services';
 import { accountDevice } from './account';
 import { apple } from './apple';
 import { basics } from './basics';
 import { communityDevice } from './community';
+import { haptics } from './haptics';
 import { journalDevice } from './journal';
 import { location } from './location';
 import { lock } from './lock';
 import { PhoneGradient } from './PhoneGradient';
+import { prayDevice } from './pray';
 import { premiumDevice } from './premium';
 import { remindersDevice } from './remindersDevice';
 import { timesDevice } from './times';
@@ -20,6 +21,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export const phoneDevice: Device = {
   ...basics,
   ...journalDevice,
+  ...prayDevice,
   ...premiumDevice,
   ...timesDevice,
   ...remindersDevice,
@@ -29,10 +31,7 @@ export const phoneDevice: Device = {
     watch: listener =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   },
-  haptics: {
-    success: () => trigger('notificationSuccess', { enableVibrateFallback: true }),
-    tick: () => trigger('impactLight'),
-  },
+  haptics,
   share: {
     async shareText(message) {
       await Share.share({ message });
