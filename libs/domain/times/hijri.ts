@@ -1,4 +1,4 @@
-import { gregorianToHijri } from '@tabby_ai/hijri-converter';
+import { gregorianToHijri, hijriToGregorian } from '@tabby_ai/hijri-converter';
 import { addDays, type LocalDate } from '../localDate';
 
 const RAMADAN = 9;
@@ -21,6 +21,18 @@ export function hijriDateOf(date: LocalDate, shift: HijriShift = 0) {
   return shifted >= '1924-08-01' && shifted <= '2077-11-16'
     ? gregorianToHijri({ year, month, day })
     : null;
+}
+
+/** The reverse, or null outside the same years. */
+export function dateOfHijri(
+  hijri: { year: number; month: number; day: number },
+  shift: HijriShift,
+) {
+  if (hijri.year < 1343 || hijri.year > 1500) {
+    return null;
+  }
+  const { year, month, day } = hijriToGregorian(hijri);
+  return new Date(Date.UTC(year, month - 1, day - shift)).toISOString().slice(0, 10);
 }
 
 export const isInRamadan = (date: LocalDate, shift: HijriShift = 0) =>

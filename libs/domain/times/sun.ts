@@ -27,7 +27,7 @@ export function sunOn(date: LocalDate, { lat, lon, timeZone }: Whereabouts) {
   };
 }
 
-export type Sun = ReturnType<typeof sunOn>;
+type Sun = ReturnType<typeof sunOn>;
 
 export interface Daylight extends Sun {
   sunrise: number;

@@ -1,0 +1,56 @@
+import { moved, tabled, yearly, type Rule } from './rule';
+
+export const CHINESE_DAYS = [
+  { id: 'laba', on: tabled('laba') },
+  { id: 'kitchenGod', on: tabled('kitchenGod'), varies: 'region' },
+  { id: 'reunionEve', on: moved(tabled('lunarNewYear'), -1) },
+  { id: 'lunarNewYear', on: tabled('lunarNewYear') },
+  { id: 'springFestival', on: tabled('lunarNewYear'), days: 15, season: true, counted: true },
+  { id: 'jadeEmperor', on: tabled('jadeEmperor') },
+  { id: 'lanternFestival', on: tabled('lanternFestival') },
+  { id: 'earthGod', on: tabled('earthGod') },
+  { id: 'guanyin', on: tabled('guanyin') },
+  { id: 'qingming', on: tabled('qingming') },
+  { id: 'mazu', on: tabled('mazu') },
+  { id: 'dragonBoat', on: tabled('dragonBoat') },
+  { id: 'guanDi', on: tabled('guanDi'), varies: 'region' },
+  { id: 'qixi', on: tabled('qixi') },
+  { id: 'ghostFestival', on: tabled('ghostFestival'), varies: 'region' },
+  { id: 'midAutumn', on: tabled('midAutumn') },
+  { id: 'doubleNinth', on: tabled('doubleNinth') },
+  { id: 'dongzhi', on: tabled('dongzhi') },
+] as const satisfies Rule[];
+
+export const TAOIST_DAYS = [
+  { id: 'lunarNewYear', on: tabled('lunarNewYear') },
+  { id: 'jadeEmperor', on: tabled('jadeEmperor') },
+  { id: 'shangyuan', on: tabled('lanternFestival') },
+  { id: 'laozi', on: tabled('secondFullMoon') },
+  { id: 'xuanwu', on: tabled('xuanwu') },
+  { id: 'qingming', on: tabled('qingming') },
+  { id: 'luDongbin', on: tabled('luDongbin') },
+  { id: 'lingbao', on: tabled('xiazhi') },
+  { id: 'zhongyuan', on: tabled('ghostFestival') },
+  { id: 'nineEmperors', on: tabled('nineEmperors'), days: 9, season: true, counted: true },
+  { id: 'doubleNinth', on: tabled('doubleNinth') },
+  { id: 'xiayuan', on: tabled('xiayuan') },
+  { id: 'yuanshi', on: tabled('dongzhi') },
+] as const satisfies Rule[];
+
+export const SHINTO_DAYS = [
+  { id: 'saitansai', on: yearly('01-01') },
+  { id: 'matsunouchi', on: yearly('01-01'), days: 7, season: true, varies: 'region' },
+  { id: 'setsubun', on: moved(tabled('risshun'), -1) },
+  { id: 'kigensai', on: yearly('02-11') },
+  { id: 'kinensai', on: yearly('02-17'), varies: 'region' },
+  { id: 'hinamatsuri', on: yearly('03-03') },
+  { id: 'shunkiKoreisai', on: tabled('shunbun') },
+  { id: 'tango', on: yearly('05-05') },
+  { id: 'nagoshi', on: yearly('06-30') },
+  { id: 'tanabata', on: yearly('07-07'), varies: 'region' },
+  { id: 'shukiKoreisai', on: tabled('shubun') },
+  { id: 'kannamesai', on: yearly('10-17') },
+  { id: 'shichigosan', on: yearly('11-15') },
+  { id: 'niinamesai', on: yearly('11-23') },
+  { id: 'toshikoshi', on: yearly('12-31') },
+] as const satisfies Rule[];
