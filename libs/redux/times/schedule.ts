@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { localDateAt } from '../../domain/localDate';
-import { momentsAround, prayerTimesOn } from '../../domain/prayerTimes';
+import { prayerTimesOn } from '../../domain/prayerTimes';
 import type { Circumstances } from '../../domain/schedule/moment';
 import { customaryIn, type Calculation } from '../../domain/times/calculation';
 import { createClockSelector, selectNow } from '../core/statusSlice';
@@ -40,11 +40,3 @@ export const selectTimesToday = createSelector(
   [selectDateAtPlace, selectPlace, selectCalculation],
   (date, place, calculation) => place && prayerTimesOn(date, place, calculation),
 );
-
-const selectMoments = createSelector(
-  [selectDateAtPlace, selectPlace, selectCalculation],
-  (date, place, calculation) => (place ? momentsAround(date, place, calculation) : []),
-);
-
-export const selectNextPrayer = (state: RootState) =>
-  selectMoments(state).find(moment => moment.at > selectNow(state));

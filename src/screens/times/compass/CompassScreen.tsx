@@ -11,9 +11,9 @@ import {
 } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
-import { kilometresToKaaba, qiblaBearing } from '../../../../libs/domain/qibla';
+import { bearingBetween, HOLY_PLACES, type HolyPlace } from '../../../../libs/domain/qibla';
 import { onCompass } from '../../../../libs/domain/times/angles';
-import type { Place } from '../../../../libs/domain/times/place';
+import { kilometresBetween, type Place } from '../../../../libs/domain/times/place';
 import { formatNumber } from '../../../../libs/localization/formats';
 import { selectPlace } from '../../../../libs/redux/times/place';
 import { PlacePrompt } from '../../shared/PlacePrompt';
@@ -25,6 +25,27 @@ const KM_PER_MILE = 1.609344;
 /** Nearer than this, a position known to a kilometre can put the bearing far out. */
 const TOO_NEAR_KM = 8;
 
+const WORDING = {
+  mecca: {
+    icon: 'mosque',
+    needsPlace: 'times.compass.needsPlace',
+    facing: 'times.compass.guidance.facing',
+    fromNorth: 'times.compass.fromNorth',
+    distance: 'times.compass.distance',
+    near: 'times.compass.nearKaaba',
+    nearBody: 'times.compass.nearKaabaBody',
+  },
+  jerusalem: {
+    icon: 'star-david',
+    needsPlace: 'traditions.jerusalem.needsPlace',
+    facing: 'traditions.jerusalem.facing',
+    fromNorth: 'traditions.jerusalem.fromNorth',
+    distance: 'traditions.jerusalem.distance',
+    near: 'traditions.jerusalem.near',
+    nearBody: 'traditions.jerusalem.nearBody',
+  },
+} as const;
+
 const GUIDANCE_ICONS = {
   waiting: 'compass-outline',
   left: 'arrow-left-top',
@@ -34,9 +55,17 @@ const GUIDANCE_ICONS = {
   right: 'arrow-right-top',
 } as const;
 
-function GuidanceLine({ status }: { status: keyof typeof GUIDANCE_ICONS }) {
+function GuidanceLine({
+  status,
+  toward,
+}: {
+  status: keyof typeof GUIDANCE_ICONS;
+  toward: HolyPlace;
+}) {
   const { t } = useTranslation();
-  const words = t(`times.compass.guidance.${status}`);
+  const words = t(
+    status === 'facing' ? WORDING[toward].facing : `times.compass.guidance.${status}`,
+  );
   useAnnouncement(words);
   return (
     <Row centered>
@@ -48,24 +77,21 @@ function GuidanceLine({ status }: { status: keyof typeof GUIDANCE_ICONS }) {
   );
 }
 
-function Compass({ place }: { place: Place }) {
+function Compass({ place, toward }: { place: Place; toward: HolyPlace }) {
   const { t } = useTranslation();
-  const bearing = qiblaBearing(place);
-  const km = kilometresToKaaba(place);
+  const wording = WORDING[toward];
+  const bearing = bearingBetween(place, HOLY_PLACES[toward]);
+  const km = kilometresBetween(place, HOLY_PLACES[toward]);
   const { heading, status } = useHeading(place, bearing);
   return (
     <>
       {km < TOO_NEAR_KM && (
-        <Banner
-          icon="mosque"
-          title={t('times.compass.nearKaaba')}
-          body={t('times.compass.nearKaabaBody')}
-        />
+        <Banner icon={wording.icon} title={t(wording.near)} body={t(wording.nearBody)} />
       )}
       {status !== 'noSensor' && (
         <>
-          <GuidanceLine status={status} />
-          <Dial heading={heading} bearing={bearing} facing={status === 'facing'} />
+          <GuidanceLine status={status} toward={toward} />
+          <Dial toward={toward} heading={heading} bearing={bearing} facing={status === 'facing'} />
         </>
       )}
       <Card accessible>
@@ -74,11 +100,11 @@ function Compass({ place }: { place: Place }) {
             {formatNumber(onCompass(Math.round(bearing)), 'degrees')}
           </AppText>
           <AppText variant="caption" tone="muted" centered>
-            {t('times.compass.fromNorth')}
+            {t(wording.fromNorth)}
           </AppText>
         </Column>
         <AppText variant="row" tone="accent" centered>
-          {t('times.compass.distance', { km: Math.round(km), miles: Math.round(km / KM_PER_MILE) })}
+          {t(wording.distance, { km: Math.round(km), miles: Math.round(km / KM_PER_MILE) })}
         </AppText>
       </Card>
       {status === 'noSensor' && (
@@ -95,12 +121,20 @@ function Compass({ place }: { place: Place }) {
   );
 }
 
-export function CompassScreen() {
+function CompassPage({ toward }: { toward: HolyPlace }) {
   const { t } = useTranslation();
   const place = useAppSelector(selectPlace);
   return (
     <Screen>
-      {place ? <Compass place={place} /> : <PlacePrompt body={t('times.compass.needsPlace')} />}
+      {place ? (
+        <Compass place={place} toward={toward} />
+      ) : (
+        <PlacePrompt body={t(WORDING[toward].needsPlace)} />
+      )}
     </Screen>
   );
 }
+
+export const CompassScreen = () => <CompassPage toward="mecca" />;
+
+export const JerusalemCompassScreen = () => <CompassPage toward="jerusalem" />;

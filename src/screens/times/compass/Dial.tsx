@@ -6,6 +6,7 @@ import { radius, shadow, space } from '../../../../libs/common/metrics';
 import { BLACK, FLAME_COLORS, WHITE } from '../../../../libs/common/palette';
 import { useTheme } from '../../../../libs/common/theme';
 import { AppText, Column, Icon } from '../../../../libs/components';
+import type { HolyPlace } from '../../../../libs/domain/qibla';
 import { toRadians } from '../../../../libs/domain/times/place';
 
 const LARGEST = 340;
@@ -24,14 +25,27 @@ function ticks(step: number, inner: number) {
 const FINE_TICKS = ticks(5, 86);
 const BOLD_TICKS = ticks(30, 82);
 
+const EMBLEMS = {
+  mecca: (
+    <>
+      <Rect x={-6} y={-56} width={12} height={12} rx={1.5} fill={BLACK} />
+      <Rect x={-6} y={-53.2} width={12} height={2} fill={FLAME_COLORS.tip} />
+    </>
+  ),
+  jerusalem: (
+    <Path d="M0 -58L7 -46H-7ZM0 -42L7 -54H-7Z" fill="none" stroke={BLACK} strokeWidth={1.2} />
+  ),
+};
+
 interface Props {
+  toward: HolyPlace;
   heading: SharedValue<number>;
   bearing: number;
   facing: boolean;
 }
 
 /** A static SVG with its needle on the bearing. The whole view rotates opposite to the heading. */
-export function Dial({ heading, bearing, facing }: Props) {
+export function Dial({ toward, heading, bearing, facing }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
@@ -55,8 +69,7 @@ export function Dial({ heading, bearing, facing }: Props) {
               <Path d="M0 30L7 0H-7Z" fill={colors.outline} />
               <Path d="M0 -36L7 0H-7Z" fill={colors.accent} />
               <Circle cy={-50} r={12} fill={WHITE} stroke={colors.accent} strokeWidth={2} />
-              <Rect x={-6} y={-56} width={12} height={12} rx={1.5} fill={BLACK} />
-              <Rect x={-6} y={-53.2} width={12} height={2} fill={FLAME_COLORS.tip} />
+              {EMBLEMS[toward]}
             </G>
             <Circle r={6} fill={colors.card} stroke={colors.accent} strokeWidth={3} />
           </Svg>

@@ -1,26 +1,24 @@
 import { useEffect, useReducer } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  HeroCard,
-  HeroFigure,
-  PRAYER_BADGES,
-  Row,
-  type IconName,
-} from '../../../../libs/components';
+import { AppText, HeroCard, HeroFigure, PRAYER_BADGES, Row } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useOnScreen } from '../../../../libs/core/useOnScreen';
-import type { LocalDate } from '../../../../libs/domain/localDate';
+import type { Tradition } from '../../../../libs/domain/member';
+import type { Moment } from '../../../../libs/domain/schedule/moment';
+import { formatCountdown, formatDate } from '../../../../libs/localization/formats';
 import {
-  formatCountdown,
-  formatDate,
-  formatHijriDate,
-} from '../../../../libs/localization/formats';
-import { useNextPrayer } from './useNextPrayer';
+  selectNextMeal,
+  selectNextMoment,
+  selectTurnedDate,
+} from '../../../../libs/redux/times/day';
+import { selectDateAtPlace } from '../../../../libs/redux/times/schedule';
+import { useMomentWords } from './useMomentWords';
+import { useOwnDate } from './useOwnDate';
 
 /** The only part of the screen that re-renders each second. */
-function Countdown({ to, icon, label }: { to: number; icon: IconName; label: string }) {
+function Countdown({ to }: { to: Moment }) {
+  const { due, label, mealLabel } = useMomentWords(to);
   const { clock } = useServices();
   const onScreen = useOnScreen();
   const [ticks, tick] = useReducer((count: number) => count + 1, 0);
@@ -32,21 +30,34 @@ function Countdown({ to, icon, label }: { to: number; icon: IconName; label: str
     }
   }, [clock, onScreen, ticks]);
   const offset = useAppSelector(state => state.clock.offset);
-  const seconds = Math.max(0, Math.ceil((to - offset - clock.now()) / 1000));
-  return <HeroFigure icon={icon} label={label} figure={formatCountdown(seconds)} />;
+  const seconds = Math.max(0, Math.ceil((due - offset - clock.now()) / 1000));
+  return (
+    <HeroFigure
+      icon={PRAYER_BADGES[to.id].icon}
+      label={mealLabel ?? label}
+      figure={formatCountdown(seconds)}
+    />
+  );
 }
 
-export function CountdownHero({ date }: { date: LocalDate }) {
-  const next = useNextPrayer();
+export function CountdownHero({ tradition }: { tradition: Tradition }) {
+  const formatOwnDate = useOwnDate(tradition);
+  const date = useAppSelector(selectDateAtPlace);
+  const turnedDate = useAppSelector(state => selectTurnedDate(state, tradition));
+  const next = useAppSelector(state => {
+    const fast = tradition === 'islam' ? selectNextMeal(state) : undefined;
+    // All through a day of fasting, the wait that matters is the one for iftar.
+    return fast?.meal === 'iftar' ? fast : selectNextMoment(state, tradition);
+  });
   return (
     <HeroCard>
-      {next && <Countdown to={next.at} icon={PRAYER_BADGES[next.prayer].icon} label={next.label} />}
+      {next && <Countdown to={next} />}
       <Row wrap style={styles.dates}>
         <AppText variant="caption" tone="onAccent">
           {formatDate(date, 'weekdayDayMonth')}
         </AppText>
         <AppText variant="label" tone="onAccent">
-          {formatHijriDate(date)}
+          {formatOwnDate(turnedDate)}
         </AppText>
       </Row>
     </HeroCard>

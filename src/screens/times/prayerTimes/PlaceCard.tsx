@@ -2,34 +2,57 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../../libs/common/metrics';
-import { AppText, Icon, Row, RowGroup, Touchable } from '../../../../libs/components';
+import {
+  AppText,
+  Icon,
+  Row,
+  RowGroup,
+  Touchable,
+  type IconName,
+} from '../../../../libs/components';
+import type { Tradition } from '../../../../libs/domain/member';
 import type { Place } from '../../../../libs/domain/times/place';
 import { PlaceRow } from '../location/PlaceRow';
 
-const SHORTCUTS = [
-  { route: 'Timetable', icon: 'calendar-text', label: 'times.timetable.title' },
-  { route: 'Compass', icon: 'compass-outline', label: 'times.compass.title' },
-  { route: 'Reminders', icon: 'bell-outline', label: 'reminders.title' },
-] as const;
+const COMPASSES: Partial<Record<Tradition, 'Compass' | 'JerusalemCompass'>> = {
+  islam: 'Compass',
+  judaism: 'JerusalemCompass',
+};
 
-export function PlaceCard({ place }: { place: Place }) {
+function Shortcut({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.shortcut}>
+      <Icon name={icon} tone="accent" size={22} />
+      <AppText variant="caption">{label}</AppText>
+    </Touchable>
+  );
+}
+
+export function PlaceCard({ place, tradition }: { place: Place; tradition: Tradition }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const compass = COMPASSES[tradition];
   return (
     <RowGroup>
       <PlaceRow place={place} />
       <Row wrap gap="xs">
-        {SHORTCUTS.map(({ route, icon, label }) => (
-          <Touchable
-            key={route}
-            label={t(label)}
-            onPress={() => navigate(route)}
-            style={styles.shortcut}
-          >
-            <Icon name={icon} tone="accent" size={22} />
-            <AppText variant="caption">{t(label)}</AppText>
-          </Touchable>
-        ))}
+        <Shortcut
+          icon="calendar-text"
+          label={t('times.timetable.title')}
+          onPress={() => navigate('Timetable', { tradition })}
+        />
+        {compass && (
+          <Shortcut
+            icon="compass-outline"
+            label={t('times.compass.title')}
+            onPress={() => navigate(compass)}
+          />
+        )}
+        <Shortcut
+          icon="bell-outline"
+          label={t('reminders.title')}
+          onPress={() => navigate('Reminders')}
+        />
       </Row>
     </RowGroup>
   );

@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, RowGroup, Screen } from '../../../../libs/components';
+import { AppText, Banner, RowGroup, Screen } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useFormatTime } from '../../../../libs/core/useFormatTime';
 import { utcOffsetMinutesAt } from '../../../../libs/domain/localDate';
+import type { Tradition } from '../../../../libs/domain/member';
+import { isByCustom } from '../../../../libs/domain/schedule/customaryHours';
 import type { Place } from '../../../../libs/domain/times/place';
 import { selectNow, selectPhoneTimeZone } from '../../../../libs/redux/core/statusSlice';
+import { selectMomentsToday } from '../../../../libs/redux/times/day';
+import { selectSchedule } from '../../../../libs/redux/times/observance';
 import { selectPlace } from '../../../../libs/redux/times/place';
-import { selectTimesToday } from '../../../../libs/redux/times/schedule';
 import { PlacePrompt } from '../../shared/PlacePrompt';
+import { PrayerSettingsPending } from '../../shared/PrayerSettingsPending';
 import { MethodRow } from '../calculation/MethodRow';
+import { HijriRow } from '../observance/HijriRow';
+import { ScheduleRow } from '../observance/ScheduleRow';
 import { CountdownHero } from './CountdownHero';
 import { PlaceCard } from './PlaceCard';
 import { TimeTiles } from './TimeTiles';
@@ -27,33 +33,61 @@ function OtherClockNote({ place: { name, timeZone } }: { place: Place }) {
   );
 }
 
-export function PrayerTimesScreen() {
+function Day({ tradition }: { tradition: Tradition }) {
   const { t } = useTranslation();
   const place = useAppSelector(selectPlace);
-  const day = useAppSelector(selectTimesToday);
+  const moments = useAppSelector(state => selectMomentsToday(state, tradition));
+  if (!place) {
+    return <PlacePrompt body={t('times.needsPlace')} />;
+  }
+  return (
+    <>
+      <PlaceCard place={place} tradition={tradition} />
+      <CountdownHero tradition={tradition} />
+      {moments.some(moment => moment.estimated) && (
+        <Banner
+          icon="approximately-equal"
+          tone="warning"
+          title={t('times.estimate.title')}
+          body={t(tradition === 'judaism' ? 'traditions.noNightfall' : 'times.estimate.body')}
+        />
+      )}
+      <TimeTiles tradition={tradition} timeZone={place.timeZone} />
+      <OtherClockNote place={place} />
+      {isByCustom(tradition) && (
+        <AppText variant="caption" tone="muted" centered>
+          {t('traditions.notes.custom')}
+        </AppText>
+      )}
+      {tradition === 'judaism' && <ZmanimList place={place} />}
+      {tradition === 'islam' && (
+        <RowGroup>
+          <MethodRow />
+          <HijriRow />
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+/** The five prayers, for anyone. */
+export function PrayerTimesScreen() {
   return (
     <Screen>
-      {place && day ? (
-        <>
-          <PlaceCard place={place} />
-          <CountdownHero date={day.date} />
-          {day.estimated && (
-            <Banner
-              icon="approximately-equal"
-              tone="warning"
-              title={t('times.estimate.title')}
-              body={t('times.estimate.body')}
-            />
-          )}
-          <TimeTiles day={day} />
-          <OtherClockNote place={place} />
-          <RowGroup>
-            <MethodRow />
-          </RowGroup>
-        </>
-      ) : (
-        <PlacePrompt body={t('times.needsPlace')} />
-      )}
+      <Day tradition="islam" />
+    </Screen>
+  );
+}
+
+/** The schedule that the member follows. */
+export function HoursScreen() {
+  return (
+    <Screen>
+      <Day tradition={useAppSelector(selectSchedule)} />
+      <RowGroup>
+        <ScheduleRow />
+      </RowGroup>
+      <PrayerSettingsPending />
     </Screen>
   );
 }

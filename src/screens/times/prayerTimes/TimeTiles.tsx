@@ -14,38 +14,57 @@ import { useServices } from '../../../../libs/core/services';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useFormatTime } from '../../../../libs/core/useFormatTime';
 import { localDateAt } from '../../../../libs/domain/localDate';
-import { momentsOf, type DayTimes, type PrayerMoment } from '../../../../libs/domain/prayerTimes';
+import type { Tradition } from '../../../../libs/domain/member';
+import type { Moment } from '../../../../libs/domain/schedule/moment';
 import { formatList } from '../../../../libs/localization/formats';
-import { selectNextPrayer } from '../../../../libs/redux/times/schedule';
+import { selectMomentsToday, selectNextMoment } from '../../../../libs/redux/times/day';
+import { selectTimesToday } from '../../../../libs/redux/times/schedule';
 
-function TimeTile({ prayer, at, date, timeZone }: PrayerMoment & { timeZone: string }) {
+interface Props {
+  tradition: Tradition;
+  timeZone: string;
+}
+
+function TimeTile({ moment, tradition, timeZone }: Props & { moment: Moment }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { clock } = useServices();
-  const time = useFormatTime()(at, timeZone);
-  const isNext = useAppSelector(state => selectNextPrayer(state)?.at === at);
-  const name = t(`times.prayers.${prayer}`);
+  const formatTime = useFormatTime();
+  const { id, at, until, meal, date } = moment;
+  const time = formatTime(at, timeZone);
+  const isNext = useAppSelector(state => selectNextMoment(state, tradition) === moment);
+  // Whoever does not go to Jumu'ah prays Dhuhr, so Friday's tile has both names.
+  const isJumuah = moment.name === 'jumuah';
+  const name = t(`traditions.moments.${isJumuah ? id : moment.name}.name`);
   const fallsOn = localDateAt(at, timeZone);
-  const overnight =
-    fallsOn !== date && t(fallsOn > date ? 'times.afterMidnight' : 'times.beforeMidnight');
-  const spoken = [t('times.at', { prayer: name, time }), overnight, isNext && t('times.next')];
+  const note = formatList(
+    [
+      fallsOn !== date && t(fallsOn > date ? 'times.afterMidnight' : 'times.beforeMidnight'),
+      isJumuah && t('traditions.moments.jumuah.name'),
+      meal && t(`traditions.meals.${meal}`),
+      until !== undefined && t('traditions.windowEnds', { time: formatTime(until, timeZone) }),
+      tradition !== 'islam' && !until && t(`traditions.moments.${moment.name}.about`),
+    ],
+    'comma',
+  );
+  const spoken = [t('times.at', { prayer: name, time }), note, isNext && t('times.next')];
   return (
     <Card
       tile
       accessible
       role="listitem"
       aria-label={formatList(spoken, 'comma')}
-      style={[styles.tile, isNext && styles.next]}
+      style={[styles.tile, tradition !== 'islam' && styles.stacked, isNext && styles.next]}
     >
-      <TintedIcon icon={PRAYER_BADGES[prayer].icon} />
+      <TintedIcon icon={PRAYER_BADGES[id].icon} />
       <Column style={clock.uses24Hours() ? styles.shortTime : styles.longTime}>
         <AppText variant="label" tone={isNext ? 'accent' : 'muted'}>
           {name}
         </AppText>
         <AppText variant="prompt">{time}</AppText>
-        {overnight && (
+        {note !== '' && (
           <AppText variant="tiny" tone="muted">
-            {overnight}
+            {note}
           </AppText>
         )}
       </Column>
@@ -53,22 +72,35 @@ function TimeTile({ prayer, at, date, timeZone }: PrayerMoment & { timeZone: str
   );
 }
 
-export function TimeTiles({ day }: { day: DayTimes }) {
+function Sunrise() {
   const { t } = useTranslation();
-  const sunrise = useFormatTime()(day.sunrise, day.timeZone);
+  const formatTime = useFormatTime();
+  const day = useAppSelector(selectTimesToday);
   return (
-    <Column gap="md">
-      <Row wrap gap="md" role="list">
-        {momentsOf(day).map(moment => (
-          <TimeTile key={moment.prayer} {...moment} timeZone={day.timeZone} />
-        ))}
-      </Row>
+    day && (
       <Row centered>
         <Icon name="weather-sunset" tone="muted" size={18} />
         <AppText variant="caption" tone="muted">
-          {t('times.at', { prayer: t('times.prayers.sunrise'), time: sunrise })}
+          {t('times.at', {
+            prayer: t('times.prayers.sunrise'),
+            time: formatTime(day.sunrise, day.timeZone),
+          })}
         </AppText>
       </Row>
+    )
+  );
+}
+
+export function TimeTiles(props: Props) {
+  const moments = useAppSelector(state => selectMomentsToday(state, props.tradition));
+  return (
+    <Column gap="md">
+      <Row wrap gap="md" role="list">
+        {moments.map(moment => (
+          <TimeTile key={moment.id} moment={moment} {...props} />
+        ))}
+      </Row>
+      {props.tradition === 'islam' && <Sunrise />}
     </Column>
   );
 }
@@ -86,6 +118,8 @@ const useStyles = themedStyles(({ colors, font }) => ({
     borderWidth: 2,
     borderColor: colors.card,
   },
+  // Longer names go under the icon.
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
   // Room for the widest time, so that on a narrow phone the tiles all wrap alike.
   shortTime: { minWidth: 2.7 * font('prompt').fontSize },
   longTime: { minWidth: 4.6 * font('prompt').fontSize },

@@ -4,19 +4,21 @@ import { space } from '../../../../libs/common/metrics';
 import { themedStyles, useTheme } from '../../../../libs/common/theme';
 import { AppText, Card, Column, Row } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
-import type { DayTimes } from '../../../../libs/domain/prayerTimes';
-import {
-  formatDate,
-  formatHijriDate,
-  formatList,
-  formatTimeParts,
-} from '../../../../libs/localization/formats';
+import type { TimetableRow } from '../../../../libs/domain/schedule/timetable';
+import { formatDate, formatList, formatTimeParts } from '../../../../libs/localization/formats';
 
-const COLUMNS = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 /** The screen's width, in font sizes, from which six times fit side by side. */
 const SIX_COLUMNS_MIN_EMS = 25;
 
-export function TimetableDay({ day, isToday }: { day: DayTimes; isToday: boolean }) {
+interface Props {
+  day: TimetableRow;
+  /** In the Hijri or Hebrew calendar. */
+  ownDate: string | null;
+  timeZone: string;
+  isToday: boolean;
+}
+
+export function TimetableDay({ day, ownDate, timeZone, isToday }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const uses24Hours = useServices().clock.uses24Hours();
@@ -25,6 +27,7 @@ export function TimetableDay({ day, isToday }: { day: DayTimes; isToday: boolean
   const [strong, quiet] = isToday
     ? (['onAccent', 'onAccent'] as const)
     : (['text', 'muted'] as const);
+  const wrapped = day.columns.length % 3 === 0 ? styles.third : styles.half;
   const heading = [
     formatDate(day.date, 'shortWeekdayDay'),
     isToday && t('times.timetable.today'),
@@ -37,18 +40,20 @@ export function TimetableDay({ day, isToday }: { day: DayTimes; isToday: boolean
           {formatList(heading, 'dot')}
         </AppText>
         <AppText variant="caption" tone={quiet}>
-          {formatHijriDate(day.date)}
+          {ownDate}
         </AppText>
       </Row>
       <Row wrap style={styles.times}>
-        {COLUMNS.map(column => {
-          const { digits, dayPeriod } = formatTimeParts(day[column], day.timeZone, uses24Hours);
+        {day.columns.map(({ name, at }) => {
+          const { digits, dayPeriod } = formatTimeParts(at, timeZone, uses24Hours);
           return (
-            <Column key={column} centered style={fits ? styles.sixth : styles.third}>
-              <AppText variant="tiny" tone={quiet}>
-                {t(`times.prayers.${column}`)}
+            <Column key={name} centered style={[styles.column, fits ? styles.share : wrapped]}>
+              <AppText variant="tiny" tone={quiet} centered>
+                {t(
+                  name === 'sunrise' ? 'times.prayers.sunrise' : `traditions.moments.${name}.name`,
+                )}
               </AppText>
-              <AppText variant="label" tone={column === 'sunrise' ? quiet : strong}>
+              <AppText variant="label" tone={name === 'sunrise' ? quiet : strong}>
                 {digits}
               </AppText>
               {dayPeriod && (
@@ -69,6 +74,8 @@ const useStyles = themedStyles(({ colors }) => ({
   today: { backgroundColor: colors.accent },
   dates: { justifyContent: 'space-between', rowGap: 0, paddingHorizontal: space.sm },
   times: { columnGap: 0 },
-  sixth: { flex: 1 },
+  column: { alignSelf: 'flex-end' },
+  share: { flex: 1 },
+  half: { width: '50%' },
   third: { width: '33%' },
 }));

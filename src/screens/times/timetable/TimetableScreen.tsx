@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,25 +7,39 @@ import { space } from '../../../../libs/common/metrics';
 import { AppText, Column, MonthPicker, Screen, usePagePadding } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { addMonths, datesOfMonth, monthOf } from '../../../../libs/domain/localDate';
-import { prayerTimesOn } from '../../../../libs/domain/prayerTimes';
-import type { Place } from '../../../../libs/domain/times/place';
+import type { Tradition } from '../../../../libs/domain/member';
+import { isByCustom } from '../../../../libs/domain/schedule/customaryHours';
+import type { Circumstances } from '../../../../libs/domain/schedule/moment';
+import { timetableRow } from '../../../../libs/domain/schedule/timetable';
 import { formatList } from '../../../../libs/localization/formats';
 import { selectPlace } from '../../../../libs/redux/times/place';
-import { selectCalculation, selectDateAtPlace } from '../../../../libs/redux/times/schedule';
+import { selectCircumstances, selectDateAtPlace } from '../../../../libs/redux/times/schedule';
 import { PlacePrompt } from '../../shared/PlacePrompt';
+import { useOwnDate } from '../prayerTimes/useOwnDate';
 import { TimetableDay } from './TimetableDay';
 
-function Timetable({ place }: { place: Place }) {
+interface Props {
+  tradition: Tradition;
+  circumstances: Circumstances;
+}
+
+function Timetable({ tradition, circumstances }: Props) {
   const { t } = useTranslation();
   const padding = usePagePadding();
   const today = useAppSelector(selectDateAtPlace);
-  const calculation = useAppSelector(selectCalculation);
+  const placeName = useAppSelector(selectPlace)?.name;
+  const formatOwnDate = useOwnDate(tradition);
   const [month, setMonth] = useState(monthOf(today));
   const days = useMemo(
-    () => datesOfMonth(month).map(date => prayerTimesOn(date, place, calculation)),
-    [month, place, calculation],
+    () => datesOfMonth(month).map(date => timetableRow(date, tradition, circumstances)),
+    [month, tradition, circumstances],
   );
-  const methodName = t(`times.calculation.methods.${calculation.method}.name`);
+  const caption = [
+    placeName,
+    tradition === 'islam' &&
+      t(`times.calculation.methods.${circumstances.calculation.method}.name`),
+    isByCustom(tradition) && t('traditions.kinds.custom'),
+  ];
   const january = `${today.slice(0, 4)}-01`;
   const todaysIndex = days.findIndex(day => day.date === today);
   return (
@@ -37,7 +52,7 @@ function Timetable({ place }: { place: Place }) {
           onChange={setMonth}
         />
         <AppText variant="caption" tone="muted" centered>
-          {formatList([place.name, methodName], 'dot')}
+          {formatList(caption, 'dot')}
         </AppText>
       </Column>
       <FlashList
@@ -46,18 +61,25 @@ function Timetable({ place }: { place: Place }) {
         data={days}
         initialScrollIndex={todaysIndex > 0 ? todaysIndex : undefined}
         keyExtractor={day => day.date}
-        renderItem={({ item }) => <TimetableDay day={item} isToday={item.date === today} />}
+        renderItem={({ item }) => (
+          <TimetableDay
+            day={item}
+            ownDate={formatOwnDate(item.date)}
+            timeZone={circumstances.place.timeZone}
+            isToday={item.date === today}
+          />
+        )}
         contentContainerStyle={{ ...padding, paddingTop: space.xs }}
       />
     </Screen>
   );
 }
 
-export function TimetableScreen() {
+export function TimetableScreen({ route }: StaticScreenProps<{ tradition: Tradition }>) {
   const { t } = useTranslation();
-  const place = useAppSelector(selectPlace);
-  return place ? (
-    <Timetable place={place} />
+  const circumstances = useAppSelector(selectCircumstances);
+  return circumstances ? (
+    <Timetable tradition={route.params.tradition} circumstances={circumstances} />
   ) : (
     <Screen>
       <PlacePrompt body={t('times.needsPlace')} />

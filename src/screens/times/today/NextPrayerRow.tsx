@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../../libs/common/metrics';
+import { Column, IconButton, ListRow, PRAYER_BADGES, Row } from '../../../../libs/components';
+import { useAppDispatch } from '../../../../libs/core/store';
+import type { Tradition } from '../../../../libs/domain/member';
+import { isByCustom } from '../../../../libs/domain/schedule/customaryHours';
+import type { Moment } from '../../../../libs/domain/schedule/moment';
+import { formatList } from '../../../../libs/localization/formats';
+import { notify } from '../../../../libs/redux/core/notices';
+import { changePrayerSettings } from '../../../../libs/redux/times/settings';
+import { useMomentWords } from '../prayerTimes/useMomentWords';
+
+export function NextPrayerRow({ moment, schedule }: { moment: Moment; schedule: Tradition }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const dispatch = useAppDispatch();
+  const { label, wait, estimate } = useMomentWords(moment);
+  const kind = t(`traditions.kinds.${isByCustom(schedule) ? 'custom' : schedule}`);
+
+  function hide() {
+    dispatch(changePrayerSettings({ showOnToday: false }));
+    dispatch(notify({ text: 'times.tile.hidden', tone: 'success' }));
+  }
+
+  return (
+    <Row style={styles.row}>
+      <Column fill>
+        <ListRow
+          {...PRAYER_BADGES[moment.id]}
+          title={label}
+          description={formatList([kind, wait, estimate], 'dot')}
+          trailing={false}
+          onPress={() => navigate(schedule === 'islam' ? 'PrayerTimes' : 'Hours')}
+        />
+      </Column>
+      <IconButton icon="close" tone="muted" label={t('times.tile.hide')} onPress={hide} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { gap: 0, paddingEnd: space.xs } });
