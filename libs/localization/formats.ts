@@ -4,7 +4,8 @@ import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import i18next from 'i18next';
 import { wallClockAt, type LocalDate, type Month } from '../domain/localDate';
-import { hijriDateOf } from '../domain/times/hijri';
+import { hebrewDateOf } from '../domain/times/hebrew';
+import { hijriDateOf, type HijriShift } from '../domain/times/hijri';
 import type { en } from './en';
 import './index';
 
@@ -20,10 +21,17 @@ export function formatDate(date: LocalDate | Month, format: keyof Formats['dates
 }
 
 /** "13 Ramadan 1448", or an empty string for a date outside the Hijri tables. */
-export function formatHijriDate(date: LocalDate) {
-  const hijri = hijriDateOf(date);
+export function formatHijriDate(date: LocalDate, shift: HijriShift = 0) {
+  const hijri = hijriDateOf(date, shift);
   const months = i18next.t('formats.hijri.months', { returnObjects: true });
   return hijri ? i18next.t('formats.hijri.date', { ...hijri, month: months[hijri.month - 1] }) : '';
+}
+
+/** "15 Nisan 5787" */
+export function formatHebrewDate(date: LocalDate): string {
+  const hebrew = hebrewDateOf(date);
+  const month = i18next.t(`formats.hebrew.months.${hebrew.month}`);
+  return i18next.t('formats.hebrew.date', { ...hebrew, month });
 }
 
 const formatWallClock = (wallClock: Dayjs, format: keyof Formats['times']) =>

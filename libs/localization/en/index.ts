@@ -7,6 +7,7 @@ import errors from './errors.json';
 import formats from './formats.json';
 import globe from './globe.json';
 import groups from './groups.json';
+import holyDays from './holyDays.json';
 import journal from './journal.json';
 import leaderboard from './leaderboard.json';
 import legal from './legal.json';
@@ -30,6 +31,7 @@ export const en = {
   formats,
   globe,
   groups,
+  holyDays,
   journal,
   leaderboard,
   legal,

@@ -6,7 +6,7 @@ import { retryOnReconnect } from '../core/tasks';
 import type { LiveQuery, RootState, Task } from '../core/types';
 import { accessSlice } from './accessSlice';
 import { locate, selectUsesLocation } from './place';
-import { prayerSettingsLane } from './settings';
+import { prayerSettingsLane, selectPrayerSettings } from './settings';
 import { fixChanged, settingsReceived, timesSlice } from './timesSlice';
 
 const slices = [timesSlice, accessSlice];
@@ -35,4 +35,8 @@ export const timesFeature: Feature = {
   slices,
   senders: [prayerSettingsLane.sender],
   foregroundTasks: [retryOnReconnect(watchSettings), locatePhone],
+  async exportData({ getState }) {
+    const { schedule, branches, hijriShift, showHolyDays } = selectPrayerSettings(getState());
+    return { observance: { schedule, branches, hijriShift, showHolyDays } };
+  },
 };

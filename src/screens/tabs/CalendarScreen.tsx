@@ -6,15 +6,17 @@ import { JournalRow } from '../journal/JournalRow';
 import { CalendarCard } from '../streak/calendar/CalendarCard';
 import { OfflineHoldBanner } from '../streak/OfflineHoldBanner';
 import { Totals } from '../streak/Totals';
+import { useCalendarHolyDays } from '../times/holyDays/useCalendarHolyDays';
 
 export function CalendarScreen() {
   const { t } = useTranslation();
   const known = useAppSelector(selectHistoryKnown);
+  const holyDays = useCalendarHolyDays();
   return (
     <Screen>
       <PageTitle title={t('common.tabs.Calendar')} subtitle={t('calendar.subtitle')} />
       <OfflineHoldBanner />
-      {known ? <CalendarCard /> : <SkeletonCard lines={10} />}
+      {known ? <CalendarCard {...holyDays} /> : <SkeletonCard lines={10} />}
       <JournalRow />
       {known && <Totals />}
     </Screen>

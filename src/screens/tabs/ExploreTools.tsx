@@ -3,12 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { selectMember } from '../../../libs/redux/member/selectors';
+import { selectSchedule } from '../../../libs/redux/times/observance';
 import { PrayNowRow } from '../pray/entries';
 
 const BADGES = {
   Guides: { icon: 'book-open-page-variant', hue: 'violet' },
   PrayerTimes: { icon: 'weather-sunset', hue: 'amber' },
   Compass: { icon: 'compass', hue: 'teal' },
+  Hours: { icon: 'sun-clock', hue: 'coral' },
+  JerusalemCompass: { icon: 'compass', hue: 'blue' },
+  HolyDays: { icon: 'calendar-star', hue: 'rose' },
 } as const;
 
 function ToolRow({ tool }: { tool: keyof typeof BADGES }) {
@@ -28,12 +32,16 @@ function ToolRow({ tool }: { tool: keyof typeof BADGES }) {
 export function ExploreTools() {
   const { t } = useTranslation();
   const muslim = useAppSelector(selectMember).tradition === 'islam';
+  const schedule = useAppSelector(selectSchedule);
   return (
     <>
       <RowGroup title={t('common.explore.own')}>
         <PrayNowRow />
         {muslim && <ToolRow tool="PrayerTimes" />}
         {muslim && <ToolRow tool="Compass" />}
+        {schedule !== 'islam' && <ToolRow tool="Hours" />}
+        {schedule === 'judaism' && <ToolRow tool="JerusalemCompass" />}
+        <ToolRow tool="HolyDays" />
         <ToolRow tool="Guides" />
       </RowGroup>
       {!muslim && (

@@ -11,7 +11,8 @@ import { GlobeSwitch } from '../globe/GlobeSwitch';
 import { LeaderboardSwitch } from '../leaderboard/LeaderboardSwitch';
 import { PremiumGroup } from '../premium/PremiumGroup';
 import { MethodRow } from '../times/calculation/MethodRow';
-import { LocationRow, ShowOnTodaySwitch } from '../times/SettingsRows';
+import { ObservanceGroup } from '../times/observance/ObservanceGroup';
+import { LocationRow } from '../times/SettingsRows';
 
 /** A page of choices that the server keeps. */
 function SyncedPage({ children }: PropsWithChildren) {
@@ -31,8 +32,8 @@ export function TimesSettings() {
       <RowGroup>
         <LocationRow />
         <MethodRow />
-        <ShowOnTodaySwitch />
       </RowGroup>
+      <ObservanceGroup />
     </SyncedPage>
   );
 }

@@ -70,7 +70,7 @@ export function HolyDaysScreen() {
           title={t('holyDays.tradition')}
           options={choices}
           value={tradition}
-          onChoose={setBrowsed}
+          onChoose={next => setBrowsed(next)}
         />
         {branchesOf(tradition).length > 0 && <BranchRow tradition={tradition} />}
         {tradition === 'islam' && <HijriRow />}

@@ -18,6 +18,7 @@ import { ScheduleRow } from '../observance/ScheduleRow';
 import { CountdownHero } from './CountdownHero';
 import { PlaceCard } from './PlaceCard';
 import { TimeTiles } from './TimeTiles';
+import { ZmanimList } from './ZmanimList';
 
 function OtherClockNote({ place: { name, timeZone } }: { place: Place }) {
   const { t } = useTranslation();
