@@ -226,7 +226,7 @@ service cloud.firestore {
     }
 
     // Counts and titles, with no premium text.
-    match /catalogue/content {
+    match /catalogue/{id} {
       allow get: if signedIn();
     }
 
@@ -236,6 +236,20 @@ service cloud.firestore {
 
     match /guides/{id} {
       allow get: if isFreeOrPaidFor();
+    }
+
+    match /bookmarks/{uid} {
+      function holdsAtMost(field, count) {
+        return incoming().get(field, {}) is map && incoming().get(field, {}).size() <= count;
+      }
+
+      allow get: if isMe(uid);
+      allow create, update: if isMe(uid) && isMember()
+        && incoming().keys().hasOnly(['quotesFrom', 'favourites', 'finishedDays', 'chosenAt', 'changedAt'])
+        && incoming().get('quotesFrom', 'all') in ['all', 'mine', 'none']
+        && incoming().changedAt is number
+        && holdsAtMost('favourites', 3000) && holdsAtMost('finishedDays', 1000)
+        && holdsAtMost('chosenAt', 4001);
     }
 
     // People and feed

@@ -58,8 +58,8 @@ test('a load names what it adds, changes and removes, and its dry run names the 
   const dry = await load(edited, { dryRun: true });
   expect(dry.changes).toEqual([
     'add     quote F 6 "Six"',
-    'change  quote B 22 "Two"',
     'change  quote A 1 "One more"',
+    'change  quote B 22 "Two"',
     'remove  quote E 5 "Five"',
     'remove  quote C 3 "Three"',
     'add     guide bowing "Bowing"',

@@ -39,9 +39,9 @@ test('the quote turns at the member’s midnight while offline, and can be share
 
   await app.tap('Share this quote');
   expect(await app.happenings('share')).toEqual([
-    `${second.text}\n\n${second.source}, in a plain-English rendering from Daywick`,
+    `${second.text}\n\n${second.source}, in a plain rendering from Daywick`,
   ]);
-  await app.text('A plain-English rendering').scrollIntoViewIfNeeded();
+  await app.text('A plain rendering').scrollIntoViewIfNeeded();
   await app.inspect('quote');
 });
 

@@ -4,8 +4,8 @@ import { daysFromNow, testRules, userRecord } from '../support/rules';
 
 const rules = testRules();
 
-const FREE = ['catalogue/content', 'quotes/0', 'guides/first-steps'];
-const PREMIUM = ['quotes/1', 'guides/prayers'];
+const FREE = ['catalogue/content', 'catalogue/content.es', 'quotes/0', 'guides/first-steps'];
+const PREMIUM = ['quotes/1', 'guides/week-day-2', 'guides/week-day-2.es'];
 
 const read = (uid, path) => getDoc(doc(rules.as(uid), path));
 
@@ -39,4 +39,21 @@ test.each(['quotes', 'guides'])('%s cannot be listed', async name => {
 test.each([...FREE, ...PREMIUM, 'quotes/2', 'guides/mine'])('no member writes %s', async path => {
   await assertFails(setDoc(doc(rules.as('paying'), path), { premium: false }));
   await assertFails(deleteDoc(doc(rules.as('paying'), path)));
+});
+
+test('bookmarks hold only a member’s own choice and flags', async () => {
+  const write = (uid, owner, fields) =>
+    setDoc(doc(rules.as(uid), `bookmarks/${owner}`), { changedAt: 1, ...fields });
+  await assertSucceeds(write('free', 'free', { quotesFrom: 'mine', favourites: { one: true } }));
+  await assertFails(write('paying', 'free'));
+  await assertFails(write('deleted', 'deleted'));
+  for (const bad of [
+    { quotesFrom: 'some' },
+    { favourites: 'one' },
+    { finishedDays: [] },
+    { text: '' },
+    { changedAt: '' },
+  ]) {
+    await assertFails(write('free', 'free', bad));
+  }
 });

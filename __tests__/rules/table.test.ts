@@ -44,6 +44,7 @@ const TABLE = {
   groupMembers: [OWNER, OWNER, NOBODY],
   leaderboard: [OWNER, OWNER, NOBODY],
   globe: [MEMBERS, NOBODY, NOBODY],
+  bookmarks: [OWNER, NOBODY, OWNER],
   catalogue: [MEMBERS, NOBODY, NOBODY],
   quotes: [MEMBERS, NOBODY, NOBODY],
   guides: [OWNER, NOBODY, NOBODY],

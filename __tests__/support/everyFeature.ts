@@ -33,6 +33,7 @@ export async function memberOfEverything(server) {
   await server.call(uid, verifySubscription, { receipt });
   await server.call(uid, setListing, { listed: true });
   await server.db.doc(`prayerSettings/${uid}`).set({ userId: uid, remindAt: '07:00' });
+  await server.db.doc(`bookmarks/${uid}`).set({ quotesFrom: 'mine', changedAt: 1 });
 
   await makeFollower(server, follower.uid, uid);
   await makeFollower(server, uid, follower.uid);

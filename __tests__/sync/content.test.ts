@@ -1,20 +1,28 @@
+import i18next from 'i18next';
 import { devServerDeps } from '../../dev/functions/deps';
 import { range } from '../../dev/sample/members';
+import { wordingIn } from '../../libs/domain/content/quote';
 import { addDays, DAY_MS } from '../../libs/domain/localDate';
 import { TRADITIONS } from '../../libs/domain/member';
 import { contentFeature } from '../../libs/redux/content';
+import { changeBookmarks } from '../../libs/redux/content/bookmarks';
 import { loadCatalogue } from '../../libs/redux/content/catalogue';
+import { loadCourse } from '../../libs/redux/content/courses';
+import {
+  loadFavourites,
+  selectFavourites,
+  setFavourite,
+} from '../../libs/redux/content/favourites';
 import { loadGuide, selectGuideSummary, selectSavedGuide } from '../../libs/redux/content/guides';
-import { loadQuotes, selectQuote } from '../../libs/redux/content/quotes';
+import { loadQuotes, selectQuote, selectRound } from '../../libs/redux/content/quotes';
 import { clockRead } from '../../libs/redux/core/statusSlice';
 import { memberFeature } from '../../libs/redux/member';
 import { memberReceived } from '../../libs/redux/member/memberSlice';
-import { selectIsPremium, selectToday } from '../../libs/redux/member/selectors';
 import { openStore } from '../../libs/redux/session/store';
 import { publish } from '../../scripts/content/publish';
 import { readContent } from '../../scripts/content/readContent';
 import { firestoreDatabase } from '../../src/services/firebase/database';
-import { guideFile, testFolders } from '../support/content';
+import { courseFile, guideFile, testFolders } from '../support/content';
 import { testDevice } from '../support/device';
 import { daysFromNow, testRules, userRecord } from '../support/rules';
 
@@ -30,6 +38,7 @@ const ROWS = range(0, 39).map(
 const GUIDES = {
   'guides/sitting.md': guideFile(),
   'guides/prayers.md': guideFile({ premium: 'yes' }, 'Paid words.'),
+  'courses/week.md': courseFile(),
 };
 
 function editorLoads(rows = ROWS, guides = GUIDES) {
@@ -59,8 +68,7 @@ async function phoneOf(uid, premiumDays = 0) {
       await dispatch(thunk);
       return reads.mock.calls.length;
     },
-    openToday: () =>
-      phone.readsOf(loadQuotes(phone.select(selectToday), phone.select(selectIsPremium))),
+    openToday: () => phone.readsOf(loadQuotes(phone.select(selectRound))),
     async onDisk() {
       await tools.saveNow();
       return [...hardware.controls.disk.values()].join();
@@ -181,4 +189,133 @@ test('a project with no content gives no quote and no failure, until some is loa
   await editorLoads();
   await phone.openToday();
   expect(phone.quote().dayIndex).toBe(5);
+});
+
+test('"Mine" gives only the member’s tradition, still at one read a day, and "None" reads nothing', async () => {
+  const phone = await phoneOf('free');
+  phone.dispatch(memberReceived({ timeZone: 'UTC', tradition: 'islam' }));
+  phone.dispatch(changeBookmarks({ quotesFrom: 'mine' }));
+  expect(phone.quote().tradition).toBe('islam');
+  await phone.openToday();
+  expect(
+    quotesOver(phone, range(0, 2))
+      .map(quote => quote.text)
+      .sort(),
+  ).toEqual(['Free words 12', 'Free words 2', 'Free words 22']);
+  phone.turnTo(1);
+  expect(await phone.openToday()).toBe(1);
+
+  phone.dispatch(changeBookmarks({ quotesFrom: 'none' }));
+  phone.turnTo(2);
+  expect(await phone.openToday()).toBe(0);
+});
+
+test('a favourite follows its quote through a rewording and a new order, and leaves if withdrawn', async () => {
+  const phone = await phoneOf('free');
+  const [reworded, withdrawn] = quotesOver(phone, [0, 1]);
+  [reworded, withdrawn].forEach(quote => phone.dispatch(setFavourite(quote, true)));
+  await editorLoads(
+    ROWS.filter(row => !row.includes(`${withdrawn.text},`)).map(row =>
+      row.replace(`${reworded.text},`, 'Better words,'),
+    ),
+  );
+  await phone.openToday();
+  expect(await phone.readsOf(loadFavourites)).toBe(1);
+  expect(phone.select(selectFavourites).quotes).toMatchObject([{ text: 'Better words' }]);
+  expect(await phone.readsOf(loadFavourites)).toBe(0);
+});
+
+test('a premium favourite and course leave with Premium, and the favourite returns with it', async () => {
+  const phone = await phoneOf('paying', 1);
+  const paid = phone.quote();
+  phone.dispatch(setFavourite(paid, true));
+  await phone.dispatch(loadCourse('week', true));
+  expect(phone.select(selectSavedGuide, 'week-day-7').question).toBe('Paid words?');
+
+  phone.turnTo(2);
+  expect(await phone.onDisk()).not.toContain('Paid words');
+  expect(phone.select(selectFavourites)).toMatchObject({ quotes: [], locked: 1 });
+  phone.setPremiumDays(30);
+  await phone.dispatch(loadFavourites);
+  expect(phone.select(selectFavourites).quotes).toMatchObject([{ text: paid.text }]);
+});
+
+describe('in another language', () => {
+  const SPANISH = {
+    ...GUIDES,
+    'es/quotes.csv': 'id,source,text\nbook-0,Libro 0,Palabras',
+    'es/guides/sitting.md': guideFile({ title: 'Quietud' }, 'Siéntate.'),
+    'es/courses/week.md': courseFile('De pago'),
+  };
+  afterEach(() => delete i18next.language);
+
+  test('a member gets what is translated, and the rest in English', async () => {
+    await editorLoads(ROWS.slice(0, 2), SPANISH);
+    const phone = await phoneOf('free');
+    await phone.dispatch(loadGuide('sitting'));
+    i18next.language = 'es-MX';
+    expect(await phone.openToday()).toBe(1);
+    await phone.dispatch(loadGuide('sitting'));
+    expect(phone.select(selectSavedGuide, 'sitting').bodyMarkdown).toBe('Siéntate.');
+    expect(phone.select(selectGuideSummary, 'prayers').language).toBe('en');
+    expect(quotesOver(phone, [1, 2]).map(quote => wordingIn('es', quote))).toMatchObject([
+      { text: 'Palabras', language: 'es' },
+      { text: 'Free words 1', language: 'en' },
+    ]);
+  });
+
+  test.each(['en', 'es'])(
+    'the rules give a free member only a course’s first day in %s',
+    async language => {
+      await editorLoads(ROWS, SPANISH);
+      i18next.language = language;
+      const phone = await phoneOf('free', 30);
+      await phone.dispatch(loadGuide('week-day-1'));
+      for (const day of range(2, 7)) {
+        await expect(phone.dispatch(loadGuide(`week-day-${day}`))).rejects.toThrow('refused');
+      }
+      expect(await phone.onDisk()).toContain('A sample');
+      expect(await phone.onDisk()).not.toMatch(/Paid words|De pago/);
+    },
+  );
+
+  test('version 1 documents open as English, and a favourite among them outlasts the next load', async () => {
+    const quote = {
+      tradition: 'christianity',
+      source: 'Book 0',
+      text: 'Old words',
+      premium: false,
+    };
+    const guide = {
+      id: 'sitting',
+      tradition: 'taoism',
+      kind: 'beginner',
+      title: 'Sitting',
+      summary: 'Calm.',
+      premium: false,
+      order: 1,
+      minutes: 1,
+      revision: 'a',
+    };
+    await rules.reset({
+      'catalogue/content': { rotation: { free: 1, premium: 0, edition: 'a' }, guides: [guide] },
+      'quotes/0': { ...quote, dayIndex: 0, edition: 'a' },
+      'guides/sitting': { ...guide, bodyMarkdown: 'Sit.' },
+    });
+    i18next.language = 'es';
+    const phone = await phoneOf('free');
+    await phone.dispatch(loadGuide('sitting'));
+    expect(phone.select(selectSavedGuide, 'sitting')).toMatchObject({
+      language: 'en',
+      bodyMarkdown: 'Sit.',
+    });
+    phone.dispatch(setFavourite(phone.quote(), true));
+    phone.turnTo(1);
+    expect(await phone.openToday()).toBe(1);
+
+    await editorLoads();
+    await phone.dispatch(loadCatalogue);
+    await phone.dispatch(loadFavourites);
+    expect(phone.select(selectFavourites).quotes).toMatchObject([{ text: 'Free words 0' }]);
+  });
 });

@@ -1,5 +1,6 @@
 import { accountFeature } from './account';
 import { communityFeature } from './community';
+import { contentFeature } from './content';
 import type { Feature } from './core/feature';
 import { globeFeature } from './globe';
 import { groupsFeature } from './groups';
@@ -17,6 +18,7 @@ const FEATURES = [
   communityFeature,
   journalFeature,
   premiumFeature,
+  contentFeature,
   timesFeature,
   streakFeature,
   accountFeature,

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Guide } from '../../libs/domain/content/guide';
 import type { Passage } from '../../libs/domain/content/quote';
 import { excerpt } from './fields';
@@ -21,7 +22,7 @@ function changesOf<Item>({ describe, fields, knownBy }: Kind<Item>) {
         if (earlier) {
           removed.delete(earlier);
           added.delete(item);
-          if (fields.some(field => earlier[field] !== item[field])) {
+          if (fields.some(field => !isDeepStrictEqual(earlier[field], item[field]))) {
             changed.push(item);
           }
         }
@@ -37,8 +38,8 @@ function changesOf<Item>({ describe, fields, knownBy }: Kind<Item>) {
 
 export const quoteChanges = changesOf<Passage>({
   describe: ({ source, text }) => `quote ${source} ${excerpt(text)}`,
-  fields: ['tradition', 'source', 'text', 'premium'],
-  knownBy: ['text', 'source'],
+  fields: ['tradition', 'source', 'text', 'premium', 'quoteId', 'translations'],
+  knownBy: ['quoteId', 'text', 'source'],
 });
 
 export const guideChanges = changesOf<Guide>({

@@ -13,6 +13,8 @@ const keyword = v.pipe(v.unknown(), v.toString(), v.trim(), v.toLowerCase());
 export const choiceField = <const Choice extends string>(choices: readonly Choice[]) =>
   v.pipe(keyword, v.picklist(choices, `must be one of ${choices.join(', ')}`));
 
+export const idField = v.pipe(keyword, v.regex(/^[a-z0-9-]{0,140}$/, 'must be plain letters, digits and hyphens'));
+
 export const traditionField = choiceField(TRADITIONS);
 
 export const premiumField = v.pipe(keyword, v.parseBoolean(undefined, 'must be yes or no'));

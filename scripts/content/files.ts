@@ -20,6 +20,22 @@ export function unlessFaulty<Value>(faults: string[], value: Value) {
   return value;
 }
 
+/** Runs every read, so that one faulty file does not hide the faults of the next. */
+export function readAll<Values extends unknown[]>(reads: [...{ [At in keyof Values]: () => Values[At] }]) {
+  const faults: string[] = [];
+  const values = reads.map(read => {
+    try {
+      return read();
+    } catch (error) {
+      if (!(error instanceof ContentFaults)) {
+        throw error;
+      }
+      faults.push(error.message);
+    }
+  });
+  return unlessFaulty(faults, values as Values);
+}
+
 // Control codes, the zeros of unmarked UTF-16, and the mark left by an earlier bad conversion.
 const NOT_TEXT = /(?!\t)[\p{Cc}\ufffd]/u;
 
@@ -43,3 +59,16 @@ export function readText(file: string, maxKilobytes: number) {
   // Pasted text brings no-break spaces, at which a phone could not wrap a line.
   return text.normalize('NFC').replace(/\p{Zs}/gu, ' ');
 }
+
+const MAX_MARKDOWN_KILOBYTES = 100;
+
+export interface Line {
+  text: string;
+  /** The file and line number, for a fault. */
+  at: string;
+}
+
+export const readLines = (file: string): Line[] =>
+  readText(file, MAX_MARKDOWN_KILOBYTES)
+    .split('\n')
+    .map((text, index) => ({ text: text.replace(/\t/g, '    ').trimEnd(), at: `${file}, line ${index + 1}` }));

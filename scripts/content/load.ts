@@ -2,10 +2,9 @@ import { parseArgs } from 'node:util';
 import { getFirestore } from 'firebase-admin/firestore';
 import { SetupError } from '../../scripts/support/prerequisites';
 import { targetProject } from '../support/targetProject';
+import { checkFile } from './checkFile';
 import { publish } from './publish';
-import { isGuideFile, readContent } from './readContent';
-import { readGuide } from './readGuide';
-import { readQuotes } from './readQuotes';
+import { readContent } from './readContent';
 
 const USAGE = `Usage: npm run content:load -- [options]
 
@@ -37,7 +36,7 @@ async function run() {
     return [USAGE];
   }
   if (check !== undefined) {
-    return [JSON.stringify(isGuideFile(check) ? readGuide(check) : readQuotes(check), null, 2)];
+    return [JSON.stringify(checkFile(check, from), null, 2)];
   }
 
   const content = readContent(from);
@@ -48,7 +47,8 @@ async function run() {
   return [
     ...changes,
     ...crowded.map(tradition => `Note: ${tradition} falls on neighbouring days. Add quotes from other traditions.`),
-    `Free quotes: ${rotation.free}. Premium quotes: ${rotation.premium}. Guides: ${content.guides.length}.`,
+    `Free quotes: ${rotation.free}. Premium quotes: ${rotation.premium}. Guides: ${content.guides.length}. Courses: ${content.courses.length}.`,
+    ...content.translations.map(({ language, quotes, guides, courses }) => `Translated into ${language}. Quotes: ${quotes.length}. Guides: ${guides.length}. Courses: ${courses.length}.`),
     writes > 0 ? outcome : `Nothing to change in ${target}.`,
   ];
 }

@@ -1,4 +1,4 @@
-import { guideFile, testFolders } from '../../__tests__/support/content';
+import { courseFile, guideFile, testFolders } from '../../__tests__/support/content';
 import { readContent } from './readContent';
 
 const folderWith = testFolders();
@@ -8,8 +8,8 @@ const WATER = 'taoism,Tao Te Ching 8,"Be like water; it helps all, and competes 
 const NEAR = 'islam,Qur’an 2:186,"Say ""I am near"".",yes';
 const CLEAN = `${HEADER}\n${WATER}\n${NEAR}\n`;
 const PASSAGES = [
-  { tradition: 'taoism', source: 'Tao Te Ching 8', text: 'Be like water; it helps all, and competes with none.', premium: false },
-  { tradition: 'islam', source: 'Qur’an 2:186', text: 'Say "I am near".', premium: true },
+  { quoteId: 'tao-te-ching-8', translations: {}, tradition: 'taoism', source: 'Tao Te Ching 8', text: 'Be like water; it helps all, and competes with none.', premium: false },
+  { quoteId: 'quran-2-186', translations: {}, tradition: 'islam', source: 'Qur’an 2:186', text: 'Say "I am near".', premium: true },
 ];
 
 const withDelimiter = delimiter => CLEAN.replace(/,(?! )/g, delimiter);
@@ -52,6 +52,8 @@ describe('quotes', () => {
     ['an unquoted comma', `${CLEAN}islam,x,Say, no,yes`, /row 4: there are more cells/],
     ['an open quotation mark', `${CLEAN}islam,x,"Say,no`, /row 4: a quotation mark is not closed/],
     ['a repeated text', `${CLEAN}\nislam,x,say: I am NEAR,no`, /row 5: the text repeats row 3/],
+    ['a repeated id', `id,${HEADER}\nOne,${WATER}\none,${NEAR}`, /row 3: the id repeats row 2/],
+    ['an id with a dot', `id,${HEADER}\na.b,${WATER}`, /row 2: id must be plain letters/],
     ['only premium quotes', `${HEADER}\n${NEAR}`, /at least one free quote/],
     ['a file past the limit', CLEAN.repeat(10_000), /over 1000 KB/],
   ])('are refused for %s', (_fault, csv, message) => {
@@ -91,6 +93,10 @@ describe('a guide', () => {
     ['no text', guideFile({}, ''), /the guide has no text/],
     ['a picture', guideFile({}, 'Sit.\n\n![A lamp](lamp.png)'), /line 12: .* links or pictures/],
     ['a forced line break', guideFile({}, 'Sit.\\\nBow.'), /line 10: .* backslash/],
+    ['unknown words', guideFile({}, '[words: lost]'), /line 10: .* has no "lost"/],
+    ['an unknown posture', guideFile({}, '[posture: flying]'), /line 10: the posture must be/],
+    ['a mark inside a paragraph', guideFile({}, 'Bow.\n[posture: bowing]'), /line 11: .* of its own/],
+    ['a repeat of a later step', guideFile({}, '1. Sit.\n\n   [repeat: 1-2]'), /line 12: a repeat/],
     ['a top heading', guideFile({}, '# Sitting'), /line 10: .* headings other than/],
   ])('is refused for %s', (_fault, markdown, message) => {
     expect(() => guideIn(markdown)).toThrow(message);
@@ -112,4 +118,62 @@ test('the faults of every file are named together', () => {
   expect(() => readContent(folder)).toThrow(
     /^.*quotes.csv, row 2: .*\n.*quotes.csv, row 3: .*\n.*my guide.md: name the file .*\n.*sitting.md.txt: only .md files belong here.$/,
   );
+});
+
+test('two quotes with one source and no ids still load, each with an id of its own', () => {
+  const ids = quotesIn(`${CLEAN}taoism,Tao Te Ching 8,Dwell low.,no`).map(quote => quote.quoteId);
+  expect(new Set(ids).size).toBe(3);
+});
+
+describe('recited words, courses and translations', () => {
+  const FILES = {
+    'quotes.csv': CLEAN,
+    'words/tao.md': '# An edition\n\n## water\n\n> > 水\n>\n> *shuǐ*\n>\n> Water',
+    'guides/sitting.md': guideFile({ premium: 'yes' }, '1. Say:\n\n   [words: water]'),
+    'courses/week.md': courseFile(),
+    'es/quotes.csv': 'id;source;text\nquran-2-186;Corán 2:186;Estoy cerca.',
+    'es/words/tao.md': '## water\n\n> Agua',
+    'es/guides/sitting.md': '---\ntitle: Quietud\nsummary: Calma.\npremium: no\n---\n\n[words: water]',
+  };
+  const read = changes => readContent(folderWith({ ...FILES, ...changes }));
+
+  test('words are written out under their step, and their edition is credited', () => {
+    expect(read().guides[0]).toMatchObject({
+      bodyMarkdown: '1. Say:\n\n   > > 水\n   >\n   > *shuǐ*\n   >\n   > Water',
+      credits: ['An edition'],
+    });
+  });
+
+  test('a translation keeps the checked original, and cannot unlock a guide', () => {
+    expect(read().translations[0].guides[0]).toMatchObject({
+      language: 'es',
+      title: 'Quietud',
+      premium: true,
+      bodyMarkdown: '> > 水\n>\n> *shuǐ*\n>\n> Agua',
+      credits: ['An edition'],
+    });
+  });
+
+  test('words in the reader’s own language need no meaning or transliteration', () => {
+    const [guide] = read({ 'es/words/tao.md': '## water\n\n> **8**' }).translations[0].guides;
+    expect(guide.bodyMarkdown).toBe('> > 水\n>\n> **8**');
+  });
+
+  test('only a course’s first day is free', () => {
+    const { days } = read().courses[0];
+    expect(days.filter(day => !day.premium)).toMatchObject([{ id: 'week-day-1', bodyMarkdown: 'A sample.', question: 'Why?' }]);
+  });
+
+  test.each([
+    ['es/quotes.csv', 'id,source,text\n\nlost,A,B', /es.quotes.csv, row 3: no English quote has/],
+    ['es/guides/lost.md', guideFile(), /lost.md: no English file has this name/],
+    ['es/words/tao.md', '## water\n\n> > 冰\n>\n> Agua', /line 1: leave the original out/],
+    ['es/words/tao.md', '', /sitting.md, line 7: .* has no "water"/],
+    ['es/citas.csv', '', /citas.csv: only quotes.csv/],
+    ['spanish/quotes.csv', '', /spanish: name a translation's folder/],
+    ['courses/week.md', courseFile().replace('# Part 7', ''), /a course is 7 days/],
+    ['courses/week.md', courseFile().replace('[question: Why?]', ''), /line 10: a day needs/],
+  ])('a faulty %s is refused', (name, text, message) => {
+    expect(() => read({ [name]: text })).toThrow(message);
+  });
 });

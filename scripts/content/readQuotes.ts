@@ -1,75 +1,45 @@
-import Papa from 'papaparse';
 import * as v from 'valibot';
-import type { Passage } from '../../libs/domain/content/quote';
+import { idFromSource, type Passage } from '../../libs/domain/content/quote';
 import { foldText } from '../../libs/domain/text';
-import { checkFields, lineField, premiumField, traditionField } from './fields';
-import { readText, refuse, unlessFaulty } from './files';
+import { idField, lineField, premiumField, traditionField } from './fields';
+import { fingerprint } from './fingerprint';
+import { readTable } from './readTable';
 
-const MAX_KILOBYTES = 1000;
-const DELIMITERS = [',', ';', '\t', '|'];
-
-const passageSchema = v.object({
-  tradition: traditionField,
-  source: lineField(120),
-  text: lineField(500),
-  premium: premiumField,
-});
-
-const COLUMNS = Object.keys(passageSchema.entries);
-
-const namesIn = (cells: string[]) => cells.map(cell => cell.trim().toLowerCase());
-const isHeader = (cells: string[]) => COLUMNS.every(column => namesIn(cells).includes(column));
-const isBlank = (cells: string[]) => cells.every(cell => !cell.trim());
-
-// Prose is full of commas and semicolons, so the delimiter is the one that reveals the header.
-function readTable(file: string) {
-  const text = readText(file, MAX_KILOBYTES);
-  for (const delimiter of DELIMITERS) {
-    const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-    const header = rows.find(isHeader);
-    if (header) {
-      return { rows, errors, names: namesIn(header), headerIndex: rows.indexOf(header) };
-    }
-  }
-  return refuse(`${file}: no header row names the columns ${COLUMNS.join(', ')}.`);
+/** Makes a check that names the earlier row in which a value stood. */
+function repeatCheck(what: string) {
+  const rows = new Map<string, number>();
+  return (value: string, row: number) => {
+    const earlier = value && rows.get(value);
+    rows.set(value, row);
+    return earlier ? `the ${what} repeats row ${earlier}.` : undefined;
+  };
 }
 
-export function readQuotes(file: string) {
-  const { rows, errors, names, headerIndex } = readTable(file);
-  const doubled = COLUMNS.find(column => names.indexOf(column) !== names.lastIndexOf(column));
-  if (doubled) {
-    refuse(`${file}, row ${headerIndex + 1}: two columns are named ${doubled}.`);
-  }
-
-  const passages: Passage[] = [];
-  const faults: string[] = [];
-  const rowOfWords = new Map<string, number>();
-  rows.forEach((cells, index) => {
-    if (isBlank(cells) || isHeader(cells)) {
-      return;
-    }
-    const report = (fault: string) => faults.push(`${file}, row ${index + 1}: ${fault}`);
-    const record = Object.fromEntries(names.map((name, column) => [name, cells[column]]));
-    const { fields: passage, faults: fieldFaults } = checkFields(passageSchema, record);
-    if (index < headerIndex) {
-      // Above the header, a title is fine. A quote there means that the header was sorted with the rows.
-      if (passage) {
-        report('this quote is above the header row.');
-      }
-    } else if (errors.some(({ row }) => row === index)) {
-      report('a quotation mark is not closed. Inside a quoted cell, write each one twice.');
-    } else if (!isBlank(cells.slice(names.length))) {
-      report('there are more cells than columns. Put quotation marks around text with commas.');
-    } else if (!passage) {
-      fieldFaults.forEach(({ fault }) => report(fault));
-    } else {
-      const words = foldText(passage.text).replace(/[\p{P}\s]/gu, '');
-      if (rowOfWords.has(words)) {
-        report(`the text repeats row ${rowOfWords.get(words)}.`);
-      }
-      rowOfWords.set(words, index + 1);
-      passages.push(passage);
-    }
+export function readQuotes(file: string): Passage[] {
+  const repeatedText = repeatCheck('text');
+  const repeatedId = repeatCheck('id');
+  const rows = readTable(file, {
+    schema: v.object({ id: idField, tradition: traditionField, source: lineField(120), text: lineField(500), premium: premiumField }),
+    columns: ['tradition', 'source', 'text', 'premium'],
+    faultIn: ({ id, text }, row) => repeatedText(foldText(text).replace(/[\p{P}\s]/gu, ''), row) ?? repeatedId(id, row),
   });
-  return unlessFaulty(faults, passages);
+
+  const names = rows.map(({ id, source }) => id || idFromSource(source));
+  return rows.map(({ id, ...passage }) => {
+    const name = idFromSource(passage.source);
+    const isShared = names.indexOf(name) !== names.lastIndexOf(name);
+    const quoteId = id || (isShared ? `${name}-${fingerprint(passage.text)}` : name);
+    return { quoteId, ...passage, translations: {} };
+  });
+}
+
+export function readTranslatedQuotes(file: string, english: Passage[]) {
+  const repeatedId = repeatCheck('id');
+  return readTable(file, {
+    // Most languages run longer than English.
+    schema: v.object({ id: idField, source: lineField(160), text: lineField(800) }),
+    columns: ['id', 'source', 'text'],
+    faultIn: ({ id }, row) =>
+      english.some(({ quoteId }) => quoteId === id) ? repeatedId(id, row) : `no English quote has the id "${id}".`,
+  });
 }

@@ -79,8 +79,12 @@ export function arrange(passages: Passage[]) {
   }
 
   const edition = fingerprint(slots.map(slot => slot.passage));
+  const ids = slots.map(slot => slot.passage.quoteId);
+  const places = Object.fromEntries(
+    TRADITIONS.map(tradition => [tradition, slots.flatMap(({ passage }, dayIndex) => (passage.tradition === tradition ? dayIndex : []))]),
+  );
   return {
-    rotation: { ...counts, edition },
+    rotation: { ...counts, edition, ids, places },
     quotes: slots.map(({ passage }, dayIndex): Quote => ({ ...passage, dayIndex, edition })),
     crowded: [...new Set(slots.filter(clashesAt).map(slot => slot.passage.tradition))],
   };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { collection, type RecordOf } from '../collection';
+import { collection, orNull, type RecordOf } from '../collection';
 import { traditionSchema } from '../member';
+import { languageSchema } from './language';
 
 export const GUIDE_KINDS = ['beginner', 'experienced', 'prayers'] as const;
 
@@ -8,7 +9,9 @@ export const GUIDE_KINDS = ['beginner', 'experienced', 'prayers'] as const;
 export const guideSummarySchema = v.object({
   id: v.string(),
   tradition: traditionSchema,
-  kind: v.picklist(GUIDE_KINDS),
+  /** `day` is one day of a course. */
+  kind: v.picklist([...GUIDE_KINDS, 'day']),
+  language: languageSchema,
   title: v.string(),
   summary: v.string(),
   premium: v.boolean(),
@@ -20,7 +23,11 @@ export const guideSummarySchema = v.object({
 
 export const guides = collection(
   'guides',
-  v.object({ ...guideSummarySchema.entries, bodyMarkdown: v.string() }),
+  v.object({ ...guideSummarySchema.entries, bodyMarkdown: v.string(),
+/** The editions against which its recited words were checked. */
+credits: v.optional(v.array(v.string()), []),
+/** What a course's day asks for the journal. */
+question: orNull(v.string()) }),
 );
 
 export type GuideSummary = v.InferOutput<typeof guideSummarySchema>;

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { summaryIn } from '../../domain/content/catalogue';
 import { guides } from '../../domain/content/guide';
+import { idIn } from '../../domain/content/language';
 import type { Tradition } from '../../domain/member';
 import { refused } from '../../ports/errors';
 import type { RootState, Thunk } from '../core/types';
@@ -12,7 +14,7 @@ export const selectGuidesOf = createSelector(
 );
 
 export const selectGuideSummary = (state: RootState, id: string) =>
-  selectCatalogue(state)?.guides.find(guide => guide.id === id);
+  summaryIn(selectCatalogue(state), id);
 
 export const selectSavedGuide = (state: RootState, id: string) =>
   state.content.guides.find(guide => guide.id === id);
@@ -21,14 +23,15 @@ export const selectSavedGuide = (state: RootState, id: string) =>
 export const loadGuide =
   (id: string): Thunk<Promise<void>> =>
   async (dispatch, getState, { backend }) => {
-    if (selectSavedGuide(getState(), id)?.revision === selectGuideSummary(getState(), id)?.revision) {
+    const listed = selectGuideSummary(getState(), id);
+    if (!listed || selectSavedGuide(getState(), id)?.revision === listed.revision) {
       return;
     }
-    const guide = await backend.get(guides, id).catch(nullIfDenied);
+    const guide = await backend.get(guides, idIn(listed.language, id)).catch(nullIfDenied);
     if (!guide) {
       // The catalogue will say whether it was withdrawn or locked.
       await dispatch(loadCatalogue);
       throw refused('denied');
     }
-    dispatch(guideReceived(guide));
+    dispatch(guideReceived({ ...guide, id }));
   };

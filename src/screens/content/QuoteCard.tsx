@@ -1,62 +1,36 @@
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Banner, Card, Column, IconButton, InlineError, Row, SkeletonCard, TintedIcon } from '../../../libs/components';
-import { useServices } from '../../../libs/core/services';
+import { Banner, Button, IconButton, Row, SkeletonCard } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
-import { useAttempt } from '../../../libs/core/useAttempt';
 import { useLive } from '../../../libs/core/useLive';
-import type { Passage } from '../../../libs/domain/content/quote';
-import { loadQuotes, selectQuote } from '../../../libs/redux/content/quotes';
+import { selectFavouriteIds } from '../../../libs/redux/content/favourites';
+import { loadQuotes, selectQuote, selectQuoteChoice, selectRound } from '../../../libs/redux/content/quotes';
 import { loadOnce } from '../../../libs/redux/core/liveQuery';
-import { selectIsPremium, selectToday } from '../../../libs/redux/member/selectors';
+import { PassageCard } from './quotes/PassageCard';
+import { QuoteChoiceSheet } from './quotes/QuoteChoice';
 
-function PassageCard({ passage: { text, source, tradition } }: { passage: Passage }) {
+function TodaysQuote({ onChoose }: { onChoose(): void }) {
   const { t } = useTranslation();
-  const { share } = useServices();
-  const sharing = useAttempt(() => share.shareText(t('content.quote.shared', { text, source })));
-  return (
-    <Card>
-      <Row gap="md">
-        <TintedIcon icon="format-quote-open" />
-        <Column fill>
-          <AppText variant="heading" role="heading">
-            {t('content.quote.title')}
-          </AppText>
-          <AppText variant="caption" tone="muted">
-            {t(`common.traditions.${tradition}`)}
-          </AppText>
-        </Column>
-        <IconButton
-          tinted
-          icon="share-variant-outline"
-          label={t('content.quote.share')}
-          onPress={sharing.run}
-        />
-      </Row>
-      <AppText variant="passage">{text}</AppText>
-      <Column>
-        <AppText variant="label" tone="accent">
-          {source}
-        </AppText>
-        <AppText variant="caption" tone="muted">
-          {t('content.quote.rendering')}
-        </AppText>
-      </Column>
-      <InlineError message={sharing.error} />
-    </Card>
-  );
-}
-
-export function QuoteCard() {
-  const { t } = useTranslation();
-  const today = useAppSelector(selectToday);
-  const isPremium = useAppSelector(selectIsPremium);
+  const { navigate } = useNavigation();
+  const round = useAppSelector(selectRound);
   const quote = useAppSelector(selectQuote);
-  const { status, refresh } = useLive(
-    useMemo(() => loadOnce(loadQuotes(today, isPremium)), [today, isPremium]),
-  );
+  const choice = useAppSelector(selectQuoteChoice);
+  const hasFavourites = useAppSelector(state => selectFavouriteIds(state).length > 0);
+  const { status, refresh } = useLive(useMemo(() => loadOnce(loadQuotes(round)), [round]));
+  if (choice === 'none') {
+    return null;
+  }
   if (quote) {
-    return <PassageCard passage={quote} />;
+    const label = t(`content.quote.choices.${choice}`);
+    return (
+      <PassageCard quote={quote} title={t('content.quote.title')}>
+        <Row wrap>
+          <Button compact kind="secondary" icon="tune-variant" label={label} accessibilityLabel={t('content.quote.change', { choice: label })} onPress={onChoose} />
+          {hasFavourites && <Button compact kind="quiet" label={t('content.favourites.open')} onPress={() => navigate('FavouriteQuotes')} />}
+        </Row>
+      </PassageCard>
+    );
   }
   if (status === 'loading') {
     return <SkeletonCard />;
@@ -66,12 +40,18 @@ export function QuoteCard() {
     return null;
   }
   return (
-    <Banner
-      icon="format-quote-open"
-      title={t('content.quote.title')}
-      body={t('content.quote.waiting')}
-    >
+    <Banner icon="format-quote-open" title={t('content.quote.title')} body={t('content.quote.waiting')}>
       <IconButton icon="refresh" label={t('content.quote.retry')} onPress={refresh} />
     </Banner>
+  );
+}
+
+export function QuoteCard() {
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <TodaysQuote onChoose={() => setChoosing(true)} />
+      {choosing && <QuoteChoiceSheet onClose={() => setChoosing(false)} />}
+    </>
   );
 }

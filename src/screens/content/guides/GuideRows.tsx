@@ -4,45 +4,41 @@ import { ListRow, RowGroup, TintedIcon, TRADITION_BADGES } from '../../../../lib
 import { useAppSelector } from '../../../../libs/core/store';
 import type { GuideSummary } from '../../../../libs/domain/content/guide';
 import { selectIsPremium } from '../../../../libs/redux/member/selectors';
+import { withLanguageNote } from '../../shared/article/languageNote';
 import { KIND_ICONS } from './icons';
 
-function GuideRow({ guide }: { guide: GuideSummary }) {
+interface RowProps {
+  guide: GuideSummary;
+  finished?: boolean;
+  onOpen(): void;
+}
+
+/** A guide or a course's day. A locked one opens the Paywall. */
+export function GuideRow({ guide, finished, onOpen }: RowProps) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const isPremium = useAppSelector(selectIsPremium);
-  const row = {
-    title: guide.title,
-    icon: KIND_ICONS[guide.kind],
-    hue: TRADITION_BADGES[guide.tradition].hue,
-  };
-  const words = {
-    title: guide.title,
-    minutes: guide.minutes,
-    kind: t(`content.guide.kinds.${guide.kind}`),
-  };
-  return guide.premium && !isPremium ? (
+  const isLocked = !useAppSelector(selectIsPremium) && guide.premium;
+  const state = finished ? 'finished' : isLocked ? 'locked' : 'open';
+  const words = { title: guide.title, count: guide.minutes, kind: t(`content.guide.kinds.${guide.kind}`, { number: guide.order }) };
+  return (
     <ListRow
-      {...row}
-      description={t('content.guide.lockedAbout', words)}
-      accessibilityLabel={t('content.guide.lockedSpoken', words)}
-      trailing={<TintedIcon icon="lock-outline" />}
-      onPress={() => navigate('Paywall', { benefit: 'content' })}
-    />
-  ) : (
-    <ListRow
-      {...row}
-      description={t('content.guide.about', words)}
-      accessibilityLabel={t('content.guide.spoken', words)}
-      onPress={() => navigate('Guide', { id: guide.id })}
+      title={guide.title}
+      icon={finished ? 'check-bold' : KIND_ICONS[guide.kind]}
+      hue={TRADITION_BADGES[guide.tradition].hue}
+      description={withLanguageNote(t(`content.guide.about.${state}`, words), guide.language)}
+      accessibilityLabel={withLanguageNote(t(`content.guide.spoken.${state}`, words), guide.language)}
+      trailing={isLocked ? <TintedIcon icon="lock-outline" /> : undefined}
+      onPress={isLocked ? () => navigate('Paywall', { benefit: 'content' }) : onOpen}
     />
   );
 }
 
 export function GuideRows({ title, guides }: { title?: string; guides: GuideSummary[] }) {
+  const { navigate } = useNavigation();
   return guides.length > 0 ? (
     <RowGroup title={title}>
       {guides.map(guide => (
-        <GuideRow key={guide.id} guide={guide} />
+        <GuideRow key={guide.id} guide={guide} onOpen={() => navigate('Guide', { id: guide.id })} />
       ))}
     </RowGroup>
   ) : null;

@@ -8,6 +8,7 @@ import { loadCatalogue, selectCatalogue } from '../../../../libs/redux/content/c
 import { selectGuidesOf } from '../../../../libs/redux/content/guides';
 import { loadOnce } from '../../../../libs/redux/core/liveQuery';
 import { selectMember } from '../../../../libs/redux/member/selectors';
+import { CourseRows } from '../courses/CourseRows';
 import { GuideRows } from './GuideRows';
 
 const catalogueQuery = loadOnce(loadCatalogue);
@@ -33,6 +34,7 @@ export function GuidesScreen() {
           />
         )}
         {own && <GuideRows title={t(`common.traditions.${own}`)} guides={ownGuides} />}
+{own && <CourseRows tradition={own} />}
         {others.length > 0 && (
           <RowGroup
             title={t(ownGuides.length > 0 ? 'content.guides.others' : 'content.guides.all')}
@@ -50,6 +52,7 @@ export function GuidesScreen() {
           </RowGroup>
         )}
       </Loadable>
+<RowGroup><ListRow icon="heart" hue="rose" title={t('content.favourites.title')} onPress={() => navigate('FavouriteQuotes')} /></RowGroup>
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function TraditionHero({ tradition, label, title, summary }: Props) {
         <AppText variant="title" tone="onAccent" role="heading">
           {title}
         </AppText>
-        <AppText tone="onAccent">{summary}</AppText>
+        {summary ? <AppText tone="onAccent">{summary}</AppText> : null}
       </Column>
     </HeroCard>
   );

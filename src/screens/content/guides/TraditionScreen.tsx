@@ -4,6 +4,7 @@ import { Screen } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import type { Tradition } from '../../../../libs/domain/member';
 import { selectGuidesOf } from '../../../../libs/redux/content/guides';
+import { CourseRows } from '../courses/CourseRows';
 import { GuideRows } from './GuideRows';
 import { TraditionHero } from './TraditionHero';
 
@@ -19,6 +20,7 @@ export function TraditionScreen({ route }: StaticScreenProps<{ tradition: Tradit
         summary={t(`content.traditions.${tradition}`)}
       />
       <GuideRows guides={guides} />
+<CourseRows tradition={tradition} />
     </Screen>
   );
 }

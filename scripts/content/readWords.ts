@@ -1,0 +1,47 @@
+import { readLines, unlessFaulty } from './files';
+import { sectionsOf, textOf, unsupportedIn, type Words } from './markdown';
+
+const BREAK = '\n>\n';
+
+const isOriginal = (part: string) => /^> ?>/.test(part);
+const isTransliteration = (part: string) => /^> ?\*[^*]/.test(part);
+const isMeaning = (part: string) => /^> ?[^>* ]/.test(part);
+
+/** A translation gets the checked original, so that nobody retypes it. */
+function underOriginal(translated: string, english: string) {
+  const own = translated.split(BREAK).filter(Boolean);
+  // Words given with no meaning are in the reader's own language, and need no transliteration.
+  const needsSounds = own.some(isMeaning) && !own.some(isTransliteration);
+  const inherited = english.split(BREAK).filter(part => isOriginal(part) || (needsSounds && isTransliteration(part)));
+  return [...inherited, ...own].join(BREAK);
+}
+
+/** Adds one file's recited words to `words`. A translation also needs the `english` ones. */
+export function readWords(file: string, words: Words, english?: Words) {
+  const faults: string[] = [];
+  let credit = '';
+  for (const { heading, title, lines } of sectionsOf(readLines(file), /^##? /)) {
+    if (!heading.text.startsWith('##')) {
+      credit = title;
+      continue;
+    }
+    const report = (fault: string) => faults.push(`${heading.at}: ${fault}`);
+    const name = title.toLowerCase();
+    const source = english?.get(name);
+    const markdown = source ? underOriginal(textOf(lines), source.markdown) : textOf(lines);
+    if (words.has(name)) {
+      report(`other words are already named "${name}".`);
+    } else if (english && !source) {
+      report(`no English words are named "${name}".`);
+    } else if (source && lines.some(line => isOriginal(line.text))) {
+      report('leave the original out. It is taken from the English file.');
+    } else if (markdown.split('\n').some(line => !line.startsWith('>'))) {
+      report('every line of these words must start with >.');
+    }
+    faults.push(...lines.flatMap(unsupportedIn));
+    // An edition of an English prayer does not vouch for its translation.
+    const inheritedCredit = source && (isMeaning(source.markdown) ? '' : source.credit);
+    words.set(name, { markdown, credit: inheritedCredit || credit });
+  }
+  return unlessFaulty(faults, words);
+}
