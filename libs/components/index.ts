@@ -8,7 +8,7 @@ export { HeroCard, HeroFigure } from './Card/HeroCard';
 export { OfferCard } from './Card/OfferCard';
 export { PromptCard } from './Card/PromptCard';
 export { Chip } from './Chip/Chip';
-export { DAY_MARK_SIZE, DayMark, WrittenDot } from './DayMark/DayMark';
+export { DayMark, WrittenDot } from './DayMark/DayMark';
 export { FormField } from './Field/FormField';
 export { InlineError } from './Field/InlineError';
 export { SearchField } from './Field/SearchField';

@@ -6,8 +6,6 @@ import type { DayStatus } from '../../domain/history';
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 
-export const DAY_MARK_SIZE = 38;
-
 const TONES: Record<DayStatus, Tone> = {
   prayed: 'onAccent',
   graced: 'accent',
@@ -71,7 +69,7 @@ export function DayMark({ status, day, written, outlined }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   mark: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
-  inGrid: { width: DAY_MARK_SIZE, height: DAY_MARK_SIZE },
+  inGrid: { width: 38, height: 38 },
   small: { width: 24, height: 24 },
   dot: { width: 5, height: 5, borderRadius: radius.round },
   underDay: { position: 'absolute', top: '50%', marginTop: 9 },

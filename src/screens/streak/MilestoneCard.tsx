@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { radius } from '../../../libs/common/metrics';
+import { StyleSheet } from 'react-native';
 import { FLAME_COLORS, withOpacity } from '../../../libs/common/palette';
-import { AppText, Button, Card, Column, Flame, InlineError, Row } from '../../../libs/components';
+import { AppText, Button, Card, Column, Icon, InlineError, Row } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { useAttempt } from '../../../libs/core/useAttempt';
 import { formatList } from '../../../libs/localization/formats';
 import { milestonesClosed, selectMilestones } from '../../../libs/redux/streak/rewardSlice';
+
+const SPARK = <Icon name="star-four-points" size={16} color={FLAME_COLORS.tip} />;
 
 /** What it shares is the count alone: no name, tradition, date or rest day. */
 export function MilestoneCard() {
@@ -25,20 +26,19 @@ export function MilestoneCard() {
     return null;
   }
   return (
-    <Card tile role="status">
-      <Row gap="md">
-        <View style={styles.badge}>
-          <Flame size={30} />
-        </View>
-        <Column fill>
-          <AppText variant="heading" role="heading">
+    <Card tile role="status" style={styles.card}>
+      <Column gap="xs" centered>
+        <Row>
+          {SPARK}
+          <AppText variant="prompt" tone="warning" role="heading">
             {t('today.milestone.title')}
           </AppText>
-          <AppText tone="muted">{wordsOf('body')}</AppText>
-        </Column>
-      </Row>
+          {SPARK}
+        </Row>
+        <AppText centered>{wordsOf('body')}</AppText>
+      </Column>
       <InlineError message={sharing.error} />
-      <Row wrap>
+      <Row wrap centered>
         <Button
           compact
           kind="secondary"
@@ -60,12 +60,5 @@ export function MilestoneCard() {
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    width: 52,
-    height: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: withOpacity(FLAME_COLORS.base, 0.14),
-  },
+  card: { borderWidth: 1, borderColor: withOpacity(FLAME_COLORS.tip, 0.7) },
 });

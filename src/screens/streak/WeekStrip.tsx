@@ -28,7 +28,7 @@ export function WeekStrip() {
     >
       {days.map(({ date, status, spoken }) => (
         <Column key={date} gap="xs" centered accessible role="img" aria-label={spoken}>
-          <View style={styles.disc}>
+          <View style={[styles.disc, status === 'beforeJoining' && styles.faint]}>
             <DayMark status={known ? status : 'future'} outlined={date === today} />
           </View>
           <AppText variant="tiny" maxFontSizeMultiplier={1.3}>
@@ -43,4 +43,5 @@ export function WeekStrip() {
 const useStyles = themedStyles(({ colors }) => ({
   week: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: space.xs },
   disc: { borderRadius: radius.round, backgroundColor: colors.card },
+  faint: { opacity: 0.45 },
 }));

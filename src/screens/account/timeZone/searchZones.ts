@@ -65,9 +65,14 @@ const wordsOf = (text: string) =>
 
 const keyOf = (text: string) => wordsOf(text).join('_');
 
-function entryOf(name: string, places: string[], others: string[]) {
-  const names = [name, zoneCity(name), ...places, ...(WELL_KNOWN[name] ?? [])];
-  return { name, keys: names.map(keyOf), words: [...names, ...others].flatMap(wordsOf) };
+function entryOf(name: string, country: string, places: string[], others: string[]) {
+  const names = [name, zoneCity(name), country, ...places, ...(WELL_KNOWN[name] ?? [])];
+  return {
+    name,
+    country: keyOf(country),
+    keys: names.map(keyOf),
+    words: [...names, ...others].flatMap(wordsOf),
+  };
 }
 
 function buildIndex() {
@@ -76,22 +81,24 @@ function buildIndex() {
     .map(zone =>
       entryOf(
         zone.name,
-        [zone.countryName, zone.countryCode, zone.abbreviation, ...zone.mainCities],
+        zone.countryName,
+        [zone.countryCode, zone.abbreviation, ...zone.mainCities],
         [zone.alternativeName, ...zone.group],
       ),
     )
-    .concat(entryOf('UTC', [], []))
+    .concat(entryOf('UTC', '', [], []))
     .sort((a, b) => known.indexOf(b.name) - known.indexOf(a.name));
 }
 
 let index: ReturnType<typeof buildIndex> | undefined;
 
-/** Whole names come first, then their beginnings, then any word. Failing those, a town's zone. */
+/** Countries come first, then other whole names, their beginnings, and any word. Failing those, a town's zone. */
 export function searchZones(query: string, searchCities: (query: string) => City[]) {
   const zones = (index ??= buildIndex());
   const key = keyOf(query);
   const typed = wordsOf(query);
   const named = [
+    ...zones.filter(zone => zone.country === key),
     ...zones.filter(zone => zone.keys.includes(key)),
     ...zones.filter(zone => zone.keys.some(name => name.startsWith(key))),
     ...zones.filter(zone => typed.every(start => zone.words.some(word => word.startsWith(start)))),
