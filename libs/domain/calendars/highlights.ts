@@ -14,7 +14,8 @@ export interface Highlight {
 /** What Today has room for: today's holy days, then one that is about to begin, then the innermost season. */
 export function highlightsOn(date: LocalDate, turnedDate: LocalDate, days: HolyDay[]): Highlight[] {
   const dateFor = (day: HolyDay) => (day.begins === 'eve' ? turnedDate : date);
-  const running = days.filter(day => day.date <= dateFor(day) && dateFor(day) <= day.lastDate);
+  const isOver = (day: HolyDay) => day.lastDate < (day.begins === 'night' ? date : turnedDate);
+  const running = days.filter(day => day.date <= dateFor(day) && !isOver(day));
   const ahead = days.filter(day => day.date === addDays(date, 1) && !running.includes(day));
   return [
     ...running.filter(day => !day.season),
