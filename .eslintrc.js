@@ -26,6 +26,9 @@ const SCREEN_FOLDER_ZONES = foldersIn('src/screens')
 // Each of these may import those before it, and any other feature may import them all.
 const STATE_BASE = ['core', 'member', 'streak', 'times', 'rest'];
 
+// Export gathers the journal, and a notification tells of Activity.
+const ALSO_IMPORTS = { account: ['journal'], reminders: ['community'] };
+
 const STATE_FOLDER_ZONES = foldersIn('libs/redux').map(({ name }) => {
   const base = STATE_BASE.includes(name)
     ? STATE_BASE.slice(0, STATE_BASE.indexOf(name))
@@ -34,8 +37,7 @@ const STATE_FOLDER_ZONES = foldersIn('libs/redux').map(({ name }) => {
     `./libs/redux/${name}`,
     './libs/redux',
     'A feature imports only itself and the base below it.',
-    // Export gathers the journal.
-    [name, ...base, ...(name === 'account' ? ['journal'] : [])],
+    [name, ...base, ...(ALSO_IMPORTS[name] ?? [])],
   );
 });
 

@@ -164,13 +164,11 @@ service cloud.firestore {
 
       function validFor(prayer) {
         let minutes = incoming().get(['offsets', prayer], 0);
-        return minutes is int && math.abs(minutes) <= 60
-          && incoming().get(['alerts', prayer], false) is bool;
+        return minutes is int && math.abs(minutes) <= 60;
       }
 
       function validForEachPrayer() {
         return incoming().get('offsets', {}).keys().hasOnly(prayers())
-          && incoming().get('alerts', {}).keys().hasOnly(prayers())
           && validFor('fajr') && validFor('dhuhr') && validFor('asr')
           && validFor('maghrib') && validFor('isha');
       }
@@ -195,6 +193,31 @@ service cloud.firestore {
             'tibetan']);
       }
 
+      function isTimeOfDay(value) {
+        return value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+      }
+
+      function validTime(times, index) {
+        return times.size() <= index || (times[index].size() == 2 && isTimeOfDay(times[index].at)
+          && times[index].weekdays.hasOnly([0, 1, 2, 3, 4, 5, 6]));
+      }
+
+      function validReminders(data) {
+        let times = data.get('dailyTimes', []);
+        let alerts = data.get('alerts', {});
+        return (data.get('remindAt', null) == null || isTimeOfDay(data.remindAt))
+          && times is list && times.size() <= 3
+          && validTime(times, 0) && validTime(times, 1) && validTime(times, 2)
+          && alerts.keys().hasOnly(['fajr', 'dhuhr', 'asr', 'maghrib', 'isha', 'lauds', 'sext',
+            'vespers', 'compline', 'shacharit', 'mincha', 'maariv', 'candles', 'havdalah',
+            'brahmaMuhurta', 'pratahSandhya', 'madhyahnaSandhya', 'sayamSandhya', 'morningChanting',
+            'eveningChanting', 'amritVela', 'rehras', 'sohila', 'chohai', 'yuhai', 'zaoke', 'wanke',
+            'morningIncense', 'eveningIncense', 'sunrisePause', 'middayPause', 'sunsetPause'])
+          && alerts.values().hasOnly([false, true, 5, 10, 15, 30, 45, 60])
+          && data.get('silentOnSabbath', true) is bool
+          && data.get('reminderDeclined', true) is bool;
+      }
+
       function validCity() {
         let lat = setting('lat');
         let lon = setting('lon');
@@ -209,12 +232,13 @@ service cloud.firestore {
         && incoming().keys().hasOnly(['userId', 'method', 'asr', 'highLatitudeRule', 'offsets',
           'followsPhone', 'manualCity', 'lat', 'lon', 'country', 'timeZone', 'showOnToday',
           'schedule', 'hijriShift', 'branches', 'showHolyDays',
-          'remindAt', 'alerts', 'rest', 'chosenAt'])
+          'remindAt', 'dailyTimes', 'alerts', 'silentOnSabbath', 'reminderDeclined', 'rest',
+          'chosenAt'])
         && incoming().userId == uid
         && incoming().get('followsPhone', true) is bool
         && incoming().get('showOnToday', true) is bool
         && incoming().get('rest', []) is list && incoming().get('rest', []).size() <= 5000
-        && isUnsetOr(setting('remindAt'), '([01][0-9]|2[0-3]):[0-5][0-9]')
+        && validReminders(incoming())
         && validObservance()
         && validCalculation() && validCity() && validForEachPrayer() && validChosenAt();
     }

@@ -3,6 +3,8 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { Alert, DevSettings } from 'react-native';
 import { App } from '../App';
 import type { Services } from '../libs/ports/services';
+import { wakeUp } from '../libs/redux/session/accounts';
+import { features } from '../src/features';
 import { firebaseCloud } from '../src/services/firebase';
 import { phoneDevice } from '../src/services/phone';
 import { controls } from './controls';
@@ -12,6 +14,7 @@ import { devOperator } from './operator';
 import { portsFrom } from '../scripts/support/project';
 import { communityStandIns } from './standIns/community';
 import { premiumStandIns } from './standIns/premium';
+import { offerWakeUp } from './standIns/wakeUp';
 import { bothSignals, clock, network, signalFrom } from './standIns/world';
 
 const ports = portsFrom(process.env.EXPO_PUBLIC_DAYWICK_PORT);
@@ -31,6 +34,8 @@ const services: Services = {
   ...devOperator(),
   ...firebaseCloud(clients, device),
 };
+
+offerWakeUp(() => wakeUp(features, services));
 
 for (const { label, options, get, set } of controls.values()) {
   DevSettings.addMenuItem(`Next: ${label}`, () => {

@@ -29,7 +29,7 @@ export const features: AppFeature[] = [
   { ...journalFeature, screens: () => require('./screens/journal/routes') },
   { ...premiumFeature, screens: () => require('./screens/premium/routes') },
   { ...timesFeature, screens: () => require('./screens/times/routes') },
-  restFeature,
+  { ...restFeature, screens: () => require('./screens/rest/routes') },
   { ...remindersFeature, screens: () => require('./screens/reminders/routes') },
   { ...contentFeature, screens: () => require('./screens/content/routes') },
   { ...prayFeature, screens: () => require('./screens/pray/routes') },

@@ -68,7 +68,7 @@ async function createPhone(deviceParts) {
     select: selector => selector(session.store.getState()),
     dispatch: action => session.store.dispatch(action),
 
-    async launch() {
+    async launch(watch = watchAccounts) {
       const { device, die } = hardware.boot();
       const clients = emulatedClients(ports, getReactNativePersistence(device.storage), appName);
       const cloud = firebaseCloud(clients, { ...device, ...deviceParts });
@@ -80,7 +80,7 @@ async function createPhone(deviceParts) {
         setNetworkEnabled: enabled => cloud.setNetworkEnabled(enabled && phone.isOnline()),
       });
       session = 'opening';
-      const stop = watchAccounts(features, phone.services, {
+      const stop = watch(features, phone.services, {
         onChange: state => (session = state),
         onRevoked: revocation => phone.revocations.push(revocation),
       });

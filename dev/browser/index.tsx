@@ -4,6 +4,8 @@ import { useSyncExternalStore } from 'react';
 import { App } from '../../App';
 import type { Signal } from '../../libs/ports/device';
 import type { Services } from '../../libs/ports/services';
+import { wakeUp } from '../../libs/redux/session/accounts';
+import { features } from '../../src/features';
 import { firebaseCloud } from '../../src/services/firebase';
 import { basics } from '../../src/services/phone/basics';
 import { control } from '../controls';
@@ -11,6 +13,7 @@ import { emulatedClients } from '../emulatedCloud';
 import { installFaults } from '../faults';
 import { devOperator } from '../operator';
 import { standIns } from '../standIns';
+import { offerWakeUp } from '../standIns/wakeUp';
 import { bothSignals } from '../standIns/world';
 import { CssGradient } from './CssGradient';
 import { installControls } from './panel';
@@ -40,6 +43,8 @@ const device = {
 };
 const cloud = firebaseCloud(emulatedClients(ports, browserLocalPersistence), device);
 const services: Services = { ...device, ...devOperator(), ...cloud };
+
+offerWakeUp(() => wakeUp(features, services));
 
 function Root() {
   return <App key={useSyncExternalStore(screens.watch, screens.get)} services={services} />;

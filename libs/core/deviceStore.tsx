@@ -1,4 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
 import {
   createDispatchHook,
@@ -6,15 +5,13 @@ import {
   Provider,
   type ReactReduxContextValue,
 } from 'react-redux';
-import { openDeviceStore, type DeviceState, type DeviceStore } from '../redux/device/store';
+import { deviceStoreOn, type DeviceState, type DeviceStore } from '../redux/device/store';
 import { useServices } from './services';
 
 const DeviceStoreContext = createContext<ReactReduxContextValue | null>(null);
 
 export const useDeviceSelector = createSelectorHook(DeviceStoreContext).withTypes<DeviceState>();
 export const useDeviceDispatch = createDispatchHook(DeviceStoreContext);
-
-const deviceStoreOn = weakMapMemoize(openDeviceStore);
 
 export function DeviceStoreProvider({ children }: PropsWithChildren) {
   const { storage } = useServices();

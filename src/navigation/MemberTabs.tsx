@@ -4,12 +4,14 @@ import { pushedRoutes } from './routes';
 import { RouteStack } from './RouteStack';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Tabs = createBottomTabNavigator();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function MemberTabs() {
+  useNotificationTaps();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TABS.map(({ name, home }) => (

@@ -4,7 +4,7 @@ export interface CommunityAdapters {
   push: Pick<PushService, 'send'>;
 }
 
-/** Daywick has no push provider, so members see news only in Activity. Add a provider's sender here. */
+/** Daywick has no push provider, so phones check Activity for themselves. Add a provider's sender here. */
 export function communityAdapters(): CommunityAdapters {
   return { push: { send: async () => {} } };
 }

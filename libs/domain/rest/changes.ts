@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 import { localDateSchema } from '../localDate';
 
+const sabbathCalendarSchema = v.picklist(['israel', 'diaspora']);
+
+export type SabbathCalendar = v.InferOutput<typeof sabbathCalendarSchema>;
+
 const dated = { from: localDateSchema, madeAt: v.number() };
 
 /** One choice, which holds from its date until the next of its kind. Earlier dates keep theirs. */
@@ -9,6 +13,8 @@ export const restChangeSchema = v.variant('kind', [
   v.object({ ...dated, kind: v.literal('weekly'), weekdays: v.array(v.number()) }),
   /** Null lasts until the member resumes, and 0 is resuming. */
   v.object({ ...dated, kind: v.literal('pause'), days: v.nullable(v.number()) }),
+  /** Shabbat and the festivals. The calendar is recorded, so that a move does not change the past. */
+  v.object({ ...dated, kind: v.literal('sabbath'), calendar: v.nullable(sabbathCalendarSchema) }),
 ]);
 
 export type RestChange = v.InferOutput<typeof restChangeSchema>;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { chosenAtSchema } from '../choices';
 import { collection } from '../collection';
+import { reminderSettingsSchema } from '../reminders/settings';
 import { restChangeSchema } from '../rest/changes';
 import { traditionSchema } from '../member';
 import {
@@ -10,7 +11,6 @@ import {
   NO_OFFSETS,
   PRAYERS,
   type Offsets,
-  type Prayer,
 } from './calculation';
 import { HIJRI_SHIFTS } from './hijri';
 
@@ -36,11 +36,9 @@ const settingsSchema = v.object({
   /** By tradition. */
   branches: v.record(v.string(), v.nullable(v.string())),
   showHolyDays: v.boolean(),
-  /** The daily reminder's time, `HH:mm`. */
-  remindAt: v.nullable(v.string()),
+  ...reminderSettingsSchema.entries,
   // Each prayer has a field of its own, so that a phone with an old copy changes only what the member touched.
   offsets: v.record(v.picklist(PRAYERS), v.number()),
-  alerts: v.record(v.picklist(PRAYERS), v.boolean()),
 });
 
 export const chosenSettingsSchema = v.partial(settingsSchema);
@@ -60,7 +58,8 @@ export type ChosenSettings = v.InferOutput<typeof chosenSettingsSchema>;
 
 interface PrayerSettings extends Required<Omit<ChosenSettings, 'offsets' | 'alerts'>> {
   offsets: Offsets;
-  alerts: Prayer[];
+  /** The moments whose alerts are on, in any schedule. */
+  alerts: string[];
 }
 
 export const NO_CITY = { manualCity: null, lat: null, lon: null, country: null, timeZone: null };
@@ -78,7 +77,10 @@ const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
   branches: {},
   showHolyDays: true,
   remindAt: null,
+  dailyTimes: [],
   alerts: [],
+  silentOnSabbath: true,
+  reminderDeclined: false,
 };
 
 export function settingsFrom({ offsets, alerts, ...chosen }: ChosenSettings): PrayerSettings {
@@ -86,6 +88,6 @@ export function settingsFrom({ offsets, alerts, ...chosen }: ChosenSettings): Pr
     ...DEFAULT_PRAYER_SETTINGS,
     ...chosen,
     offsets: { ...NO_OFFSETS, ...offsets },
-    alerts: PRAYERS.filter(prayer => alerts?.[prayer]),
+    alerts: Object.keys(alerts ?? {}).filter(id => alerts?.[id]),
   };
 }

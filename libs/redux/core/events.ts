@@ -10,3 +10,5 @@ export const reconnected = createAction('app/reconnected');
 export const dayChanged = createAction('app/dayChanged');
 /** The member pulled to refresh or tapped Retry, so unsent work should not wait out its delay. */
 export const retryRequested = createAction('app/retryRequested');
+/** A background wake-up has done its work, and the system is about to suspend the app. */
+export const wakeUpEnded = createAction('app/wakeUpEnded');

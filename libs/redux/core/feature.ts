@@ -3,6 +3,9 @@ import type { Sender } from './outbox/sender';
 import type { StoredSlice } from './storage/persist';
 import type { SessionContext, Task } from './types';
 
+/** `isOver` turns true when time is up, the app opens or the account leaves. Start nothing after that. */
+export type WakeUp = (context: SessionContext, isOver: () => boolean) => Promise<void>;
+
 /** What one feature adds to a signed-in account's session. `src/features.ts` lists them all. */
 export interface Feature {
   slices?: StoredSlice[];
@@ -12,6 +15,8 @@ export interface Feature {
   tasks?: Task[];
   /** These run for an onboarded member. They stop in the background, and start afresh on resume. */
   foregroundTasks?: Task[];
+  /** When the system wakes the app in the background. No listener is running then. */
+  onWakeUp?: WakeUp;
   /** Its fields in the member's JSON export, unsent work included. */
   exportData?(context: SessionContext): Promise<Record<string, unknown>>;
   /** While the account can still reach the server. Sign-out waits only briefly for it. */

@@ -1,4 +1,4 @@
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, weakMapMemoize } from '@reduxjs/toolkit';
 import { appearanceSchema } from '../../common/appearance';
 import type { KeyValueStorage } from '../../ports/device';
 import { DEVICE_PREFIX } from '../core/storage/keys';
@@ -24,6 +24,9 @@ export async function openDeviceStore(storage: KeyValueStorage) {
   await restore(store);
   return store;
 }
+
+/** Screens and wake-ups share one. */
+export const deviceStoreOn = weakMapMemoize(openDeviceStore);
 
 export type DeviceStore = Awaited<ReturnType<typeof openDeviceStore>>;
 export type DeviceState = ReturnType<DeviceStore['getState']>;

@@ -1,7 +1,27 @@
-import type { Feature } from '../core/feature';
-import { askOnNewPhone, keepRemindersPlanned } from './reminders';
+import * as v from 'valibot';
+import { reminderSettingsSchema } from '../../domain/reminders/settings';
+import type { Feature, StateOf } from '../core/feature';
+import { selectChosenSettings } from '../times/settings';
+import { askOnNewPhone, readAccess } from './access';
+import { leaveActivityToTheApp } from './activity';
+import { keepRemindersPlanned } from './planning';
+import { remindersSlice } from './remindersSlice';
+import { refillAndTell } from './wakeUp';
+
+const slices = [remindersSlice];
+
+declare module '../core/types' {
+  interface RootState extends StateOf<typeof slices> {}
+}
 
 export const remindersFeature: Feature = {
-  foregroundTasks: [keepRemindersPlanned, askOnNewPhone],
-  afterSignOut: ({ services }) => services.reminders.replaceAll([]),
+  slices,
+  foregroundTasks: [readAccess, keepRemindersPlanned, askOnNewPhone, leaveActivityToTheApp],
+  onWakeUp: refillAndTell,
+  exportData: async ({ getState }) => ({
+    reminders: v.parse(v.partial(reminderSettingsSchema), selectChosenSettings(getState())),
+  }),
+  async afterSignOut({ services: { reminders } }) {
+    await Promise.all([reminders.replaceAll([]), reminders.showActivity(null)]);
+  },
 };

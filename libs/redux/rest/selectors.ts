@@ -1,11 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { LocalDate } from '../../domain/localDate';
 import { restChangeSchema, withRestChange } from '../../domain/rest/changes';
-import { isRestDay, restCalendarOf, runAcrossRest } from '../../domain/rest/restDays';
+import {
+  isRestDay,
+  restCalendarOf,
+  restChoicesOn,
+  runAcrossRest,
+} from '../../domain/rest/restDays';
 import { outboxLane } from '../core/outbox/lane';
 import type { RootState } from '../core/types';
-import { selectToday } from '../member/selectors';
+import { selectMember, selectToday } from '../member/selectors';
 import { selectHistory } from '../streak/selectors';
+import { selectSchedule } from '../times/observance';
 
 export const restLane = outboxLane('rest', { schema: restChangeSchema });
 
@@ -17,13 +23,23 @@ export const selectRestChanges = createSelector(
   (saved, waiting) => waiting.reduce(withRestChange, saved ?? []),
 );
 
-const selectRestCalendar = createSelector([selectRestChanges], restCalendarOf);
+export const selectRestCalendar = createSelector([selectRestChanges], restCalendarOf);
+
+export const selectRestChoices = createSelector([selectRestCalendar, selectToday], restChoicesOn);
+
+/** Whether the choices about Shabbat and festivals concern this member. */
+export const selectKeepsSabbath = (state: RootState) =>
+  selectMember(state).tradition === 'judaism' ||
+  selectSchedule(state) === 'judaism' ||
+  selectRestChoices(state).sabbath !== null;
 
 /** A test of any date, past or future. It keeps its identity until the settings change. */
 export const selectIsRestDay = createSelector(
   [selectRestCalendar],
   calendar => (date: LocalDate) => isRestDay(calendar, date),
 );
+
+export const selectRestingToday = createSelector([selectRestCalendar, selectToday], isRestDay);
 
 /** Marked days in a row, with rest days passed over. */
 export const selectRunAcrossRest = createSelector(

@@ -5,7 +5,13 @@ import { failed, isUnreachable, reasonOf, ServiceError } from '../../ports/error
 import type { Observer, Stop } from '../../ports/listening';
 import type { Services } from '../../ports/services';
 import { checkClock, selectClockTrusted } from '../core/clock';
-import { appBackgrounded, appResumed, reconnected, retryRequested } from '../core/events';
+import {
+  appBackgrounded,
+  appResumed,
+  reconnected,
+  retryRequested,
+  wakeUpEnded,
+} from '../core/events';
 import { answeringChanged, selectForeground, type ServerPart } from '../core/statusSlice';
 import { stopAll } from '../core/tasks';
 import type { AppDispatch, Task } from '../core/types';
@@ -115,7 +121,7 @@ export function monitorConnection(
       ),
       services.online.watch(radioOn => (radioOn ? retryBoth() : cutOff())),
       on([appResumed, retryRequested], retryBoth),
-      on([appBackgrounded], pause),
+      on([appBackgrounded, wakeUpEnded], pause),
       pause,
     );
   };

@@ -12,6 +12,7 @@ import type { RootState, SessionContext } from '../core/types';
 import { selectHasRecord, selectMembership, selectOnboardingUnsent } from '../member/selectors';
 import { phoneTasks } from './phoneTasks';
 import { openStore } from './store';
+import { wakeSession } from './wakeSession';
 
 const SIGN_OUT_WAIT_MS = 4_000;
 
@@ -24,6 +25,7 @@ export async function openSession(features: Feature[], services: Services, accou
   const { store, persistor, tools, watchConnection } = await openStore(features, services, account);
   const { dispatch, getState } = store;
   const context: SessionContext = { ...tools, dispatch, getState };
+  let closed = false;
   const stopTasks = startAll(
     [
       ...phoneTasks,
@@ -46,6 +48,7 @@ export async function openSession(features: Feature[], services: Services, accou
     account,
     store,
     on: tools.on,
+    wake: () => wakeSession(features, context, () => closed),
 
     /** Gives unsent work a moment to leave. What does not is kept for this account's return. */
     async signOut() {
@@ -60,6 +63,7 @@ export async function openSession(features: Feature[], services: Services, accou
 
     /** Ends the session once its account has signed out, or been signed out. */
     async close() {
+      closed = true;
       stopTasks();
       dispatch(api.util.resetApiState());
       dispatch(sentEntriesDropped());

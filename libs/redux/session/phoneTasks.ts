@@ -6,7 +6,7 @@ import { during } from '../core/tasks';
 import type { Task, Thunk } from '../core/types';
 import { selectIsPremium, selectMember } from '../member/selectors';
 
-const refreshClock: Thunk = (dispatch, _getState, { services }) => {
+export const refreshClock: Thunk = (dispatch, _getState, { services }) => {
   dispatch(clockRead({ now: dispatch(readTime()), phoneTimeZone: services.clock.timeZone() }));
 };
 

@@ -2,11 +2,11 @@ import { EMPTY_HISTORY } from '../../domain/history';
 import { openDay } from '../../domain/openDay';
 import { streaks } from '../../domain/streak';
 import { appResumed, dayChanged, reconnected } from '../core/events';
-import type { Feature, StateOf } from '../core/feature';
+import type { Feature, StateOf, WakeUp } from '../core/feature';
 import { reporting } from '../core/liveQuery';
-import { selectForeground } from '../core/statusSlice';
-import { during, retryOnReconnect, stopAll } from '../core/tasks';
-import type { LiveQuery, Task } from '../core/types';
+import { selectCutOff, selectForeground } from '../core/statusSlice';
+import { during, retryOnReconnect, stopAll, waitUntil } from '../core/tasks';
+import type { LiveQuery, RootState, Task } from '../core/types';
 import { selectHasRecord, selectIsPremium, selectToday } from '../member/selectors';
 import { historyReceived, historySlice } from './historySlice';
 import { sendHolds } from './holds';
@@ -68,9 +68,20 @@ const openEachDay: Task = context => {
   );
 };
 
+/** A hold leaves the outbox only once the history shows it. Until then each wake-up would send it again. */
+const confirmHolds: WakeUp = async ({ dispatch, getState }) => {
+  const isDone = (state: RootState) =>
+    holdsLane.selectEntries(state).length === 0 || selectCutOff(state);
+  if (!isDone(getState())) {
+    const stop = dispatch(watchHistory({ next() {} }));
+    await dispatch(waitUntil(isDone)).finally(stop);
+  }
+};
+
 export const streakFeature: Feature = {
   slices,
   senders: [sendHolds],
+  onWakeUp: confirmHolds,
   tasks: [
     during(state => selectForeground(state) && selectToday(state), retryOnReconnect(watchHistory)),
     openEachDay,

@@ -9,7 +9,7 @@ interface AccessState {
 
 const initialState: AccessState = {
   locationObstacle: null,
-  reminders: { daily: true, prayer: true, exact: true },
+  reminders: { daily: true, prayer: true, activity: true, exact: true },
 };
 
 /** What the phone allowed when it was last asked. */

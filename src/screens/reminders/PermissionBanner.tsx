@@ -3,7 +3,7 @@ import { Banner, Button } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { useAnnouncement } from '../../../libs/core/useAnnouncement';
-import { selectReminderObstacle, unblockReminders } from '../../../libs/redux/reminders/reminders';
+import { selectReminderObstacle, unblockReminders } from '../../../libs/redux/reminders/access';
 
 export function PermissionBanner() {
   const { t } = useTranslation();

@@ -4,22 +4,33 @@ import { ListRow } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAppSelector } from '../../../libs/core/store';
 import { formatList, formatTimeOfDay } from '../../../libs/localization/formats';
-import { selectPlace } from '../../../libs/redux/times/place';
-import { selectReminderObstacle } from '../../../libs/redux/reminders/reminders';
-import { selectPrayerSettings } from '../../../libs/redux/times/settings';
+import { selectReminderObstacle } from '../../../libs/redux/reminders/access';
+import {
+  selectAlertCount,
+  selectDailyIsOn,
+  selectDailyTimes,
+  selectTellsOfActivity,
+} from '../../../libs/redux/reminders/selectors';
 
 function useReminderSummary() {
   const { t } = useTranslation();
   const uses24Hours = useServices().clock.uses24Hours();
-  const { remindAt, alerts } = useAppSelector(selectPrayerSettings);
-  const place = useAppSelector(selectPlace);
+  const isOn = useAppSelector(selectDailyIsOn);
+  const times = useAppSelector(selectDailyTimes);
+  const alertCount = useAppSelector(selectAlertCount);
+  const tellsOfActivity = useAppSelector(selectTellsOfActivity);
   const obstacle = useAppSelector(selectReminderObstacle);
   if (obstacle && obstacle !== 'exact') {
     return t('reminders.blocked.title');
   }
+  const daily =
+    times.length === 1 && times[0].weekdays.length === 7
+      ? t('reminders.dailyAt', { time: formatTimeOfDay(times[0].at, uses24Hours) })
+      : t('reminders.dailyCount', { count: times.length });
   const parts = [
-    remindAt && t('reminders.dailyAt', { time: formatTimeOfDay(remindAt, uses24Hours) }),
-    place && alerts.length > 0 && t('reminders.alertCount', { count: alerts.length }),
+    isOn && daily,
+    alertCount > 0 && t('reminders.alerts.count', { count: alertCount }),
+    tellsOfActivity && t('reminders.activity.title'),
   ];
   return formatList(parts, 'comma') || t('reminders.off');
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, PageTitle, RowGroup, Screen } from '../../../libs/components';
 import { AboutRow } from '../account/about/AboutRow';
 import { RemindersRow } from '../reminders/RemindersRow';
+import { RestDaysRow } from '../shared/RestDaysRow';
 
 const BADGES = {
   Times: { icon: 'sun-clock', hue: 'amber' },
@@ -33,6 +34,7 @@ export function SettingsScreen() {
       <PageTitle title={t('common.tabs.Settings')} />
       <RowGroup>
         <RemindersRow />
+        <RestDaysRow />
         <PageRow page="Times" />
       </RowGroup>
       <RowGroup>

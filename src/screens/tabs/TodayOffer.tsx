@@ -1,8 +1,12 @@
 import type { ComponentType } from 'react';
 import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
 import type { RootState } from '../../../libs/redux/core/types';
+import { selectActivityOfferDue } from '../../../libs/redux/reminders/activity';
+import { selectReminderOfferDue } from '../../../libs/redux/reminders/selectors';
 import { selectHasMilestone } from '../../../libs/redux/streak/rewardSlice';
 import { selectZoneOffer } from '../../../libs/redux/streak/selectors';
+import { ActivityOffer } from '../reminders/ActivityOffer';
+import { ReminderOffer } from '../reminders/ReminderOffer';
 import { MilestoneCard } from '../streak/MilestoneCard';
 import { ZoneOfferCard } from '../streak/ZoneOfferCard';
 
@@ -17,6 +21,8 @@ const OFFERS: Offer[] = [
   { isDue: selectHasMilestone, Card: MilestoneCard },
   // The day's date depends on it.
   { isDue: selectZoneOffer, Card: ZoneOfferCard },
+  { isDue: selectReminderOfferDue, Card: ReminderOffer },
+  { isDue: selectActivityOfferDue, Card: ActivityOffer },
 ];
 
 const selectOffer = (state: RootState) => OFFERS.find(offer => offer.isDue(state));

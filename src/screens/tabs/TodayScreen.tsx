@@ -5,6 +5,7 @@ import { QuoteCard } from '../content/QuoteCard';
 import { AddReflectionButton } from '../journal/AddReflectionButton';
 import { PrayNowButton } from '../pray/entries';
 import { GraceBanner } from '../premium/GraceBanner';
+import { RestBanner } from '../shared/RestBanner';
 import { HoldPanel } from '../streak/hold/HoldPanel';
 import { OfflineHoldBanner } from '../streak/OfflineHoldBanner';
 import { useTodayScroll } from '../streak/useTodayScroll';
@@ -33,6 +34,7 @@ export function TodayScreen() {
           <PrayNowButton />
         </Row>
       </Column>
+      <RestBanner />
       <GraceBanner />
       <OfflineHoldBanner />
       <TodayOffer />

@@ -16,6 +16,8 @@ export const basics: Pick<Device, 'clock' | 'foreground' | 'storage' | 'newId'> 
   },
   foreground: {
     watch(listener) {
+      // A wake-up starts the app in the background.
+      listener(AppState.currentState !== 'background');
       // iOS is briefly "inactive" under a system sheet, which is no reason to drop listeners.
       const subscription = AppState.addEventListener('change', state =>
         listener(state !== 'background'),

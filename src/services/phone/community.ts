@@ -1,6 +1,6 @@
 import type { CommunityDevice } from '../../../libs/ports/community';
+import { backgroundPush } from './backgroundPush';
 
-/** Daywick has no push provider, so no token ever arrives: the Activity list is the delivery. */
 export const communityDevice: CommunityDevice = {
-  push: { register: async () => {}, onToken: () => () => {}, unregister: async () => {} },
+  push: backgroundPush,
 };

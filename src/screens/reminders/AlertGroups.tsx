@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../../libs/components';
+import { useAppSelector } from '../../../libs/core/store';
+import { useFormatTime } from '../../../libs/core/useFormatTime';
+import { scheduleOf } from '../../../libs/domain/schedule';
+import { isByCustom } from '../../../libs/domain/schedule/customaryHours';
+import { MOMENTS } from '../../../libs/domain/schedule/moment';
+import { selectAlertWishes } from '../../../libs/redux/reminders/selectors';
+import { selectPlace } from '../../../libs/redux/times/place';
+import { selectDateAtPlace } from '../../../libs/redux/times/schedule';
+import { PlacePrompt } from '../shared/PlacePrompt';
+import { AlertRow } from './AlertRow';
+
+/** A group for each schedule whose alerts ring, which is nearly always one. */
+export function AlertGroups() {
+  const { t } = useTranslation();
+  const formatTime = useFormatTime();
+  const { schedules, circumstances } = useAppSelector(selectAlertWishes);
+  const place = useAppSelector(selectPlace);
+  const date = useAppSelector(selectDateAtPlace);
+  if (!place || !circumstances) {
+    return <PlacePrompt body={t('reminders.alerts.needPlace')} />;
+  }
+  return schedules.map(schedule => {
+    const today = scheduleOf(schedule)(date, circumstances);
+    const names = { place: place.name, tradition: t(`common.traditions.${schedule}`) };
+    return (
+      <RowGroup
+        key={schedule}
+        title={t(
+          schedules.length > 1 ? 'reminders.alerts.titleOf' : 'reminders.alerts.title',
+          names,
+        )}
+        footnote={t(
+          isByCustom(schedule) ? 'reminders.alerts.customHint' : 'reminders.alerts.hint',
+          names,
+        )}
+      >
+        {MOMENTS[schedule].map(id => {
+          const moment = today.find(one => one.id === id);
+          return (
+            <AlertRow key={id} id={id} time={moment && formatTime(moment.at, place.timeZone)} />
+          );
+        })}
+      </RowGroup>
+    );
+  });
+}
