@@ -16,6 +16,7 @@ test('a Christian gets the hours and Lent, and can pick another calendar or sche
 }) => {
   const member = await server.member({ tradition: 'christianity' });
   await app.signIn(member, IN_LONDON);
+  await expect(app.text('By custom')).toBeVisible();
   await app.goOffline();
   await app.setClock('2028-03-01T14:00Z');
   await inspectAt(app, app.button(/^Ash Wednesday, Lent opens/), 'today-lent');
@@ -36,6 +37,14 @@ test('a Christian gets the hours and Lent, and can pick another calendar or sche
   await choose(app, /^Orthodox, old/);
   await expect(cards(app).first()).toHaveText(/^Great LentNow28 February to 7 April/);
   await app.inspect('holy-days');
+
+  await app.openSettings('Times and place');
+  await app.toggle('Holy days and seasons');
+  await app.inspect('settings-observance');
+  await app.tab('Today');
+  await app.tap('Back');
+  await expect(app.button(/^Rehras Sahib at/)).toBeVisible();
+  await expect(app.text('Great Lent')).toHaveCount(0);
 
   await app.goOnline();
   await expect
@@ -72,7 +81,7 @@ test('a Jew gets candle lighting, the zmanim and the way to Jerusalem', async ({
   const shabbat = app.button(/^Shabbat, Candles at 8:1\d PM · Ends Saturday at 9:3\d PM/);
   await expect(app.button(/^The Omer, day 15/)).toBeVisible();
   await inspectAt(app, shabbat, 'today-shabbat');
-  await app.tap(/^Shacharit until 10:2\d AM/);
+  await app.tap(/^Shacharit until 10:2\d AM, 30 Nisan 5787/);
   await expect(app.text('30 Nisan 5787')).toBeVisible();
   await expect(cards(app)).toHaveText([/Shacharit/, /Mincha/, /Candle lighting/, /Maariv/]);
   await app.inspect('hours-jewish');

@@ -39,7 +39,7 @@ function YearAhead({ tradition }: { tradition: Tradition }) {
   );
 }
 
-/** It opens on the member's own year. Reading another tradition's changes nothing elsewhere. */
+/** It opens on the member's own year. Reading another tradition's does not change whose days Today shows. */
 export function HolyDaysScreen() {
   const { t } = useTranslation();
   const choices = useTraditionChoices();

@@ -24,10 +24,12 @@ export function HighlightRow({ tradition, ...highlight }: Highlight & { traditio
   const { navigate } = useNavigation();
   const { day, number } = highlight;
   const { name, about, varies } = useHolyDayWords(day);
+  const { icon, hue } = TRADITION_BADGES[tradition];
   const heading = headingOf(highlight);
   return (
     <ListRow
-      {...TRADITION_BADGES[tradition]}
+      icon={day.season ? 'calendar-star' : icon}
+      hue={hue}
       title={heading ? t(`holyDays.heading.${heading}`, { name, number }) : name}
       description={formatList([about, number <= 1 && varies], 'space')}
       onPress={() => navigate('HolyDays')}

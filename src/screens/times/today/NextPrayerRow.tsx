@@ -3,21 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../../libs/common/metrics';
 import { Column, IconButton, ListRow, PRAYER_BADGES, Row } from '../../../../libs/components';
-import { useAppDispatch } from '../../../../libs/core/store';
+import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import type { Tradition } from '../../../../libs/domain/member';
 import { isByCustom } from '../../../../libs/domain/schedule/customaryHours';
 import type { Moment } from '../../../../libs/domain/schedule/moment';
 import { formatList } from '../../../../libs/localization/formats';
 import { notify } from '../../../../libs/redux/core/notices';
+import { selectMember } from '../../../../libs/redux/member/selectors';
+import { selectTurnedDate } from '../../../../libs/redux/times/day';
 import { changePrayerSettings } from '../../../../libs/redux/times/settings';
 import { useMomentWords } from '../prayerTimes/useMomentWords';
+import { useOwnDate } from '../prayerTimes/useOwnDate';
 
 export function NextPrayerRow({ moment, schedule }: { moment: Moment; schedule: Tradition }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
   const { label, wait, estimate } = useMomentWords(moment);
-  const kind = t(`traditions.kinds.${isByCustom(schedule) ? 'custom' : schedule}`);
+  const isOwn = useAppSelector(selectMember).tradition === schedule;
+  const ownDate = useOwnDate(schedule)(useAppSelector(state => selectTurnedDate(state, schedule)));
+  // Nobody needs telling whose prayer their own is, so the Hijri or Hebrew date takes that room.
+  const kind =
+    (isOwn && ownDate) || t(`traditions.kinds.${isByCustom(schedule) ? 'custom' : schedule}`);
 
   function hide() {
     dispatch(changePrayerSettings({ showOnToday: false }));
