@@ -1,4 +1,4 @@
-import { addDays, localDateAt, weekdayOf } from '../../libs/domain/localDate';
+import { addDays, DAY_MS, localDateAt, weekdayOf } from '../../libs/domain/localDate';
 import { expect, test } from '../support/journey';
 
 const LONDON = {
@@ -26,7 +26,7 @@ test('the first hold offers a reminder, which can grow to a few and keeps its ti
   app,
   server,
 }) => {
-  const member = await server.member();
+  const member = await server.member({ createdAt: Date.now() - 2 * DAY_MS });
   await app.open();
   await app.setClock(`${addDays(member.today, -1)}T09:37Z`);
   await app.signIn(member);
@@ -62,7 +62,7 @@ test('an offer that was ignored or declined does not come back', async ({
   newApp,
   server,
 }) => {
-  const member = await server.member();
+  const member = await server.member({ createdAt: Date.now() - 2 * DAY_MS });
   await app.open();
   await app.setClock(`${addDays(member.today, -1)}T12:00Z`);
   await app.signIn(member);
