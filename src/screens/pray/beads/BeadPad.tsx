@@ -91,6 +91,11 @@ export const BeadPad = memo(() => {
             )}
           </Ring>
           {run.prayer && <BeadWords prayer={run.prayer} mystery={words.mystery} />}
+          {justCompleted && (
+            <AppText variant="label" tone="accent" centered>
+              {t('pray.beads.goOn')}
+            </AppText>
+          )}
         </Card>
       </Touchable>
     </ScrollView>

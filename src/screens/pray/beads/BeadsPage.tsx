@@ -56,7 +56,7 @@ export function BeadsPage() {
         />
         <IconButton
           tinted
-          icon="undo"
+          icon="numeric-negative-1"
           label={t('pray.beads.undo')}
           disabled={atStart}
           onPress={() => dispatch(undoBead)}

@@ -43,7 +43,7 @@ export function Steps({ guide: { id, bodyMarkdown } }: { guide: Guide }) {
           {place}
         </AppText>
         <Article large markdown={markdown} />
-        <LayerChoice markdown={markdown} />
+        {index === 0 && <LayerChoice markdown={bodyMarkdown} />}
         {index === last && (
           <AppText variant="caption" tone="muted" centered>
             {t('content.guide.note')}
