@@ -13,7 +13,8 @@ export function placeAfter(round: Round, count: number) {
     }
     inRun -= run.beads;
   }
-  return { run, inRun, inRound, rounds: Math.floor(count / beadsIn(round)) };
+  const rounds = Math.floor(count / beadsIn(round));
+  return { run, inRun, inRound, rounds, betweenRounds: rounds > 0 && inRound === 0 };
 }
 
 /** The most that the bead numbered `count` completes. */

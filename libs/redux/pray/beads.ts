@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import type { LocalDate } from '../../domain/localDate';
 import { completedBy, placeAfter } from '../../domain/pray/beads';
 import { roundOf } from '../../domain/pray/strands';
 import type { RootState, Thunk } from '../core/types';
@@ -14,15 +15,19 @@ const selectTally = (state: RootState) => selectSitting(state).counts[selectStra
 
 export const selectCount = (state: RootState) => selectTally(state)?.count ?? 0;
 
+export const selectBeadPlace = createSelector([selectRound, selectCount], placeAfter, {
+  memoize: lruMemoize,
+});
+
 /** A round keeps the date of its first bead, so a rosary's mysteries do not change at midnight. */
 export function selectRoundDate(state: RootState) {
   const tally = selectTally(state);
-  const underWay = tally && placeAfter(selectRound(state), tally.count).inRound > 0;
+  const underWay = tally && selectBeadPlace(state).inRound > 0;
   return underWay ? tally.roundBegunOn : selectToday(state);
 }
 
 const setCount =
-  (count: number, roundBegunOn: string): Thunk =>
+  (count: number, roundBegunOn: LocalDate): Thunk =>
   (dispatch, getState) => {
     const { counts } = selectSitting(getState());
     const strand = selectStrand(getState());

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import { useTheme } from '../../../../libs/common/theme';
 import type { Round } from '../../../../libs/domain/pray/strands';
@@ -36,18 +36,31 @@ function outlinesOf(round: Round) {
   });
 }
 
-/** The round's beads as two paths, so that a tap redraws two shapes and not a hundred. */
-export function BeadString({ round, counted }: { round: Round; counted: number }) {
+interface StretchProps {
+  outlines: string[];
+  from: number;
+  to: number;
+  opacity?: number;
+}
+
+const Stretch = memo(({ outlines, from, to, opacity }: StretchProps) => {
   const { colors } = useTheme();
-  const outlines = useMemo(() => outlinesOf(round), [round]);
-  const whole = useMemo(
-    () => <Path d={outlines.join('')} fill={colors.accent} fillOpacity={0.25} />,
-    [outlines, colors],
+  return (
+    to > from && (
+      <Path d={outlines.slice(from, to).join('')} fill={colors.accent} fillOpacity={opacity} />
+    )
   );
+});
+
+/** The round's beads as three paths. Most taps change only the last, which is short. */
+export function BeadString({ round, counted }: { round: Round; counted: number }) {
+  const outlines = useMemo(() => outlinesOf(round), [round]);
+  const settled = counted - (counted % 12);
   return (
     <>
-      {whole}
-      {counted > 0 && <Path d={outlines.slice(0, counted).join('')} fill={colors.accent} />}
+      <Stretch outlines={outlines} from={0} to={outlines.length} opacity={0.25} />
+      <Stretch outlines={outlines} from={0} to={settled} />
+      <Stretch outlines={outlines} from={settled} to={counted} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '../../../../libs/common/theme';
 import { AppText, Column } from '../../../../libs/components';
@@ -13,7 +12,7 @@ const ARABIC: Partial<Record<BeadPrayer, string>> = {
 };
 
 /** What to say on the next bead. */
-export const BeadWords = memo(({ prayer, mystery }: { prayer: BeadPrayer; mystery?: string }) => {
+export function BeadWords({ prayer, mystery }: { prayer: BeadPrayer; mystery?: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -36,7 +35,7 @@ export const BeadWords = memo(({ prayer, mystery }: { prayer: BeadPrayer; myster
       </AppText>
     </Column>
   );
-});
+}
 
 const useStyles = themedStyles(({ font }) => {
   const { fontSize } = font('title');

@@ -23,7 +23,7 @@ export function BeadsPage() {
   const tradition = useAppSelector(selectOwnTradition);
   const strand = useAppSelector(selectStrand);
   const anyCount = useAppSelector(selectAnyCount);
-  // Neither changes from bead to bead, so a tap draws only the pad.
+  // Neither changes from bead to bead, so a tap does not render the toolbar.
   const atStart = useAppSelector(state => selectCount(state) === 0);
   const countToClear = useAppSelector(state => (sheet === 'startOver' ? selectCount(state) : 0));
   const closeSheet = () => setSheet(undefined);

@@ -9,8 +9,9 @@ import { useOnScreen } from '../../../../libs/core/useOnScreen';
 import { timeLeft, type Timer } from '../../../../libs/domain/pray/timer';
 import { formatList, formatNumber } from '../../../../libs/localization/formats';
 import { selectMinutes, selectTimer } from '../../../../libs/redux/pray/timer';
-import { Ring, RingFigure } from '../Ring';
+import { Ring, RingArc, RingFigure } from '../Ring';
 
+const RADIUS = 92;
 const LOOK_EVERY_MS = 100;
 
 /** Read from the clock, never counted down, so it cannot drift. It causes one render a second. */
@@ -46,7 +47,10 @@ export function TimerFace() {
       aria-label={formatList([phase, left || length], 'comma')}
       style={styles.card}
     >
-      <Ring progress={1 - seconds / (minutes * 60)}>
+      <Ring
+        radius={RADIUS}
+        drawing={<RingArc radius={RADIUS} progress={1 - seconds / (minutes * 60)} />}
+      >
         {timer?.phase === 'ended' ? (
           <Icon name="timer-sand-complete" size={64} tone="accent" />
         ) : (
