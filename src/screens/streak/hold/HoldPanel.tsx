@@ -1,44 +1,37 @@
-import { useCallback, useDeferredValue, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AppText, Column } from '../../../../libs/components';
-import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
+import { useAppSelector } from '../../../../libs/core/store';
 import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
-import { markToday } from '../../../../libs/redux/streak/holds';
+import { useDeferredSelector } from '../../../../libs/core/useDeferredSelector';
 import { selectPrayedToday } from '../../../../libs/redux/streak/selectors';
 import { StreakFigure } from '../StreakFigure';
 import { HoldHint } from './HoldHint';
 import { HoldRing } from './HoldRing';
 
-// The same elements on every render, so that the end of a hold draws only the ring and its title.
-const FIGURE = <StreakFigure />;
-const HINT = <HoldHint />;
-
-/** The hold ring, the streak and their words. `children` appear once the day is marked. */
-export function HoldPanel({ children }: PropsWithChildren) {
+/** The ring is already full when a hold ends, so this is all that has to be drawn at once. */
+function HoldTitle() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const done = useAppSelector(selectPrayedToday);
-  const deferredDone = useDeferredValue(done);
-  useAnnouncement(deferredDone ? t('today.hold.doneTitle') : null);
-  const { height } = useWindowDimensions();
-  const complete = useCallback(
-    (heldForMs: number) => {
-      dispatch(markToday(heldForMs));
-    },
-    [dispatch],
+  useAnnouncement(useDeferredSelector(selectPrayedToday) ? t('today.hold.doneTitle') : null);
+  return (
+    <AppText variant="button" centered>
+      {t(done ? 'today.hold.doneTitle' : 'today.hold.title')}
+    </AppText>
   );
+}
+
+/** The hold ring, the streak and their words. */
+export function HoldPanel() {
+  const { height } = useWindowDimensions();
   return (
     <Column gap="lg" centered>
-      <HoldRing size={height < 700 ? 168 : 216} done={done} onComplete={complete} />
+      <HoldRing size={height < 700 ? 168 : 216} />
       <Column gap="xs" centered>
-        {FIGURE}
-        <AppText variant="button" centered>
-          {t(done ? 'today.hold.doneTitle' : 'today.hold.title')}
-        </AppText>
-        {HINT}
+        <StreakFigure />
+        <HoldTitle />
+        <HoldHint />
       </Column>
-      {deferredDone && children}
     </Column>
   );
 }

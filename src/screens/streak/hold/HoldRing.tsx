@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -14,7 +14,11 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { radius, shadow } from '../../../../libs/common/metrics';
 import { useTheme } from '../../../../libs/common/theme';
+import { useAppDispatch } from '../../../../libs/core/store';
+import { useDeferredSelector } from '../../../../libs/core/useDeferredSelector';
 import { HOLD_DURATION_MS } from '../../../../libs/domain/prayerLog';
+import { markToday } from '../../../../libs/redux/streak/holds';
+import { selectPrayedToday } from '../../../../libs/redux/streak/selectors';
 import { RingFace } from './RingFace';
 
 /** A press with no finger or mouse behind it comes from a keyboard, a switch or a screen reader. */
@@ -23,16 +27,18 @@ function isAssistive({ nativeEvent }: GestureResponderEvent) {
   return !('changedTouches' in event) && !('detail' in event && event.detail);
 }
 
-interface Props {
-  size: number;
-  done: boolean;
-  /** Also called when the day is already done. It must keep its identity, or a render in mid-hold would restart the gesture. */
-  onComplete(heldForMs: number): void;
-}
-
-export function HoldRing({ size, done, onComplete }: Props) {
+export function HoldRing({ size }: { size: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const done = useDeferredSelector(selectPrayedToday);
+  // It must keep its identity, or a render in mid-hold would restart the gesture.
+  const onComplete = useCallback(
+    (heldForMs: number) => {
+      dispatch(markToday(heldForMs));
+    },
+    [dispatch],
+  );
   const still = useReducedMotion();
   const held = useSharedValue(0);
   const lit = useSharedValue(Number(done));
@@ -61,9 +67,8 @@ export function HoldRing({ size, done, onComplete }: Props) {
   );
 
   const progress = useDerivedValue(() => Math.max(held.get(), lit.get()));
-  const pressing = useAnimatedStyle(() => ({
-    transform: [{ scale: still ? 1 : 1 - 0.04 * Math.min(1, held.get() * 10) }],
-  }));
+  const scale = useDerivedValue(() => (still ? 1 : 1 - 0.04 * Math.min(1, held.get() * 10)));
+  const pressing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   return (
     <GestureDetector gesture={hold}>

@@ -9,7 +9,7 @@ import { useDeferredSelector } from '../../../../libs/core/useDeferredSelector';
 import { sparksOf } from '../../../../libs/domain/milestones';
 import type { RootState } from '../../../../libs/redux/core/types';
 import { selectPrayedToday, selectStreak } from '../../../../libs/redux/streak/selectors';
-import { useFlameMotion } from './flameMotion';
+import { MOVING_LAYER, useFlameMotion } from './flameMotion';
 
 const selectSparks = (state: RootState) =>
   selectPrayedToday(state) ? sparksOf(selectStreak(state).current) : 0;
@@ -50,8 +50,8 @@ interface Props {
 export function RingFlame({ size, progress }: Props) {
   const { colors } = useTheme();
   const sparks = useDeferredSelector(selectSparks);
-  const motion = useFlameMotion(useDeferredSelector(selectPrayedToday));
-  const unlit = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
+  const lit = useDeferredSelector(selectPrayedToday);
+  const motion = useFlameMotion(lit);
   const glowing = useAnimatedStyle(() => ({ opacity: progress.get() ** 2 }));
   const growing = useAnimatedStyle(() => ({
     opacity: Math.sign(progress.get()),
@@ -60,15 +60,13 @@ export function RingFlame({ size, progress }: Props) {
   const flameSize = size * 0.48;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.centered]}>
-      <Animated.View style={[styles.layer, glowing]}>
+      {!lit && <Flame size={flameSize} color={withOpacity(colors.outline, 0.3)} />}
+      <Animated.View style={[MOVING_LAYER, glowing]}>
         <Animated.View style={[styles.glow, motion?.glow]}>
           <Glow size={size} sparks={sparks} />
         </Animated.View>
       </Animated.View>
-      <Animated.View style={[styles.layer, unlit]}>
-        <Flame size={flameSize} color={withOpacity(colors.outline, 0.35)} />
-      </Animated.View>
-      <Animated.View style={[styles.layer, styles.fromWick, growing]}>
+      <Animated.View style={[MOVING_LAYER, styles.fromWick, growing]}>
         <Animated.View testID="flame" style={[styles.fromWick, motion?.flame]}>
           <Flame size={flameSize} />
         </Animated.View>
@@ -79,7 +77,6 @@ export function RingFlame({ size, progress }: Props) {
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
-  layer: { position: 'absolute' },
   glow: { opacity: 0.75 },
   fromWick: { transformOrigin: '50% 95%' },
 });
