@@ -10,6 +10,9 @@ export const shadow = {
   raised: '0 10px 24px rgba(0, 0, 0, 0.12)',
 } as const;
 
+/** A browser repaints what lies beneath a moving view, unless it is asked for a layer. */
+export const MOVING_LAYER = { position: 'absolute', willChange: 'transform' } as const;
+
 export const typeScale = {
   figure: { fontSize: 52, lineHeight: 60, fontWeight: '700' },
   hero: { fontSize: 32, lineHeight: 38, fontWeight: '800' },

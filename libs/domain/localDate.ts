@@ -90,7 +90,7 @@ export function isRealDate(date: LocalDate) {
 }
 
 export function daysBetween(from: LocalDate, to: LocalDate) {
-  return dayjs.utc(to).diff(dayjs.utc(from), 'day');
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 export function monthOf(date: LocalDate): Month {

@@ -2,6 +2,7 @@ import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import { MOVING_LAYER } from '../../../../libs/common/metrics';
 import { FLAME_COLORS, withOpacity } from '../../../../libs/common/palette';
 import { useTheme } from '../../../../libs/common/theme';
 import { Flame } from '../../../../libs/components';
@@ -9,7 +10,7 @@ import { useDeferredSelector } from '../../../../libs/core/useDeferredSelector';
 import { sparksOf } from '../../../../libs/domain/milestones';
 import type { RootState } from '../../../../libs/redux/core/types';
 import { selectPrayedToday, selectStreak } from '../../../../libs/redux/streak/selectors';
-import { MOVING_LAYER, useFlameMotion } from './flameMotion';
+import { useFlameMotion } from './flameMotion';
 
 const selectSparks = (state: RootState) =>
   selectPrayedToday(state) ? sparksOf(selectStreak(state).current) : 0;

@@ -1,9 +1,6 @@
 import { css, useReducedMotion } from 'react-native-reanimated';
 import { useOnScreen } from '../../../../libs/core/useOnScreen';
 
-/** A browser repaints what lies beneath a moving view, unless it is asked for a layer. */
-export const MOVING_LAYER = { position: 'absolute', willChange: 'transform' } as const;
-
 const CATCH_MS = 900;
 /** One way, so a whole breath takes five seconds. */
 const BREATH_MS = 2500;
