@@ -1,3 +1,4 @@
+import { GUIDE_KINDS } from '../../libs/domain/content/guide';
 import { stepsOf } from '../../libs/domain/content/steps';
 import { mysteriesOn } from '../../libs/domain/pray/mysteries';
 import { expect, test } from '../support/journey';
@@ -143,7 +144,9 @@ test('the member’s own guide steps through offline, and no locked guide is off
   await expect(app.text(`Page 1 of ${pages}`)).toBeVisible();
   await app.tap(`Choose a guide: ${guide.title}`);
   const offered = app.page.getByRole('radiogroup', { name: 'Choose a guide' }).getByRole('radio');
-  await expect(offered).toHaveCount(guides.filter(one => !one.premium).length);
+  await expect(offered).toHaveCount(
+    guides.filter(one => !one.premium && GUIDE_KINDS.includes(one.kind)).length,
+  );
   await expect(offered.first()).toContainText(guide.title);
   await offered.last().click();
   await expect(app.button('Try again')).toBeVisible();

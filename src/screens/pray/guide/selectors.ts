@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { GUIDE_KINDS } from '../../../../libs/domain/content/guide';
 import { selectCatalogue } from '../../../../libs/redux/content/catalogue';
 import type { RootState } from '../../../../libs/redux/core/types';
 import { selectIsPremium } from '../../../../libs/redux/member/selectors';
@@ -9,7 +10,10 @@ import { selectSitting } from '../../../../libs/redux/pray/praySlice';
 export const selectOfferedGuides = createSelector(
   [selectCatalogue, selectIsPremium, selectOwnTradition],
   (catalogue, isPremium, tradition) => {
-    const readable = catalogue?.guides.filter(guide => isPremium || !guide.premium) ?? [];
+    const readable =
+      catalogue?.guides.filter(
+        guide => GUIDE_KINDS.some(kind => kind === guide.kind) && (isPremium || !guide.premium),
+      ) ?? [];
     return [...new Set([...readable.filter(guide => guide.tradition === tradition), ...readable])];
   },
 );
