@@ -16,7 +16,7 @@ export type BeadPrayer =
 
 const DECADES = [1, 2, 3, 4, 5] as const;
 
-export type Decade = (typeof DECADES)[number];
+type Decade = (typeof DECADES)[number];
 
 /** Neighbouring beads that take the same prayer. Without one, the words are the member's own. */
 export interface Run {

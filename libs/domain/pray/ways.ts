@@ -3,7 +3,7 @@ import { STRANDS, type Strand } from './strands';
 
 export const WAYS = ['beads', 'timer', 'guide'] as const;
 
-export type Way = (typeof WAYS)[number];
+type Way = (typeof WAYS)[number];
 
 const CUSTOMS: Record<Tradition, { way: Way; strands: Strand[] }> = {
   // Many Christians use no beads, so the guide opens first.
