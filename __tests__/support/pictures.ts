@@ -54,16 +54,30 @@ export async function drawPicture(page, options) {
   return Buffer.from(dataUrl.split(',')[1], 'base64');
 }
 
-/** A drawn picture's size, and which of its corners are red. */
-export const lookAt = (page, picture) =>
+/** A PNG, 300 wide, with nothing drawn on it. */
+export async function clearPicture(page) {
+  const dataUrl = await page.evaluate(() => document.createElement('canvas').toDataURL());
+  return Buffer.from(dataUrl.split(',')[1], 'base64');
+}
+
+/** A picture's size, and the RGBA of one pixel from each quarter. */
+export const cornersOf = (page, picture) =>
   page.evaluate(async base64 => {
     const image = Object.assign(new Image(), { src: `data:image/jpeg;base64,${base64}` });
     await image.decode();
     const pen = new OffscreenCanvas(2, 2).getContext('2d');
     pen.imageSmoothingEnabled = false;
     pen.drawImage(image, 0, 0, 2, 2);
-    const { data } = pen.getImageData(0, 0, 2, 2);
-    const corners = ['top left', 'top right', 'bottom left', 'bottom right'];
-    const red = corners.filter((_, index) => data[index * 4] > 200);
-    return { width: image.width, height: image.height, red };
+    return {
+      width: image.width,
+      height: image.height,
+      pixels: [...pen.getImageData(0, 0, 2, 2).data],
+    };
   }, picture.toString('base64'));
+
+/** A drawn picture's size, and which of its corners are red. */
+export async function lookAt(page, picture) {
+  const { pixels, ...size } = await cornersOf(page, picture);
+  const corners = ['top left', 'top right', 'bottom left', 'bottom right'];
+  return { ...size, red: corners.filter((_, index) => pixels[index * 4] > 200) };
+}

@@ -1,7 +1,10 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useSyncExternalStore } from 'react';
 import type { ViewfinderProps } from '../../libs/ports/journal';
 import { FLAME_CORE, FLAME_OUTLINE } from '../../libs/common/flameShape';
 import { FLAME_COLORS } from '../../libs/common/palette';
+import { control } from '../controls';
+
+const session = control('cameraSession', 'The camera', ['starts', 'is still starting']);
 
 const [WIDTH, HEIGHT] = [1440, 1920];
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
@@ -23,7 +26,9 @@ function drawCandle(pen: CanvasRenderingContext2D) {
 }
 
 /** A camera that always sees a candle. */
-export function DrawnViewfinder({ ref }: ViewfinderProps) {
+export function DrawnViewfinder({ ref, onReadyChange }: ViewfinderProps) {
+  const ready = useSyncExternalStore(session.watch, session.get) === 'starts';
+  useEffect(() => onReadyChange(ready), [onReadyChange, ready]);
   const canvas = useRef<HTMLCanvasElement>(null);
   useEffect(() => {
     const pen = canvas.current?.getContext('2d');

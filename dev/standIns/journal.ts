@@ -1,3 +1,4 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { JournalDevice } from '../../libs/ports/journal';
 import { createPictures } from '../../src/services/phone/pictures';
 import { control, record } from '../controls';
@@ -27,7 +28,20 @@ export const journalStandIns: JournalDevice = {
   },
   Viewfinder: DrawnViewfinder,
   // The real picker and encoder.
-  pictures: createPictures(uri => URL.revokeObjectURL(uri)),
+  pictures: createPictures({
+    decode: async uri => uri,
+    // Only the library's browser build has `extent`.
+    async layOnWhite(image) {
+      const { width, height } = image;
+      const context = ImageManipulator.manipulate(image).extent({
+        width,
+        height,
+        backgroundColor: 'white',
+      });
+      return (await (await context.renderAsync()).saveAsync({ format: SaveFormat.PNG })).uri;
+    },
+    discard: uri => URL.revokeObjectURL(uri),
+  }),
   unsentPhotos: {
     read,
     write: async (uid, key, base64) => (await folderOf(uid)).put(key, new Response(base64)),

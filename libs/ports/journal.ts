@@ -12,6 +12,8 @@ export interface ViewfinderProps {
   ref: Ref<Shutter>;
   facing: 'back' | 'front';
   active: boolean;
+  /** Taking a picture before the camera has started can crash on iOS. */
+  onReadyChange(ready: boolean): void;
   onError(): void;
 }
 

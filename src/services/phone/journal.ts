@@ -2,8 +2,9 @@ import { Linking, Platform } from 'react-native';
 import { check, PERMISSIONS, request } from 'react-native-permissions';
 import type { JournalDevice } from '../../../libs/ports/journal';
 import { PhoneViewfinder } from './PhoneViewfinder';
-import { discardTemporary, unsentPhotos } from './photoFiles';
+import { unsentPhotos } from './photoFiles';
 import { createPictures } from './pictures';
+import { pictureSteps } from './pictureSteps';
 
 const CAMERA = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
 
@@ -17,6 +18,6 @@ export const journalDevice: JournalDevice = {
     openSettings: () => Linking.openSettings(),
   },
   Viewfinder: PhoneViewfinder,
-  pictures: createPictures(discardTemporary),
+  pictures: createPictures(pictureSteps),
   unsentPhotos,
 };

@@ -34,14 +34,27 @@ export function Capture({ draftId, onTaken, onError }: Props) {
   const onScreen = useOnScreen();
   const shutter = useRef<Shutter>(null);
   const [facing, setFacing] = useState<ViewfinderProps['facing']>('back');
+  const [ready, setReady] = useState(false);
   const capture = () => shutter.current?.capture() ?? Promise.reject(refused('canceled'));
   const take = useAttachPhoto(draftId, capture, onTaken);
+  const busy = take.busy || !ready;
+  function flip() {
+    setReady(false);
+    setFacing(facing === 'back' ? 'front' : 'back');
+  }
   return (
     <Screen fixed>
       <Column fill gap="lg" style={padding}>
         <Column fill style={styles.stage}>
           <View accessible role="img" aria-label={t('journal.camera.preview')} style={styles.view}>
-            <Viewfinder ref={shutter} facing={facing} active={onScreen} onError={onError} />
+            <Viewfinder
+              key={facing}
+              ref={shutter}
+              facing={facing}
+              active={onScreen}
+              onReadyChange={setReady}
+              onError={onError}
+            />
           </View>
         </Column>
         <InlineError message={take.error} />
@@ -49,13 +62,13 @@ export function Capture({ draftId, onTaken, onError }: Props) {
           <Column fill />
           <Touchable
             label={t('journal.camera.shutter')}
-            disabled={take.busy}
-            aria-busy={take.busy}
+            disabled={busy}
+            aria-busy={busy}
             onPress={() => take.run()}
             style={styles.shutter}
           >
             <View style={styles.disc}>
-              {take.busy && <ActivityIndicator aria-hidden color={colors.onAccent} />}
+              {busy && <ActivityIndicator aria-hidden color={colors.onAccent} />}
             </View>
           </Touchable>
           <Column fill centered>
@@ -64,7 +77,7 @@ export function Capture({ draftId, onTaken, onError }: Props) {
               icon="camera-flip-outline"
               label={t('journal.camera.flip')}
               disabled={take.busy}
-              onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
+              onPress={flip}
             />
           </Column>
         </Row>
