@@ -66,7 +66,15 @@ function tooWide() {
   return jpeg;
 }
 
+const withEmptySegments = () =>
+  Buffer.concat([
+    samplePhoto().subarray(0, 2),
+    Buffer.alloc(1_600_000, 'ffe00002', 'hex'),
+    samplePhoto().subarray(2),
+  ]);
+
 test.each([
+  ['a JPEG of 400,000 empty segments', withEmptySegments(), 'notPicture'],
   ['text', Buffer.from('A letter.'), 'notPicture'],
   ['nothing', Buffer.alloc(0), 'notPicture'],
   ['a JPEG cut off in its header', samplePhoto().subarray(0, 100), 'notPicture'],
@@ -92,13 +100,52 @@ test('an edit keeps the bytes; replacing the photo or deleting its reflection re
 
   const replaced = edited(reworded, { photoKey: randomUUID() });
   await server.call(member.uid, saveReflection, replaced);
-  expect(await storedBytes(member)).toEqual([]);
   await upload(member, replaced);
+  expect(await storedBytes(member)).toHaveLength(1);
   await remove(member, replaced);
   expect([await storedBytes(member), await ownedIn(server, 'photoChecks', member)]).toEqual([
     [],
     [],
   ]);
+});
+
+describe('a photo replaced during an outage of the store', () => {
+  async function replacedTwice() {
+    const [member, original] = await memberAwaitingPhoto();
+    await upload(member, original);
+    let latest = original;
+    for (const photoKey of [randomUUID(), randomUUID()]) {
+      latest = edited(latest, { photoKey });
+      await server.call(member.uid, saveReflection, latest);
+      failOnce('put');
+      await expect(upload(member, latest)).rejects.toThrow();
+    }
+    return { member, original, latest };
+  }
+
+  test('stays, and can be seen, until the new one arrives', async () => {
+    const { member, original, latest } = await replacedTwice();
+    server.setTime(Date.now() + HOUR_MS);
+    await server.runJob('sweepPhotos');
+    expect(await storedBytes(member)).toHaveLength(1);
+    expect(await server.call(member.uid, getPhotoUrl, refOf(original))).toHaveProperty('url');
+
+    const newer = Buffer.concat([samplePhoto(), Buffer.from('newer')]);
+    await upload(member, latest, newer);
+    expect(await storedBytes(member)).toEqual([newer]);
+  });
+
+  test.each([
+    ['deleted', remove],
+    [
+      'left with no photo',
+      ({ uid }, latest) => server.call(uid, saveReflection, edited(latest, { photoKey: null })),
+    ],
+  ])('goes when its reflection is %s', async (_how, change) => {
+    const { member, latest } = await replacedTwice();
+    await change(member, latest);
+    expect(await storedBytes(member)).toEqual([]);
+  });
 });
 
 test('a photo whose reflection is deleted during the upload does not stay', async () => {

@@ -119,9 +119,9 @@ test('a day stays marked until its last reflection goes', async () => {
 
 test.each(['a', '🙏', 'ש', '\u0001'])('5,000 of %j fit and 5,001 do not', async character => {
   const member = await server.member();
-  await save(member, written(member, { text: character.repeat(5_000) }));
-  expect(await savedTexts(server, member)).toEqual([character.repeat(5_000)]);
-  const tooLong = written(member, { text: character.repeat(5_001) });
+  await save(member, written(member, { text: `.${character.repeat(4_999)}` }));
+  expect(await savedTexts(server, member)).toEqual([`.${character.repeat(4_999)}`]);
+  const tooLong = written(member, { text: `.${character.repeat(5_000)}` });
   await expectRefusal(save(member, tooLong), 'invalidInput');
 });
 

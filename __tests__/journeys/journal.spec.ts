@@ -1,6 +1,6 @@
 import { giveReflections } from '../../dev/sample/reflections';
 import { saveReflection } from '../../libs/domain/journal/endpoints';
-import { addDays } from '../../libs/domain/localDate';
+import { addDays, DAY_MS } from '../../libs/domain/localDate';
 import { fullDate } from '../support/dates';
 import {
   beginReflection,
@@ -28,6 +28,18 @@ test('acceptance 5: at 30 reflections Add opens the Paywall', async ({ app, serv
   await expect(app.field('Your reflection')).toHaveCount(0);
 });
 
+test('a lapsed member with 35 reflections is told that deleting six makes room', async ({
+  app,
+  server,
+}) => {
+  const member = await server.member({ premiumUntil: Date.now() - DAY_MS });
+  await giveReflections(server, member.uid, daily(35));
+  await app.signIn(member);
+  await openToday(app, member);
+  await expect(app.text('Deleting 6 makes room')).toBeVisible();
+  await app.inspect('day-over-limit');
+});
+
 test('a hold leads to a reflection, which is shared, edited, unshared and deleted', async ({
   app,
   server,
@@ -50,6 +62,12 @@ test('a hold leads to a reflection, which is shared, edited, unshared and delete
   await app.tap('Edit reflection');
   await app.field('Your reflection').fill(words);
   await app.toggle('Share to feed');
+  await expect(app.text('Followers you’ve accepted and people in your groups')).toBeVisible();
+  await app.inspect('editor-share');
+  await app.tap('Cancel');
+  await expect(app.page.getByRole('switch', { name: 'Share to feed' })).not.toBeChecked();
+  await app.toggle('Share to feed');
+  await app.tap('Share when I save');
   await app.tap('Save');
   await expect.poll(stored).toMatchObject([{ shared: true, text: words }]);
   await app.inspect('day-shared');
@@ -105,7 +123,11 @@ test('a draft survives leaving and a kill, even pasted past the limit', async ({
   await beginReflection(app, 'Half a thought');
   await app.tap('Close');
   await app.inspect('day-draft');
-  await app.tap('Keep writing');
+  await app.tab('Today');
+  await app.button(/^Finish your reflection/).scrollIntoViewIfNeeded();
+  await app.inspect('today-draft');
+  await app.tap(/^Finish your reflection/);
+  await expect(app.text('/ 5,000')).toHaveCount(0);
   await expect(app.field('Your reflection')).toHaveValue('Half a thought');
 
   await app.field('Your reflection').fill(pasted);
@@ -166,7 +188,11 @@ test('when two devices edit one reflection, the member can keep both, and an uns
     saveReflection,
     edited(first, { text: 'From the tablet.', shared: false }),
   );
-  await app.button('Replace it with mine').scrollIntoViewIfNeeded();
+  await expect(app.text('There’s a newer version')).toBeVisible();
+  await app.tap('Save');
+  await expect(app.button('Keep both')).toBeInViewport({ ratio: 1 });
+  await app.tap('Replace it with mine');
+  await expect(app.text('gone for good')).toBeVisible();
   await app.inspect('editor-clash');
 
   await app.tap('Keep both');
@@ -180,7 +206,7 @@ test('when two devices edit one reflection, the member can keep both, and an uns
   await expect(app.button('Keep writing')).toHaveCount(0);
 });
 
-test('the journal pages through everything, and searches older pages on request', async ({
+test('the journal pages through everything, and one search finds drafts, months and the oldest', async ({
   app,
   server,
 }) => {
@@ -191,27 +217,43 @@ test('the journal pages through everything, and searches older pages on request'
     { text: oldest.slice(0, 300), photo: true },
     ...daily(68),
     { daysAgo: 400, text: oldest },
+    // Four years back is the same date, even from 29 February.
+    { daysAgo: 1_461, text: 'A first candle.' },
   ]);
   await app.signIn(member);
   await app.tab('Calendar');
-  await expect(app.text('71 reflections')).toBeVisible();
+  await expect(app.text('72 reflections')).toBeVisible();
   await app.inspect('calendar-written');
   await app.tap(/^Journal/);
+  await expect(app.button(/^4 years ago.*A first candle\.$/)).toBeVisible();
   await app.inspect('journal');
-  await app.text('Quiet thought 3.').hover();
+  await app.text('On this day').hover();
   await expect(async () => {
     await app.page.mouse.wheel(0, 4000);
     await expect(app.text('tea with Zoë')).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [50] });
 
-  await app.tap('Back');
+  await app.restart();
+  await app.tab('Calendar');
   await app.tap(/^Journal/);
+  await beginReflection(app, 'Ask Zoe about the cafe');
+  await app.tap('Close');
+  await app.goOffline();
   await app.field('Search your journal').fill('cafe ZOE');
-  await expect(app.text('Searched the latest 30 of 71')).toBeVisible();
+  await expect(app.text('Searched 30 of 72')).toBeVisible();
+  await expect(app.text('Ask Zoe about the cafe')).toBeVisible();
+  await app.inspect('journal-searching');
+  await app.goOnline();
+  const found = app.text(/^….{0,40}CAFÉ\.$/);
+  await expect(found).toBeVisible();
+
+  await giveReflections(server, member.uid, [{ text: 'Zoe’s cafe, from the tablet.' }]);
+  await expect(app.text('3 found')).toBeVisible();
   await app.inspect('journal-search');
-  await app.tap('Search older reflections');
-  await expect(app.text(/^….{0,40}CAFÉ\.$/)).toBeVisible();
-  await app.text('CAFÉ').click();
+  const month = fullDate(addDays(member.today, -400)).split(' ').slice(-2).join(' ');
+  await app.field('Search your journal').fill(month);
+  await expect(app.text('1 found')).toBeVisible();
+  await found.click();
   await expect(cards(app)).toContainText([oldest]);
 });
 
@@ -244,6 +286,6 @@ test('an empty journal invites the first reflection', async ({ app, server }) =>
   await expect(app.text('Your journal begins here')).toBeVisible();
   await app.inspect('journal-empty');
   await beginReflection(app, 'A beginning.');
-  await app.tap('Save and close');
+  await app.tap('Save');
   await expect(app.button(/A beginning\.$/)).toBeVisible();
 });

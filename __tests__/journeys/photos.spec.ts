@@ -1,9 +1,16 @@
 import { photoOutagePath } from '../../dev/functions/journal';
 import { giveReflections, samplePhoto } from '../../dev/sample/reflections';
-import { getPhotoUrl } from '../../libs/domain/journal/endpoints';
-import { beginReflection, openToday, ownedIn, savedTexts } from '../support/journal';
+import { getPhotoUrl, putPhoto, saveReflection } from '../../libs/domain/journal/endpoints';
+import { beginReflection, openToday, ownedIn, savedTexts, written } from '../support/journal';
 import { expect, test } from '../support/journey';
-import { drawPicture, lookAt, SECRET_PLACE, withCameraMetadata } from '../support/pictures';
+import {
+  clearPicture,
+  cornersOf,
+  drawPicture,
+  lookAt,
+  SECRET_PLACE,
+  withCameraMetadata,
+} from '../support/pictures';
 
 const shownPhoto = app =>
   app.page.getByAltText('The photo with this reflection').filter({ visible: true }).last();
@@ -77,6 +84,39 @@ test('a PNG becomes a JPEG that is never enlarged and never over 2 MB', async ({
   await expectPhotoOfWidth(app, 1600);
   expect(noise.length).toBeGreaterThan(2_000_000);
   expect((await saveAndCatchUpload(app)).length).toBeLessThanOrEqual(2_000_000);
+});
+
+test('a transparent PNG is laid on white', async ({ app, server }) => {
+  await begin(app, server);
+  await choose(app, await clearPicture(app.page), { mimeType: 'image/png' });
+  await expectPhotoOfWidth(app, 300);
+  expect(await cornersOf(app.page, await saveAndCatchUpload(app))).toMatchObject({
+    pixels: Array(16).fill(255),
+  });
+});
+
+test('a photo from another device appears on a day that is kept open', async ({ app, server }) => {
+  const member = await server.member();
+  await app.signIn(member);
+  await openToday(app, member);
+  const reflection = written(member, { photoKey: 'from-the-tablet' });
+  await server.call(member.uid, saveReflection, reflection);
+  await expect(app.text(/on its way|isn’t available/)).toBeVisible();
+  await app.inspect('day-photo-coming');
+  await server.call(member.uid, putPhoto, {
+    reflectionId: reflection.id,
+    photoKey: reflection.photoKey,
+    jpeg: samplePhoto().toString('base64'),
+  });
+  await expectPhotoOfWidth(app, 960);
+});
+
+test('the shutter waits for the camera to start', async ({ app, server }) => {
+  await begin(app, server, { cameraSession: 'is still starting' });
+  await app.tap('Take photo');
+  await expect(app.button('Take the photo')).toBeDisabled();
+  await app.control('cameraSession', 'starts');
+  await expect(app.button('Take the photo')).toBeEnabled();
 });
 
 test('a refused camera has ways out, and the words outlast it', async ({ app, server }) => {

@@ -1,10 +1,11 @@
 import { giveReflections, samplePhoto } from '../../dev/sample/reflections';
-import { getPhotoUrl } from '../../libs/domain/journal/endpoints';
+import { deleteReflection, getPhotoUrl, saveReflection } from '../../libs/domain/journal/endpoints';
 import { DAY_MS } from '../../libs/domain/localDate';
+import { gatherArchive } from '../../libs/redux/account/gatherArchive';
 import { selectUnsentCount } from '../../libs/redux/core/outbox/outboxSlice';
 import { draftChanged } from '../../libs/redux/journal/draftsSlice';
 import { attachPhoto } from '../../libs/redux/journal/photos';
-import { loadOlder } from '../../libs/redux/journal/reading';
+import { readDay, readUpTo } from '../../libs/redux/journal/reading';
 import {
   selectDraft,
   selectDrafts,
@@ -12,6 +13,7 @@ import {
   selectJournal,
   selectJournalKnown,
   selectReflectionsLeft,
+  selectReflectionsOn,
   selectSummary,
 } from '../../libs/redux/journal/selectors';
 import {
@@ -23,8 +25,8 @@ import {
   unshare,
 } from '../../libs/redux/journal/writing';
 import { selectToday } from '../../libs/redux/member/selectors';
-import { daily, ownedIn, savedTexts } from '../support/journal';
-import { eventually, lastNoticeOn, testPhones } from '../support/phone';
+import { daily, edited, ownedIn, savedTexts, written } from '../support/journal';
+import { diskOf, eventually, lastNoticeOn, testPhones } from '../support/phone';
 
 const world = testPhones();
 
@@ -261,7 +263,7 @@ describe('refused words come back', () => {
 
 test('an unsent unshare beyond the saved page still says so after a restart, and counts once', async () => {
   const [, phone] = await memberWithPhone([...daily(30), { daysAgo: 90, shared: true }]);
-  await phone.dispatch(loadOlder(1));
+  await phone.dispatch(readUpTo(60));
   const oldest = phone.select(selectJournal).at(-1);
   phone.setOnline(false);
   await phone.dispatch(unshare(oldest));
@@ -299,10 +301,10 @@ test('a photo whose file has vanished is reported, and its words arrive', async 
 test('paging misses and repeats nothing, through ties and a save between pages', async () => {
   const sameMoment = Array(70).fill({ daysAgo: 1 });
   const [member, phone] = await memberWithPhone(sameMoment, { premium: true });
-  await phone.dispatch(loadOlder(1));
+  await phone.dispatch(readUpTo(60));
   await phone.write('Between pages.');
   await phone.allSent();
-  await phone.dispatch(loadOlder(5));
+  await phone.dispatch(readUpTo(Infinity));
   expect(
     phone
       .select(selectJournal)
@@ -314,4 +316,90 @@ test('paging misses and repeats nothing, through ties and a save between pages',
   await phone.restart();
   expect(phone.select(selectJournal)).toHaveLength(30);
   expect(phone.newest().text).toBe('Between pages.');
+});
+
+test('a save on a full disk leaves no draft behind when it is edited', async () => {
+  const [, phone] = await memberWithPhone();
+  fillDisk(phone);
+  await phone.write('No room.');
+  await phone.allSent();
+  phone.interceptStorage();
+  await phone.write('Room again.', phone.newest());
+  expect(phone.draftTexts()).toEqual([]);
+});
+
+test('deleting from 35 down to 29 leaves all 29 readable offline', async () => {
+  const [, phone] = await memberWithPhone(daily(35));
+  for (let deleted = 0; deleted < 6; deleted++) {
+    await phone.dispatch(removeReflection(phone.newest()));
+  }
+  await phone.allSent();
+  await eventually(() => expect(diskOf(phone)).toContain('Quiet thought 35.'), 5_000);
+  phone.setOnline(false);
+  await phone.restart();
+  expect(phone.select(selectJournal)).toHaveLength(29);
+});
+
+/** Counts the reflections that the phone reads from now on. */
+function countReads(phone) {
+  const backend = phone.dispatch((_dispatch, _getState, tools) => tools.backend);
+  let reads = 0;
+  for (const method of ['get', 'list']) {
+    const read = backend[method];
+    backend[method] = async (from, which) => {
+      const found = await read(from, which);
+      reads += from.name === 'reflections' ? [found].flat().length : 0;
+      return found;
+    };
+  }
+  return () => reads;
+}
+
+test('the list, a search and an export read each reflection once, through changes elsewhere', async () => {
+  const [member, phone] = await memberWithPhone(daily(300), { premium: true });
+  const reads = countReads(phone);
+  await Promise.all([readUpTo(60), readUpTo(Infinity), gatherArchive()].map(phone.dispatch));
+  expect(reads()).toBe(270);
+
+  const [toEdit, { id, revisions }] = phone.select(selectJournal).slice(-2);
+  phone.setForeground(false);
+  await world.call(member.uid, saveReflection, written(member));
+  await world.call(member.uid, saveReflection, edited(toEdit, { text: 'Edited.' }));
+  await world.call(member.uid, deleteReflection, { id, revisions });
+  phone.setForeground(true);
+  const saved = await savedTexts(world, member);
+  const listed = () => phone.select(selectJournal).map(({ text }) => text);
+  await eventually(() => expect(listed().sort()).toEqual(saved));
+  await phone.dispatch(readUpTo(Infinity));
+  expect(reads()).toBe(272);
+});
+
+test('an old day is read once and kept current, and again after more changes than the summary names', async () => {
+  const [member, phone] = await memberWithPhone(daily(31), { premium: true });
+  const [old] = await giveReflections(world, member.uid, [{ daysAgo: 400 }]);
+  const day = () => phone.select(state => selectReflectionsOn(state, old.localDate));
+  await eventually(() => expect(phone.select(selectSummary).count).toBe(32));
+  await phone.dispatch(readDay(old.localDate));
+  const reads = countReads(phone);
+  await world.call(member.uid, saveReflection, edited(old, { text: 'Edited.' }));
+  await eventually(() => expect(day()).toMatchObject([{ text: 'Edited.' }]));
+  await phone.dispatch(readDay(old.localDate));
+  expect(reads()).toBe(1);
+
+  await giveReflections(world, member.uid, [{ daysAgo: 400 }, ...daily(50)]);
+  await eventually(() => expect(phone.select(selectSummary).count).toBe(83));
+  await phone.dispatch(readDay(old.localDate));
+  expect(day()).toHaveLength(2);
+});
+
+test('when a replacing photo vanishes, the earlier one stays', async () => {
+  const [member, phone] = await memberWithPhone([{ photo: true }]);
+  const { photoKey } = phone.newest();
+  const id = phone.type('Reworded.', phone.newest());
+  await phone.dispatch(attachPhoto(id, 'picked'));
+  phone.files.clear();
+  await phone.save(id);
+  await phone.allSent();
+  expect(phone.newest()).toMatchObject({ text: 'Reworded.', photoKey });
+  await expectPhotoStored(member);
 });

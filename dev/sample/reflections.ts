@@ -61,7 +61,12 @@ export async function giveReflections(
       transaction.set(docOf(db, reflections, after.id), after);
       const change = { uid, member, reflectionId: after.id, before: null, after };
       syncReflectionPost(context, transaction, change);
-      summary = summaryAfter(summary, { date: after.localDate, gained: 1, written: true });
+      summary = summaryAfter(summary, {
+        id: after.id,
+        date: after.localDate,
+        gained: 1,
+        written: true,
+      });
     }
     transaction.set(docOf(db, journals, uid), summary);
   });

@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import type { ChangeReceipt } from '../../../libs/domain/journal/endpoints';
+import type { PhotoRef } from '../../../libs/domain/journal/photo';
 import {
   FREE_REFLECTIONS,
+  photoKeysOf,
   reflections,
+  storedPhotoOf,
   type Reflection,
 } from '../../../libs/domain/journal/reflection';
 import { hasSeen, revised } from '../../../libs/domain/journal/revisions';
@@ -28,7 +31,7 @@ interface ChangeContext extends JournalContext {
 
 interface Outcome {
   receipt: ChangeReceipt;
-  droppedPhoto?: PhotoCheck;
+  droppedPhotos?: PhotoCheck[];
   isConflict?: boolean;
 }
 
@@ -62,13 +65,17 @@ function unchanged({ stored, summary }: ChangeState): Outcome {
 }
 
 /** Replaces `subject` with `after`, in one commit with its feed post and the summary. */
-async function replace(state: ChangeState, subject: Reflection, after: Reflection | null) {
+async function replace(
+  state: ChangeState,
+  subject: Reflection,
+  after: Reflection | null,
+): Promise<Outcome> {
   const { context, db, transaction, uid, member, stored: before } = state;
   const { id: reflectionId, localDate: date } = subject;
   const sameDay = reflectionsOn(db, uid, date).limit(2).count();
   const written = after !== null || (await transaction.get(sameDay)).data().count > 1;
   const gained = Number(after !== null) - Number(before !== null);
-  const summary = summaryAfter(state.summary, { date, gained, written });
+  const summary = summaryAfter(state.summary, { id: reflectionId, date, gained, written });
 
   transaction.set(docOf(db, journals, uid), summary);
   if (after) {
@@ -80,14 +87,14 @@ async function replace(state: ChangeState, subject: Reflection, after: Reflectio
     feature.onReflectionChange?.(transaction, { uid, member, reflectionId, before, after });
   }
 
-  const outcome: Outcome = {
+  return {
     receipt: { reflection: after, summary, previousVersion: state.summary.version },
+    droppedPhotos: photoKeysOf(before)
+      .filter(photoKey => !photoKeysOf(after).includes(photoKey))
+      .map(photoKey =>
+        queuePhotoCheck(context, transaction, { userId: uid, reflectionId, photoKey }),
+      ),
   };
-  if (before?.photoKey && before.photoKey !== after?.photoKey) {
-    const photo = { userId: uid, reflectionId, photoKey: before.photoKey };
-    outcome.droppedPhoto = queuePhotoCheck(context, transaction, photo);
-  }
-  return outcome;
 }
 
 /** Another device changed the reflection first. Its text is kept, but an unshare still applies. */
@@ -117,13 +124,13 @@ async function runChange(
   id: string,
   decide: (state: ChangeState) => Promise<Outcome>,
 ) {
-  const { receipt, droppedPhoto, isConflict } = await context.db.runTransaction(async transaction =>
-    decide(await readState(context, transaction, uid, id)),
+  const { receipt, droppedPhotos, isConflict } = await context.db.runTransaction(
+    async transaction => decide(await readState(context, transaction, uid, id)),
   );
   if (isConflict) {
     throw refused('changedElsewhere');
   }
-  if (droppedPhoto) {
+  for (const droppedPhoto of droppedPhotos ?? []) {
     // The reflection is already saved, so a failure of the photo store must not fail the call.
     await deletePhotoIfUnused(context, droppedPhoto).catch(error =>
       warn('A dropped photo is left for the sweep', error),
@@ -140,7 +147,9 @@ export function save(
   return runChange(context, uid, input.id, async state => {
     const { stored, tombstone } = state;
     const now = context.now();
-    const saved = { ...input, userId: uid, updatedAt: now };
+    // A replaced photo stays until its successor has arrived.
+    const storedPhotoKey = input.photoKey && stored && storedPhotoOf(stored);
+    const saved = { ...input, storedPhotoKey, userId: uid, updatedAt: now };
     if (tombstone) {
       if (hasSeen(tombstone.revisions, input.revisions)) {
         return unchanged(state);
@@ -162,6 +171,20 @@ export function save(
     }
     const { localDate, createdAt } = stored;
     return replace(state, stored, { ...saved, localDate, createdAt });
+  });
+}
+
+/** Lets the photo that it replaces go, and tells other devices. It is no edit, so it adds no revision. */
+export function markPhotoStored(
+  context: ChangeContext,
+  uid: string,
+  { reflectionId, photoKey }: PhotoRef,
+) {
+  return runChange(context, uid, reflectionId, async state => {
+    const { stored } = state;
+    return stored?.photoKey === photoKey && storedPhotoOf(stored) !== photoKey
+      ? replace(state, stored, { ...stored, storedPhotoKey: photoKey })
+      : unchanged(state);
   });
 }
 

@@ -1,3 +1,4 @@
+import { photoKeysOf } from '../../../libs/domain/journal/reflection';
 import { journals } from '../../../libs/domain/journal/summary';
 import { deleteAll } from '../core/bulkWrites';
 import { collectionOf, docOf } from '../core/collections';
@@ -12,11 +13,14 @@ function erasePage(context: JournalContext, userId: string) {
   const { db } = context;
   return db.runTransaction(async transaction => {
     const page = await transaction.get(
-      reflectionsOf(db, userId).select('photoKey').limit(PAGE_SIZE),
+      reflectionsOf(db, userId).select('photoKey', 'storedPhotoKey').limit(PAGE_SIZE),
     );
     page.forEach(reflection => {
-      const photoKey: unknown = reflection.get('photoKey');
-      if (typeof photoKey === 'string') {
+      const photoKeys = photoKeysOf({
+        photoKey: reflection.get('photoKey'),
+        storedPhotoKey: reflection.get('storedPhotoKey'),
+      });
+      for (const photoKey of photoKeys) {
         queuePhotoCheck(context, transaction, { userId, reflectionId: reflection.id, photoKey });
       }
       transaction.delete(reflection.ref);

@@ -2,14 +2,16 @@ import { onRequest } from 'firebase-functions/v2/https';
 import {
   deleteReflection,
   getPhotoUrl,
+  getPhotoUrls,
   putPhoto,
   saveReflection,
 } from '../../../libs/domain/journal/endpoints';
 import { MINUTE_MS } from '../../../libs/domain/localDate';
+import { refused } from '../../../libs/ports/errors';
 import { whereInstant } from '../core/collections';
 import { handle, type Feature } from '../core/feature';
 import type { JournalContext } from './adapters';
-import { remove, save } from './changes';
+import { markPhotoStored, remove, save } from './changes';
 import { eraseJournal } from './erase';
 import { deleteUnusedPhotos, linkToPhoto, photoChecks, receivePhoto } from './photos';
 import { PHOTO_FUNCTION } from './signedLinks';
@@ -23,10 +25,20 @@ export function journalFeature(context: JournalContext, features: Feature[]): Fe
     handlers: [
       handle(saveReflection, (input, { uid }) => save({ ...context, features }, uid, input)),
       handle(deleteReflection, (input, { uid }) => remove({ ...context, features }, uid, input)),
-      handle(putPhoto, ({ jpeg, ...photo }, { uid }) =>
-        receivePhoto(context, { ...photo, userId: uid }, jpeg),
+      handle(putPhoto, async ({ jpeg, ...photo }, { uid }) => {
+        await receivePhoto(context, { ...photo, userId: uid }, jpeg);
+        return markPhotoStored({ ...context, features }, uid, photo);
+      }),
+      handle(getPhotoUrl, async (photo, { uid }) => {
+        const url = await linkToPhoto(context, { ...photo, userId: uid });
+        if (!url) {
+          throw refused('noPhoto');
+        }
+        return { url };
+      }),
+      handle(getPhotoUrls, (photos, { uid }) =>
+        Promise.all(photos.map(photo => linkToPhoto(context, { ...photo, userId: uid }))),
       ),
-      handle(getPhotoUrl, (photo, { uid }) => linkToPhoto(context, { ...photo, userId: uid })),
     ],
     functions: {
       [PHOTO_FUNCTION]: onRequest({ memory: '1GiB', maxInstances: 20 }, servePhoto),

@@ -9,6 +9,8 @@ const APP15 = 0xffef;
 /** Baseline, extended and progressive. */
 const FRAME_HEADERS = [0xffc0, 0xffc1, 0xffc2];
 const FRAME_HEADER_BYTES = 9;
+/** Before the picture itself. An encoder writes about ten. */
+const MAX_SEGMENTS = 100;
 
 function isMetadata(marker: number, segment: Buffer) {
   const isColourProfile = segment.toString('latin1', 4, 15) === 'ICC_PROFILE';
@@ -29,7 +31,8 @@ export function sanitizeJpeg(file: Buffer) {
   const kept: Buffer[] = [START_OF_IMAGE];
   let longestSide = 0;
   let rest = file.subarray(2);
-  while (rest.length >= FRAME_HEADER_BYTES && rest[0] === 0xff) {
+  let segments = 0;
+  while (segments++ < MAX_SEGMENTS && rest.length >= FRAME_HEADER_BYTES && rest[0] === 0xff) {
     const marker = rest.readUInt16BE(0);
     const segment = rest.subarray(0, 2 + rest.readUInt16BE(2));
     if (FRAME_HEADERS.includes(marker)) {

@@ -2,7 +2,7 @@ import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-
 import * as v from 'valibot';
 import { collection, instant } from '../../../libs/domain/collection';
 import type { PhotoRef } from '../../../libs/domain/journal/photo';
-import { reflections } from '../../../libs/domain/journal/reflection';
+import { photoKeysOf, reflections } from '../../../libs/domain/journal/reflection';
 import { refused, unreachable } from '../../../libs/ports/errors';
 import { drain } from '../core/bulkWrites';
 import { collectionOf, docOf, readDoc } from '../core/collections';
@@ -38,7 +38,7 @@ export const photoChecks = collection(
 
 async function isAttached(db: Firestore, photo: OwnedPhoto, transaction?: Transaction) {
   const reflection = await readDoc(docOf(db, reflections, photo.reflectionId), transaction);
-  return reflection?.userId === photo.userId && reflection.photoKey === photo.photoKey;
+  return reflection?.userId === photo.userId && photoKeysOf(reflection).includes(photo.photoKey);
 }
 
 /** The photo store has no transactions, so a photo that may be orphaned is recorded in Firestore first. */
@@ -93,9 +93,9 @@ export async function receivePhoto(context: JournalContext, photo: OwnedPhoto, b
   await deletePhotoIfUnused(context, check);
 }
 
+/** Null unless one of the member's own reflections holds the photo. */
 export async function linkToPhoto({ db, photoStore }: JournalContext, photo: OwnedPhoto) {
-  if (!(await isAttached(db, photo))) {
-    throw refused('noPhoto');
-  }
-  return { url: await photoStore.getUrl(storeKey(photo)).catch(storeUnreachable) };
+  return (await isAttached(db, photo))
+    ? photoStore.getUrl(storeKey(photo)).catch(storeUnreachable)
+    : null;
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { localDateSchema } from '../localDate';
-import type { Reflection } from './reflection';
+import { hasVisibleText, type Reflection } from './reflection';
 
 const RETURN_REASONS = ['limit', 'changedElsewhere', 'deleted', 'futureDate'] as const;
 
@@ -17,6 +17,10 @@ export const draftSchema = v.object({
   photoKey: v.nullable(v.string()),
   /** Whether its photo is still only on this phone. */
   newPhoto: v.boolean(),
+  /** The saved photo that the member took off. */
+  removedPhotoKey: v.optional(v.string()),
+  /** The revision that it was saved as. On a full disk a draft outlives its save. */
+  savedAs: v.optional(v.string()),
   /** The revisions of the version that it edits; empty for a new reflection. */
   basedOn: v.array(v.string()),
   /** False while the editor has only been opened. */
@@ -43,9 +47,9 @@ export function asNewReflection(draft: Draft, reflectionId: string): Draft {
   return { ...draft, reflectionId, basedOn: [], photoKey: draft.newPhoto ? draft.photoKey : null };
 }
 
-/** The same words as an edit of a newer version, whose photo may have replaced the one that they began with. */
+/** The same words as an edit of a newer version, whose photo stays unless the member replaced or removed it. */
 export function asEditOf(draft: Draft, saved: Reflection): Draft {
-  const keepsSavedPhoto = draft.photoKey !== null && !draft.newPhoto;
+  const keepsSavedPhoto = !draft.newPhoto && draft.removedPhotoKey !== saved.photoKey;
   return {
     ...draft,
     basedOn: saved.revisions,
@@ -58,6 +62,8 @@ export function isWorthKeeping(draft: Draft, saved: Reflection | undefined) {
   const text = draft.text.trim();
   const differs =
     text !== saved?.text || draft.shared !== saved.shared || draft.photoKey !== saved.photoKey;
+  const isSaved = saved?.revisions.some(revision => revision === draft.savedAs);
+  const hasContent = hasVisibleText(text) || draft.newPhoto;
   // A returned draft matches its own refused save until that has left the outbox.
-  return draft.touched && (differs || draft.returned !== null) && (text !== '' || draft.newPhoto);
+  return draft.touched && hasContent && !isSaved && (differs || draft.returned !== null);
 }

@@ -50,12 +50,25 @@ export const deleteReflection = endpoint<ChangeReceipt>()('deleteReflection', v.
 });
 
 /** Takes base64. Refuses with `noPhoto` unless one of the caller's reflections holds the key. */
-export const putPhoto = endpoint()('putPhoto', v.object({ ...photoRef, jpeg: v.string() }), {
-  callable: 'upload',
-  maxBytes: PHOTO_MAX_BASE64 + OTHER_FIELDS_BYTES,
-  perMinute: 20,
-});
+export const putPhoto = endpoint<ChangeReceipt>()(
+  'putPhoto',
+  v.object({ ...photoRef, jpeg: v.string() }),
+  {
+    callable: 'upload',
+    maxBytes: PHOTO_MAX_BASE64 + OTHER_FIELDS_BYTES,
+    perMinute: 20,
+  },
+);
 
 export const getPhotoUrl = endpoint<{ url: string }>()('getPhotoUrl', v.object(photoRef), {
   perMinute: 120,
 });
+
+export const MAX_PHOTO_URLS = 10;
+
+/** For an export. A photo that is not the caller's, or is gone, gets null. */
+export const getPhotoUrls = endpoint<(string | null)[]>()(
+  'getPhotoUrls',
+  v.pipe(v.array(v.object(photoRef)), v.maxLength(MAX_PHOTO_URLS)),
+  { perMinute: 120 },
+);

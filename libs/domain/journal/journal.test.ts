@@ -1,11 +1,13 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { addDays } from '../localDate';
+import { asEditOf } from './draft';
 import { NOTHING_LOADED, firstPageOf, PAGE_SIZE, withPage, withReflection } from './paging';
 import { keptSize } from './photo';
-import { newestFirst } from './reflection';
+import { newestFirst, reflectionTextSchema } from './reflection';
 import { hasSeen, MAX_REVISIONS, revised } from './revisions';
-import { excerptOf, matches, searchTerms } from './search';
-import { EMPTY_SUMMARY, isWrittenOn, summaryAfter } from './summary';
+import { excerptOf, matching, searchTerms } from './search';
+import { anniversariesOf, changedSince, EMPTY_SUMMARY, isWrittenOn, summaryAfter } from './summary';
 
 const DATES = Array.from({ length: 70 }, (_, days) => addDays('2027-12-15', days));
 const anyDate = fc.constantFrom(...DATES);
@@ -24,6 +26,30 @@ test('the summary marks exactly the days that were last left written on', () => 
   );
 });
 
+test('the summary names exactly what a phone has missed, or says that it cannot', () => {
+  const anyIds = fc.array(fc.nat(20).map(String), { maxLength: 80, size: 'max' });
+  fc.assert(
+    fc.property(anyIds, fc.nat(80), (ids, version) => {
+      const summary = ids.reduce(
+        (built, id) => summaryAfter(built, { id, date: DATES[0], written: true, gained: 0 }),
+        EMPTY_SUMMARY,
+      );
+      const isInReach = version <= ids.length && ids.length - version <= 50;
+      expect(changedSince(summary, version)).toEqual(
+        isInReach ? [...new Set(ids.slice(version))] : null,
+      );
+    }),
+  );
+});
+
+test('“On this day” has the same date in earlier years, latest first', () => {
+  const summary = ['2021-03-09', '2027-03-09', '2026-03-10', '2025-03-09', '2025-04-09'].reduce(
+    (built, date) => summaryAfter(built, { date, written: true, gained: 1 }),
+    EMPTY_SUMMARY,
+  );
+  expect(anniversariesOf(summary, '2027-03-09')).toEqual(['2025-03-09', '2021-03-09']);
+});
+
 test('through any saves and deletes, the kept page is the start of the journal with no gap', () => {
   const anyId = fc.nat(60).map(String);
   const anyReflection = fc.record({ id: anyId, localDate: anyDate, createdAt: fc.nat(2) });
@@ -36,7 +62,7 @@ test('through any saves and deletes, the kept page is the start of the journal w
   fc.assert(
     fc.property(anyJournal, anyChanges, (start, changes) => {
       let journal = [...start].sort(newestFirst);
-      let loaded = withPage(NOTHING_LOADED, journal.slice(0, PAGE_SIZE), journal.length);
+      let loaded = withPage(NOTHING_LOADED, journal.slice(0, PAGE_SIZE), PAGE_SIZE);
       for (const [reflection, deleted] of changes) {
         const others = journal.filter(({ id }) => id !== reflection.id);
         journal = deleted ? others : [...others, reflection].sort(newestFirst);
@@ -77,6 +103,27 @@ test('a picture is fitted within 1,600 pixels, in proportion and never enlarged'
   );
 });
 
+test.each([
+  ['\u200b\u200b', false],
+  [' \u200d\n\u2060\ufeff\u00ad', false],
+  ['\u3164\u2800\ufe0f\u202e\u0000', false],
+  ['\u200b.', true],
+  ['👨‍👩‍👧', true],
+  ['می\u200cخواهم', true],
+])('%j is a reflection: %s', (text, expected) => {
+  expect(v.safeParse(reflectionTextSchema, text).success).toBe(expected);
+});
+
+test.each([
+  ['never had one', { photoKey: null }, 'theirs'],
+  ['left the old one alone', { photoKey: 'old' }, 'theirs'],
+  ['removed the old one', { photoKey: null, removedPhotoKey: 'old' }, 'theirs'],
+  ['removed that very one', { photoKey: null, removedPhotoKey: 'theirs' }, null],
+  ['chose a new one', { photoKey: 'mine', newPhoto: true }, 'mine'],
+])('replacing a version that has a photo, from a draft that %s', (_what, draft, expected) => {
+  expect(asEditOf(draft, { photoKey: 'theirs' }).photoKey).toBe(expected);
+});
+
 describe('search', () => {
   test.each([
     ['Tea at the CAFÉ with Zoë', 'zoe cafe', true],
@@ -85,8 +132,16 @@ describe('search', () => {
     ['I didn’t expect it', "didn't", true],
     ['Tea at the café', 'tea cake', false],
     ['Tea at the café', '.*', false],
+    ['Tea at the café', '“tea”, café.', true],
+    ['Tea', 'MARCH tea', true],
+    ['Tea', '9 Mar, 2025', true],
+    ['Tea', 'ma', false],
+    ['Tea', 'february', false],
+    ['Tea', 'march 2024', false],
   ])('%s has %s: %s', (text, query, expected) => {
-    expect(matches({ text }, searchTerms(query))).toBe(expected);
+    const months = ['January', 'February', 'March'];
+    const found = matching([{ text, localDate: '2025-03-09' }], searchTerms(query), months);
+    expect(found).toHaveLength(Number(expected));
   });
 
   test.each(['Über die Brücke. ', '감사합니다', '🙏'])(

@@ -30,14 +30,13 @@ export function firstPageOf({ reflections, complete }: LoadedReflections): Loade
   };
 }
 
-/** `total` saves asking for an empty page when the last one was exactly full. */
+/** A page that is shorter than was `asked` for is the last. */
 export function withPage(
   loaded: LoadedReflections,
   page: Reflection[],
-  total: number,
+  asked: number,
 ): LoadedReflections {
-  const reflections = [...loaded.reflections, ...page];
-  return { reflections, complete: page.length < PAGE_SIZE || reflections.length === total };
+  return { reflections: [...loaded.reflections, ...page], complete: page.length < asked };
 }
 
 /** Saves, or with null deletes. A reflection beyond the end stays out, as it would hide a gap. */

@@ -15,6 +15,8 @@ export const reflections = collection(
     text: v.string(),
     /** Random, so that nothing on a feed post leads to it. */
     photoKey: v.nullable(v.string()),
+    /** Written by the server alone. Read it through `storedPhotoOf`. */
+    storedPhotoKey: v.nullish(v.string()),
     shared: v.boolean(),
     /** When it was written, which may be long before it reached the server. */
     createdAt: instant,
@@ -25,11 +27,29 @@ export const reflections = collection(
 
 export type Reflection = RecordOf<typeof reflections>;
 
+type PhotoKeys = Pick<Reflection, 'photoKey' | 'storedPhotoKey'>;
+
+/** The photo that the store holds: the earlier one, or none, until `photoKey` has been uploaded. */
+export function storedPhotoOf({ photoKey, storedPhotoKey = photoKey }: PhotoKeys) {
+  return storedPhotoKey;
+}
+
+/** The photos that the store may keep for it. */
+export function photoKeysOf(reflection: PhotoKeys | null) {
+  const keys = reflection ? [reflection.photoKey, storedPhotoOf(reflection)] : [];
+  return [...new Set(keys)].flatMap(key => key ?? []);
+}
+
+// U+2800 is the empty braille cell.
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+export const hasVisibleText = (text: string) => VISIBLE.test(text);
+
 export const reflectionTextSchema = v.pipe(
   v.string(),
   v.transform(toWellFormed),
   v.trim(),
-  v.minLength(1, 'journal.invalid.empty'),
+  v.check(hasVisibleText, 'journal.invalid.empty'),
   v.check(text => characterCount(text) <= MAX_CHARACTERS, 'journal.invalid.tooLong'),
 );
 

@@ -11,12 +11,16 @@ export const journals = collection(
     months: v.record(v.string(), v.number()),
     /** Goes up with every change, so that a phone can tell whether its copy is current. */
     version: v.number(),
+    /** The reflection that each of the latest versions changed, oldest first. */
+    changed: v.optional(v.array(v.string()), []),
   }),
 );
 
 export type JournalSummary = RecordOf<typeof journals>;
 
-export const EMPTY_SUMMARY: JournalSummary = { count: 0, months: {}, version: 0 };
+export const EMPTY_SUMMARY: JournalSummary = { count: 0, months: {}, version: 0, changed: [] };
+
+const CHANGES_REMEMBERED = 50;
 
 const bitOf = (date: LocalDate) => 2 ** (Number(date.slice(-2)) - 1);
 
@@ -24,10 +28,35 @@ export function isWrittenOn({ months }: JournalSummary, date: LocalDate) {
   return Math.floor((months[monthOf(date)] ?? 0) / bitOf(date)) % 2 === 1;
 }
 
-/** The summary after a change that added `gained` reflections and left `date` written on, or not. */
+/** The same day in earlier years, where something was written, latest first. */
+export function anniversariesOf(summary: JournalSummary, today: LocalDate) {
+  return Object.keys(summary.months)
+    .map(month => `${month}-${today.slice(-2)}`)
+    .filter(date => date < today && date.slice(4) === today.slice(4) && isWrittenOn(summary, date))
+    .sort()
+    .reverse();
+}
+
+/** The reflections changed after `version`, or null if the summary does not reach back to it. */
+export function changedSince({ changed, version: latest }: JournalSummary, version: number | null) {
+  const missed = version === null ? Infinity : latest - version;
+  return missed < 0 || missed > changed.length
+    ? null
+    : [...new Set(changed.slice(changed.length - missed))];
+}
+
+interface SummaryChange {
+  id: string;
+  date: LocalDate;
+  /** How many reflections it added: 1, 0 or -1. */
+  gained: number;
+  /** Whether `date` has any reflection afterwards. */
+  written: boolean;
+}
+
 export function summaryAfter(
   summary: JournalSummary,
-  { date, gained, written }: { date: LocalDate; gained: number; written: boolean },
+  { id, date, gained, written }: SummaryChange,
 ): JournalSummary {
   const { [monthOf(date)]: before = 0, ...others } = summary.months;
   const days = before + bitOf(date) * (Number(written) - Number(isWrittenOn(summary, date)));
@@ -35,5 +64,6 @@ export function summaryAfter(
     count: summary.count + gained,
     months: days ? { ...others, [monthOf(date)]: days } : others,
     version: summary.version + 1,
+    changed: [...summary.changed, id].slice(-CHANGES_REMEMBERED),
   };
 }

@@ -16,8 +16,11 @@ const slice = createSlice({
     draftChanged({ entries }, { payload }: PayloadAction<Pick<Draft, 'id'> & Partial<Draft>>) {
       const draft = entries[payload.id];
       if (draft) {
-        Object.assign(draft, payload, { touched: true });
+        Object.assign(draft, payload, { touched: true, savedAs: undefined });
       }
+    },
+    draftSaved({ entries }, { payload }: PayloadAction<{ draft: Draft; as: Reflection }>) {
+      entries[payload.draft.id] = { ...payload.draft, savedAs: payload.as.revisions.at(-1) };
     },
     /** Not the member's own doing, so it does not count as touching the draft. */
     draftKeptPrivate({ entries }, { payload: id }: PayloadAction<string>) {
@@ -54,6 +57,7 @@ export const draftsSlice = kept(slice, { schema: draftSchema });
 export const {
   draftStarted,
   draftChanged,
+  draftSaved,
   draftKeptPrivate,
   draftReturned,
   draftsUnshared,

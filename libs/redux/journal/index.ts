@@ -3,8 +3,9 @@ import { retryOnReconnect } from '../core/tasks';
 import { draftsSlice } from './draftsSlice';
 import { browsingSlice, journalSlice } from './journalSlices';
 import { releasePhotoFiles } from './photos';
-import { catchUp, liveSummary } from './reading';
+import { fillFirstPage, followChanges, liveSummary } from './queries';
 import { sendChanges, sendPhotos } from './sending';
+import { tidyDrafts } from './writing';
 
 const slices = [journalSlice, browsingSlice, draftsSlice];
 
@@ -16,7 +17,9 @@ export const journalFeature: Feature = {
   slices,
   senders: [sendChanges, sendPhotos],
   tasks: [releasePhotoFiles],
-  foregroundTasks: [retryOnReconnect(liveSummary), catchUp],
+  foregroundTasks: [retryOnReconnect(liveSummary), followChanges, fillFirstPage],
+  // An editor that was killed while open leaves an unchanged copy of its reflection.
+  beforeSignOut: ({ dispatch }) => dispatch(tidyDrafts()),
   afterSignOut: ({ services }) => services.pictures.clearCache(),
   afterDeletion: ({ services, account }) => services.unsentPhotos.removeAll(account.uid),
 };

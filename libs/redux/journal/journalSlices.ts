@@ -1,10 +1,9 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import type { ChangeReceipt } from '../../domain/journal/endpoints';
 import {
   firstPageOf,
   NOTHING_LOADED,
-  withReflection,
+  PAGE_SIZE,
   type LoadedReflections,
 } from '../../domain/journal/paging';
 import { reflections, type Reflection } from '../../domain/journal/reflection';
@@ -12,13 +11,19 @@ import { journals, type JournalSummary } from '../../domain/journal/summary';
 import type { LocalDate } from '../../domain/localDate';
 import { cached } from '../core/storage/persist';
 
-const MAX_VISITED = 200;
+/** Reflections by id, as the server now has them. A deleted one is null. */
+export type Changed = Record<string, Reflection | null>;
 
-export const changeConfirmed = createAction<ChangeReceipt & { id: string }>('journal/confirmed');
+interface Update {
+  summary: JournalSummary;
+  /** The version up to which the phone has missed nothing. */
+  version: number | null;
+  loaded: LoadedReflections;
+  /** Null when the journal was read afresh, so that anything else may be stale. */
+  changed: Changed | null;
+}
 
-export const caughtUp = createAction<{ loaded: LoadedReflections; summary: JournalSummary }>(
-  'journal/caughtUp',
-);
+export const journalUpdated = createAction<Update>('journal/updated');
 
 export const pagesReceived = createAction<LoadedReflections>('journal/pagesReceived');
 
@@ -43,19 +48,15 @@ const slice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(caughtUp, (_state, { payload: { loaded, summary } }) => ({
+      .addCase(journalUpdated, (_state, { payload: { loaded, summary, version } }) => ({
         summary,
-        recent: loaded,
-        recentVersion: summary.version,
+        recent: firstPageOf(loaded),
+        recentVersion: version,
       }))
       .addCase(pagesReceived, (state, { payload }) => {
-        state.recent = firstPageOf(payload);
-      })
-      .addCase(changeConfirmed, (state, { payload }) => {
-        state.summary = payload.summary;
-        state.recent = firstPageOf(withReflection(state.recent, payload.id, payload.reflection));
-        if (state.recentVersion === payload.previousVersion) {
-          state.recentVersion = payload.summary.version;
+        // Later pages leave it as it is, and must not rewrite it on disk.
+        if (state.recent.reflections.length < PAGE_SIZE || payload.complete) {
+          state.recent = firstPageOf(payload);
         }
       }),
 });
@@ -69,18 +70,15 @@ interface BrowsingState {
   paged: LoadedReflections | null;
   /** Reflections met on days beyond that. */
   visited: Reflection[];
+  /** The days that `visited` holds in full. */
+  days: LocalDate[];
 }
 
-const nothingBrowsed: BrowsingState = { latest: null, paged: null, visited: [] };
+const nothingBrowsed: BrowsingState = { latest: null, paged: null, visited: [], days: [] };
 
 // The listener and a call's answer can overtake each other.
 const newer = (known: JournalSummary | null, heard: JournalSummary) =>
   known && known.version >= heard.version ? known : heard;
-
-const visiting = (met: Reflection[], earlier: Reflection[]) => [
-  ...met,
-  ...earlier.slice(0, MAX_VISITED),
-];
 
 export const browsingSlice = createSlice({
   name: 'journalBrowsing',
@@ -91,26 +89,27 @@ export const browsingSlice = createSlice({
     },
     dayReceived(state, { payload }: PayloadAction<{ date: LocalDate; reflections: Reflection[] }>) {
       const otherDays = state.visited.filter(({ localDate }) => localDate !== payload.date);
-      state.visited = visiting(payload.reflections, otherDays);
-    },
-    pagesReleased(state) {
-      state.paged = null;
+      state.visited = [...payload.reflections, ...otherDays];
+      state.days.push(payload.date);
     },
   },
   extraReducers: builder =>
     builder
-      .addCase(caughtUp, state => {
-        state.paged = null;
-      })
       .addCase(pagesReceived, (state, { payload }) => {
         state.paged = payload;
       })
-      .addCase(changeConfirmed, (state, { payload: { id, reflection, summary } }) => {
-        const others = state.visited.filter(visited => visited.id !== id);
+      .addCase(journalUpdated, (state, { payload: { summary, loaded, changed } }) => {
         state.latest = newer(state.latest, summary);
-        state.paged &&= withReflection(state.paged, id, reflection);
-        state.visited = visiting(reflection ? [reflection] : [], others);
+        state.paged = loaded;
+        if (changed) {
+          state.visited = [
+            ...Object.values(changed).flatMap(reflection => reflection ?? []),
+            ...state.visited.filter(({ id }) => !(id in changed)),
+          ];
+        } else {
+          state.days = [];
+        }
       }),
 });
 
-export const { summaryReceived, dayReceived, pagesReleased } = browsingSlice.actions;
+export const { summaryReceived, dayReceived } = browsingSlice.actions;

@@ -1,94 +1,142 @@
-import { NOTHING_LOADED, PAGE_SIZE, withPage } from '../../domain/journal/paging';
+// The journal's one pager. The list, search and export all read through it, into one copy.
+import { weakMapMemoize, type UnknownAction } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
+import type { ChangeReceipt } from '../../domain/journal/endpoints';
+import {
+  NOTHING_LOADED,
+  PAGE_SIZE,
+  withPage,
+  withReflection,
+  type LoadedReflections,
+} from '../../domain/journal/paging';
 import { reflections, type Reflection } from '../../domain/journal/reflection';
-import { EMPTY_SUMMARY, journals } from '../../domain/journal/summary';
+import { changedSince, EMPTY_SUMMARY, journals } from '../../domain/journal/summary';
 import type { LocalDate } from '../../domain/localDate';
-import type { Query } from '../../ports/backend';
-import { reporting } from '../core/liveQuery';
-import { during } from '../core/tasks';
-import type { LiveQuery, RootState, Thunk } from '../core/types';
-import { caughtUp, dayReceived, pagesReceived, summaryReceived } from './journalSlices';
-import { changesLane } from './lanes';
-import { selectJournalKnown, selectLoaded } from './selectors';
+import type { Backend, Query } from '../../ports/backend';
+import { isRefusal } from '../../ports/errors';
+import type { RootState, Thunk, ThunkTools } from '../core/types';
+import {
+  dayReceived,
+  journalUpdated,
+  pagesReceived,
+  summaryReceived,
+  type Changed,
+} from './journalSlices';
+import { selectHasDay, selectJournalKnown, selectLoaded } from './selectors';
 
-const journalOf = (uid: string): Query<Reflection> => ({
-  where: [['userId', '==', uid]],
-  orderBy: [
-    ['localDate', 'desc'],
-    ['createdAt', 'desc'],
-    ['id', 'desc'],
-  ],
-});
+// Small enough that a page of long reflections arrives within a request's time limit.
+const LARGEST_PAGE = 250;
 
-const pageOf = (uid: string, after?: Reflection): Query<Reflection> => ({
-  ...journalOf(uid),
-  startAfter: after && [after.localDate, after.createdAt, after.id],
-  limit: PAGE_SIZE,
-});
+const queueOf = weakMapMemoize((_backend: Backend) => pLimit(1));
 
-export const liveSummary: LiveQuery =
-  progress =>
-  (dispatch, _getState, { backend, account }) =>
-    backend.watch(
-      journals,
-      account.uid,
-      reporting(progress, summary => dispatch(summaryReceived(summary ?? EMPTY_SUMMARY))),
-    );
+/**
+ * Repeats `read` until it finds nothing left to do. Reads take turns, so two callers never fetch
+ * the same thing. One that a save overtook is made again, since it could undo that save.
+ */
+const readUntilDone =
+  (
+    read: (state: RootState, tools: ThunkTools) => Promise<UnknownAction | null>,
+  ): Thunk<Promise<void>> =>
+  async (dispatch, getState, tools) => {
+    async function readOnce() {
+      const state = getState();
+      const action = await read(state, tools);
+      if (action && getState().journal.summary === state.journal.summary) {
+        dispatch(action);
+      }
+      return action === null;
+    }
+    for (let done = false; !done;) {
+      done = await queueOf(tools.backend)(readOnce);
+    }
+  };
 
-/** Tells a screen how the first page is faring. Firestore shares the listener with `catchUp`. */
-export const liveFirstPage: LiveQuery =
-  progress =>
-  (_dispatch, _getState, { backend, account }) =>
-    backend.watchList(reflections, pageOf(account.uid), { ...progress, next: () => {} });
+const list = ({ backend, account }: ThunkTools, range: Query<Reflection>) =>
+  backend.list(reflections, {
+    where: [['userId', '==', account.uid]],
+    orderBy: [
+      ['localDate', 'desc'],
+      ['createdAt', 'desc'],
+      ['id', 'desc'],
+    ],
+    ...range,
+  });
 
-export const liveDay =
-  (date: LocalDate): LiveQuery =>
-  progress =>
-  (dispatch, _getState, { backend, account }) =>
-    backend.watchList(
-      reflections,
-      { ...journalOf(account.uid), startAt: [date], endAt: [date] },
-      reporting(progress, found => dispatch(dayReceived({ date, reflections: found }))),
-    );
-
-// While a change is on its way, a new version is most likely its own, which its answer will bring.
-function selectMissedVersion(state: RootState) {
-  const version = state.journalBrowsing.latest?.version ?? null;
-  const answerIsDue =
-    selectJournalKnown(state) &&
-    changesLane.selectEntries(state).length > 0 &&
-    !changesLane.selectIsPending(state);
-  return answerIsDue || version === state.journal.recentVersion ? null : version;
+async function readPage(tools: ThunkTools, loaded: LoadedReflections, size: number, total: number) {
+  const last = loaded.reflections.at(-1);
+  // Asking for one more than is left costs nothing, and shows that this page is the last.
+  const limit = size + Number(loaded.reflections.length + size === total);
+  const startAfter = last && [last.localDate, last.createdAt, last.id];
+  return withPage(loaded, await list(tools, { startAfter, limit }), limit);
 }
 
-/** Reads the first page only when the journal has changed somewhere else. */
-export const catchUp = during(selectMissedVersion, ({ backend, account, dispatch, getState }) =>
-  backend.watchList(reflections, pageOf(account.uid), {
-    next(page) {
-      const { latest } = getState().journalBrowsing;
-      if (latest) {
-        const loaded = withPage(NOTHING_LOADED, page, latest.count);
-        // The page can be a moment ahead of the summary.
-        const count = Math.max(latest.count, page.length);
-        dispatch(caughtUp({ loaded, summary: { ...latest, count } }));
-      }
-    },
-  }),
-);
+async function readEach({ backend }: ThunkTools, ids: string[]): Promise<Changed> {
+  // The rules deny a reflection that is gone.
+  const read = (id: string) =>
+    backend.get(reflections, id).catch(error => (isRefusal(error) ? null : Promise.reject(error)));
+  return Object.fromEntries(await Promise.all(ids.map(async id => [id, await read(id)])));
+}
 
-export const loadOlder =
-  (pages: number): Thunk<Promise<void>> =>
-  async (dispatch, getState, { backend, account }) => {
-    for (let read = 0; read < pages;) {
-      const before = selectLoaded(getState());
-      const { summary } = getState().journal;
-      if (before.complete || !summary) {
-        return;
-      }
-      const page = await backend.list(reflections, pageOf(account.uid, before.reflections.at(-1)));
-      // A page read across a change could bring back what was just edited or deleted.
-      if (selectLoaded(getState()) === before) {
-        dispatch(pagesReceived(withPage(before, page, summary.count)));
-        read++;
-      }
+const withChanged = (loaded: LoadedReflections, changed: Changed) =>
+  Object.entries(changed).reduce((built, [id, saved]) => withReflection(built, id, saved), loaded);
+
+/** Reads what other devices have changed, or the first page when too much has. */
+export const catchUp = () =>
+  readUntilDone(async (state, tools) => {
+    const summary = state.journalBrowsing.latest;
+    if (!summary || summary.version === state.journal.recentVersion) {
+      return null;
+    }
+    const ids = changedSince(summary, state.journal.recentVersion);
+    const changed = ids && (await readEach(tools, ids));
+    const loaded = changed
+      ? withChanged(selectLoaded(state), changed)
+      : await readPage(tools, NOTHING_LOADED, PAGE_SIZE, summary.count);
+    // What was read can be a moment ahead of the summary.
+    const count = Math.max(summary.count, loaded.reflections.length);
+    return journalUpdated({
+      summary: { ...summary, count },
+      version: summary.version,
+      loaded,
+      changed,
+    });
+  });
+
+/** Catches up without waiting for the summary's listener. */
+export const refreshJournal =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { backend, account }) => {
+    dispatch(summaryReceived((await backend.get(journals, account.uid)) ?? EMPTY_SUMMARY));
+    await dispatch(catchUp());
+  };
+
+/** Pages on until the newest `count` reflections are loaded. */
+export const readUpTo = (count: number, signal?: AbortSignal) =>
+  readUntilDone(async (state, tools) => {
+    const loaded = selectLoaded(state);
+    const size = Math.min(LARGEST_PAGE, count - loaded.reflections.length);
+    if (loaded.complete || size <= 0 || signal?.aborted || !selectJournalKnown(state)) {
+      return null;
+    }
+    return pagesReceived(await readPage(tools, loaded, size, state.journal.summary?.count ?? 0));
+  });
+
+export const readDay = (date: LocalDate) =>
+  readUntilDone(async (state, tools) =>
+    selectHasDay(state, date)
+      ? null
+      : dayReceived({ date, reflections: await list(tools, { startAt: [date], endAt: [date] }) }),
+  );
+
+/** Takes in the server's answer to this phone's own change, which saves reading it back. */
+export const confirmChange =
+  (id: string, { reflection, summary, previousVersion }: ChangeReceipt): Thunk =>
+  (dispatch, getState) => {
+    const { recentVersion } = getState().journal;
+    if (summary.version >= (recentVersion ?? 0)) {
+      const changed = { [id]: reflection };
+      const loaded = withChanged(selectLoaded(getState()), changed);
+      const version = recentVersion === previousVersion ? summary.version : recentVersion;
+      dispatch(journalUpdated({ summary, version, loaded, changed }));
     }
   };

@@ -2,8 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { withUnsent } from '../../domain/journal/change';
 import { isWorthKeeping } from '../../domain/journal/draft';
-import { reaches } from '../../domain/journal/paging';
-import { FREE_REFLECTIONS, newestFirst } from '../../domain/journal/reflection';
+import { coversDate, reaches } from '../../domain/journal/paging';
+import type { PhotoRef } from '../../domain/journal/photo';
+import { FREE_REFLECTIONS, newestFirst, storedPhotoOf } from '../../domain/journal/reflection';
 import { EMPTY_SUMMARY, summaryAfter } from '../../domain/journal/summary';
 import type { LocalDate } from '../../domain/localDate';
 import { selectIsPremium } from '../member/selectors';
@@ -15,6 +16,9 @@ export const selectJournalKnown = (state: RootState) => state.journal.recentVers
 export const selectLoaded = (state: RootState) =>
   state.journalBrowsing.paged ?? state.journal.recent;
 
+export const selectHasDay = (state: RootState, date: LocalDate) =>
+  coversDate(selectLoaded(state), date) || state.journalBrowsing.days.includes(date);
+
 const selectConfirmed = createSelector(
   [selectLoaded, (state: RootState) => state.journalBrowsing.visited],
   (loaded, visited) => [
@@ -22,6 +26,10 @@ const selectConfirmed = createSelector(
     ...visited.filter(reflection => !reaches(loaded, reflection)).sort(newestFirst),
   ],
 );
+
+/** As the server has it, without any unsent change. */
+export const selectConfirmedReflection = (state: RootState, id: string) =>
+  selectConfirmed(state).find(reflection => reflection.id === id);
 
 const selectReflections = createSelector([selectConfirmed, changesLane.selectWaiting], withUnsent);
 
@@ -53,6 +61,7 @@ export const selectSummary = createSelector(
         confirmed.some(({ id }) => id === reflection.id) ||
         (wasSaved && !reaches(loaded, reflection));
       return summaryAfter(shown, {
+        id: reflection.id,
         date: reflection.localDate,
         gained: Number(kind !== 'delete') - Number(isCounted),
         written: reflections.some(({ localDate }) => localDate === reflection.localDate),
@@ -108,3 +117,11 @@ export const selectUnsentPhotoKeys = createSelector(
 
 export const selectIsPhotoUnsent = (state: RootState, photoKey: string | null) =>
   photoKey !== null && selectUnsentPhotoKeys(state).includes(photoKey);
+
+/** The photo that can be seen now. While another device is still uploading, it is the earlier one, or none. */
+export function selectViewablePhotoKey(state: RootState, { reflectionId, photoKey }: PhotoRef) {
+  const saved = selectConfirmedReflection(state, reflectionId);
+  return saved?.photoKey === photoKey && !selectIsPhotoUnsent(state, photoKey)
+    ? storedPhotoOf(saved)
+    : photoKey;
+}

@@ -8,8 +8,8 @@ import type { RootState } from '../core/types';
 import { choicesLane } from '../member/choicesLane';
 import { selectTimeZone } from '../member/selectors';
 import { draftReturned } from './draftsSlice';
-import { changeConfirmed } from './journalSlices';
 import { changesLane, photosLane } from './lanes';
+import { confirmChange } from './reading';
 import { selectDraft, selectIsPhotoUnsent, selectUnsentChange } from './selectors';
 import { forgetPhoto } from './writing';
 
@@ -39,7 +39,7 @@ export const sendChanges = sender(changesLane, {
     const receipt = await (kind === 'delete'
       ? backend.call(deleteReflection, { id, revisions })
       : backend.call(saveReflection, reflection));
-    dispatch(changeConfirmed({ ...receipt, id }));
+    dispatch(confirmChange(id, receipt));
     // The server takes a photo only once its reflection is there.
     const photoKey = receipt.reflection?.photoKey;
     if (photoKey && selectIsPhotoUnsent(getState(), photoKey)) {
@@ -77,12 +77,12 @@ export const sendChanges = sender(changesLane, {
 });
 
 export const sendPhotos = sender(photosLane, {
-  async send({ payload: photo }, { backend, services, account }) {
+  async send({ payload: photo }, { backend, services, account, dispatch }) {
     const jpeg = await services.unsentPhotos.read(account.uid, photo.photoKey);
     if (jpeg === null) {
       throw refused('fileGone');
     }
-    await backend.call(putPhoto, { ...photo, jpeg });
+    dispatch(confirmChange(photo.reflectionId, await backend.call(putPhoto, { ...photo, jpeg })));
   },
   onRefused(photo, reason, { dispatch }) {
     // `noPhoto` means that the member has since replaced or deleted it.

@@ -2,16 +2,17 @@ import type { Change } from '../../domain/journal/change';
 import { draftOf, isNewReflection, type Draft } from '../../domain/journal/draft';
 import { EARLIEST_DATE } from '../../domain/journal/endpoints';
 import type { PhotoRef } from '../../domain/journal/photo';
-import type { Reflection } from '../../domain/journal/reflection';
+import { photoKeysOf, type Reflection } from '../../domain/journal/reflection';
 import { revised } from '../../domain/journal/revisions';
 import type { LocalDate } from '../../domain/localDate';
 import { toWellFormed } from '../../domain/text';
 import { readTime } from '../core/clock';
 import type { Thunk } from '../core/types';
 import { selectToday } from '../member/selectors';
-import { draftsDiscarded, draftStarted, draftsUnshared } from './draftsSlice';
+import { draftSaved, draftsDiscarded, draftStarted, draftsUnshared } from './draftsSlice';
 import { changesLane } from './lanes';
 import {
+  selectConfirmedReflection,
   selectDrafts,
   selectEveryDraft,
   selectIsPhotoUnsent,
@@ -62,6 +63,11 @@ export const tidyDrafts = (): Thunk<Promise<void>> => (dispatch, getState) => {
   return dispatch(discardWhenSafe(spent));
 };
 
+export const discardDrafts = (): Thunk<Promise<unknown>> => (dispatch, getState) => {
+  dispatch(draftsDiscarded(selectDrafts(getState())));
+  return dispatch(tidyDrafts());
+};
+
 /** Queues `reflection` as the version after the one that its revisions name. */
 const queue =
   (kind: Change['kind'], reflection: Omit<Reflection, 'userId' | 'updatedAt'>): Thunk<Reflection> =>
@@ -97,7 +103,7 @@ export const saveDraft =
     // A draft begun under a wrong clock would otherwise be refused again and again.
     const isMisdated =
       isNewReflection(draft) && (draft.localDate > today || draft.localDate < EARLIEST_DATE);
-    dispatch(
+    const queued = dispatch(
       queue('save', {
         id: draft.reflectionId,
         revisions: draft.basedOn,
@@ -108,6 +114,7 @@ export const saveDraft =
         createdAt: saved?.createdAt ?? now,
       }),
     );
+    dispatch(draftSaved({ draft, as: queued }));
     return dispatch(discardWhenSafe([draft]));
   };
 
@@ -125,7 +132,9 @@ export const forgetPhoto =
   (dispatch, getState) => {
     const reflection = selectReflection(getState(), reflectionId);
     if (reflection?.photoKey === photoKey) {
-      dispatch(queue('save', { ...reflection, photoKey: null }));
+      const onServer = selectConfirmedReflection(getState(), reflectionId) ?? null;
+      const earlier = photoKeysOf(onServer).find(key => key !== photoKey);
+      dispatch(queue('save', { ...reflection, photoKey: earlier ?? null }));
     }
   };
 

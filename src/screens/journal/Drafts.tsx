@@ -12,6 +12,7 @@ import {
 } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { isNewReflection, type Draft } from '../../../libs/domain/journal/draft';
+import { excerptOf } from '../../../libs/domain/journal/search';
 import type { LocalDate } from '../../../libs/domain/localDate';
 import { formatDate } from '../../../libs/localization/formats';
 import { draftsDiscarded } from '../../../libs/redux/journal/draftsSlice';
@@ -19,11 +20,18 @@ import { selectDrafts } from '../../../libs/redux/journal/selectors';
 import { useOpenEditor } from './editor/useOpenEditor';
 import { Tag } from './Tag';
 
-function DraftCard({ draft, dated }: { draft: Draft; dated: boolean }) {
+interface Props {
+  draft: Draft;
+  dated: boolean;
+  terms?: string[];
+}
+
+export function DraftCard({ draft, dated, terms = [] }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const editor = useOpenEditor();
   const [discarding, setDiscarding] = useState(false);
+  const text = excerptOf(draft, terms).trim();
   return (
     <Card>
       <Row>
@@ -50,7 +58,7 @@ function DraftCard({ draft, dated }: { draft: Draft; dated: boolean }) {
           {t(`journal.draft.returned.${draft.returned}`)}
         </AppText>
       )}
-      {draft.text.trim() !== '' && <AppText numberOfLines={3}>{draft.text.trim()}</AppText>}
+      {text !== '' && <AppText numberOfLines={3}>{text}</AppText>}
       {draft.photoKey && <Tag icon="image-outline" label={t('journal.card.photo')} />}
       <Button
         compact

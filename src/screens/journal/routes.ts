@@ -9,7 +9,7 @@ import { PhotoScreen } from './photo/PhotoScreen';
 export const routes = {
   DayDetail: route(behindLock(DayDetailScreen), { title: 'journal.day.title' }),
   Journal: route<undefined>(behindLock(JournalScreen), { title: 'journal.title' }),
-  ReflectionEditor: route(behindLock(ReflectionEditorScreen), {
+  ReflectionEditor: route(ReflectionEditorScreen, {
     title: 'journal.editor.title',
     modal: true,
   }),

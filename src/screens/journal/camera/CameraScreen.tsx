@@ -3,22 +3,25 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, InlineError, PromptCard, Screen } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
+import { useAppDispatch } from '../../../../libs/core/store';
 import { useOnScreen } from '../../../../libs/core/useOnScreen';
 import type { CameraAccess } from '../../../../libs/ports/journal';
-import { useAttachPhoto } from '../editor/useAttachPhoto';
+import { withSystemSheet } from '../../../../libs/redux/lock/unlocking';
+import { useLibraryPhoto } from '../editor/useAttachPhoto';
 import { Capture } from './Capture';
 
 export function CameraScreen({ route }: StaticScreenProps<{ draftId: string }>) {
   const { draftId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { camera, pictures } = useServices();
+  const dispatch = useAppDispatch();
+  const { camera } = useServices();
   const onScreen = useOnScreen();
   const [access, setAccess] = useState<CameraAccess>();
 
   const ask = useCallback(() => {
-    camera.requestAccess().then(setAccess, () => setAccess('unavailable'));
-  }, [camera]);
+    dispatch(withSystemSheet(camera.requestAccess)).then(setAccess, () => setAccess('unavailable'));
+  }, [dispatch, camera]);
   useEffect(ask, [ask]);
   // Coming back from Settings. It only checks: on Android a request itself pauses and resumes the app.
   useEffect(() => {
@@ -28,7 +31,7 @@ export function CameraScreen({ route }: StaticScreenProps<{ draftId: string }>) 
   }, [onScreen, access, camera]);
 
   const close = () => navigation.isFocused() && navigation.goBack();
-  const library = useAttachPhoto(draftId, pictures.pickFromLibrary, close);
+  const library = useLibraryPhoto(draftId, close);
 
   if (access === undefined) {
     return <Screen />;

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useLive } from '../../../../libs/core/useLive';
-import { coversDate } from '../../../../libs/domain/journal/paging';
 import type { LocalDate } from '../../../../libs/domain/localDate';
-import { liveDay, liveSummary } from '../../../../libs/redux/journal/reading';
-import { selectLoaded } from '../../../../libs/redux/journal/selectors';
+import { loadOnce } from '../../../../libs/redux/core/liveQuery';
+import { liveSummary } from '../../../../libs/redux/journal/queries';
+import { readDay } from '../../../../libs/redux/journal/reading';
+import { selectHasDay } from '../../../../libs/redux/journal/selectors';
 
-/** Subscribes to a day. A cached day needs only the journal summary, which reports any change. */
+/** Reads a day once. After that it needs only the journal's summary, which reports any change. */
 export function useLiveDay(date: LocalDate) {
-  const isCached = useAppSelector(state => coversDate(selectLoaded(state), date));
-  return useLive(useMemo(() => (isCached ? liveSummary : liveDay(date)), [isCached, date]));
+  const isRead = useAppSelector(state => selectHasDay(state, date));
+  return useLive(useMemo(() => (isRead ? liveSummary : loadOnce(readDay(date))), [isRead, date]));
 }

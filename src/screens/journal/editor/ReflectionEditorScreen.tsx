@@ -4,6 +4,7 @@ import { Screen } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { selectDraft } from '../../../../libs/redux/journal/selectors';
 import { tidyDrafts } from '../../../../libs/redux/journal/writing';
+import { LockGate } from '../../shared/lock/LockGate';
 import { EditorForm } from './EditorForm';
 
 /** Every keystroke is saved to the draft, so closing needs no confirmation. */
@@ -15,5 +16,9 @@ export function ReflectionEditorScreen({ route }: StaticScreenProps<{ draftId: s
     () => navigation.addListener('beforeRemove', () => dispatch(tidyDrafts())),
     [navigation, dispatch],
   );
-  return <Screen>{draft && <EditorForm key={draft.id} draft={draft} />}</Screen>;
+  return (
+    <LockGate>
+      <Screen fixed>{draft && <EditorForm key={draft.id} draft={draft} />}</Screen>
+    </LockGate>
+  );
 }

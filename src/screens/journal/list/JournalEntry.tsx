@@ -12,13 +12,15 @@ import { Tag } from '../Tag';
 
 interface Props {
   reflection: Reflection;
-  terms: string[];
+  terms?: string[];
+  /** Shown in place of the date. */
+  title?: string;
 }
 
-export const JournalEntry = memo(({ reflection, terms }: Props) => {
+export const JournalEntry = memo(({ reflection, terms = [], title }: Props) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const date = formatDate(reflection.localDate, 'full');
+  const date = title ?? formatDate(reflection.localDate, 'full');
   const text = excerptOf(reflection, terms).replace(/\s+/g, ' ');
   return (
     <Touchable

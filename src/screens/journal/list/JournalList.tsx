@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../../libs/common/metrics';
@@ -8,38 +8,36 @@ import {
   Column,
   LiveList,
   Loadable,
-  PromptCard,
   Screen,
   SearchField,
   type LoadState,
 } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { useAttempt } from '../../../../libs/core/useAttempt';
+import { PAGE_SIZE } from '../../../../libs/domain/journal/paging';
 import type { Reflection } from '../../../../libs/domain/journal/reflection';
-import { matches, searchTerms } from '../../../../libs/domain/journal/search';
-import { loadOlder } from '../../../../libs/redux/journal/reading';
-import { selectJournal, selectLoaded } from '../../../../libs/redux/journal/selectors';
-import { Drafts } from '../Drafts';
+import { readUpTo } from '../../../../libs/redux/journal/reading';
+import { selectLoaded } from '../../../../libs/redux/journal/selectors';
+import { DraftCard, Drafts } from '../Drafts';
 import { FreeLimitBanner } from '../FreeLimitBanner';
 import { JournalEntry } from './JournalEntry';
 import { LoadMoreFooter } from './LoadMoreFooter';
+import { OnThisDay } from './OnThisDay';
+import { SearchStatus } from './SearchStatus';
+import { useSearch } from './useSearch';
 
-/** About a year of daily writing for each tap. */
-const PAGES_PER_SEARCH = 12;
 const MAX_QUERY_LENGTH = 100;
 
 export function JournalList({ live }: { live: LoadState }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const listed = useAppSelector(selectJournal);
-  const { complete } = useAppSelector(selectLoaded);
+  const loaded = useAppSelector(selectLoaded);
   const list = useRef<FlashListRef<Reflection>>(null);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const terms = useMemo(() => searchTerms(deferredQuery), [deferredQuery]);
-  const found = useMemo(() => listed.filter(entry => matches(entry, terms)), [listed, terms]);
+  const { terms, reflections, drafts } = useSearch(query);
   const searching = terms.length > 0;
-  const older = useAttempt(() => dispatch(loadOlder(searching ? PAGES_PER_SEARCH : 1)));
+  const hasOlder = !searching && !loaded.complete;
+  const older = useAttempt(() => dispatch(readUpTo(loaded.reflections.length + PAGE_SIZE)));
 
   function search(text: string) {
     setQuery(text);
@@ -47,20 +45,24 @@ export function JournalList({ live }: { live: LoadState }) {
   }
 
   const header = (
-    <Column gap="md">
-      <Loadable state={live} saved />
-      {!searching && <FreeLimitBanner />}
-      {!searching && <Drafts />}
-      {searching && found.length === 0 && (
-        <PromptCard
-          icon="magnify"
-          title={t('journal.list.noMatchTitle')}
-          body={t(complete ? 'journal.list.noMatchBody' : 'journal.list.noMatchYetBody')}
-        />
-      )}
-      {/* An empty last child, so that `gap` adds space only when the header has content. */}
-      <View />
-    </Column>
+    <>
+      <Column gap="md">
+        <Loadable state={live} saved />
+        {searching ? (
+          <SearchStatus found={reflections.length + drafts.length} />
+        ) : (
+          <FreeLimitBanner />
+        )}
+        {searching ? (
+          drafts.map(draft => <DraftCard key={draft.id} draft={draft} terms={terms} dated />)
+        ) : (
+          <Drafts />
+        )}
+        {/* An empty last child, so that `gap` adds space only when the header has content. */}
+        <View />
+      </Column>
+      {!searching && <OnThisDay />}
+    </>
   );
 
   return (
@@ -80,21 +82,12 @@ export function JournalList({ live }: { live: LoadState }) {
       <LiveList
         live={live}
         ref={list}
-        data={found}
+        data={reflections}
         keyExtractor={reflection => reflection.id}
         renderItem={({ item }) => <JournalEntry reflection={item} terms={terms} />}
         ListHeaderComponent={header}
-        ListFooterComponent={
-          complete ? null : (
-            <LoadMoreFooter
-              searching={searching}
-              busy={older.busy}
-              error={older.error}
-              onPress={older.run}
-            />
-          )
-        }
-        onEndReached={searching || older.error || live.status === 'offline' ? null : older.run}
+        ListFooterComponent={hasOlder ? <LoadMoreFooter {...older} /> : null}
+        onEndReached={hasOlder && !older.error && live.status !== 'offline' ? older.run : null}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

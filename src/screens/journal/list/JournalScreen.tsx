@@ -1,33 +1,34 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Loadable, PromptCard, Screen } from '../../../../libs/components';
-import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
+import { useAppSelector } from '../../../../libs/core/store';
 import { useLive } from '../../../../libs/core/useLive';
-import { pagesReleased } from '../../../../libs/redux/journal/journalSlices';
-import { liveFirstPage, liveSummary } from '../../../../libs/redux/journal/reading';
+import { liveFirstPage, liveSummary } from '../../../../libs/redux/journal/queries';
 import { selectJournalKnown, selectSummary } from '../../../../libs/redux/journal/selectors';
 import { selectToday } from '../../../../libs/redux/member/selectors';
 import { Drafts } from '../Drafts';
 import { useOpenEditor } from '../editor/useOpenEditor';
+import { HeaderButton } from '../HeaderButton';
 import { JournalList } from './JournalList';
 
 export function JournalScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const editor = useOpenEditor();
   const today = useAppSelector(selectToday);
   const known = useAppSelector(selectJournalKnown);
   const { count } = useAppSelector(selectSummary);
   const live = useLive(known ? liveSummary : liveFirstPage);
-  useEffect(
-    () => () => {
-      dispatch(pagesReleased());
-    },
-    [dispatch],
-  );
 
   if (count > 0) {
-    return <JournalList live={live} />;
+    return (
+      <>
+        <HeaderButton
+          label={t('journal.list.add')}
+          accessibilityLabel={t('journal.add')}
+          onPress={() => editor.add(today)}
+        />
+        <JournalList live={live} />
+      </>
+    );
   }
   return (
     <Screen live={live}>

@@ -1,11 +1,30 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { space } from '../../../../libs/common/metrics';
 import { useTheme } from '../../../../libs/common/theme';
-import { AppText, Button, Column, Icon } from '../../../../libs/components';
+import { AppText, Button, Column, Icon, type IconName } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { selectOnline } from '../../../../libs/redux/core/statusSlice';
 import type { Photo } from './usePhoto';
+
+export function PhotoNotice({
+  icon,
+  text,
+  children,
+}: PropsWithChildren<{ icon: IconName; text?: string }>) {
+  return (
+    <Column gap="xs" centered style={styles.notice}>
+      <Icon name={icon} size={28} tone="muted" />
+      {text ? (
+        <AppText variant="caption" tone="muted" centered>
+          {text}
+        </AppText>
+      ) : null}
+      {children}
+    </Column>
+  );
+}
 
 /** A spinner or an error, until the photo has loaded. */
 export function PhotoPlaceholder({ photo }: { photo: Photo }) {
@@ -25,11 +44,10 @@ export function PhotoPlaceholder({ photo }: { photo: Photo }) {
     );
   }
   return (
-    <Column gap="xs" centered style={styles.notice}>
-      <Icon name={online ? 'image-off-outline' : 'cloud-off-outline'} size={28} tone="muted" />
-      <AppText variant="caption" tone="muted" centered>
-        {t(online ? 'journal.photo.failed' : 'journal.photo.offline')}
-      </AppText>
+    <PhotoNotice
+      icon={online ? 'image-off-outline' : 'cloud-off-outline'}
+      text={t(online ? 'journal.photo.failed' : 'journal.photo.offline')}
+    >
       {online && (
         <Button
           compact
@@ -39,7 +57,7 @@ export function PhotoPlaceholder({ photo }: { photo: Photo }) {
           onPress={photo.retry}
         />
       )}
-    </Column>
+    </PhotoNotice>
   );
 }
 

@@ -5,20 +5,28 @@ import { StyleSheet, View } from 'react-native';
 import { radius } from '../../../../libs/common/metrics';
 import { themedStyles } from '../../../../libs/common/theme';
 import { Touchable } from '../../../../libs/components';
+import { useAppSelector } from '../../../../libs/core/store';
 import type { PhotoRef } from '../../../../libs/domain/journal/photo';
-import { PhotoPlaceholder } from './PhotoPlaceholder';
+import { selectViewablePhotoKey } from '../../../../libs/redux/journal/selectors';
+import { PhotoNotice, PhotoPlaceholder } from './PhotoPlaceholder';
 import { usePhoto } from './usePhoto';
 
-/** Give it the photo's key as its React key. */
-export function PhotoPreview(shown: PhotoRef) {
+interface Props extends PhotoRef {
+  thumbnail?: boolean;
+}
+
+function LoadedPhoto({ thumbnail, ...shown }: Props) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const styles = useStyles();
   const photo = usePhoto(shown);
   const { uri } = photo;
   return (
-    <View style={styles.frame}>
-      <PhotoPlaceholder photo={photo} />
+    <>
+      {thumbnail && photo.failed ? (
+        <PhotoNotice icon="image-off-outline" />
+      ) : (
+        <PhotoPlaceholder photo={photo} />
+      )}
       {uri && (
         <Touchable
           label={t('journal.photo.open')}
@@ -32,6 +40,25 @@ export function PhotoPreview(shown: PhotoRef) {
           />
         </Touchable>
       )}
+    </>
+  );
+}
+
+export function PhotoPreview(props: Props) {
+  const { thumbnail } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const photoKey = useAppSelector(state => selectViewablePhotoKey(state, props));
+  return (
+    <View style={[styles.frame, thumbnail && styles.thumbnail]}>
+      {photoKey ? (
+        <LoadedPhoto key={photoKey} {...props} photoKey={photoKey} />
+      ) : (
+        <PhotoNotice
+          icon="image-sync-outline"
+          text={thumbnail ? undefined : t('journal.photo.coming')}
+        />
+      )}
     </View>
   );
 }
@@ -43,4 +70,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.field,
     overflow: 'hidden',
   },
+  thumbnail: { width: 56, minHeight: 56, borderRadius: radius.badge },
 }));
