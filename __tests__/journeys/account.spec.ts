@@ -1,9 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { photoFolder } from '../../dev/functions/journal';
-import { giveReflections } from '../../dev/sample/reflections';
+import { giveReflections, samplePhoto } from '../../dev/sample/reflections';
 import { addDays, DAY_MS } from '../../libs/domain/localDate';
 import { confirmDeletion, leave, onPhone } from '../support/account';
 import { memberOfEverything, mentionsOf } from '../support/everyFeature';
+import { openExport } from '../support/export';
 import { beginReflection, daily, openToday } from '../support/journal';
 import { expect, test } from '../support/journey';
 
@@ -49,6 +50,31 @@ test('switching shows nothing of the first account, and keeps its unsent work fo
   await leave(app, 'Switch account');
   await app.tap(`Forget ${first.email}`);
   await expect.poll(() => onPhone(app)).not.toContain(first.email);
+});
+
+test('signing out with a draft says where it stays, and can discard it', async ({
+  app,
+  server,
+}) => {
+  const member = await server.member();
+  await app.signIn(member);
+  await openToday(app, member);
+  await beginReflection(app, 'Half a secret');
+  await app.tap('Close');
+  await app.openSettings('Account');
+  await app.tap(/^Sign out,/);
+  await expect(app.text('1 draft isn’t in your account')).toBeVisible();
+  await app.inspect('sign-out-draft');
+  await app.tap('Sign out');
+  await app.signIn(member);
+  expect(await onPhone(app)).toContain('Half a secret');
+
+  await app.openSettings('Account');
+  await app.tap(/^Sign out,/);
+  await app.toggle('Discard my draft');
+  await app.tap('Sign out');
+  await expect(app.button('Create account')).toBeVisible();
+  expect(await onPhone(app)).not.toContain('Half a secret');
 });
 
 test('a reply meant for one account does not reach the next', async ({ app, server }) => {
@@ -100,7 +126,7 @@ test('screens built afresh, as Android does, leave nothing running after sign-ou
   expect(await planned()).toBe(0);
 });
 
-test('a lapsed member exports everything, whole, as JSON and as a journal', async ({
+test('a lapsed member exports everything, whole, in one zip, and hears of a photo that is missing', async ({
   app,
   server,
 }) => {
@@ -111,23 +137,38 @@ test('a lapsed member exports everything, whole, as JSON and as a journal', asyn
   await app.openSettings('Account');
   await app.tap(/^Export/);
   await app.inspect('export');
-  async function saved(button) {
-    const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap(button)]);
-    return readFileSync(await download.path(), 'utf8');
-  }
+  await app.page.route('**/photo?*', () => {});
+  await app.tap('Prepare my export');
+  await expect(app.text('0 of 1 photo added')).toBeVisible();
+  await app.inspect('export-working');
+  await app.tap('Cancel');
 
-  const { logs, reflections } = JSON.parse(await saved('Save as JSON'));
+  await app.goOffline();
+  await app.tap('Prepare my export');
+  await expect(app.text('We couldn’t reach Daywick')).toBeVisible();
+  await app.goOnline();
+
+  await app.page.route('**/photo?*', route => route.fulfill({ status: 404 }));
+  await app.tap('Prepare my export');
+  await expect(app.text('1 photo couldn’t be added')).toBeVisible();
+  await app.inspect('export-missing');
+  await app.page.unrouteAll();
+  await app.tap('Try again');
+  await expect(app.text('It includes 1 photo')).toBeVisible();
+  await app.inspect('export-ready');
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.tap('Save the file'),
+  ]);
+  const { json, journal, photos } = openExport(readFileSync(await download.path()));
+  const { logs, reflections } = json;
+  expect(photos).toEqual({ [`photos/${member.today}.jpg`]: samplePhoto() });
   expect(logs.map(log => log.date)).toEqual([addDays(member.today, -2), member.today]);
   expect(reflections).toHaveLength(231);
   expect(reflections.at(-1)).toMatchObject({ date: member.today, text, hasPhoto: true });
 
-  const journal = await saved('Save a readable journal');
   expect(journal).toContain(`Prayed\n\n${text}\n`);
   expect(journal.match(/Quiet thought/g)).toHaveLength(230);
-
-  await app.goOffline();
-  await app.tap('Save as JSON');
-  await expect(app.text('We couldn’t reach Daywick')).toBeVisible();
 });
 
 test('deletion leaves nothing in the database, the photo store or on either phone', async ({
@@ -184,6 +225,12 @@ test('deleting an Apple account revokes Apple’s token first', async ({ app, se
   });
 
   await app.tap(/^Delete account/);
+  await app.control('apple', 'fails');
+  await confirmDeletion(app);
+  await expect(app.page.getByRole('alert')).toHaveText(
+    'Apple couldn’t confirm that it’s you, so nothing has changed. Please try again.',
+  );
+  await app.control('apple', 'succeeds');
   await confirmDeletion(app);
   await expect(app.button('Create account')).toBeVisible();
   expect(revoked).toMatchObject([

@@ -37,6 +37,7 @@ export function simulatedPhone(server, random) {
       const services = hardware.withQuietRest({
         ...device,
         auth: {
+          recheck: async () => ({}),
           serverTime: async () => (phone.isOnline() ? server.now() : Promise.reject(unreachable())),
           watch(listener) {
             of.tellAccount = listener;

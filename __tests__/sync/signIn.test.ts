@@ -1,3 +1,4 @@
+import { deleteAccount } from '../../libs/domain/account/deletion';
 import { draftChanged } from '../../libs/redux/journal/draftsSlice';
 import { draftFor } from '../../libs/redux/journal/writing';
 import { deleteOwnAccount } from '../../libs/redux/account/deletion';
@@ -65,7 +66,7 @@ test('a real revocation says why, and keeps unsent work', async () => {
   expect(diskOf(phone)).toContain('outbox:hold');
 });
 
-describe('when the answer to a deletion is lost', () => {
+describe('a deleted account is cleared from a phone', () => {
   let member, phone, removeAll, purged;
 
   beforeEach(async () => {
@@ -87,13 +88,34 @@ describe('when the answer to a deletion is lost', () => {
     expect(removeAll).toHaveBeenCalledWith(member.uid);
   }
 
-  test('the phone asks Auth, and clears the account', async () => {
+  async function deleteElsewhereAndLaunch() {
+    await phone.kill();
+    await world.call(member.uid, deleteAccount);
+    await purged();
+    await phone.launch();
+  }
+
+  test('that was closed at the time', async () => {
+    await deleteElsewhereAndLaunch();
+    await expectCleared();
+  });
+
+  test('where it was signed out, and a living account’s drafts stay', async () => {
+    const living = `kept:${(await world.member()).uid}:drafts:one`;
+    phone.disk.set(living, 'Still wanted.');
+    await phone.signOut();
+    await deleteElsewhereAndLaunch();
+    await expectCleared();
+    expect(phone.disk.get(living)).toBe('Still wanted.');
+  });
+
+  test('that lost the answer to the deletion', async () => {
     phone.network.functions.intercept('deleteAccount', forward => forward().then(purged));
     await Promise.allSettled([phone.dispatch(deleteOwnAccount(member.password))]);
     await expectCleared();
   });
 
-  test('and so is the connection, the next launch clears the account', async () => {
+  test('that lost the answer and the connection, at its next launch', async () => {
     phone.network.functions.intercept('deleteAccount', forward =>
       forward().then(() => phone.setOnline(false)),
     );

@@ -41,7 +41,7 @@ export async function createMember({ db, auth, now }: ServerContext, sketch: Mem
   const dates = prayedDaysAgo.map(daysAgo => addDays(today, -daysAgo));
   const history = dates.reduce((built, date) => withLog(built, date, 'prayed'), EMPTY_HISTORY);
 
-  await auth.createUser({ uid, email, password: SAMPLE_PASSWORD });
+  await auth.createUser({ uid, email, emailVerified: true, password: SAMPLE_PASSWORD });
   const batch = db.batch();
   const fields = {
     displayName,

@@ -3,14 +3,16 @@ export interface CrashReports {
   report(error: unknown): void;
 }
 
-interface TextFile {
-  name: string;
-  mimeType: string;
-  text: string;
+/** A file that is written piece by piece, and then handed to another app. */
+export interface OutgoingFile {
+  /** Refuses with `noSpace`. */
+  append(bytes: Uint8Array): void;
+  share(mimeType: string): Promise<void>;
 }
 
 export interface FileSharing {
-  share(file: TextFile): Promise<void>;
+  /** Refuses with `noSpace`. */
+  create(name: string): OutgoingFile;
   /** Deletes the copies that were made for sharing. */
   clear(): Promise<void>;
 }

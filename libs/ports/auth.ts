@@ -1,9 +1,11 @@
+import type { SignInDetails } from '../domain/account/signIn';
 import type { Credentials } from '../domain/credentials';
 import type { Stop } from './listening';
 
 export interface Account {
   uid: string;
   email: string | null;
+  /** `password` if it has one, since that works on any phone. */
   provider: 'password' | 'apple';
   /** Created a moment ago, so it has no data to wait for. */
   isNew?: boolean;
@@ -22,15 +24,22 @@ export interface AuthService {
    */
   watch(listener: (account: Account | null, revocation?: Revocation) => Promise<void>): Stop;
   /** Asks the server whether the sign-in still stands. `watch` hears if it does not. */
-  recheck(): Promise<void>;
+  recheck(): Promise<SignInDetails>;
+  /** Also sends the link that confirms the address, without waiting for it. */
   /** The time on a freshly issued token, to the second. */
   serverTime(): Promise<number>;
   signUp(credentials: Credentials): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
   signInWithApple(): Promise<void>;
   sendPasswordReset(email: string): Promise<void>;
-  /** Either of these counts as a fresh sign-in, which deleting the account needs. */
+  sendVerification(): Promise<void>;
+  /** Sends a link to the new address. Nothing changes until it is opened. */
+  changeEmail(email: string): Promise<void>;
+  /** Also gives a first password to an account that has only Apple. */
+  setPassword(password: string): Promise<void>;
+  /** Each of these counts as a fresh sign-in, which changing or deleting the account needs. */
   confirmPassword(password: string): Promise<void>;
+  confirmApple(): Promise<void>;
   confirmAndRevokeApple(): Promise<{ revoked: boolean }>;
   signOut(): Promise<void>;
 }

@@ -40,6 +40,8 @@ export interface Device
 export interface Cloud {
   auth: AuthService;
   backendFor(uid: string): Backend;
+  /** Which of these accounts no longer exist. It works with nobody signed in. */
+  findDeleted(uids: string[]): Promise<string[]>;
   /** While off, reads fail at once and listeners rest, instead of retrying into the void. */
   setNetworkEnabled(enabled: boolean): void;
 }

@@ -1,7 +1,7 @@
 import { error } from 'firebase-functions/logger';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import * as v from 'valibot';
-import { deleteAccount } from '../../../libs/domain/account/deletion';
+import { deleteAccount, DELETED_ACCOUNTS_FUNCTION } from '../../../libs/domain/account/deletion';
 import { collection, instant } from '../../../libs/domain/collection';
 import { profiles } from '../../../libs/domain/community/nameSearch';
 import { HOUR_MS, MINUTE_MS } from '../../../libs/domain/localDate';
@@ -10,6 +10,7 @@ import { getServerTime } from '../../../libs/domain/serverTime';
 import { refused } from '../../../libs/ports/errors';
 import { docOf, triggerPath, whereInstant } from '../core/collections';
 import { handle, handleWithoutMember, type Feature, type ServerContext } from '../core/feature';
+import { deletedAccounts } from './deletedAccounts';
 
 const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
 /** Outlasts the member's last ID token, and any work that was in flight. */
@@ -49,6 +50,7 @@ export function accountFeature(context: ServerContext, features: Feature[]): Fea
       }),
     ],
     functions: {
+      [DELETED_ACCOUNTS_FUNCTION]: deletedAccounts(context),
       onDeletion: onDocumentCreated(
         { document: triggerPath(deletions), retry: true, timeoutSeconds: 540 },
         event => purge(context, features, event.params.id),

@@ -13,6 +13,8 @@ interface Holdings {
   logs: Log[];
   reflections: Reflection[];
   drafts: Draft[];
+  /** Where each photo lies in the zip, by its key. One that could not be fetched is absent. */
+  photoPaths: Map<string | null, string>;
   /** The fields that other features add. */
   others: Record<string, unknown>;
 }
@@ -23,8 +25,15 @@ const byDate = (a: Log | Reflection, b: Log | Reflection) =>
   Number(a.localDate > b.localDate) - Number(a.localDate < b.localDate);
 
 /** What a member takes with them, oldest first. docs/data.md describes the fields. */
-export function archiveOf({ member, logs, reflections, drafts, others }: Holdings, now: number) {
+export function archiveOf(
+  { member, logs, reflections, drafts, photoPaths, others }: Holdings,
+  now: number,
+) {
   const { displayName, tradition, timeZone } = member;
+  const photoFields = (key: string | null) => ({
+    hasPhoto: key !== null,
+    photo: photoPaths.get(key) ?? null,
+  });
   return {
     format: ARCHIVE_FORMAT,
     exportedAt: iso(now),
@@ -42,11 +51,15 @@ export function archiveOf({ member, logs, reflections, drafts, others }: Holding
         date: localDate,
         text,
         shared,
-        hasPhoto: photoKey !== null,
+        ...photoFields(photoKey),
         createdAt: iso(createdAt),
         updatedAt: iso(updatedAt),
       })),
-    drafts: drafts.map(({ localDate, text }) => ({ date: localDate, text })),
+    drafts: drafts.map(({ localDate, text, photoKey }) => ({
+      date: localDate,
+      text,
+      ...photoFields(photoKey),
+    })),
     ...others,
   };
 }

@@ -3,11 +3,12 @@ import { reasonOf, refused } from '../../ports/errors';
 import type { Thunk } from '../core/types';
 import { accountDeleted } from '../member/memberSlice';
 import { selectHasRecord } from '../member/selectors';
+import { selectSignIn } from './signInSlice';
 
-const confirmIdentity =
+const confirmLeaving =
   (password: string): Thunk<Promise<void>> =>
-  async (_dispatch, _getState, { services: { auth, crashReports }, account }) => {
-    if (account.provider === 'password') {
+  async (_dispatch, getState, { services: { auth, crashReports } }) => {
+    if (selectSignIn(getState()).hasPassword) {
       await auth.confirmPassword(password);
     } else if (!(await auth.confirmAndRevokeApple()).revoked) {
       // A fault in our set-up with Apple must not keep anyone from leaving.
@@ -20,7 +21,7 @@ export const deleteOwnAccount =
   (password: string): Thunk<Promise<void>> =>
   async (dispatch, getState, { services, backend }) => {
     try {
-      await dispatch(confirmIdentity(password));
+      await dispatch(confirmLeaving(password));
       await backend.call(deleteAccount, {});
     } catch (error) {
       // This try or an earlier one may have gone through unanswered. If so, Auth ends the sign-in.

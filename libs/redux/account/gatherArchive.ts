@@ -1,12 +1,11 @@
 import { archiveOf, type Archive } from '../../domain/account/archive';
+import { photosToExport, type PhotoToExport } from '../../domain/account/photos';
 import type { Collection } from '../../domain/collection';
-import { withUnsent } from '../../domain/journal/change';
-import { reflections } from '../../domain/journal/reflection';
 import { prayerLogId, prayerLogs } from '../../domain/prayerLog';
 import { readTime } from '../core/clock';
 import type { Thunk } from '../core/types';
-import { changesLane } from '../journal/lanes';
-import { selectDrafts } from '../journal/selectors';
+import { readUpTo, refreshJournal } from '../journal/reading';
+import { selectDrafts, selectJournal } from '../journal/selectors';
 import { selectMember } from '../member/selectors';
 import { holdsLane } from '../streak/selectors';
 
@@ -35,26 +34,37 @@ const readAllOwn =
     return all;
   };
 
+interface Gathering {
+  signal?: AbortSignal;
+  /** Gives the paths of the photos that it saved, by their keys. */
+  savePhotos?(photos: PhotoToExport[]): Promise<Map<string, string>>;
+}
+
 /** Everything on the server, with whatever is still only on this phone. */
 export const gatherArchive =
-  (): Thunk<Promise<Archive>> =>
+  ({ signal, savePhotos }: Gathering = {}): Thunk<Promise<Archive>> =>
   async (dispatch, getState, { exportFeatures }) => {
-    // Taken first, so that work which leaves the outbox during the reads is in one or the other.
-    const state = getState();
-    const [others, logs, saved] = await Promise.all([
+    // Taken first, so that a hold which leaves the outbox during the reads is in one or the other.
+    const unsentLogs = holdsLane
+      .selectWaiting(getState())
+      .map(hold => ({ ...hold, kind: 'prayed' as const }));
+    const [others, logs] = await Promise.all([
       exportFeatures(),
       dispatch(readAllOwn(prayerLogs, log => prayerLogId(log.userId, log.localDate))),
-      dispatch(readAllOwn(reflections, reflection => reflection.id)),
+      dispatch(refreshJournal()),
     ]);
-    const unsentLogs = holdsLane
-      .selectWaiting(state)
-      .map(hold => ({ ...hold, kind: 'prayed' as const }));
+    await dispatch(readUpTo(Infinity, signal));
+    const state = getState();
+    const reflections = selectJournal(state);
+    const drafts = selectDrafts(state);
+    const photoPaths = (await savePhotos?.(photosToExport(reflections, drafts))) ?? new Map();
     return archiveOf(
       {
         member: selectMember(state),
         logs: [...logs, ...unsentLogs],
-        reflections: withUnsent(saved, changesLane.selectWaiting(state)),
-        drafts: selectDrafts(state),
+        reflections,
+        drafts,
+        photoPaths,
         others,
       },
       dispatch(readTime()),

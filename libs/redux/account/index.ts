@@ -1,5 +1,13 @@
-import type { Feature } from '../core/feature';
+import type { Feature, StateOf } from '../core/feature';
 import type { Task } from '../core/types';
+import { followSignIn, learnSignIn } from './signIn';
+import { signInSlice } from './signInSlice';
+
+const slices = [signInSlice];
+
+declare module '../core/types' {
+  interface RootState extends StateOf<typeof slices> {}
+}
 
 const nameInCrashReports: Task = ({ services: { crashReports }, account: { uid } }) => {
   crashReports.identify(uid);
@@ -13,6 +21,8 @@ const signOutOnceDeleted: Task = ({ services, observe }) =>
   );
 
 export const accountFeature: Feature = {
-  tasks: [nameInCrashReports, signOutOnceDeleted],
+  slices,
+  tasks: [nameInCrashReports, signOutOnceDeleted, learnSignIn],
+  foregroundTasks: [followSignIn],
   afterSignOut: ({ services }) => services.files.clear(),
 };

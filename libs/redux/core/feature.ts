@@ -24,7 +24,9 @@ export interface Feature {
   /** Clears what the account left on the phone outside the store. */
   afterSignOut?(context: Pick<SessionContext, 'services'>): Promise<void>;
   /** Removes what sign-out would have kept for the account's return. */
-  afterDeletion?(context: Pick<SessionContext, 'services' | 'account'>): Promise<void>;
+  afterDeletion?(
+    context: Pick<SessionContext, 'services'> & { account: { uid: string } },
+  ): Promise<void>;
 }
 
 /** The state that a list of slices makes, by their names. */

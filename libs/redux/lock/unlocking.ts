@@ -46,20 +46,20 @@ export const unlock =
     }
   };
 
-/** Call it once the member has proved who they are to their account. The lock goes off, to be set afresh. */
-export const releaseLock = () => saveLockSetting('off');
+/** For an action that only the phone's owner may take. Refuses with `needsAccount` if the phone cannot tell. */
+export const ensureUnlocked =
+  (reason: string): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    await dispatch(unlock(reason));
+    if (selectLocked(getState())) {
+      throw refused('needsAccount');
+    }
+  };
 
 /** Either way takes the phone's own check, so that nobody else can switch it. */
 export const switchLock =
   (on: boolean, reason: string): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    if (on) {
-      await dispatch(askPhone(reason));
-    } else {
-      await dispatch(unlock(reason));
-      if (selectLocked(getState())) {
-        throw refused('needsAccount');
-      }
-    }
+  async dispatch => {
+    await dispatch(on ? askPhone(reason) : ensureUnlocked(reason));
     await dispatch(saveLockSetting(on ? 'phone' : 'off'));
   };

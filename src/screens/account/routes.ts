@@ -3,6 +3,8 @@ import { AboutScreen } from './about/AboutScreen';
 import { PrivacyScreen, TermsScreen } from './about/LegalScreens';
 import { ExportScreen } from './export/ExportScreen';
 import { DeleteAccountScreen } from './settings/DeleteAccountScreen';
+import { EmailScreen } from './settings/EmailScreen';
+import { PasswordScreen } from './settings/PasswordScreen';
 import { ResetPasswordScreen } from './signIn/ResetPasswordScreen';
 import { SignInScreen } from './signIn/SignInScreen';
 import { SignUpScreen } from './signIn/SignUpScreen';
@@ -16,6 +18,8 @@ const legalRoutes = {
 export const routes = {
   About: route(AboutScreen, { title: 'settings.about.title' }),
   Export: route(ExportScreen, { title: 'settings.export.title' }),
+  AccountEmail: route(EmailScreen, { title: 'account.emailPage.title' }),
+  AccountPassword: route(PasswordScreen, { title: 'account.passwordPage.title' }),
   DeleteAccount: route(DeleteAccountScreen, { title: 'settings.deletion.title' }),
   ...legalRoutes,
 };

@@ -10,6 +10,7 @@ import { BlockedPeopleRow, PrivateProfileSwitch } from '../community/SettingsRow
 import { GlobeSwitch } from '../globe/GlobeSwitch';
 import { LeaderboardSwitch } from '../leaderboard/LeaderboardSwitch';
 import { PremiumGroup } from '../premium/PremiumGroup';
+import { LockSwitch } from '../shared/lock/LockSwitch';
 import { MethodRow } from '../times/calculation/MethodRow';
 import { ObservanceGroup } from '../times/observance/ObservanceGroup';
 import { LocationRow } from '../times/SettingsRows';
@@ -50,6 +51,7 @@ export function PrivacySettings() {
   const { t } = useTranslation();
   return (
     <SyncedPage>
+      <LockSwitch />
       <RowGroup title={t('settings.whoSees')}>
         <PrivateProfileSwitch />
         <LeaderboardSwitch />

@@ -1,8 +1,10 @@
 import { Column, Row, Screen } from '../../../libs/components';
 import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
 import { selectPrayedToday } from '../../../libs/redux/streak/selectors';
+import { SignInNote } from '../account/settings/SignInNote';
 import { QuoteCard } from '../content/QuoteCard';
 import { AddReflectionButton } from '../journal/AddReflectionButton';
+import { InterruptedDraft } from '../journal/InterruptedDraft';
 import { PrayNowButton } from '../pray/entries';
 import { GraceBanner } from '../premium/GraceBanner';
 import { RestBanner } from '../shared/RestBanner';
@@ -37,7 +39,9 @@ export function TodayScreen() {
       <RestBanner />
       <GraceBanner />
       <OfflineHoldBanner />
+      <InterruptedDraft />
       <TodayOffer />
+      <SignInNote />
       <NextPrayerTile />
       <QuoteCard />
     </Screen>

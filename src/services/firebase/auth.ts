@@ -5,13 +5,17 @@ import {
   OAuthProvider,
   onAuthStateChanged,
   reauthenticateWithCredential,
+  sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
+  verifyBeforeUpdateEmail,
   type Auth,
   type User,
 } from 'firebase/auth';
+import type { SignInDetails } from '../../../libs/domain/account/signIn';
 import type { Credentials } from '../../../libs/domain/credentials';
 import type { Account, AuthService } from '../../../libs/ports/auth';
 import { isRefusal, reasonOf, unreachable } from '../../../libs/ports/errors';
@@ -23,12 +27,19 @@ import { watchSessionChecks } from './sessionChecks';
 
 const APPLE = 'apple.com';
 
-function accountOf({ uid, email, providerData }: User): Account {
+function detailsOf({ email, emailVerified, providerData }: User): SignInDetails {
+  const has = (provider: string) => providerData.some(({ providerId }) => providerId === provider);
   return {
-    uid,
     email,
-    provider: providerData.some(({ providerId }) => providerId === APPLE) ? 'apple' : 'password',
+    emailVerified,
+    hasPassword: has(EmailAuthProvider.PROVIDER_ID),
+    hasApple: has(APPLE),
   };
+}
+
+function accountOf(user: User): Account {
+  const { email, hasPassword } = detailsOf(user);
+  return { uid: user.uid, email, provider: hasPassword ? 'password' : 'apple' };
 }
 
 export function firebaseAuth(
@@ -50,7 +61,7 @@ export function firebaseAuth(
     }
     return intent?.email
       ? user.email === intent.email.toLowerCase()
-      : !!intent && accountOf(user).provider === 'apple';
+      : !!intent && detailsOf(user).hasApple;
   }
 
   // A sign-in that timed out can still land, after the member has moved on.
@@ -80,6 +91,14 @@ export function firebaseAuth(
     return auth.currentUser;
   }
 
+  const sendVerification = async () => request(sendEmailVerification(currentUser()));
+
+  async function confirmApple() {
+    const { credential, authorizationCode } = await askApple();
+    const { user } = await request(reauthenticateWithCredential(currentUser(), credential));
+    return { user, authorizationCode };
+  }
+
   return {
     // Firebase asks its server about a saved user before it reports them, so our own note of the account speaks first.
     watch(listener) {
@@ -106,7 +125,12 @@ export function firebaseAuth(
       });
     },
 
-    recheck: async () => request(currentUser().reload()),
+    async recheck() {
+      await request(auth.authStateReady());
+      // A revoked sign-in fails the reload, which is no fault of ours to report.
+      await request(currentUser().reload()).finally(currentUser);
+      return detailsOf(currentUser());
+    },
 
     async serverTime() {
       const { issuedAtTime } = await request(currentUser().getIdTokenResult(true));
@@ -128,6 +152,10 @@ export function firebaseAuth(
           throw isRefusal(failure) ? error : failure;
         });
       }
+      if (!currentUser().emailVerified) {
+        // Until the address is confirmed, the app shows it and offers the link again.
+        sendVerification().catch(() => {});
+      }
     },
 
     async signInWithApple() {
@@ -146,9 +174,18 @@ export function firebaseAuth(
       );
     },
 
+    sendVerification,
+
+    changeEmail: async email => request(verifyBeforeUpdateEmail(currentUser(), email)),
+
+    setPassword: async password => request(updatePassword(currentUser(), password)),
+
+    async confirmApple() {
+      await confirmApple();
+    },
+
     async confirmAndRevokeApple() {
-      const { credential, authorizationCode } = await askApple();
-      const { user } = await request(reauthenticateWithCredential(currentUser(), credential));
+      const { user, authorizationCode } = await confirmApple();
       return { revoked: await revokeApple(identityApi, auth, user, authorizationCode) };
     },
 

@@ -7,11 +7,13 @@ import {
   memoryEagerGarbageCollector,
   memoryLocalCache,
 } from 'firebase/firestore';
-import { getFunctions } from 'firebase/functions';
+import { getFunctions, httpsCallable } from 'firebase/functions';
+import { DELETED_ACCOUNTS_FUNCTION } from '../../../libs/domain/account/deletion';
 import type { Cloud, Device } from '../../../libs/ports/services';
 import { firebaseAuth } from './auth';
 import { callAs } from './calls';
 import { firestoreDatabase } from './database';
+import { request } from './requests';
 
 export function firebaseClients(app: FirebaseApp, persistence: Persistence) {
   return {
@@ -38,6 +40,11 @@ export function firebaseCloud(
       call: callAs(functions, uid),
       ...firestoreDatabase(db, () => identity.auth.currentUser?.uid === uid),
     }),
+
+    async findDeleted(uids) {
+      const ask = httpsCallable<string[], string[]>(functions, DELETED_ACCOUNTS_FUNCTION);
+      return (await request(ask(uids))).data;
+    },
 
     setNetworkEnabled(enabled) {
       if (enabled !== networkEnabled) {

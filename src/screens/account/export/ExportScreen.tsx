@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -8,66 +6,96 @@ import {
   PromptCard,
   Screen,
 } from '../../../../libs/components';
-import { useServices } from '../../../../libs/core/services';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
+import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
 import { useAttempt } from '../../../../libs/core/useAttempt';
-import type { Archive } from '../../../../libs/domain/account/archive';
-import { gatherArchive } from '../../../../libs/redux/account/gatherArchive';
+import type { Export, PhotoCount } from '../../../../libs/redux/account/writeExport';
 import { selectOnline } from '../../../../libs/redux/core/statusSlice';
-import { selectToday } from '../../../../libs/redux/member/selectors';
-import { readableJournal } from './readableJournal';
+import { selectJournal, selectSummary } from '../../../../libs/redux/journal/selectors';
+import { withSystemSheet } from '../../../../libs/redux/lock/unlocking';
+import { LockGate } from '../../shared/lock/LockGate';
+import { Progress } from '../../shared/Progress';
+import { useExport } from './useExport';
 
-function useExport(extension: string, mimeType: string, write: (archive: Archive) => string) {
-  const dispatch = useAppDispatch();
-  const { files } = useServices();
-  const name = `daywick-${useAppSelector(selectToday)}.${extension}`;
-  const shown = useRef(true);
-  useFocusEffect(
-    useCallback(() => {
-      shown.current = true;
-      return () => {
-        shown.current = false;
-      };
-    }, []),
+function ExportProgress({ photos }: { photos?: PhotoCount }) {
+  const { t } = useTranslation();
+  const read = useAppSelector(selectJournal).length;
+  const written = useAppSelector(selectSummary).count;
+  return photos?.total ? (
+    <Progress
+      label={t('settings.export.addingPhotos', { saved: photos.saved, count: photos.total })}
+      done={photos.saved}
+      total={photos.total}
+    />
+  ) : (
+    <Progress label={t('settings.export.gathering')} done={read} total={written + 1} />
   );
-  return useAttempt(async () => {
-    const archive = await dispatch(gatherArchive());
-    // By the time a slow export is ready, someone else may be signed in.
-    if (shown.current) {
-      await files.share({ name, mimeType, text: write(archive) });
-    }
-  });
 }
 
+function ReadyCard({ file, photos, onRetry }: Export & { onRetry(): void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const sharing = useAttempt(() => dispatch(withSystemSheet(() => file.share('application/zip'))));
+  const missing = photos.total - photos.saved;
+  const title = missing
+    ? t('settings.export.missing', { count: missing })
+    : t('settings.export.ready');
+  useAnnouncement(title);
+  return (
+    <PromptCard
+      icon={missing ? 'image-off-outline' : 'check'}
+      title={title}
+      body={
+        missing
+          ? t('settings.export.missingBody')
+          : t('settings.export.readyBody', { count: photos.saved })
+      }
+    >
+      <InlineError message={sharing.error} />
+      {missing > 0 && <Button label={t('common.tryAgain')} onPress={onRetry} />}
+      <Button
+        kind={missing ? 'secondary' : 'primary'}
+        label={t(missing ? 'settings.export.saveAnyway' : 'settings.export.save')}
+        busy={sharing.busy}
+        onPress={sharing.run}
+      />
+    </PromptCard>
+  );
+}
+
+/** The export runs outside the gate, so that the lock closing does not cancel it. */
 export function ExportScreen() {
   const { t } = useTranslation();
   const online = useAppSelector(selectOnline);
-  const journal = useExport('txt', 'text/plain', archive => readableJournal(archive, t));
-  const json = useExport('json', 'application/json', archive => JSON.stringify(archive, null, 2));
+  const { stage, start, cancel } = useExport();
   return (
-    <Screen>
-      {!online && <OfflineBanner body={t('settings.export.offline')} />}
-      <PromptCard
-        icon="tray-arrow-down"
-        title={t('settings.export.heading')}
-        body={t('settings.export.body')}
-      >
-        <Button
-          label={t('settings.export.journal')}
-          onPress={journal.run}
-          busy={journal.busy}
-          disabled={json.busy}
-        />
-        <InlineError message={journal.error} />
-        <Button
-          kind="secondary"
-          label={t('settings.export.json')}
-          onPress={json.run}
-          busy={json.busy}
-          disabled={journal.busy}
-        />
-        <InlineError message={json.error} />
-      </PromptCard>
-    </Screen>
+    <LockGate>
+      <Screen>
+        {!online && <OfflineBanner body={t('settings.export.offline')} />}
+        {stage.name === 'ready' ? (
+          <ReadyCard {...stage} onRetry={start} />
+        ) : (
+          <PromptCard
+            icon="tray-arrow-down"
+            title={t('settings.export.heading')}
+            body={t('settings.export.body')}
+          >
+            <Button
+              label={t('settings.export.start')}
+              busy={stage.name === 'working'}
+              onPress={start}
+            />
+            {stage.name === 'working' ? (
+              <>
+                <ExportProgress photos={stage.photos} />
+                <Button kind="quiet" label={t('common.cancel')} onPress={cancel} />
+              </>
+            ) : (
+              <InlineError message={stage.error && t(stage.error)} />
+            )}
+          </PromptCard>
+        )}
+      </Screen>
+    </LockGate>
   );
 }

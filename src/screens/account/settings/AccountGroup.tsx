@@ -1,53 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ConfirmSheet, ListRow, RowGroup } from '../../../../libs/components';
-import { useDeviceDispatch } from '../../../../libs/core/deviceStore';
-import { useAppSelector, useSession } from '../../../../libs/core/store';
-import { selectUnsentCount } from '../../../../libs/redux/core/outbox/outboxSlice';
-import { emailForgotten, emailRemembered } from '../../../../libs/redux/device/emailsSlice';
-
-type Leaving = 'switch' | 'signOut';
-
-function LeaveSheet({ way, onClose }: { way: Leaving; onClose(): void }) {
-  const { t } = useTranslation();
-  const { account, signOut } = useSession();
-  const deviceDispatch = useDeviceDispatch();
-  const unsent = useAppSelector(selectUnsentCount);
-  // An Apple account's email is no use at the password form.
-  const email = way === 'switch' && account.provider === 'password' && account.email;
-  function leave() {
-    deviceDispatch(email ? emailRemembered(email) : emailForgotten(account.email));
-    return signOut();
-  }
-  return (
-    <ConfirmSheet
-      title={t(`settings.${way}.question`)}
-      body={t(email ? 'settings.switch.body' : 'settings.signOut.body')}
-      confirmLabel={t(`settings.${way}.title`)}
-      onConfirm={leave}
-      onClose={onClose}
-    >
-      {unsent > 0 && <AppText>{t('settings.unsent')}</AppText>}
-    </ConfirmSheet>
-  );
-}
+import { ListRow, RowGroup } from '../../../../libs/components';
+import { LeaveSheet, type Leaving } from './LeaveSheet';
+import { SignInGroup } from './SignInGroup';
 
 export function AccountGroup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { email, provider } = useSession().account;
   const [leaving, setLeaving] = useState<Leaving | null>(null);
   return (
     <>
-      <RowGroup
-        title={t('settings.account')}
-        footnote={
-          provider === 'apple'
-            ? t('settings.signedInWithApple')
-            : t('settings.signedInAs', { email })
-        }
-      >
+      <SignInGroup />
+      <RowGroup>
         <ListRow
           icon="tray-arrow-down"
           hue="blue"

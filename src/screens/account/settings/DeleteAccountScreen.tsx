@@ -4,20 +4,18 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import {
-  AppText,
   Button,
   Card,
   ConfirmSheet,
-  FormField,
   InlineError,
   ListRow,
   RowGroup,
   Screen,
 } from '../../../../libs/components';
-import { useAppDispatch, useSession } from '../../../../libs/core/store';
+import { useAppDispatch } from '../../../../libs/core/store';
 import { useAttempt } from '../../../../libs/core/useAttempt';
-import { signInSchema } from '../../../../libs/domain/credentials';
 import { deleteOwnAccount } from '../../../../libs/redux/account/deletion';
+import { IdentityField, useIdentityCheck } from '../../shared/IdentityField';
 
 const CONSEQUENCES = [
   { name: 'records', icon: 'notebook-remove', hue: 'coral' },
@@ -25,23 +23,19 @@ const CONSEQUENCES = [
   { name: 'subscription', icon: 'storefront-outline', hue: 'amber' },
 ] as const;
 
-const passwordSchema = v.pick(signInSchema, ['password']);
-
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const hasPassword = useSession().account.provider === 'password';
+  const identity = useIdentityCheck();
   const [confirming, setConfirming] = useState(false);
   const { control, handleSubmit, getValues } = useForm({
-    resolver: hasPassword ? standardSchemaResolver(passwordSchema) : undefined,
+    resolver: standardSchemaResolver(v.object(identity.entries)),
     defaultValues: { password: '' },
   });
   const deletion = useAttempt(() => dispatch(deleteOwnAccount(getValues('password'))), {
+    ...identity.reasons,
     network: 'settings.deletion.unconfirmed',
     timeout: 'settings.deletion.unconfirmed',
-    wrongCredentials: hasPassword
-      ? 'settings.deletion.wrongPassword'
-      : 'settings.deletion.wrongAppleId',
   });
   return (
     <Screen>
@@ -56,19 +50,7 @@ export function DeleteAccountScreen() {
         ))}
       </RowGroup>
       <Card>
-        {hasPassword ? (
-          <FormField
-            control={control}
-            name="password"
-            label={t('account.password')}
-            hint={t('settings.deletion.passwordHint')}
-            secureTextEntry
-            autoComplete="current-password"
-            autoCapitalize="none"
-          />
-        ) : (
-          <AppText tone="muted">{t('settings.deletion.appleHint')}</AppText>
-        )}
+        <IdentityField control={control} name="password" />
         <InlineError message={deletion.error} />
         <Button
           kind="danger"

@@ -5,6 +5,8 @@ import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { useAttempt } from '../../../../libs/core/useAttempt';
 import { selectLockSetting } from '../../../../libs/redux/lock/lockSlice';
 import { unlock } from '../../../../libs/redux/lock/unlocking';
+import { LOCK_REASONS } from './reasons';
+import { UnlockByAccount } from './UnlockByAccount';
 
 interface Props {
   /** Shows the phone's prompt without waiting for a tap. */
@@ -14,9 +16,7 @@ interface Props {
 function UnlockByPhone({ askAtOnce }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const opening = useAttempt(() => dispatch(unlock(t('lock.reason'))), {
-    notRecognized: 'lock.notRecognized',
-  });
+  const opening = useAttempt(() => dispatch(unlock(t('lock.reason'))), LOCK_REASONS);
   const onArrival = useEffectEvent(() => askAtOnce && opening.run());
   useEffect(() => {
     onArrival();
@@ -32,5 +32,5 @@ function UnlockByPhone({ askAtOnce }: Props) {
 /** Shown in place of something private while `selectLocked` is true. */
 export function LockedCard(props: Props) {
   const setting = useAppSelector(selectLockSetting);
-  return setting && <UnlockByPhone {...props} />;
+  return setting === 'account' ? <UnlockByAccount /> : setting && <UnlockByPhone {...props} />;
 }

@@ -1,24 +1,28 @@
-import type { TFunction } from 'i18next';
-import type { Archive } from '../../../../libs/domain/account/archive';
-import { localDateAt, type LocalDate } from '../../../../libs/domain/localDate';
-import { formatDate } from '../../../../libs/localization/formats';
+import { t } from 'i18next';
+import type { Archive } from '../../domain/account/archive';
+import { localDateAt, type LocalDate } from '../../domain/localDate';
+import { formatDate } from '../../localization/formats';
 
 // Without it, some viewers guess another encoding and garble every script but Latin.
 const UTF8_MARK = '\ufeff';
 
+function photoNotes({ hasPhoto, photo }: Archive['drafts'][number]) {
+  const place = photo
+    ? t('settings.export.photoAt', { path: photo })
+    : t('settings.export.photoMissing');
+  return hasPhoto ? [t('settings.export.photo'), place] : [];
+}
+
 /** Plain text, a day at a time. Each reflection has paragraphs to itself, so it keeps its own direction. */
-export function readableJournal(
-  { member, exportedAt, logs, reflections, drafts }: Archive,
-  t: TFunction,
-) {
+export function readableJournal({ member, exportedAt, logs, reflections, drafts }: Archive) {
   const days = new Map<LocalDate, string[]>();
   const add = (date: LocalDate, ...paragraphs: string[]) =>
     days.set(date, [...(days.get(date) ?? []), ...paragraphs]);
   logs.forEach(({ date, kind }) => add(date, t(`settings.export.${kind}`)));
-  reflections.forEach(({ date, text, hasPhoto }) =>
-    add(date, text, ...(hasPhoto ? [t('settings.export.photo')] : [])),
+  reflections.forEach(entry => add(entry.date, entry.text, ...photoNotes(entry)));
+  drafts.forEach(entry =>
+    add(entry.date, t('settings.export.draft'), entry.text, ...photoNotes(entry)),
   );
-  drafts.forEach(({ date, text }) => add(date, t('settings.export.draft'), text));
 
   const savedOn = formatDate(localDateAt(Date.parse(exportedAt), member.timeZone), 'dayMonthYear');
   const entries = [...days.keys()].sort().flatMap(date => {

@@ -1,0 +1,39 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { signInDetailsSchema, type SignInDetails } from '../../domain/account/signIn';
+import { cached } from '../core/storage/persist';
+import type { RootState } from '../core/types';
+
+const schema = v.object({
+  ...signInDetailsSchema.entries,
+  /** Whether the member knows that the account has no password. */
+  knowsAppleOnly: v.boolean(),
+});
+
+const initialState: v.InferOutput<typeof schema> = {
+  email: null,
+  // Until Auth says otherwise.
+  emailVerified: true,
+  hasPassword: false,
+  hasApple: false,
+  knowsAppleOnly: false,
+};
+
+const slice = createSlice({
+  name: 'signIn',
+  initialState,
+  reducers: {
+    signInChanged(state, { payload }: PayloadAction<Partial<SignInDetails>>) {
+      Object.assign(state, payload);
+    },
+    appleOnlyNoted(state) {
+      state.knowsAppleOnly = true;
+    },
+  },
+});
+
+export const signInSlice = cached(slice, { schema });
+
+export const { signInChanged, appleOnlyNoted } = slice.actions;
+
+export const selectSignIn = (state: RootState) => state.signIn;
