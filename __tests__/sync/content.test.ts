@@ -57,8 +57,11 @@ async function phoneOf(uid, premiumDays = 0) {
     dispatch,
     select: (selector, ...args) => selector(store.getState(), ...args),
     quote: () => phone.select(selectQuote),
-    turnTo: day =>
-      dispatch(clockRead({ now: Date.parse(addDays(START, day)), phoneTimeZone: 'UTC' })),
+    turnTo(day) {
+      const now = Date.parse(addDays(START, day));
+      hardware.controls.setClock(now);
+      dispatch(clockRead({ now, phoneTimeZone: 'UTC' }));
+    },
     setPremiumDays: days =>
       dispatch(
         memberReceived({ timeZone: 'UTC', premiumUntil: Date.parse(START) + days * DAY_MS }),

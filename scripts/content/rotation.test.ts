@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { GUIDE_KINDS } from '../../libs/domain/content/guide';
 import { dayIndexAt } from '../../libs/domain/content/quote';
+import { stepsOf } from '../../libs/domain/content/steps';
 import { TRADITIONS } from '../../libs/domain/member';
 import { readContent } from './readContent';
 import { arrange } from './rotation';
@@ -54,7 +55,7 @@ test('a tradition with too many quotes to keep apart is named', () => {
 });
 
 describe('the real content', () => {
-  const { passages, guides } = readContent();
+  const { passages, guides, courses } = readContent();
   const cycles = cyclesOf(passages);
 
   test('has 366 free quotes and 100 premium ones, with no tradition two days running', () => {
@@ -73,11 +74,25 @@ describe('the real content', () => {
     }
   });
 
-  test.each(TRADITIONS)('gives %s two free guides and premium prayers, all with steps', tradition => {
+  test.each(TRADITIONS)('gives %s free guides of every kind, with steps, and a course', tradition => {
     for (const kind of GUIDE_KINDS) {
-      expect(guides).toContainEqual(
-        expect.objectContaining({ tradition, kind, premium: kind === 'prayers', bodyMarkdown: expect.stringMatching(/^3\. /m) }),
-      );
+      expect(guides).toContainEqual(expect.objectContaining({ tradition, kind, premium: false, bodyMarkdown: expect.stringMatching(/^3\. /m) }));
     }
+    for (const day of courses.find(course => course.tradition === tradition).days) {
+      expect(day.bodyMarkdown).toMatch(/^## Reading\n\n> .*\n> \*\*.*## Prayer\n.*\n> /s);
+    }
+  });
+
+  test.each([
+    ['islam-beginner', 'FSBPP FSBPPT'],
+    ['islam-three-rakahs', 'FSBPP FSBPPT FBPPT'],
+    ['islam-four-rakahs', 'FSBPP FSBPPT FBPP FBPPT'],
+  ])('steps through every rak‘ah of %s in order', (id, order) => {
+    // Al-Fatihah, a surah, the bow, a prostration and the tashahhud.
+    const parts = { ' F': 'Qur’an 1:1', S: 'Qur’an 112', B: ': bowing', P: ': prostrating', T: 'At-taḥiyyātu' };
+    const met = stepsOf(guides.find(guide => guide.id === id).bodyMarkdown).flatMap(step =>
+      Object.keys(parts).filter(part => step.markdown.includes(parts[part])),
+    );
+    expect(met.join('').trim()).toBe(order);
   });
 });
