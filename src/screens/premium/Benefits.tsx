@@ -33,7 +33,7 @@ export function Benefits({ featured }: { featured: Benefit }) {
           <AppText tone="onAccent">{t(`premium.benefits.${featured}.body`)}</AppText>
         </Column>
       </HeroCard>
-      <RowGroup title={t('premium.included')}>
+      <RowGroup title={t('premium.included')} footnote={t('premium.contentNote')}>
         {BENEFITS.filter(benefit => benefit !== featured).map(benefit => (
           <ListRow
             key={benefit}

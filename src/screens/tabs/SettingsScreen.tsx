@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, PageTitle, RowGroup, Screen } from '../../../libs/components';
 import { AboutRow } from '../account/about/AboutRow';
+import { QuoteChoiceRow } from '../content/quotes/QuoteChoice';
 import { RemindersRow } from '../reminders/RemindersRow';
 import { RestDaysRow } from '../shared/RestDaysRow';
 
@@ -36,6 +37,7 @@ export function SettingsScreen() {
         <RemindersRow />
         <RestDaysRow />
         <PageRow page="Times" />
+        <QuoteChoiceRow />
       </RowGroup>
       <RowGroup>
         <PageRow page="Profile" />
