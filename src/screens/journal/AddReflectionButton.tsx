@@ -30,6 +30,7 @@ export function AddReflectionButton() {
 
   return (
     <Button
+      compact
       icon="pencil-outline"
       label={t('journal.add')}
       onPress={() => (openedDraft.current = editor.add(today))}

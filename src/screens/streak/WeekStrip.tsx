@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, space } from '../../../libs/common/metrics';
+import { withOpacity } from '../../../libs/common/palette';
 import { themedStyles } from '../../../libs/common/theme';
 import { AppText, Column, DayMark } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
@@ -43,5 +44,5 @@ export function WeekStrip() {
 const useStyles = themedStyles(({ colors }) => ({
   week: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: space.xs },
   disc: { borderRadius: radius.round, backgroundColor: colors.card },
-  faint: { opacity: 0.45 },
+  faint: { backgroundColor: withOpacity(colors.text, 0.08) },
 }));

@@ -1,6 +1,7 @@
 import { useCallback, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { space } from '../../../libs/common/metrics';
 import { useSession } from '../../../libs/core/store';
 import { useWhileOnScreen } from '../../../libs/core/useOnScreen';
 import { observerOf } from '../../../libs/redux/core/observe';
@@ -15,7 +16,7 @@ export function useTodayScroll() {
   const { store } = useSession();
   const animated = !useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
-  const heroHeight = useRef(0);
+  const heroBottom = useRef(0);
   const revealedOn = useRef(selectHeldOn(store.getState()));
 
   useWhileOnScreen(
@@ -29,7 +30,7 @@ export function useTodayScroll() {
         } else if (heldOn && heldOn !== revealedOn.current) {
           revealedOn.current = heldOn;
           // The quote is last, so on most phones the page ends sooner and the flame stays in view.
-          const reveal = () => scrollRef.current?.scrollTo({ y: heroHeight.current, animated });
+          const reveal = () => scrollRef.current?.scrollTo({ y: heroBottom.current, animated });
           timer = setTimeout(reveal, PAUSE_MS);
         }
       });
@@ -43,7 +44,7 @@ export function useTodayScroll() {
   return {
     scrollRef,
     onHeroLayout({ nativeEvent }: LayoutChangeEvent) {
-      heroHeight.current = nativeEvent.layout.height;
+      heroBottom.current = space.lg + nativeEvent.layout.height;
     },
   };
 }

@@ -10,7 +10,7 @@ const BADGES = {
   Guides: { icon: 'book-open-page-variant', hue: 'violet' },
   PrayerTimes: { icon: 'weather-sunset', hue: 'amber' },
   Compass: { icon: 'compass', hue: 'teal' },
-  Hours: { icon: 'sun-clock', hue: 'coral' },
+  Hours: { icon: 'sun-clock', hue: 'night' },
   JerusalemCompass: { icon: 'compass', hue: 'blue' },
   HolyDays: { icon: 'calendar-star', hue: 'rose' },
 } as const;

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
+import { View } from 'react-native';
 import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
+import { useTapGuard } from '../../../libs/core/useTapGuard';
 import type { RootState } from '../../../libs/redux/core/types';
 import { selectActivityOfferDue } from '../../../libs/redux/reminders/activity';
 import { selectReminderOfferDue } from '../../../libs/redux/reminders/selectors';
@@ -30,5 +32,11 @@ const selectOffer = (state: RootState) => OFFERS.find(offer => offer.isDue(state
 /** Today asks one thing at a time. The others wait until it is answered. */
 export function TodayOffer() {
   const offer = useDeferredSelector(selectOffer);
-  return offer ? <offer.Card /> : null;
+  // The next card takes this one's place, and a double tap must not answer both.
+  const guard = useTapGuard([offer, ...OFFERS.filter(other => other !== offer)]);
+  return offer ? (
+    <View style={guard}>
+      <offer.Card />
+    </View>
+  ) : null;
 }

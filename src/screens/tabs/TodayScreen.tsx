@@ -1,9 +1,6 @@
-import { Column, Row, Screen } from '../../../libs/components';
-import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
-import { selectPrayedToday } from '../../../libs/redux/streak/selectors';
+import { Column, Screen } from '../../../libs/components';
 import { SignInNote } from '../account/settings/SignInNote';
 import { QuoteCard } from '../content/QuoteCard';
-import { AddReflectionButton } from '../journal/AddReflectionButton';
 import { InterruptedDraft } from '../journal/InterruptedDraft';
 import { PrayNowButton } from '../pray/entries';
 import { GraceBanner } from '../premium/GraceBanner';
@@ -14,11 +11,8 @@ import { useTodayScroll } from '../streak/useTodayScroll';
 import { WeekStrip } from '../streak/WeekStrip';
 import { NextPrayerTile } from '../times/NextPrayerTile';
 import { Greeting } from './Greeting';
+import { TodayActions } from './TodayActions';
 import { TodayOffer } from './TodayOffer';
-
-function ReflectionOffer() {
-  return useDeferredSelector(selectPrayedToday) ? <AddReflectionButton /> : null;
-}
 
 /** Whatever comes and goes lies below the ring, so that it never moves under a finger. */
 export function TodayScreen() {
@@ -30,12 +24,9 @@ export function TodayScreen() {
         <WeekStrip />
         <HoldPanel />
       </Column>
-      <Column gap="sm" centered>
-        <ReflectionOffer />
-        <Row centered wrap>
-          <PrayNowButton />
-        </Row>
-      </Column>
+      <TodayActions>
+        <PrayNowButton />
+      </TodayActions>
       <RestBanner />
       <GraceBanner />
       <OfflineHoldBanner />

@@ -1,14 +1,12 @@
 import { useMemo, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import { MOVING_LAYER } from '../../../../libs/common/metrics';
 import type { Vector } from '../../../../libs/domain/globe/sphere';
 import { locate, toPoints, type Camera } from './frame';
 
 const BOX = 96;
 const FADING_DEPTH = 0.04;
-
-// A phone gives every view a layer. A browser has to be asked, or each frame repaints what lies beneath.
-export const MOVING_LAYER = { position: 'absolute', willChange: 'transform' } as const;
 
 export interface GlobeView {
   camera: DerivedValue<Camera>;

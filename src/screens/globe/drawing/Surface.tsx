@@ -7,11 +7,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 import { GLOBE_COLORS } from '../../../../libs/common/globeColors';
+import { MOVING_LAYER } from '../../../../libs/common/metrics';
 import type { Light } from '../../../../libs/domain/globe/lights';
 import { tiersOf, type Tier } from './brightness';
 import { loadCoasts } from './earth';
 import { CENTER, dotsPath, landPath, RADIUS } from './frame';
-import { MOVING_LAYER, type GlobeView } from './Pin';
+import type { GlobeView } from './Pin';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

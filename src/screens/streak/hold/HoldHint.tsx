@@ -20,7 +20,7 @@ function selectHint(state: RootState) {
     return known && total === 1 ? 'firstDone' : null;
   }
   if (selectIsRestDay(state)(selectToday(state))) {
-    return 'resting';
+    return null;
   }
   if (total === 0) {
     return known ? 'first' : null;
@@ -31,7 +31,7 @@ function selectHint(state: RootState) {
   return selectHistoryCurrent(state) ? 'returning' : 'unconfirmed';
 }
 
-/** A line for the days that need one. An ordinary day has none. */
+/** A line for the days that need one. An ordinary day has none, and a rest day has its own banner. */
 export function HoldHint() {
   const { t } = useTranslation();
   const hint = useDeferredSelector(selectHint);

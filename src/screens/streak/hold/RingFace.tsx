@@ -19,7 +19,7 @@ interface Props {
 
 /** The progress ring and the flame, animated on the UI thread without re-rendering. */
 export const RingFace = memo(({ size, progress }: Props) => {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const arc = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - progress.get()),
     strokeOpacity: Math.sign(progress.get()),
@@ -27,7 +27,10 @@ export const RingFace = memo(({ size, progress }: Props) => {
   return (
     <>
       <Svg width={size} height={size} viewBox="0 0 100 100" style={styles.fromTheTop}>
-        <Circle {...RING} stroke={withOpacity(colors.accentBright, 0.2)} />
+        <Circle
+          {...RING}
+          stroke={withOpacity(colors.accentBright, scheme === 'dark' ? 0.42 : 0.28)}
+        />
         <AnimatedCircle
           {...RING}
           stroke={colors.accent}

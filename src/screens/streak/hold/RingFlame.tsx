@@ -49,7 +49,7 @@ interface Props {
 
 /** The flame grows from its wick in full colour. Fading it in over the unlit one would muddy it. */
 export function RingFlame({ size, progress }: Props) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const sparks = useDeferredSelector(selectSparks);
   const lit = useDeferredSelector(selectPrayedToday);
   const motion = useFlameMotion(lit);
@@ -58,10 +58,11 @@ export function RingFlame({ size, progress }: Props) {
     opacity: Math.sign(progress.get()),
     transform: [{ scale: 0.2 + 0.8 * progress.get() }],
   }));
+  const unlit = withOpacity(colors.outline, scheme === 'dark' ? 0.6 : 0.32);
   const flameSize = size * 0.48;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.centered]}>
-      {!lit && <Flame size={flameSize} color={withOpacity(colors.outline, 0.3)} />}
+      {!lit && <Flame size={flameSize} color={unlit} />}
       <Animated.View style={[MOVING_LAYER, glowing]}>
         <Animated.View style={[styles.glow, motion?.glow]}>
           <Glow size={size} sparks={sparks} />
