@@ -5,32 +5,44 @@ import { collection, instant } from '../../../libs/domain/collection';
 import {
   createGroup,
   deleteGroup,
+  getGroups,
+  handOverGroup,
   joinGroup,
   leaveGroup,
+  previewInvitation,
   removeGroupMember,
+  renameGroup,
   renewInviteCode,
+  setProgressHidden,
 } from '../../../libs/domain/groups/endpoints';
 import { deleteAll } from '../core/bulkWrites';
 import { collectionOf, docOf, triggerPath } from '../core/collections';
 import { handle, type Feature, type ServerContext } from '../core/feature';
 import { codeGuesses } from './guesses';
-import { create, join } from './joining';
+import { hideProgress } from './hiding';
+import { create, join, preview } from './joining';
 import { leave } from './leaving';
-import { deleteOwned, removeMember, renewCode } from './owning';
+import { deleteOwned, handOver, removeMember, rename, renewCode } from './owning';
 import { groupIdsOf } from './records';
 import { refreshRosters } from './refreshRosters';
+import { readViews } from './views';
 
 /** By uid. Writing one triggers a refresh of that member's roster entries. */
 const rosterSignals = collection('rosterSignals', v.object({ changedAt: instant }));
 
-export function groupsFeature(context: ServerContext): Feature {
+export function groupsFeature(context: ServerContext, features: Feature[]): Feature {
   const { db } = context;
   const signalRef = (uid: string) => docOf(db, rosterSignals, uid);
   return {
     handlers: [
+      handle(getGroups, ({ groupIds }, caller) => readViews(db, features, caller, groupIds)),
       handle(createGroup, ({ requestId, name }, { uid }) => create(context, uid, requestId, name)),
+      handle(previewInvitation, ({ code }, { uid }) => preview(context, uid, code)),
       handle(joinGroup, ({ code }, { uid }) => join(context, uid, code)),
       handle(leaveGroup, ({ groupId }, { uid }) => leave(db, groupId, uid)),
+      handle(setProgressHidden, (choice, { uid }) => hideProgress(context, uid, choice)),
+      handle(renameGroup, ({ groupId, name }, { uid }) => rename(db, groupId, uid, name)),
+      handle(handOverGroup, ({ groupId, memberId }, { uid }) => handOver(db, groupId, uid, memberId)),
       handle(deleteGroup, ({ groupId }, { uid }) => deleteOwned(db, groupId, uid)),
       handle(renewInviteCode, ({ groupId }, { uid }) => renewCode(db, groupId, uid)),
       handle(removeGroupMember, ({ groupId, memberId }, { uid }) =>

@@ -1,12 +1,16 @@
 import { createHash } from 'node:crypto';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import type { GroupSummary, InvitationPreview } from '../../../libs/domain/groups/endpoints';
 import { MAX_GROUP_MEMBERS, MAX_GROUPS_EACH, type Group } from '../../../libs/domain/groups/group';
 import { rosterEntryOf } from '../../../libs/domain/groups/roster';
 import { refused } from '../../../libs/ports/errors';
 import type { ServerContext } from '../core/feature';
 import { readHistory, readMember, updateMember } from '../core/members';
 import { lookUpCode } from './guesses';
+import { assertOwner } from './owning';
 import { groupRef, membershipRef, unusedCode, updateGroup, withGroup } from './records';
+
+const summaryOf = ({ roster: _roster, ...summary }: Group): GroupSummary => summary;
 
 /** Writes the membership and the member's `groupIds`. Returns the entry to add to the group's roster. */
 async function addMembership(
@@ -32,6 +36,7 @@ async function addMembership(
     userId: uid,
     joinedAt: now(),
     entry,
+    chosenAt: {},
   });
   return entry;
 }
@@ -41,11 +46,12 @@ export async function create(context: ServerContext, uid: string, requestId: str
   // Access to posts rests on group ids, so no client gets to choose one.
   const id = createHash('sha256').update(`${uid}/${requestId}`).digest('hex').slice(0, 32);
   const inviteCode = await unusedCode(db);
-  return withGroup<Group>(db, id, async (transaction, existing) => {
+  return withGroup(db, id, async (transaction, existing) => {
     if (existing) {
+      assertOwner(existing, uid);
       // The name may have been corrected between two tries.
       updateGroup(db, transaction, id, { name });
-      return { ...existing, name };
+      return summaryOf({ ...existing, name });
     }
     const entry = await addMembership(context, transaction, id, uid);
     const group = {
@@ -57,37 +63,42 @@ export async function create(context: ServerContext, uid: string, requestId: str
       roster: { [uid]: entry },
     };
     transaction.create(groupRef(db, id), group);
-    return group;
+    return summaryOf(group);
   });
 }
 
-async function refuseIfBlocked({ db }: ServerContext, ownerId: string, uid: string) {
-  const [owner, newcomer] = await Promise.all([readMember(db, ownerId), readMember(db, uid)]);
-  // Nobody is told that they have been blocked.
-  if (owner?.blockedIds.includes(uid)) {
-    throw refused('groupNotFound');
-  }
-  if (newcomer?.blockedIds.includes(ownerId)) {
-    throw refused('ownerBlocked');
-  }
+export async function preview(
+  context: ServerContext,
+  uid: string,
+  code: string,
+): Promise<InvitationPreview> {
+  const { id, name, ownerId, roster } = await lookUpCode(context, uid, code);
+  return {
+    name,
+    ownerName: roster[ownerId]?.displayName ?? '',
+    memberCount: Object.keys(roster).length,
+    joinedId: Object.hasOwn(roster, uid) ? id : null,
+  };
 }
 
 export async function join(context: ServerContext, uid: string, code: string) {
   const { db } = context;
-  const id = await lookUpCode(context, uid, code);
-  return withGroup<Group>(db, id, async (transaction, group) => {
+  const { id } = await lookUpCode(context, uid, code);
+  return withGroup(db, id, async (transaction, group) => {
     if (group?.inviteCode !== code) {
       throw refused('groupNotFound');
     }
     if (Object.hasOwn(group.roster, uid)) {
-      return group;
+      return summaryOf(group);
     }
-    await refuseIfBlocked(context, group.ownerId, uid);
+    if ((await readMember(db, uid))?.blockedIds.includes(group.ownerId)) {
+      throw refused('ownerBlocked');
+    }
     if (Object.keys(group.roster).length >= MAX_GROUP_MEMBERS) {
       throw refused('groupFull');
     }
     const entry = await addMembership(context, transaction, id, uid);
     updateGroup(db, transaction, id, { [`roster.${uid}`]: entry });
-    return { ...group, roster: { ...group.roster, [uid]: entry } };
+    return summaryOf(group);
   });
 }

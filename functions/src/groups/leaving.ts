@@ -1,5 +1,5 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import type { Group } from '../../../libs/domain/groups/group';
+import { groupSignals, type Group } from '../../../libs/domain/groups/group';
 import { users } from '../../../libs/domain/member';
 import { docOf } from '../core/collections';
 import { updateMember } from '../core/members';
@@ -16,7 +16,7 @@ async function deleteMemberships(
   for (const { id: uid, exists } of members) {
     transaction.delete(membershipRef(db, groupId, uid));
     if (exists) {
-      updateMember(db, transaction, uid, { groupIds: FieldValue.arrayRemove(groupId) });
+      updateMember(db, transaction, uid, { groupIds: FieldValue.arrayRemove(groupId), hiddenGroupIds: FieldValue.arrayRemove(groupId) });
     }
   }
 }
@@ -40,6 +40,7 @@ export async function deleteGroupAndMemberships(
 ) {
   await deleteMemberships(db, transaction, group.id, Object.keys(group.roster));
   transaction.delete(groupRef(db, group.id));
+  transaction.delete(docOf(db, groupSignals, group.id));
 }
 
 export function leave(db: Firestore, groupId: string, uid: string) {

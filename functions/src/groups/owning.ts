@@ -4,7 +4,7 @@ import { refused } from '../../../libs/ports/errors';
 import { deleteGroupAndMemberships, removeFromGroup } from './leaving';
 import { unusedCode, updateGroup, withGroup } from './records';
 
-function assertOwner(group: Group | null, uid: string): asserts group is Group {
+export function assertOwner(group: Group | null, uid: string): asserts group is Group {
   if (group?.ownerId !== uid) {
     throw refused('notGroupOwner');
   }
@@ -37,5 +37,28 @@ export function deleteOwned(db: Firestore, groupId: string, uid: string) {
       assertOwner(group, uid);
       await deleteGroupAndMemberships(db, transaction, group);
     }
+  });
+}
+
+export function rename(db: Firestore, groupId: string, uid: string, name: string) {
+  return withGroup(db, groupId, async (transaction, group) => {
+    assertOwner(group, uid);
+    updateGroup(db, transaction, groupId, { name });
+  });
+}
+
+/** The former owner stays as a member. */
+export function handOver(db: Firestore, groupId: string, uid: string, memberId: string) {
+  return withGroup(db, groupId, async (transaction, group) => {
+    const isRepeat = group?.ownerId === memberId && Object.hasOwn(group.roster, uid);
+    if (isRepeat) {
+      return;
+    }
+    assertOwner(group, uid);
+    // An account that is being deleted is still on the roster, and would take the group with it.
+    if (!Object.hasOwn(group.roster, memberId) || !(await readMember(db, memberId, transaction))) {
+      throw refused('notInGroup');
+    }
+    updateGroup(db, transaction, groupId, { ownerId: memberId });
   });
 }

@@ -1,11 +1,13 @@
 import { randomInt } from 'node:crypto';
 import type { Firestore, Transaction, UpdateData } from 'firebase-admin/firestore';
 import * as v from 'valibot';
+import { chosenAtSchema } from '../../../libs/domain/choices';
 import { collection, instant } from '../../../libs/domain/collection';
 import { groups, type Group } from '../../../libs/domain/groups/group';
 import { drawInviteCode } from '../../../libs/domain/groups/inviteCode';
 import { rosterEntrySchema } from '../../../libs/domain/groups/roster';
 import { collectionOf, docOf, readDoc, toUpdate } from '../core/collections';
+import { signalGroup } from '../core/groupSignals';
 
 // A whole congregation may join at the moment that a code is read out.
 const MAX_ATTEMPTS = 10;
@@ -18,6 +20,7 @@ export const groupMembers = collection(
     userId: v.string(),
     joinedAt: instant,
     entry: rosterEntrySchema,
+    chosenAt: chosenAtSchema,
   }),
 );
 
@@ -33,6 +36,7 @@ export function updateGroup(
   fields: UpdateData<Group>,
 ) {
   transaction.update(groupRef(db, groupId), toUpdate(groups, fields));
+  signalGroup(db, transaction, groupId);
 }
 
 /** Read from the memberships, which outlast `users/uid` during an account's deletion. */
@@ -41,18 +45,17 @@ export async function groupIdsOf(db: Firestore, uid: string) {
   return memberships.docs.map(membership => membership.data().groupId);
 }
 
-export async function groupIdWithCode(db: Firestore, code: string) {
+export async function groupWithCode(db: Firestore, code: string) {
   const found = await collectionOf(db, groups)
     .where('inviteCode', '==', code)
-    .select()
     .limit(1)
     .get();
-  return found.docs[0]?.id;
+  return found.docs[0]?.data();
 }
 
 export async function unusedCode(db: Firestore): Promise<string> {
   const code = drawInviteCode(randomInt);
-  return (await groupIdWithCode(db, code)) ? unusedCode(db) : code;
+  return (await groupWithCode(db, code)) ? unusedCode(db) : code;
 }
 
 /** A transaction that starts by locking a group, which is null if it does not exist. */

@@ -9,7 +9,7 @@ import { groupIdsOf, groupMembers, membershipRef, updateGroup } from './records'
  * Locks only the membership, which is enough to order this with a removal or another refresh. The
  * member and streak are read without a lock, so waiting for a busy group never delays a prayer.
  */
-function refreshRoster(db: Firestore, groupId: string, uid: string) {
+export function refreshRoster(db: Firestore, groupId: string, uid: string) {
   return db.runTransaction(async transaction => {
     const ref = membershipRef(db, groupId, uid);
     const membership = await readDoc(ref, transaction);
@@ -17,7 +17,7 @@ function refreshRoster(db: Firestore, groupId: string, uid: string) {
     if (!membership || !member) {
       return;
     }
-    const entry = rosterEntryOf(member, history);
+    const entry = member.hiddenGroupIds.includes(groupId) ? { displayName: member.displayName } : rosterEntryOf(member, history);
     if (!isDeepStrictEqual(entry, membership.entry)) {
       transaction.update(ref, toUpdate(groupMembers, { entry }));
       updateGroup(db, transaction, groupId, { [`roster.${uid}`]: entry });

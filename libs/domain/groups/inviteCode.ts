@@ -1,8 +1,11 @@
+import { foldText } from '../text';
+
 /** Nothing here passes for anything else: no 0, O, 1, I or L, and no B, G, S, U or Z beside 8, 6, 5, V and 2. */
 const ALPHABET = '23456789ACDEFHJKMNPQRTVWXY';
 const CODE_LENGTH = 8;
 
 const CODE_AMONG_WORDS = new RegExp(`\\b[${ALPHABET}]{4}-?[${ALPHABET}]{4}\\b`, 'g');
+const CODE_IN_LINK = new RegExp(`/JOIN/([${ALPHABET}]{4}-?[${ALPHABET}]{4})\\b`, 'g');
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
 // Every code has a digit, which tells it from a word such as ACCEPTED in a pasted message.
@@ -21,11 +24,11 @@ export function formatInviteCode(code: string) {
   return `${code.slice(0, 4)}-${code.slice(4)}`;
 }
 
-/** The code in what someone typed or pasted, which may be a whole invitation. */
+/** The code in what someone typed or pasted, which may be a link or a whole invitation. */
 export function findInviteCode(input: string) {
-  const text = input.normalize('NFKC').toUpperCase().replace(DASHES, '-');
-  // An invitation names the group before its code, and a name can look like one.
-  const candidate = text.match(CODE_AMONG_WORDS)?.filter(hasDigit).at(-1) ?? text;
+  const text = foldText(input).toUpperCase().replace(DASHES, '-');
+  // An invitation names the group before its code, and a name or an address can look like one.
+  const candidate = [...text.matchAll(CODE_IN_LINK)].at(-1)?.[1] ?? text.match(CODE_AMONG_WORDS)?.filter(hasDigit).at(-1) ?? text;
   const code = candidate.replace(/[^A-Z0-9]/g, '');
   return code.length === CODE_LENGTH ? code : null;
 }

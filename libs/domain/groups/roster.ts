@@ -7,17 +7,30 @@ import { streakOf } from '../streak';
 import { foldText } from '../text';
 
 /**
- * What a group knows of one member. The two instants are that member's own midnights,
- * so an entry turns over with no write, and names no time zone.
+ * What a group knows of one member: their progress, or only their name. The two instants are that
+ * member's own midnights, so an entry turns over with no write, and names no time zone.
  */
-export const rosterEntrySchema = v.object({
-  displayName: v.string(),
-  streak: v.number(),
-  prayedUntil: instant,
-  streakUntil: instant,
-});
+export const rosterEntrySchema = v.union([
+  v.object({
+    displayName: v.string(),
+    streak: v.number(),
+    prayedUntil: instant,
+    streakUntil: instant,
+  }),
+  v.object({ displayName: v.string() }),
+]);
 
 type RosterEntry = v.InferOutput<typeof rosterEntrySchema>;
+type Roster = Record<string, RosterEntry>;
+
+export function withoutProgressOf(uids: Set<string>, roster: Roster): Roster {
+  return Object.fromEntries(
+    Object.entries(roster).map(([uid, entry]) => [
+      uid,
+      uids.has(uid) ? { displayName: entry.displayName } : entry,
+    ]),
+  );
+}
 
 export function rosterEntryOf(
   { displayName, timeZone }: Pick<Member, 'displayName' | 'timeZone'>,
@@ -35,7 +48,7 @@ export function rosterEntryOf(
   };
 }
 
-const STATUS_ORDER = ['prayedToday', 'notYet', 'blocked'] as const;
+const STATUS_ORDER = ['prayedToday', 'notYet', 'hidden', 'blocked'] as const;
 
 export interface GroupMember {
   uid: string;
@@ -45,17 +58,20 @@ export interface GroupMember {
 }
 
 function progressAt(entry: RosterEntry, now: number) {
+  if (!('streak' in entry)) {
+    return { status: 'hidden', streak: 0 } as const;
+  }
   return {
     status: now < entry.prayedUntil ? 'prayedToday' : 'notYet',
     streak: now < entry.streakUntil ? entry.streak : 0,
   } as const;
 }
 
-const HIDDEN_PROGRESS = { status: 'blocked', streak: 0 } as const;
+const BLOCKED = { status: 'blocked', streak: 0 } as const;
 
 /** The roster as one reader sees it now: those who have prayed first, then by streak and name. */
 export function membersAt(
-  roster: Record<string, RosterEntry>,
+  roster: Roster,
   now: number,
   blockedIds: string[],
 ): GroupMember[] {
@@ -64,7 +80,7 @@ export function membersAt(
       uid,
       displayName: entry.displayName,
       sortName: foldText(entry.displayName) + uid,
-      ...(blockedIds.includes(uid) ? HIDDEN_PROGRESS : progressAt(entry, now)),
+      ...(blockedIds.includes(uid) ? BLOCKED : progressAt(entry, now)),
     }))
     .sort(
       (a, b) =>
@@ -74,10 +90,13 @@ export function membersAt(
     );
 }
 
-/** Blocked people are left out of both figures, or the count would tell what their row hides. */
+export const showsProgress = ({ status }: GroupMember) =>
+  status === 'prayedToday' || status === 'notYet';
+
+/** Counts only those whose progress shows, or the figures would tell what a row hides. */
 export function tallyOf(members: GroupMember[]) {
   return {
     prayed: members.filter(member => member.status === 'prayedToday').length,
-    total: members.filter(member => member.status !== 'blocked').length,
+    total: members.filter(showsProgress).length,
   };
 }
