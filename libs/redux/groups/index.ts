@@ -1,9 +1,12 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { Feature, StateOf } from '../core/feature';
 import type { RootState, Task } from '../core/types';
-import { groupDropped, groupsSlice } from './groupsSlice';
+import { selectMember } from '../member/selectors';
+import { groupDropped, groupsSeenSlice, groupsSlice, groupVersionsSlice, matesBlocked } from './groupsSlice';
+import { sendHiding } from './hiding';
 import { selectGroupIds } from './selectors';
 
-const slices = [groupsSlice];
+const slices = [groupsSlice, groupVersionsSlice, groupsSeenSlice];
 
 declare module '../core/types' {
   interface RootState extends StateOf<typeof slices> {}
@@ -16,4 +19,17 @@ const selectFormerGroupId = (state: RootState) =>
 const forgetFormerGroups: Task = ({ dispatch, observe }) =>
   observe(selectFormerGroupId, groupId => groupId && dispatch(groupDropped(groupId)));
 
-export const groupsFeature: Feature = { slices, tasks: [forgetFormerGroups] };
+const selectHoldsBlockedMate = createSelector(
+  [(state: RootState) => state.groups.byId, (state: RootState) => selectMember(state).blockedIds],
+  (byId, blockedIds) =>
+    Object.values(byId).some(({ roster, firstPage }) =>
+      blockedIds.some(
+        uid => 'streak' in (roster[uid] ?? {}) || firstPage.requests.some(({ authorId }) => authorId === uid),
+      ),
+    ),
+);
+
+const forgetBlockedMates: Task = ({ dispatch, getState, observe }) =>
+  observe(selectHoldsBlockedMate, holds => holds && dispatch(matesBlocked(selectMember(getState()).blockedIds)));
+
+export const groupsFeature: Feature = { slices, senders: [sendHiding], tasks: [forgetFormerGroups, forgetBlockedMates] };

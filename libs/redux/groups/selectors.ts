@@ -1,11 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import type { Group } from '../../domain/groups/group';
+import type { Group, GroupView } from '../../domain/groups/group';
 import { membersAt, rosterEntryOf } from '../../domain/groups/roster';
+import { isNewTo } from '../../domain/requests/page';
 import { selectHistory } from '../streak/selectors';
 import { selectMember } from '../member/selectors';
 import { createClockSelector, selectNow } from '../core/statusSlice';
 import type { RootState } from '../core/types';
+import { selectProgressHidden } from './hiding';
 
 export const selectGroupIds = createSelector([selectMember], member => member.groupIds, {
   memoizeOptions: { resultEqualityCheck: shallowEqual },
@@ -27,9 +29,16 @@ export const selectGroupMembers = createClockSelector(
     (_state: RootState, group: Group) => group.roster,
     (_state: RootState, _group: Group, ownUid: string) => ownUid,
     selectOwnEntry,
+    (state: RootState, group: Group) => selectProgressHidden(state, group.id),
     selectNow,
     selectMember,
   ],
-  (roster, ownUid, ownEntry, now, member) =>
-    membersAt({ ...roster, [ownUid]: ownEntry }, now, member.blockedIds),
+  (roster, ownUid, ownEntry, hidden, now, { displayName, blockedIds }) =>
+    membersAt({ ...roster, [ownUid]: hidden ? { displayName } : ownEntry }, now, blockedIds),
 );
+
+export const selectSeenUpTo = (state: RootState, groupId: string) => state.groupsSeen.entries[groupId] ?? 0;
+
+/** How many requests and answers the member has not seen yet, at most a page. */
+export const selectNewCount = (state: RootState, group: GroupView, uid: string) =>
+  group.firstPage.requests.filter(request => isNewTo(uid, selectSeenUpTo(state, group.id), request)).length;

@@ -1,0 +1,93 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { lastChosenAt, pathsOf, withChanges } from '../../domain/choices';
+import { requestChangeSchema, withChange, type RequestEdits } from '../../domain/requests/change';
+import { saveRequest } from '../../domain/requests/endpoints';
+import { blankRequest, isOpen, MAX_OPEN_REQUESTS } from '../../domain/requests/request';
+import { unreachable } from '../../ports/errors';
+import { readTime } from '../core/clock';
+import { outboxLane } from '../core/outbox/lane';
+import { sender } from '../core/outbox/sender';
+import type { RootState, Thunk } from '../core/types';
+import { selectMember } from '../member/selectors';
+import { requestsReceived } from './listSlice';
+
+const lane = outboxLane('prayerRequest', { schema: requestChangeSchema });
+
+/** The member's requests, deleted ones included, with unsent changes laid over them. */
+export const selectOwnRequests = createSelector(
+  [
+    (state: RootState) => state.prayerList.byId,
+    lane.selectEntries,
+    (state: RootState) => selectMember(state).groupIds,
+    (_state: RootState, uid: string) => uid,
+  ],
+  (saved, entries, groupIds, uid) => {
+    const byId = { ...saved };
+    for (const { payload: change, madeAt } of entries) {
+      const before = byId[change.id] ?? blankRequest(change.id, uid, change.createdAt);
+      byId[change.id] = withChange(before, change, groupIds, madeAt);
+    }
+    return Object.values(byId);
+  },
+);
+
+/** Newest first. */
+export const selectPrayerList = createSelector([selectOwnRequests], requests =>
+  requests.filter(request => request.text).sort((a, b) => b.createdAt - a.createdAt),
+);
+
+export const selectListKnown = (state: RootState) => state.prayerList.heardUpTo !== null;
+
+export const selectListFull = (state: RootState, uid: string) =>
+  selectPrayerList(state, uid).filter(isOpen).length >= MAX_OPEN_REQUESTS;
+
+export const selectRequestPending = (state: RootState, id: string) =>
+  lane.selectIsPending(state, change => change.id === id);
+
+/** Adds a request or changes one. Changes that are still unsent merge, so only their outcome is sent. */
+export const editRequest =
+  (id: string, edits: RequestEdits): Thunk =>
+  (dispatch, getState) => {
+    const now = dispatch(readTime());
+    const waiting = lane.selectWaiting(getState()).find(change => change.id === id);
+    const paths = pathsOf(edits);
+    const seen = { ...getState().prayerList.byId[id]?.chosenAt, ...waiting?.chosenAt };
+    const madeAt = Math.max(now, lastChosenAt(seen, paths, now) + 1);
+    dispatch(
+      lane.queue(id, {
+        id,
+        createdAt: waiting?.createdAt ?? now,
+        edits: edits.deleted ? edits : withChanges(waiting?.edits ?? {}, edits),
+        chosenAt: { ...waiting?.chosenAt, ...Object.fromEntries(paths.map(path => [path, madeAt])) },
+      }),
+    );
+  };
+
+/** Stops sharing a request with any group, also one that this phone has not heard of. */
+export const withdrawRequest =
+  (id: string): Thunk =>
+  (dispatch, getState) => {
+    const nowhere = selectMember(getState()).groupIds.map(groupId => [groupId, false]);
+    dispatch(editRequest(id, { sharing: Object.fromEntries(nowhere) }));
+  };
+
+export const sendRequestChange = sender(lane, {
+  async send({ payload }, { backend, dispatch }) {
+    dispatch(requestsReceived([await backend.call(saveRequest, payload)]));
+  },
+  isUrgent: ({ edits }) => !!edits.deleted || Object.values(edits.sharing ?? {}).includes(false),
+  redate: (change, shift) => ({
+    ...change,
+    createdAt: change.createdAt + shift,
+    chosenAt: Object.fromEntries(
+      Object.entries(change.chosenAt).map(([path, at]) => [path, at + shift]),
+    ),
+  }),
+  onRefused({ edits }, reason) {
+    if (reason === 'listFull' && edits.text) {
+      // Another phone filled the list first. The words wait here until there is room.
+      throw unreachable(reason);
+    }
+    return { text: 'common.changeRefused' };
+  },
+});
