@@ -15,5 +15,9 @@ export interface Writer {
 
 /** Tells the phones that are showing a group to ask for it again. It takes no lock. */
 export function signalGroup(db: Firestore, writer: Writer, groupId: string) {
-  writer.set(docOf(db, groupSignals, groupId), { version: FieldValue.increment(1) }, { merge: true });
+  writer.set(
+    docOf(db, groupSignals, groupId),
+    { version: FieldValue.increment(1) },
+    { merge: true },
+  );
 }

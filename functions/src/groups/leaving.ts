@@ -16,7 +16,10 @@ async function deleteMemberships(
   for (const { id: uid, exists } of members) {
     transaction.delete(membershipRef(db, groupId, uid));
     if (exists) {
-      updateMember(db, transaction, uid, { groupIds: FieldValue.arrayRemove(groupId), hiddenGroupIds: FieldValue.arrayRemove(groupId) });
+      updateMember(db, transaction, uid, {
+        groupIds: FieldValue.arrayRemove(groupId),
+        hiddenGroupIds: FieldValue.arrayRemove(groupId),
+      });
     }
   }
 }

@@ -46,10 +46,7 @@ export async function groupIdsOf(db: Firestore, uid: string) {
 }
 
 export async function groupWithCode(db: Firestore, code: string) {
-  const found = await collectionOf(db, groups)
-    .where('inviteCode', '==', code)
-    .limit(1)
-    .get();
+  const found = await collectionOf(db, groups).where('inviteCode', '==', code).limit(1).get();
   return found.docs[0]?.data();
 }
 

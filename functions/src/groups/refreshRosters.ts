@@ -17,7 +17,9 @@ export function refreshRoster(db: Firestore, groupId: string, uid: string) {
     if (!membership || !member) {
       return;
     }
-    const entry = member.hiddenGroupIds.includes(groupId) ? { displayName: member.displayName } : rosterEntryOf(member, history);
+    const entry = member.hiddenGroupIds.includes(groupId)
+      ? { displayName: member.displayName }
+      : rosterEntryOf(member, history);
     if (!isDeepStrictEqual(entry, membership.entry)) {
       transaction.update(ref, toUpdate(groupMembers, { entry }));
       updateGroup(db, transaction, groupId, { [`roster.${uid}`]: entry });

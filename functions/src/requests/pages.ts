@@ -48,7 +48,9 @@ async function readNewest(db: Firestore, groupId: string) {
     .update(toUpdate(requestPages, { requests: fresh, prayersSince: {} }), {
       lastUpdateTime: snapshot.updateTime,
     })
-    .catch((error: { code: GrpcStatus }) => OVERTAKEN.includes(error.code) || Promise.reject(error));
+    .catch(
+      (error: { code: GrpcStatus }) => OVERTAKEN.includes(error.code) || Promise.reject(error),
+    );
   return { requests: fresh, version };
 }
 

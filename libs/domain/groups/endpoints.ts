@@ -40,7 +40,10 @@ export interface InvitationPreview {
 }
 
 /** What someone is asked to join. A wrong code counts as a guess. */
-export const previewInvitation = endpoint<InvitationPreview>()('previewInvitation', invitationSchema);
+export const previewInvitation = endpoint<InvitationPreview>()(
+  'previewInvitation',
+  invitationSchema,
+);
 
 export const joinGroup = endpoint<GroupSummary>()('joinGroup', invitationSchema);
 

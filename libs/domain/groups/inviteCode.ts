@@ -28,7 +28,10 @@ export function formatInviteCode(code: string) {
 export function findInviteCode(input: string) {
   const text = foldText(input).toUpperCase().replace(DASHES, '-');
   // An invitation names the group before its code, and a name or an address can look like one.
-  const candidate = [...text.matchAll(CODE_IN_LINK)].at(-1)?.[1] ?? text.match(CODE_AMONG_WORDS)?.filter(hasDigit).at(-1) ?? text;
+  const candidate =
+    [...text.matchAll(CODE_IN_LINK)].at(-1)?.[1] ??
+    text.match(CODE_AMONG_WORDS)?.filter(hasDigit).at(-1) ??
+    text;
   const code = candidate.replace(/[^A-Z0-9]/g, '');
   return code.length === CODE_LENGTH ? code : null;
 }

@@ -70,11 +70,7 @@ function progressAt(entry: RosterEntry, now: number) {
 const BLOCKED = { status: 'blocked', streak: 0 } as const;
 
 /** The roster as one reader sees it now: those who have prayed first, then by streak and name. */
-export function membersAt(
-  roster: Roster,
-  now: number,
-  blockedIds: string[],
-): GroupMember[] {
+export function membersAt(roster: Roster, now: number, blockedIds: string[]): GroupMember[] {
   return Object.entries(roster)
     .map(([uid, entry]) => ({
       uid,

@@ -2,7 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Feature, StateOf } from '../core/feature';
 import type { RootState, Task } from '../core/types';
 import { selectMember } from '../member/selectors';
-import { groupDropped, groupsSeenSlice, groupsSlice, groupVersionsSlice, matesBlocked } from './groupsSlice';
+import {
+  groupDropped,
+  groupsSeenSlice,
+  groupsSlice,
+  groupVersionsSlice,
+  matesBlocked,
+} from './groupsSlice';
 import { sendHiding } from './hiding';
 import { selectGroupIds } from './selectors';
 
@@ -24,12 +30,21 @@ const selectHoldsBlockedMate = createSelector(
   (byId, blockedIds) =>
     Object.values(byId).some(({ roster, firstPage }) =>
       blockedIds.some(
-        uid => 'streak' in (roster[uid] ?? {}) || firstPage.requests.some(({ authorId }) => authorId === uid),
+        uid =>
+          'streak' in (roster[uid] ?? {}) ||
+          firstPage.requests.some(({ authorId }) => authorId === uid),
       ),
     ),
 );
 
 const forgetBlockedMates: Task = ({ dispatch, getState, observe }) =>
-  observe(selectHoldsBlockedMate, holds => holds && dispatch(matesBlocked(selectMember(getState()).blockedIds)));
+  observe(
+    selectHoldsBlockedMate,
+    holds => holds && dispatch(matesBlocked(selectMember(getState()).blockedIds)),
+  );
 
-export const groupsFeature: Feature = { slices, senders: [sendHiding], tasks: [forgetFormerGroups, forgetBlockedMates] };
+export const groupsFeature: Feature = {
+  slices,
+  senders: [sendHiding],
+  tasks: [forgetFormerGroups, forgetBlockedMates],
+};

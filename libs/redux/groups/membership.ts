@@ -82,5 +82,7 @@ export const removeGroupRequest =
   (groupId: string, requestId: string): Thunk<Promise<void>> =>
   async (dispatch, _getState, { backend }) => {
     await backend.call(removeRequest, { groupId, requestId });
-    await dispatch(shown(groupId, group => group.firstPage.requests.every(({ id }) => id !== requestId)));
+    await dispatch(
+      shown(groupId, group => group.firstPage.requests.every(({ id }) => id !== requestId)),
+    );
   };

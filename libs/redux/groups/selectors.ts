@@ -37,8 +37,16 @@ export const selectGroupMembers = createClockSelector(
     membersAt({ ...roster, [ownUid]: hidden ? { displayName } : ownEntry }, now, blockedIds),
 );
 
-export const selectSeenUpTo = (state: RootState, groupId: string) => state.groupsSeen.entries[groupId] ?? 0;
+export const selectSeenUpTo = (state: RootState, groupId: string) =>
+  state.groupsSeen.entries[groupId] ?? 0;
 
 /** How many requests and answers the member has not seen yet, at most a page. */
 export const selectNewCount = (state: RootState, group: GroupView, uid: string) =>
-  group.firstPage.requests.filter(request => isNewTo(uid, selectSeenUpTo(state, group.id), request)).length;
+  group.firstPage.requests.filter(request => isNewTo(uid, selectSeenUpTo(state, group.id), request))
+    .length;
+
+export const selectUnsavedGroupIds = createSelector(
+  [selectGroupIds, (state: RootState) => state.groups.byId],
+  (groupIds, byId) => groupIds.filter(groupId => !byId[groupId]),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);

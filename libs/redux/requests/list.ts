@@ -5,6 +5,7 @@ import { saveRequest } from '../../domain/requests/endpoints';
 import { blankRequest, isOpen, MAX_OPEN_REQUESTS } from '../../domain/requests/request';
 import { unreachable } from '../../ports/errors';
 import { readTime } from '../core/clock';
+import { notify } from '../core/notices';
 import { outboxLane } from '../core/outbox/lane';
 import { sender } from '../core/outbox/sender';
 import type { RootState, Thunk } from '../core/types';
@@ -58,9 +59,25 @@ export const editRequest =
         id,
         createdAt: waiting?.createdAt ?? now,
         edits: edits.deleted ? edits : withChanges(waiting?.edits ?? {}, edits),
-        chosenAt: { ...waiting?.chosenAt, ...Object.fromEntries(paths.map(path => [path, madeAt])) },
+        chosenAt: {
+          ...waiting?.chosenAt,
+          ...Object.fromEntries(paths.map(path => [path, madeAt])),
+        },
       }),
     );
+  };
+
+export const deleteRequest = (id: string) => editRequest(id, { deleted: true });
+
+export const reopenRequest =
+  (id: string): Thunk =>
+  (dispatch, getState, { account }) => {
+    const isFull = (state: RootState) => selectListFull(state, account.uid);
+    if (isFull(getState())) {
+      dispatch(notify({ text: 'requests.full.body', tone: 'error', whileTrue: isFull }));
+    } else {
+      dispatch(editRequest(id, { answer: null }));
+    }
   };
 
 /** Stops sharing a request with any group, also one that this phone has not heard of. */

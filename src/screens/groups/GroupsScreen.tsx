@@ -1,12 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Loadable, PromptCard, RowGroup, Screen } from '../../../libs/components';
-import { useAppSelector } from '../../../libs/core/store';
-import { useLive } from '../../../libs/core/useLive';
-import { selectGroupIds, selectGroups } from '../../../libs/redux/groups/selectors';
-import { watchGroups } from '../../../libs/redux/groups/watchGroups';
 import { GroupRow } from './GroupRow';
+import { useLiveGroups } from './useLiveGroups';
 
 function CreateOrJoinButtons() {
   const { t } = useTranslation();
@@ -30,12 +26,10 @@ function CreateOrJoinButtons() {
 
 export function GroupsScreen() {
   const { t } = useTranslation();
-  const groupIds = useAppSelector(selectGroupIds);
-  const groups = useAppSelector(selectGroups);
-  const live = useLive(useMemo(() => watchGroups(groupIds), [groupIds]));
+  const { groups, live, known } = useLiveGroups();
   return (
     <Screen live={live}>
-      <Loadable state={live} saved={groups.length > 0 || groupIds.length === 0}>
+      <Loadable state={live} saved={known}>
         {groups.length > 0 ? (
           <>
             <RowGroup title={t('groups.yours')}>

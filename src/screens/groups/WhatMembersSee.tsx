@@ -20,6 +20,9 @@ export function WhatMembersSee() {
           <AppText tone="muted">{t(`groups.sharing.${name}`)}</AppText>
         </Row>
       ))}
+      <AppText variant="caption" tone="muted">
+        {t('groups.sharing.choice')}
+      </AppText>
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { useAppSelector, useSession } from '../../../libs/core/store';
 import { selectMember } from '../../../libs/redux/member/selectors';
 import { ActivityBell } from '../community/activity/ActivityBell';
 import { Feed } from '../community/feed/Feed';
+import { YourGroups } from '../groups/YourGroups';
 import { CommunityShortcuts } from './CommunityShortcuts';
 
 export function CommunityScreen() {
@@ -23,6 +24,7 @@ export function CommunityScreen() {
           onPress={() => navigate('Profile', { uid, displayName })}
         />
       </PageTitle>
+      <YourGroups />
       <CommunityShortcuts />
     </Feed>
   );

@@ -1,96 +1,107 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../../libs/common/metrics';
 import {
   AppText,
-  Banner,
+  Button,
   Column,
-  ConfirmSheet,
   LiveList,
   Loadable,
   Screen,
+  Segments,
   type LoadState,
 } from '../../../../libs/components';
-import { useAppDispatch, useSession } from '../../../../libs/core/store';
-import { type Group } from '../../../../libs/domain/groups/group';
+import type { GroupView } from '../../../../libs/domain/groups/group';
 import { tallyOf, type GroupMember } from '../../../../libs/domain/groups/roster';
-import { removeGroupMember } from '../../../../libs/redux/groups/membership';
+import type { GroupRequest } from '../../../../libs/domain/requests/page';
+import { GroupLoader } from '../GroupLoader';
+import { RequestCard } from '../requests/RequestCard';
+import { RequestsFooter } from '../requests/RequestsFooter';
+import { useGroupRequests } from '../requests/useGroupRequests';
 import { useGroupMembers } from '../useGroupMembers';
 import { GroupHero } from './GroupHero';
-import { GroupLoader } from './GroupLoader';
-import { InviteCard } from './InviteCard';
 import { MemberRow } from './MemberRow';
 
-function MemberList({ group, live }: { group: Group; live: LoadState }) {
+const isMember = (row: GroupMember | GroupRequest) => 'uid' in row;
+
+function GroupDetail({ group, live }: { group: GroupView; live: LoadState }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { uid } = useSession().account;
+  const { navigate } = useNavigation();
+  const [section, setSection] = useState<'requests' | 'members'>('requests');
   const members = useGroupMembers(group);
-  const [removing, setRemoving] = useState<GroupMember | null>(null);
+  const { requests, seenUpTo, older } = useGroupRequests(group);
+  const groupId = group.id;
+  const showsRequests = section === 'requests';
   return (
     <Screen fixed>
-      <LiveList
-        keyExtractor={person => person.uid}
+      <LiveList<GroupMember | GroupRequest>
         live={live}
-        data={members}
-        renderItem={({ item: member }) => (
-          <MemberRow
-            member={member}
-            own={member.uid === uid}
-            owner={member.uid === group.ownerId}
-            onRemove={group.ownerId === uid && member.uid !== uid ? setRemoving : undefined}
-          />
-        )}
+        data={showsRequests ? requests : members}
+        keyExtractor={row => (isMember(row) ? row.uid : row.id)}
+        getItemType={row => (isMember(row) ? 'member' : 'request')}
+        renderItem={({ item }) =>
+          isMember(item) ? (
+            <MemberRow member={item} group={group} />
+          ) : (
+            <RequestCard request={item} group={group} seenUpTo={seenUpTo} />
+          )
+        }
         ListHeaderComponent={
-          <Column gap="lg">
+          <Column gap="md">
             <Loadable state={live} saved>
               <GroupHero group={group} {...tallyOf(members)} />
             </Loadable>
-            <InviteCard group={group} />
-            {members.some(member => member.status === 'blocked') && (
-              <Banner
-                icon="account-cancel-outline"
-                tone="warning"
-                title={t('groups.detail.blockedTitle')}
-                body={t('groups.detail.blockedBody')}
+            <Segments
+              label={t('groups.detail.sections')}
+              options={[
+                { value: 'requests', label: t('groups.detail.requests') },
+                { value: 'members', label: t('groups.detail.members', { count: members.length }) },
+              ]}
+              value={section}
+              onChange={setSection}
+            />
+            {(!showsRequests || members.length === 1) && (
+              <Button
+                kind={members.length === 1 ? 'primary' : 'secondary'}
+                icon="account-plus-outline"
+                label={t('groups.invite.title')}
+                onPress={() => navigate('GroupInvite', { groupId })}
               />
             )}
-            <AppText variant="section" tone="muted" role="heading" style={styles.aside}>
-              {t('groups.detail.members', { count: members.length })}
-            </AppText>
+            {showsRequests && (
+              <Button
+                kind="secondary"
+                icon="plus"
+                label={t('requests.ask')}
+                onPress={() => navigate('RequestEditor', { groupId })}
+              />
+            )}
           </Column>
         }
         ListFooterComponent={
-          <AppText variant="caption" tone="muted" style={[styles.aside, styles.footnote]}>
-            {t(members.length > 1 ? 'groups.detail.ownDates' : 'groups.detail.alone')}
-          </AppText>
+          <Column style={styles.footer}>
+            {showsRequests ? (
+              <RequestsFooter empty={requests.length === 0} older={older} />
+            ) : (
+              <AppText variant="caption" tone="muted" centered>
+                {t(members.length > 1 ? 'groups.detail.ownDates' : 'groups.detail.alone')}
+              </AppText>
+            )}
+          </Column>
         }
       />
-      {removing && (
-        <ConfirmSheet
-          destructive
-          title={t('groups.remove.title', { name: removing.displayName })}
-          body={t('groups.remove.body')}
-          confirmLabel={t('groups.remove.confirm')}
-          onConfirm={() => dispatch(removeGroupMember(group.id, removing.uid))}
-          onClose={() => setRemoving(null)}
-        />
-      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  aside: { paddingHorizontal: space.sm },
-  footnote: { paddingTop: space.md },
-});
-
 export function GroupDetailScreen({ route }: StaticScreenProps<{ groupId: string }>) {
   return (
     <GroupLoader groupId={route.params.groupId}>
-      {(group, live) => <MemberList group={group} live={live} />}
+      {(group, live) => <GroupDetail key={group.id} group={group} live={live} />}
     </GroupLoader>
   );
 }
+
+const styles = StyleSheet.create({ footer: { paddingTop: space.md } });

@@ -4,14 +4,7 @@ import { View } from 'react-native';
 import { radius, space } from '../../../../libs/common/metrics';
 import { withOpacity } from '../../../../libs/common/palette';
 import { themedStyles } from '../../../../libs/common/theme';
-import {
-  AppText,
-  Column,
-  HeroCard,
-  HeroFigure,
-  IconButton,
-  Row,
-} from '../../../../libs/components';
+import { AppText, Column, HeroCard, IconButton, Row } from '../../../../libs/components';
 import type { Group } from '../../../../libs/domain/groups/group';
 
 interface Props {
@@ -39,14 +32,16 @@ export function GroupHero({ group, prayed, total }: Props) {
           onPress={() => navigate('GroupSettings', { groupId: group.id })}
         />
       </Row>
-      <HeroFigure
-        icon="account-group"
-        label={t('groups.detail.prayedToday')}
-        figure={t('groups.detail.tally', { prayed, total })}
-      />
-      <View style={styles.track}>
-        <View style={[styles.progress, { width: `${(100 * prayed) / total}%` }]} />
-      </View>
+      {total > 0 && (
+        <Column gap="sm">
+          <AppText variant="label" tone="onAccent">
+            {t('groups.summary', { prayed, total })}
+          </AppText>
+          <View style={styles.track}>
+            <View style={[styles.progress, { width: `${(100 * prayed) / total}%` }]} />
+          </View>
+        </Column>
+      )}
     </HeroCard>
   );
 }

@@ -3,38 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '../../../../libs/common/metrics';
 import { themedStyles, useTheme } from '../../../../libs/common/theme';
-import {
-  AppText,
-  Avatar,
-  Card,
-  Column,
-  Flame,
-  Icon,
-  IconButton,
-  ListRow,
-} from '../../../../libs/components';
-import type { GroupMember } from '../../../../libs/domain/groups/roster';
+import { AppText, Avatar, Card, Column, Flame, Icon, ListRow } from '../../../../libs/components';
+import { useSession } from '../../../../libs/core/store';
+import type { Group } from '../../../../libs/domain/groups/group';
+import { showsProgress, type GroupMember } from '../../../../libs/domain/groups/roster';
 import { formatList, formatNumber } from '../../../../libs/localization/formats';
+import { MemberMenu } from './MemberMenu';
 
-interface Props {
-  member: GroupMember;
-  own: boolean;
-  owner: boolean;
-  onRemove?(member: GroupMember): void;
-}
-
-export function MemberRow({ member, own, owner, onRemove }: Props) {
+export function MemberRow({ member, group }: { member: GroupMember; group: Group }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { uid, displayName, status, streak } = member;
+  const own = useSession().account.uid === uid;
   const prayed = status === 'prayedToday';
-  const showsStreak = status !== 'blocked';
+  const showsStreak = showsProgress(member);
   const details = [
     t(`groups.detail.${status}`),
     own && t('groups.detail.you'),
-    owner && t('groups.detail.owner'),
+    uid === group.ownerId && t('groups.detail.owner'),
   ];
   const spoken = [
     displayName,
@@ -69,21 +57,9 @@ export function MemberRow({ member, own, owner, onRemove }: Props) {
           onPress={() => navigate('Profile', { uid, displayName })}
         />
       </Column>
-      {own && owner && (
-        <View style={styles.end}>
-          <Icon name="crown-outline" size={24} tone="muted" />
-        </View>
-      )}
-      {onRemove && (
-        <View style={styles.end}>
-          <IconButton
-            icon="account-minus-outline"
-            tone="muted"
-            label={t('groups.remove.action', { name: displayName })}
-            onPress={() => onRemove(member)}
-          />
-        </View>
-      )}
+      <View style={styles.end}>
+        {!own && <MemberMenu key={uid} member={member} group={group} />}
+      </View>
     </Card>
   );
 }

@@ -8,16 +8,16 @@ import {
   Screen,
   SkeletonCard,
   type LoadState,
-} from '../../../../libs/components';
-import { useAppSelector } from '../../../../libs/core/store';
-import { useLive } from '../../../../libs/core/useLive';
-import type { Group } from '../../../../libs/domain/groups/group';
-import { selectGroup, selectGroupIds } from '../../../../libs/redux/groups/selectors';
-import { watchGroups } from '../../../../libs/redux/groups/watchGroups';
+} from '../../../libs/components';
+import { useAppSelector } from '../../../libs/core/store';
+import { useLive } from '../../../libs/core/useLive';
+import type { Group } from '../../../libs/domain/groups/group';
+import { selectGroup, selectGroupIds } from '../../../libs/redux/groups/selectors';
+import { watchGroups } from '../../../libs/redux/groups/watchGroups';
 
-export function useBackToGroups() {
+export function useBackToCommunity() {
   const navigation = useNavigation();
-  return () => navigation.dispatch(StackActions.popTo('Groups'));
+  return () => navigation.dispatch(StackActions.popToTop());
 }
 
 interface Props {
@@ -28,7 +28,7 @@ interface Props {
 /** Subscribes to a group and renders `children` with it, or a message if the member is no longer in it. */
 export function GroupLoader({ groupId, children }: Props) {
   const { t } = useTranslation();
-  const backToGroups = useBackToGroups();
+  const backToCommunity = useBackToCommunity();
   const live = useLive(useMemo(() => watchGroups([groupId]), [groupId]));
   const group = useAppSelector(state => selectGroup(state, groupId));
   const knownGone = !useAppSelector(selectGroupIds).includes(groupId);
@@ -43,7 +43,7 @@ export function GroupLoader({ groupId, children }: Props) {
           title={t('groups.gone.title')}
           body={t('groups.gone.body')}
         >
-          <Button label={t('groups.gone.back')} onPress={backToGroups} />
+          <Button label={t('groups.gone.back')} onPress={backToCommunity} />
         </PromptCard>
       </Loadable>
     </Screen>

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, ListRow, Loadable, RowGroup, Screen } from '../../../../libs/components';
 import { useAppDispatch, useSession } from '../../../../libs/core/store';
 import { deleteGroup, leaveGroup, renewInviteCode } from '../../../../libs/redux/groups/membership';
-import { WhatMembersSee } from '../WhatMembersSee';
-import { GroupLoader, useBackToGroups } from './GroupLoader';
-import { InviteCard } from './InviteCard';
+import { GroupLoader, useBackToCommunity } from '../GroupLoader';
+import { HandOverRow } from './HandOverRow';
+import { HideProgress } from './HideProgress';
+import { RenameRow } from './RenameRow';
 
 const ACTIONS = {
   renew: renewInviteCode,
@@ -20,7 +21,7 @@ type Action = keyof typeof ACTIONS;
 export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: string }>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const backToGroups = useBackToGroups();
+  const backToCommunity = useBackToCommunity();
   const { groupId } = route.params;
   const { uid } = useSession().account;
   const [confirming, setConfirming] = useState<Action | null>(null);
@@ -28,7 +29,7 @@ export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: stri
   async function run(action: Action) {
     await dispatch(ACTIONS[action](groupId));
     if (action !== 'renew') {
-      backToGroups();
+      backToCommunity();
     }
   }
 
@@ -40,17 +41,21 @@ export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: stri
           return (
             <Screen live={live}>
               <Loadable state={live} saved>
-                <InviteCard group={group} />
+                <HideProgress groupId={groupId} />
               </Loadable>
-              <RowGroup>
-                {owner && (
+              {owner && (
+                <RowGroup>
+                  <RenameRow group={group} />
+                  {Object.keys(group.roster).length > 1 && <HandOverRow group={group} />}
                   <ListRow
                     icon="key-change"
                     hue="blue"
                     title={t('groups.renew.action')}
                     onPress={() => setConfirming('renew')}
                   />
-                )}
+                </RowGroup>
+              )}
+              <RowGroup>
                 <ListRow
                   icon="exit-to-app"
                   hue="amber"
@@ -67,7 +72,6 @@ export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: stri
                   />
                 )}
               </RowGroup>
-              <WhatMembersSee />
             </Screen>
           );
         }}
