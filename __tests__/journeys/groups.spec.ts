@@ -1,6 +1,6 @@
 import { range } from '../../dev/sample/members';
 import { formatInviteCode } from '../../libs/domain/groups/inviteCode';
-import { groupOf } from '../support/groups';
+import { groupOf, viewOf } from '../support/groups';
 import { expect, test } from '../support/journey';
 
 async function openGroups(app, member) {
@@ -10,6 +10,8 @@ async function openGroups(app, member) {
   await app.tab('Community');
   await app.tap('Groups');
 }
+
+const showMembers = app => app.page.getByRole('radio', { name: /members?$/ }).click();
 
 async function enterCode(app, code) {
   await app.field('Invite code').fill(code);
@@ -35,7 +37,9 @@ test('acceptance 10: one member invites, another joins, prays and is removed', a
   await ana.inspect('groups-create');
   await ana.field('Group name').fill('PRAY-2345 <b>{{code}}</b>');
   await ana.tap('Create group');
-  await ana.tap('Share the invite code');
+  await ana.tap('Invite people');
+  await ana.tap('Share invitation');
+  await ana.tap('Back');
   const [invitation] = await ana.happenings('share');
   expect(invitation).toContain('“PRAY-2345 <b>{{code}}</b>”');
 
@@ -46,24 +50,31 @@ test('acceptance 10: one member invites, another joins, prays and is removed', a
   await ben.inspect('groups-join');
   await enterCode(ben, invitation);
   await expect(ben.text('2 members')).toBeVisible();
-  await expect(ben.button('Remove Ana')).toBeHidden();
+  await showMembers(ben);
+  await ben.tap('Options for Ana');
+  await expect(ben.button('Block Ana')).toBeVisible();
+  await expect(ben.button('Remove from group')).toBeHidden();
+  await ben.tap('Close');
   await ben.tap('Back');
   await ben.tap('PRAY-2345 <b>{{code}}</b>, 0 of 2 prayed today');
 
+  await showMembers(ana);
   await expect(ana.button('Ben, Not yet today, 2-day streak')).toBeVisible();
   await ben.tab('Today');
   await ben.hold();
   await expect(ana.button('Ben, Prayed today, 3-day streak')).toBeVisible();
-  await expect(ana.page.getByLabel('Prayed today: 1 of 2')).toBeVisible();
+  await expect(ana.text('1 of 2 prayed today')).toBeVisible();
 
   await ben.tab('Community');
-  await ana.tap('Remove Ben');
+  await ana.tap('Options for Ben');
+  await ana.tap('Remove from group');
   await ana.inspect('groups-remove');
   await ana.tap('Remove');
   await expect(ana.text('It’s just you so far')).toBeVisible();
   await expect(ben.text('You’re no longer in this group')).toBeVisible();
   await ben.inspect('groups-gone');
-  await ben.tap('Back to groups');
+  await ben.tap('Back to Community');
+  await ben.tap('Groups');
   await ben.tap('Join with a code');
   await enterCode(ben, invitation);
   await expect(ben.text('Group not found')).toBeVisible();
@@ -93,7 +104,7 @@ test('an owner sees the group offline, opens a profile, renews the code and leav
   await groupOf(server, [owner], 'Family');
   await server.db.doc(`users/${owner.uid}`).update({ blockedIds: [rex.uid] });
   await openGroups(app, owner);
-  const row = app.button(`${name}, 2 of 3 prayed today`);
+  const row = app.button(new RegExp(`^${name}, 2 of 3 prayed today`));
   await expect(row).toBeVisible();
   await app.inspect('groups-list');
 
@@ -105,6 +116,7 @@ test('an owner sees the group offline, opens a profile, renews the code and leav
   await app.inspect('groups-offline');
   await app.goOnline();
   await expect(app.page.getByRole('status').getByText('Offline')).toBeHidden();
+  await showMembers(app);
   await app.text('each person’s own day').scrollIntoViewIfNeeded();
   await expect(app.button('Rex, Blocked')).toBeVisible();
   await app.inspect('groups-detail');
@@ -130,17 +142,32 @@ test('an owner sees the group offline, opens a profile, renews the code and leav
   await app.tap('Group settings');
   await app.tap('Delete group');
   await app.tap('Delete');
+  await app.tap('Groups');
   await expect(app.text('Pray alongside your people')).toBeVisible();
 });
 
-test('leaving says so when it fails offline, and works once connected', async ({ app, server }) => {
-  const [owner, member] = [await server.member(), await server.member()];
-  const group = await groupOf(server, [owner, member]);
+test('an owner renames, hides their progress and hands over, then leaves once connected', async ({
+  app,
+  server,
+}) => {
+  const [heir, member] = [await server.member({ displayName: 'Hana' }), await server.member()];
+  const group = await groupOf(server, [member, heir]);
   await openGroups(app, member);
   await app.tap(/^Evening circle/);
   await app.tap('Group settings');
-  await expect(app.button('Leave group')).toBeVisible();
+  await app.toggle('Hide my progress');
+  await app.tap(/^Rename group/);
+  await app.field('Group name').fill('Night owls');
+  await app.tap('Save');
+  await app.tap('Hand over group');
+  await app.page.getByRole('radio', { name: 'Hana' }).click();
+  await app.tap('Hand over');
   await expect(app.button(/Get a new code|Delete group/)).toHaveCount(0);
+  const view = await viewOf(server, heir, group);
+  expect([view.name, view.roster[member.uid]]).toEqual([
+    'Night owls',
+    { displayName: 'Sam Rivers' },
+  ]);
 
   await app.goOffline();
   await app.tap('Leave group');
@@ -148,6 +175,7 @@ test('leaving says so when it fails offline, and works once connected', async ({
   await expect(app.text('We couldn’t reach Daywick')).toBeVisible();
   await app.goOnline();
   await app.tap('Leave');
+  await app.tap('Groups');
   await expect(app.text('Pray alongside your people')).toBeVisible();
-  expect(Object.keys((await server.read(`groups/${group.id}`)).roster)).toEqual([owner.uid]);
+  expect(Object.keys((await server.read(`groups/${group.id}`)).roster)).toEqual([heir.uid]);
 });

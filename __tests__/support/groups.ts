@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { docOf } from '../../functions/src/core/collections';
 import { groupRef, membershipRef } from '../../functions/src/groups/records';
-import { createGroup, joinGroup } from '../../libs/domain/groups/endpoints';
+import { createGroup, getGroups, joinGroup } from '../../libs/domain/groups/endpoints';
 import { rosterEntryOf } from '../../libs/domain/groups/roster';
 import { EMPTY_HISTORY } from '../../libs/domain/history';
 import { users } from '../../libs/domain/member';
@@ -14,6 +14,10 @@ export async function groupOf(server, [owner, ...others], name = 'Evening circle
   }
   return group;
 }
+
+/** The group as this member is sent it, if they are. */
+export const viewOf = async (server, { uid }, { id }) =>
+  (await server.call(uid, getGroups, { groupIds: [id] }))[0];
 
 /** Adds `count` more members, who have no login, in one commit. Gives their ids. */
 export async function fillGroup({ db, now }, groupId, count) {
