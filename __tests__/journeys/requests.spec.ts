@@ -38,7 +38,10 @@ test('a newcomer goes from a link to praying for a group mate’s request', asyn
   );
   await ben.field('Display name').waitFor();
   await ben.restart();
-  await onboard(ben, 'Ben');
+  await ben.field('Display name').fill('Ben');
+  for (const step of ['Continue', 'Continue', 'Not now']) {
+    await ben.tap(step);
+  }
   await expect(ben.text('Led by Ana Okafor · 1 member')).toBeVisible();
   await ben.inspect('groups-invitation');
   await ben.tap('Join group');

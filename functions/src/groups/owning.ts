@@ -1,6 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Group } from '../../../libs/domain/groups/group';
 import { refused } from '../../../libs/ports/errors';
+import { readMember } from '../core/members';
 import { deleteGroupAndMemberships, removeFromGroup } from './leaving';
 import { unusedCode, updateGroup, withGroup } from './records';
 

@@ -11,7 +11,7 @@ import {
 } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { useLive } from '../../../libs/core/useLive';
-import type { Group } from '../../../libs/domain/groups/group';
+import type { GroupView } from '../../../libs/domain/groups/group';
 import { selectGroup, selectGroupIds } from '../../../libs/redux/groups/selectors';
 import { watchGroups } from '../../../libs/redux/groups/watchGroups';
 
@@ -22,7 +22,7 @@ export function useBackToCommunity() {
 
 interface Props {
   groupId: string;
-  children(group: Group, live: LoadState): ReactNode;
+  children(group: GroupView, live: LoadState): ReactNode;
 }
 
 /** Subscribes to a group and renders `children` with it, or a message if the member is no longer in it. */

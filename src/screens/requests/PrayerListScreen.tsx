@@ -43,7 +43,7 @@ export function PrayerListScreen() {
         renderItem={({ item }) => <OwnRequestCard request={item} />}
         ListHeaderComponent={
           <Column gap="md">
-            <Segments
+            <Segments<typeof section>
               label={t('requests.sections')}
               options={SECTIONS.map(value => ({ value, label: t(`requests.${value}`) }))}
               value={section}

@@ -53,7 +53,7 @@ function GroupDetail({ group, live }: { group: GroupView; live: LoadState }) {
             <Loadable state={live} saved>
               <GroupHero group={group} {...tallyOf(members)} />
             </Loadable>
-            <Segments
+            <Segments<typeof section>
               label={t('groups.detail.sections')}
               options={[
                 { value: 'requests', label: t('groups.detail.requests') },

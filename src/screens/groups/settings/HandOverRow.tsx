@@ -24,7 +24,7 @@ export function HandOverRow({ group }: { group: Group }) {
         onPress={() => setChoosing(true)}
       />
       {choosing && (
-        <ChoiceSheet
+        <ChoiceSheet<string | null>
           title={t('groups.handOver.choose')}
           options={candidates.sort((a, b) => (foldText(a.label) < foldText(b.label) ? -1 : 1))}
           value={heirId}
