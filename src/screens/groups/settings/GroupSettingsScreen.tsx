@@ -1,8 +1,9 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, ListRow, Loadable, RowGroup, Screen } from '../../../../libs/components';
 import { useAppDispatch, useSession } from '../../../../libs/core/store';
+import { formatInviteCode } from '../../../../libs/domain/groups/inviteCode';
 import { deleteGroup, leaveGroup, renewInviteCode } from '../../../../libs/redux/groups/membership';
 import { GroupLoader, useBackToCommunity } from '../GroupLoader';
 import { HandOverRow } from './HandOverRow';
@@ -20,6 +21,7 @@ type Action = keyof typeof ACTIONS;
 
 export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: string }>) {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
   const backToCommunity = useBackToCommunity();
   const { groupId } = route.params;
@@ -41,8 +43,17 @@ export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: stri
           return (
             <Screen live={live}>
               <Loadable state={live} saved>
-                <HideProgress groupId={groupId} />
+                <RowGroup>
+                  <ListRow
+                    icon="qrcode"
+                    hue="rose"
+                    title={t('groups.invite.title')}
+                    description={formatInviteCode(group.inviteCode)}
+                    onPress={() => navigate('GroupInvite', { groupId })}
+                  />
+                </RowGroup>
               </Loadable>
+              <HideProgress groupId={groupId} />
               {owner && (
                 <RowGroup>
                   <RenameRow group={group} />
