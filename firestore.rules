@@ -338,9 +338,14 @@ service cloud.firestore {
 
     // Groups and leaderboard
 
-    // Never listed, so that no query can look for an invite code.
-    match /groups/{id} {
-      allow get: if isMember() && request.auth.uid in resource.data.roster;
+    // A group itself comes from a function, which leaves out what a block hides.
+    match /groupSignals/{id} {
+      allow get: if signedIn() && id in me().get('groupIds', []);
+    }
+
+    // Group mates get shared requests from the same function.
+    match /prayerRequests/{id} {
+      allow read: if isMe(resource.data.authorId);
     }
 
     match /groupMembers/{id} {

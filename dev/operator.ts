@@ -7,4 +7,5 @@ const sentryDsn = control<string>('sentryDsn', 'Sentry DSN (from the next reload
 export const devOperator = (): Operator => ({
   crashReports: startCrashReports(sentryDsn.get()),
   contactEmail: 'hello@example.test',
+  invitationAddresses: {},
 });

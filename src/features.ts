@@ -11,6 +11,7 @@ import { memberFeature } from '../libs/redux/member';
 import { prayFeature } from '../libs/redux/pray';
 import { premiumFeature } from '../libs/redux/premium';
 import { remindersFeature } from '../libs/redux/reminders';
+import { requestsFeature } from '../libs/redux/requests';
 import { restFeature } from '../libs/redux/rest';
 import { streakFeature } from '../libs/redux/streak';
 import { timesFeature } from '../libs/redux/times';
@@ -35,6 +36,7 @@ export const features: AppFeature[] = [
   { ...prayFeature, screens: () => require('./screens/pray/routes') },
   { ...communityFeature, screens: () => require('./screens/community/routes') },
   { ...groupsFeature, screens: () => require('./screens/groups/routes') },
+  { ...requestsFeature, screens: () => require('./screens/requests/routes') },
   { ...leaderboardFeature, screens: () => require('./screens/leaderboard/routes') },
   { ...globeFeature, screens: () => require('./screens/globe/routes') },
   { ...accountFeature, screens: () => require('./screens/account/routes') },

@@ -7,7 +7,8 @@ import { sendReport } from '../../libs/domain/community/report';
 import { setListing } from '../../libs/domain/leaderboard/endpoints';
 import { getBillingId, verifySubscription } from '../../libs/domain/premium/subscription';
 import { encourage, shareReflection } from './community';
-import { deliverRosterSignal, groupOf } from './groups';
+import { deliverRosterSignal, groupOf, viewOf } from './groups';
+import { askPrayer, tapPrayed } from './requests';
 
 /** A private member who has used every feature, and the people whose records they have touched. */
 export async function memberOfEverything(server) {
@@ -45,6 +46,10 @@ export async function memberOfEverything(server) {
   await server.call(blocked.uid, sendReport, { uid, postId: null, reason: 'spam' });
   const ownGroup = await groupOf(server, [owner, groupMate]);
   const joinedGroup = await groupOf(server, [groupMate, owner]);
+  const request = await askPrayer(server, owner, `For ${owner.displayName}`, ownGroup, joinedGroup);
+  await tapPrayed(server, groupMate, request);
+  await tapPrayed(server, owner, await askPrayer(server, groupMate, 'My exam', joinedGroup));
+  await viewOf(server, groupMate, joinedGroup);
 
   await server.pray(uid);
   await deliverRosterSignal(server, uid);

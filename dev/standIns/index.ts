@@ -2,6 +2,7 @@ import { control, record } from '../controls';
 import { accountStandIns } from './account';
 import { apple } from './apple';
 import { communityStandIns } from './community';
+import { groupsStandIns } from './groups';
 import { location } from './location';
 import { lock } from './lock';
 import { prayStandIns } from './pray';
@@ -19,6 +20,7 @@ export const standIns = {
   ...timesStandIns,
   ...remindersStandIns,
   ...communityStandIns,
+  ...groupsStandIns,
   ...accountStandIns,
   clock,
   apple,

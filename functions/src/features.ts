@@ -7,6 +7,7 @@ import { groupsFeature } from './groups';
 import { journalFeature } from './journal';
 import { leaderboardFeature } from './leaderboard';
 import { premiumFeature } from './premium';
+import { requestsFeature } from './requests';
 import { streakFeature } from './streak';
 import { timesFeature } from './times';
 
@@ -15,6 +16,7 @@ const FEATURES = [
   leaderboardFeature,
   globeFeature,
   groupsFeature,
+  requestsFeature,
   communityFeature,
   journalFeature,
   premiumFeature,

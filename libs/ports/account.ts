@@ -1,3 +1,5 @@
+import type { InvitationAddresses } from './groups';
+
 export interface CrashReports {
   identify(uid: string | null): void;
   report(error: unknown): void;
@@ -25,4 +27,5 @@ export interface AccountDevice {
 export interface Operator {
   crashReports: CrashReports;
   contactEmail: string;
+  invitationAddresses: InvitationAddresses;
 }

@@ -4,6 +4,7 @@ import type { AppleSignIn, AuthService } from './auth';
 import type { Backend } from './backend';
 import type { CommunityDevice } from './community';
 import type { Clock, Haptics, KeyValueStorage, ShareSheet, Signal } from './device';
+import type { GroupsDevice } from './groups';
 import type { JournalDevice } from './journal';
 import type { LocationService } from './location';
 import type { PhoneLock } from './lock';
@@ -22,6 +23,7 @@ export interface Device
     TimesDevice,
     RemindersDevice,
     CommunityDevice,
+    GroupsDevice,
     AccountDevice {
   clock: Clock;
   online: Signal;

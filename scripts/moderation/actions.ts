@@ -26,6 +26,7 @@ export async function listReports({ db }: ServerContext) {
       `  Reason  ${report.reason}`,
       `  About   ${quoted(report.reportedName)} (${report.reportedId})`,
       ...(report.postId ? [`  Post    ${quoted(report.text ?? '')}`] : []),
+      ...(report.requestId ? [`  Request ${quoted(report.text ?? '')}`] : []),
     ].join('\n');
   });
   return [

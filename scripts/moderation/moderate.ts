@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { reports } from '../../functions/src/core/reports';
 import { docOf, readDoc } from '../../functions/src/core/collections';
+import { takeDownRequest } from '../../functions/src/requests/moderation';
 import { idSchema } from '../../libs/domain/text';
 import { SetupError } from '../../scripts/support/prerequisites';
 import { targetProject } from '../support/targetProject';
@@ -12,7 +13,7 @@ import { listReports, suspend, takeDown } from './actions';
 const USAGE = `Usage: npm run moderate -- COMMAND [--project ID]
 
   list               Print the open reports, oldest first
-  take-down REPORT   Hide the reported post for good, and close its reports
+  take-down REPORT   Hide the reported post or request for good, and close its reports
   suspend REPORT     Bar the reported member from signing in
   dismiss REPORT     Close the report
 
@@ -56,6 +57,10 @@ async function run() {
       await suspend(context, report.reportedId);
       return `Suspended ${report.reportedId}. The report is still open.`;
     case 'take-down':
+      if (report.requestId) {
+        await takeDownRequest(context, report.requestId);
+        return 'Took the request down and closed its reports.';
+      }
       if (!report.postId) {
         throw new SetupError('That report is about a person, not a post.');
       }

@@ -7,6 +7,7 @@ import { AccountLoadingScreen } from '../screens/account/launch/AccountLoadingSc
 import { LaunchScreen } from '../screens/account/launch/LaunchScreen';
 import { OnboardingScreen } from '../screens/account/onboarding/OnboardingScreen';
 import { signedOutRoutes } from '../screens/account/routes';
+import { useInvitationLinks } from './invitations';
 import { MemberTabs } from './MemberTabs';
 import { Navigator } from './Navigator';
 import { Notices } from './Notices';
@@ -33,6 +34,7 @@ function SignedIn() {
 /** The whole tree is keyed by account, so nothing on screen survives a switch. */
 export function AccountGate() {
   const session = useAccount();
+  useInvitationLinks();
   if (session === 'opening') {
     return <LaunchScreen />;
   }

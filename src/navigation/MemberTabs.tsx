@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { route } from '../../libs/core/route';
+import { useOpenInvitation } from './invitations';
 import { pushedRoutes } from './routes';
 import { RouteStack } from './RouteStack';
 import { TabBar } from './TabBar';
@@ -11,6 +12,7 @@ const Tabs = createBottomTabNavigator();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function MemberTabs() {
+  useOpenInvitation();
   useNotificationTaps();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

@@ -1,3 +1,5 @@
+const httpsAddress = (setting = '') => /^https:\/\/\S+$/.exec(setting.trim())?.[0];
+
 /** The build's settings. The bundler fills in each `process.env` name from `.env`, so they are spelt out. */
 export function readConfiguration() {
   const required = {
@@ -10,6 +12,11 @@ export function readConfiguration() {
     missing: Object.entries(required).flatMap(([name, value]) => (value ? [] : [name])),
     contactEmail: required.EXPO_PUBLIC_CONTACT_EMAIL ?? '',
     sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN?.trim(),
+    invitationAddresses: {
+      site: httpsAddress(process.env.EXPO_PUBLIC_INVITATION_SITE),
+      appStore: httpsAddress(process.env.EXPO_PUBLIC_APP_STORE_URL),
+      playStore: httpsAddress(process.env.EXPO_PUBLIC_PLAY_STORE_URL),
+    },
     firebase: {
       apiKey: required.EXPO_PUBLIC_FIREBASE_API_KEY,
       projectId: required.EXPO_PUBLIC_FIREBASE_PROJECT_ID,

@@ -6,11 +6,22 @@ import { startCrashReports } from './crashReports';
 import { firebaseClients, firebaseCloud } from './firebase';
 import { phoneDevice } from './phone';
 
-export function releaseServices({ firebase, sentryDsn, contactEmail }: Configuration): Services {
+export function releaseServices({
+  firebase,
+  sentryDsn,
+  contactEmail,
+  invitationAddresses,
+}: Configuration): Services {
   const crashReports = startCrashReports(sentryDsn);
   const clients = firebaseClients(
     initializeApp(firebase),
     getReactNativePersistence(phoneDevice.storage),
   );
-  return { ...phoneDevice, ...firebaseCloud(clients, phoneDevice), crashReports, contactEmail };
+  return {
+    ...phoneDevice,
+    ...firebaseCloud(clients, phoneDevice),
+    crashReports,
+    contactEmail,
+    invitationAddresses,
+  };
 }

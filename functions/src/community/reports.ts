@@ -31,6 +31,7 @@ export function fileReport(
       reportedId: uid,
       reportedName: reported.displayName,
       postId,
+      requestId: null,
       text: post?.text ?? null,
       createdAt: now(),
     });

@@ -2,9 +2,11 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type * as v from 'valibot';
 import type { Endpoint } from '../../../libs/domain/endpoint';
+import type { Group } from '../../../libs/domain/groups/group';
 import type { Reflection } from '../../../libs/domain/journal/reflection';
 import type { LocalDate } from '../../../libs/domain/localDate';
 import type { Member } from '../../../libs/domain/member';
+import type { RequestPage } from '../../../libs/domain/requests/page';
 import type { StreakRecord } from '../../../libs/domain/streak';
 
 /** What every handler works with. Tests hand in their own clock. */
@@ -85,6 +87,8 @@ export interface Feature {
   onPremiumRenewed?(uid: string, from: LocalDate): Promise<void>;
   /** Runs at least once for each change to `users/uid`, in no fixed order. */
   onMemberChange?(change: MemberChange): Promise<void>;
+  /** Each group's newest requests for one member, so that one call serves a whole screen. */
+  readFirstPages?(groups: Group[], uid: string, blocked: Set<string>): Promise<RequestPage[]>;
   /**
    * Removes every trace of a member whose `users` document is already gone.
    * It must be safe to interrupt and run again.

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { collection, instant } from '../../../libs/domain/collection';
+import { collection, instant, orNull } from '../../../libs/domain/collection';
 import { REPORT_REASONS } from '../../../libs/domain/community/report';
 
 /** A report keeps the name and words as they were, since their author can change them. */
@@ -11,6 +11,7 @@ export const reports = collection(
     reportedId: v.string(),
     reportedName: v.string(),
     postId: v.nullable(v.string()),
+    requestId: orNull(v.string()),
     text: v.nullable(v.string()),
     createdAt: instant,
   }),

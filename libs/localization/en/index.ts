@@ -16,6 +16,7 @@ import pray from './pray.json';
 import premium from './premium.json';
 import reminders from './reminders.json';
 import rest from './rest.json';
+import requests from './requests.json';
 import settings from './settings.json';
 import times from './times.json';
 import today from './today.json';
@@ -40,6 +41,7 @@ export const en = {
   premium,
   reminders,
   rest,
+  requests,
   settings,
   times,
   today,

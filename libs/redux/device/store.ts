@@ -5,6 +5,7 @@ import { DEVICE_PREFIX } from '../core/storage/keys';
 import { persistWhole, restore } from '../core/storage/persist';
 import { appearanceSlice } from './appearanceSlice';
 import { emailsSchema, emailsSlice } from './emailsSlice';
+import { invitationSlice, pendingInvitationSchema } from './invitationSlice';
 import { readingSchema, readingSlice } from './readingSlice';
 import { revocationSlice } from './revocationSlice';
 
@@ -17,6 +18,9 @@ export async function openDeviceStore(storage: KeyValueStorage) {
       }),
       emails: persistWhole(storage, DEVICE_PREFIX, emailsSlice, { schema: emailsSchema }),
       reading: persistWhole(storage, DEVICE_PREFIX, readingSlice, { schema: readingSchema }),
+      invitation: persistWhole(storage, DEVICE_PREFIX, invitationSlice, {
+        schema: pendingInvitationSchema,
+      }),
       revocation: revocationSlice.reducer,
     }),
     middleware: defaults => defaults({ serializableCheck: false }),

@@ -5,6 +5,7 @@ import { InterruptedDraft } from '../journal/InterruptedDraft';
 import { PrayNowButton } from '../pray/entries';
 import { GraceBanner } from '../premium/GraceBanner';
 import { RestBanner } from '../shared/RestBanner';
+import { PrayerListButton } from '../requests/PrayerListButton';
 import { HoldPanel } from '../streak/hold/HoldPanel';
 import { OfflineHoldBanner } from '../streak/OfflineHoldBanner';
 import { useTodayScroll } from '../streak/useTodayScroll';

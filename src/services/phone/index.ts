@@ -6,6 +6,7 @@ import { apple } from './apple';
 import { basics } from './basics';
 import { communityDevice } from './community';
 import { haptics } from './haptics';
+import { groupsDevice } from './groups';
 import { journalDevice } from './journal';
 import { location } from './location';
 import { lock } from './lock';
@@ -26,6 +27,7 @@ export const phoneDevice: Device = {
   ...timesDevice,
   ...remindersDevice,
   ...communityDevice,
+  ...groupsDevice,
   ...accountDevice,
   online: {
     watch: listener =>

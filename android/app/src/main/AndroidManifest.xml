@@ -43,6 +43,12 @@
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="daywick" android:host="join" />
+        </intent-filter>
       </activity>
 
       <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />

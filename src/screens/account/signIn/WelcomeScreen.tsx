@@ -18,6 +18,7 @@ import { useDeviceSelector } from '../../../../libs/core/deviceStore';
 import { useServices } from '../../../../libs/core/services';
 import { useAttempt } from '../../../../libs/core/useAttempt';
 import { RememberedEmails } from './RememberedEmails';
+import { WelcomeInvitation } from './WelcomeInvitation';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ export function WelcomeScreen() {
             body={t(`account.revoked.${revocation}.body`)}
           />
         )}
+        <WelcomeInvitation />
         <RememberedEmails />
         <InlineError message={appleSignIn.error} />
         <Button label={t('account.signUp')} onPress={() => navigation.navigate('SignUp')} />
