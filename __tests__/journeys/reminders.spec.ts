@@ -116,7 +116,7 @@ test('a Jewish member’s alerts follow their own day, and are silent on Shabbat
   await expect.poll(() => plannedWeekdays(app)).toEqual([0, 1, 2, 3, 4, 5]);
   expect((await planned(app))[0].title).toBe('Shacharit in 10 minutes');
   await app.inspect('alerts');
-  await app.text('Shacharit in 10 minutes').last().scrollIntoViewIfNeeded();
+  await app.text('Shacharit · 10 minutes before').last().scrollIntoViewIfNeeded();
   await app.inspect('reminders-quiet');
 
   await app.toggle('Silent on Shabbat and festivals');

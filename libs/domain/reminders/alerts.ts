@@ -22,6 +22,8 @@ export interface PrayerAlert {
   moment: Moment;
 }
 
+export const minutesAhead = ({ at, moment }: PrayerAlert) => (moment.at - at) / MINUTE_MS;
+
 function alertFor(moment: Moment, alerts: Alerts, { isSilentAt }: Silence): PrayerAlert[] {
   const lead = leadOf(alerts[moment.id]);
   if (lead === null || isSilentAt(moment.at)) {

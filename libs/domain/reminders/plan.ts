@@ -1,4 +1,5 @@
 import { addDays, localDateAt, type LocalDate } from '../localDate';
+import { restChoicesOn } from '../rest/restDays';
 import { MOMENTS } from '../schedule/moment';
 import { alertsOn, type AlertWishes, type PrayerAlert } from './alerts';
 import { dailyRemindersOn, type DailyReminder, type DailyWishes } from './daily';
@@ -20,7 +21,10 @@ export const countAlerts = ({ alerts, schedules, circumstances }: AlertWishes) =
   circumstances ? schedules.flatMap(one => MOMENTS[one]).filter(id => alerts[id]).length : 0;
 
 /** For each kind, how to get its first reminders that have not expired, looking so many days ahead. */
-function remindersWithin(wishes: ReminderWishes, now: number, days: number) {
+function remindersWithin(wishes: ReminderWishes, now: number, daysAhead: number) {
+  const { pause } = restChoicesOn(wishes.rest, localDateAt(now, wishes.memberZone));
+  // A pause with no end leaves nothing to look for.
+  const days = pause?.backOn === null ? 0 : daysAhead;
   const silence = silenceFrom(wishes, now, days + 1);
 
   function take(count: number, zone: string | null, on: (date: LocalDate) => PlannedReminder[]) {

@@ -1,6 +1,5 @@
 import { t } from 'i18next';
-import { MINUTE_MS } from '../../domain/localDate';
-import type { PrayerAlert } from '../../domain/reminders/alerts';
+import { minutesAhead, type PrayerAlert } from '../../domain/reminders/alerts';
 import type { PlannedReminder } from '../../domain/reminders/plan';
 import { MOMENTS, type MomentId } from '../../domain/schedule/moment';
 import type { Place } from '../../domain/times/place';
@@ -10,8 +9,9 @@ import type { NotificationWords } from '../../ports/reminders';
 /** These have a window that opens. Any other moment is simply at its time. */
 const BEGINNING: MomentId[] = [...MOMENTS.islam, 'shacharit', 'mincha', 'maariv'];
 
-function alertWords({ at, moment }: PrayerAlert, place: Place, uses24Hours: boolean) {
-  const count = (moment.at - at) / MINUTE_MS;
+function alertWords(alert: PrayerAlert, place: Place, uses24Hours: boolean) {
+  const { moment } = alert;
+  const count = minutesAhead(alert);
   const values = {
     prayer: t(`traditions.moments.${moment.name}.name`),
     time: formatTime(moment.at, place.timeZone, uses24Hours),

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../../libs/components';
+import { ListRow, RowGroup } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { useFormatTime } from '../../../libs/core/useFormatTime';
 import { scheduleOf } from '../../../libs/domain/schedule';
@@ -8,18 +9,28 @@ import { MOMENTS } from '../../../libs/domain/schedule/moment';
 import { selectAlertWishes } from '../../../libs/redux/reminders/selectors';
 import { selectPlace } from '../../../libs/redux/times/place';
 import { selectDateAtPlace } from '../../../libs/redux/times/schedule';
-import { PlacePrompt } from '../shared/PlacePrompt';
 import { AlertRow } from './AlertRow';
 
 /** A group for each schedule whose alerts ring, which is nearly always one. */
 export function AlertGroups() {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const formatTime = useFormatTime();
   const { schedules, circumstances } = useAppSelector(selectAlertWishes);
   const place = useAppSelector(selectPlace);
   const date = useAppSelector(selectDateAtPlace);
   if (!place || !circumstances) {
-    return <PlacePrompt body={t('reminders.alerts.needPlace')} />;
+    return (
+      <RowGroup>
+        <ListRow
+          icon="sun-clock"
+          hue="amber"
+          title={t('reminders.alerts.title')}
+          description={t('reminders.alerts.needPlace')}
+          onPress={() => navigate('Location')}
+        />
+      </RowGroup>
+    );
   }
   return schedules.map(schedule => {
     const today = scheduleOf(schedule)(date, circumstances);

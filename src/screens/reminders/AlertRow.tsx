@@ -7,6 +7,7 @@ import type { MomentId } from '../../../libs/domain/schedule/moment';
 import { formatList } from '../../../libs/localization/formats';
 import { setAlert } from '../../../libs/redux/reminders/choices';
 import { selectAlertWishes } from '../../../libs/redux/reminders/selectors';
+import { describeLead } from './describeLead';
 
 /** `time` is today's, which a moment such as candle lighting may not have. */
 export function AlertRow({ id, time }: { id: MomentId; time?: string }) {
@@ -16,21 +17,14 @@ export function AlertRow({ id, time }: { id: MomentId; time?: string }) {
   const [choosing, setChoosing] = useState(false);
   const name = t(`traditions.moments.${id}.name`);
 
-  function describe(count: number | null) {
-    if (count === null) {
-      return t('reminders.off');
-    }
-    return count > 0 ? t('reminders.alerts.ahead', { count }) : t('reminders.alerts.onTime');
-  }
-
   return (
     <>
       <ListRow
         icon="sun-clock"
         hue="amber"
         title={name}
-        description={formatList([time, describe(lead)], 'dot')}
-        accessibilityLabel={formatList([name, time, describe(lead)], 'comma')}
+        description={formatList([time, describeLead(lead)], 'dot')}
+        accessibilityLabel={formatList([name, time, describeLead(lead)], 'comma')}
         trailing={
           lead === null ? (
             <Icon name="bell-off-outline" tone="muted" />
@@ -43,7 +37,7 @@ export function AlertRow({ id, time }: { id: MomentId; time?: string }) {
       {choosing && (
         <ChoiceSheet
           title={name}
-          options={[null, ...LEAD_MINUTES].map(value => ({ value, label: describe(value) }))}
+          options={[null, ...LEAD_MINUTES].map(value => ({ value, label: describeLead(value) }))}
           value={lead}
           onChoose={minutes => dispatch(setAlert(id, minutes))}
           onClose={() => setChoosing(false)}

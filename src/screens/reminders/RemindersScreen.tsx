@@ -1,6 +1,6 @@
 import { Screen } from '../../../libs/components';
 import { PrayerSettingsPending } from '../shared/PrayerSettingsPending';
-import { RestBanner } from '../shared/RestBanner';
+import { PauseBanner } from '../shared/PauseBanner';
 import { ActivityGroup } from './ActivityGroup';
 import { AlertGroups } from './AlertGroups';
 import { DailyGroup } from './DailyGroup';
@@ -12,7 +12,7 @@ export function RemindersScreen() {
   return (
     <Screen>
       <PermissionBanner />
-      <RestBanner />
+      <PauseBanner />
       <DailyGroup />
       <AlertGroups />
       <PrayerSettingsPending />

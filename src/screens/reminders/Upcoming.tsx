@@ -3,24 +3,21 @@ import { View } from 'react-native';
 import { radius, space } from '../../../libs/common/metrics';
 import { themedStyles } from '../../../libs/common/theme';
 import { AppText, Column, RowGroup } from '../../../libs/components';
-import { useServices } from '../../../libs/core/services';
 import { useAppSelector } from '../../../libs/core/store';
 import { useFormatTime } from '../../../libs/core/useFormatTime';
 import { localDateAt } from '../../../libs/domain/localDate';
-import { formatDate } from '../../../libs/localization/formats';
+import { minutesAhead } from '../../../libs/domain/reminders/alerts';
+import { formatDate, formatList } from '../../../libs/localization/formats';
 import { selectPhoneTimeZone } from '../../../libs/redux/core/statusSlice';
 import { selectUpcoming } from '../../../libs/redux/reminders/selectors';
-import { wordsFor } from '../../../libs/redux/reminders/wording';
 import { selectReminderAccess } from '../../../libs/redux/times/accessSlice';
-import { selectPlace } from '../../../libs/redux/times/place';
+import { describeLead } from './describeLead';
 
 /** The next few notifications on a timeline, so that the member sees what their choices add up to. */
 export function Upcoming() {
   const { t } = useTranslation();
-  const { clock } = useServices();
   const styles = useStyles();
   const formatTime = useFormatTime();
-  const place = useAppSelector(selectPlace);
   const zone = useAppSelector(selectPhoneTimeZone);
   const access = useAppSelector(selectReminderAccess);
   const upcoming = useAppSelector(selectUpcoming).filter(({ kind }) => access[kind]);
@@ -40,7 +37,13 @@ export function Upcoming() {
               <AppText variant="row">
                 {reminder.kind === 'daily'
                   ? t('reminders.daily')
-                  : wordsFor(reminder, place, clock.uses24Hours()).title}
+                  : formatList(
+                      [
+                        t(`traditions.moments.${reminder.moment.name}.name`),
+                        describeLead(minutesAhead(reminder)),
+                      ],
+                      'dot',
+                    )}
               </AppText>
               <AppText variant="caption" tone="muted">
                 {t('reminders.upcoming.when', {

@@ -9,7 +9,7 @@ import {
   selectKeepsSabbath,
   selectRestChoices,
 } from '../../../libs/redux/rest/selectors';
-import { RestBanner } from '../shared/RestBanner';
+import { PauseBanner } from '../shared/PauseBanner';
 import { WeekdayPicker } from '../shared/WeekdayPicker';
 import { PauseGroup } from './PauseGroup';
 import { SabbathGroup } from './SabbathGroup';
@@ -22,8 +22,8 @@ export function RestDaysScreen() {
   const pending = useAppSelector(restLane.selectIsPending);
   return (
     <Screen>
-      <PromptCard icon="weather-night" title={t('rest.intro.title')} body={t('rest.intro.body')} />
-      {pause ? <RestBanner /> : <PauseGroup />}
+      <PromptCard icon="leaf" title={t('rest.intro.title')} body={t('rest.intro.body')} />
+      {pause ? <PauseBanner /> : <PauseGroup />}
       <RowGroup title={t('rest.weekly.title')} footnote={t('rest.weekly.hint')}>
         <View style={styles.week}>
           <WeekdayPicker

@@ -3,18 +3,14 @@ import { Banner, Button } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { formatDate } from '../../../libs/localization/formats';
 import { resume } from '../../../libs/redux/rest/changes';
-import { selectRestChoices, selectRestingToday } from '../../../libs/redux/rest/selectors';
+import { selectRestChoices } from '../../../libs/redux/rest/selectors';
 
-/** Shows while the member is resting. A pause can be ended from it. */
-export function RestBanner() {
+export function PauseBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const resting = useAppSelector(selectRestingToday);
   const { pause } = useAppSelector(selectRestChoices);
   if (!pause) {
-    return (
-      resting && <Banner icon="pause" title={t('rest.today.title')} body={t('rest.today.body')} />
-    );
+    return null;
   }
   return (
     <Banner
