@@ -39,8 +39,6 @@ export const selectIsRestDay = createSelector(
   calendar => (date: LocalDate) => isRestDay(calendar, date),
 );
 
-export const selectRestingToday = createSelector([selectRestCalendar, selectToday], isRestDay);
-
 /** Marked days in a row, with rest days passed over. */
 export const selectRunAcrossRest = createSelector(
   [selectHistory, selectRestCalendar, selectToday],
