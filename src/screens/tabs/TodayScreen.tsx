@@ -4,7 +4,7 @@ import { QuoteCard } from '../content/QuoteCard';
 import { InterruptedDraft } from '../journal/InterruptedDraft';
 import { PrayNowButton } from '../pray/entries';
 import { GraceBanner } from '../premium/GraceBanner';
-import { RestBanner } from '../shared/RestBanner';
+import { PauseBanner } from '../shared/PauseBanner';
 import { PrayerListButton } from '../requests/PrayerListButton';
 import { HoldPanel } from '../streak/hold/HoldPanel';
 import { OfflineHoldBanner } from '../streak/OfflineHoldBanner';
@@ -28,7 +28,7 @@ export function TodayScreen() {
       <TodayActions>
         <PrayNowButton />
       </TodayActions>
-      <RestBanner />
+      <PauseBanner />
       <GraceBanner />
       <OfflineHoldBanner />
       <InterruptedDraft />
