@@ -27,6 +27,7 @@ export function TodayScreen() {
       </Column>
       <TodayActions>
         <PrayNowButton />
+        <PrayerListButton />
       </TodayActions>
       <PauseBanner />
       <GraceBanner />
