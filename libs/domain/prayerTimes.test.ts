@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addDays, HOUR_MS, localDateAt, MINUTE_MS, wallClockAt } from './localDate';
-import { momentsAround, prayerTimesOn } from './prayerTimes';
+import { prayerTimesOn } from './prayerTimes';
 import {
   ASR_SCHOOLS,
   customaryIn,
@@ -79,16 +79,6 @@ test.each([
 ])('$timeZone gets its own date', place => {
   const { dhuhr } = prayerTimesOn('2027-11-03', place, MWL);
   expect(localDateAt(dhuhr, place.timeZone)).toBe('2027-11-03');
-});
-
-test.each([
-  ['after Isha', LONDON, '2027-01-15T22:00Z', { prayer: 'fajr', date: '2027-01-16' }],
-  ['before sunrise', LONDON, '2027-01-15T07:00Z', { prayer: 'dhuhr', date: '2027-01-15' }],
-  ['just after midnight', OSLO, '2027-06-21T22:05Z', { prayer: 'isha', date: '2027-06-21' }],
-])('the next prayer %s', (_when, place, time, expected) => {
-  const now = Date.parse(time);
-  const moments = momentsAround(localDateAt(now, place.timeZone), place, MWL);
-  expect(moments.find(moment => moment.at > now)).toMatchObject(expected);
 });
 
 test('an offset moves its own time and no other', () => {

@@ -1,13 +1,7 @@
 import { CalculationMethod, Coordinates, HighLatitudeRule, Madhab, PrayerTimes } from 'adhan';
 import dayjs from 'dayjs';
 import { addDays, daysBetween, localDateAt, MINUTE_MS, type LocalDate } from './localDate';
-import {
-  NO_OFFSETS,
-  PRAYERS,
-  type Calculation,
-  type Offsets,
-  type Prayer,
-} from './times/calculation';
+import { NO_OFFSETS, type Calculation, type Offsets, type Prayer } from './times/calculation';
 import { isInRamadan } from './times/hijri';
 import type { Place, Position } from './times/place';
 
@@ -18,14 +12,6 @@ export interface DayTimes extends Instants {
   date: LocalDate;
   timeZone: string;
   /** The sun gives no usable times here on this day, so they come from a lower latitude. */
-  estimated: boolean;
-}
-
-export interface PrayerMoment {
-  prayer: Prayer;
-  at: number;
-  /** The day whose timetable lists it. A late Isha falls after that day's midnight. */
-  date: LocalDate;
   estimated: boolean;
 }
 
@@ -118,16 +104,4 @@ export function prayerTimesOn(
     timeZone: place.timeZone,
     estimated,
   };
-}
-
-export function momentsOf({ date, estimated, ...times }: DayTimes): PrayerMoment[] {
-  return PRAYERS.map(prayer => ({ prayer, at: times[prayer], date, estimated }));
-}
-
-/** Every prayer that can be the next at some hour of `date`, in order. */
-export function momentsAround(date: LocalDate, place: Whereabouts, calculation: Calculation) {
-  // Isha can fall after midnight, and in a short night tomorrow's Fajr can fall before it.
-  return [-1, 0, 1, 2]
-    .flatMap(shift => momentsOf(prayerTimesOn(addDays(date, shift), place, calculation)))
-    .sort((a, b) => a.at - b.at);
 }
