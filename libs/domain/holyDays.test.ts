@@ -116,7 +116,7 @@ test.each([
   ['western', '2027-01-20', 'day', []],
   ['western', '2027-02-09', 'day', ['ashWednesday 0']],
   ['western', '2027-03-23', 'day', ['holyWeek 3']],
-  ['western', '2027-03-26', 'evening', ['goodFriday 1', 'holySaturday 0']],
+  ['western', '2027-03-26', 'day', ['goodFriday 1', 'holySaturday 0']],
   ['judaism', '2027-12-24', 'day', ['hanukkah 0']],
   ['judaism', '2027-12-24', 'evening', ['hanukkah 1']],
   ['judaism', '2028-01-01', 'day', ['hanukkah 8']],

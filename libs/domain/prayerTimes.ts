@@ -8,7 +8,7 @@ import type { Place, Position } from './times/place';
 type Whereabouts = Pick<Place, 'lat' | 'lon' | 'timeZone'>;
 type Instants = Record<Prayer | 'sunrise', number>;
 
-export interface DayTimes extends Instants {
+interface DayTimes extends Instants {
   date: LocalDate;
   timeZone: string;
   /** The sun gives no usable times here on this day, so they come from a lower latitude. */

@@ -17,7 +17,7 @@ export const selectOwnTradition = (state: RootState) =>
 export const selectShownTradition = (state: RootState) =>
   selectPrayerSettings(state).showHolyDays ? selectOwnTradition(state) : null;
 
-export const selectReckoning = createSelector(
+const selectReckoning = createSelector(
   [(_state: RootState, tradition: Tradition) => tradition, selectBranch, selectHijriShift],
   (tradition, branch, hijriShift): Reckoning => ({ tradition, branch, hijriShift }),
 );
