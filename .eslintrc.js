@@ -26,8 +26,8 @@ const SCREEN_FOLDER_ZONES = foldersIn('src/screens')
 // Each of these may import those before it, and any other feature may import them all.
 const STATE_BASE = ['core', 'member', 'streak', 'times', 'rest'];
 
-// Export gathers the journal, and a notification tells of Activity.
-const ALSO_IMPORTS = { account: ['journal'], reminders: ['community'] };
+// Export gathers the journal, a notification tells of Activity, and a session notes why it ended.
+const ALSO_IMPORTS = { account: ['journal'], reminders: ['community'], session: ['device'] };
 
 const STATE_FOLDER_ZONES = foldersIn('libs/redux').map(({ name }) => {
   const base = STATE_BASE.includes(name)
