@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { TRADITIONS } from '../../libs/domain/member';
-import { nameSchema } from '../../libs/domain/text';
+import { foldText, nameSchema } from '../../libs/domain/text';
 
 /** Text tidied to one line. */
 export function lineField(max: number) {
@@ -8,7 +8,7 @@ export function lineField(max: number) {
   return v.pipe(v.string(message), nameSchema(1, max, message));
 }
 
-const keyword = v.pipe(v.unknown(), v.toString(), v.trim(), v.toLowerCase());
+const keyword = v.pipe(v.unknown(), v.toString(), v.transform(text => foldText(text).trim().replace(/\.$/, '')));
 
 export const choiceField = <const Choice extends string>(choices: readonly Choice[]) =>
   v.pipe(keyword, v.picklist(choices, `must be one of ${choices.join(', ')}`));

@@ -63,5 +63,5 @@ export function readTable<Entries extends v.ObjectEntries>(file: string, { schem
     }
     return fields ? [fields] : [];
   });
-  return unlessFaulty(faults, records);
+  return unlessFaulty(faults, records).length > 0 ? records : refuse(`${file}: there are no quotes under the header.`);
 }

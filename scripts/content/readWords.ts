@@ -1,4 +1,4 @@
-import { readLines, unlessFaulty } from './files';
+import { readLines, refuse, unlessFaulty } from './files';
 import { sectionsOf, textOf, unsupportedIn, type Words } from './markdown';
 
 const BREAK = '\n>\n';
@@ -18,9 +18,13 @@ function underOriginal(translated: string, english: string) {
 
 /** Adds one file's recited words to `words`. A translation also needs the `english` ones. */
 export function readWords(file: string, words: Words, english?: Words) {
+  const sections = sectionsOf(readLines(file), /^##? /);
+  if (sections.length === 0) {
+    refuse(`${file}: there are no words here. Start each text with ## and its name.`);
+  }
   const faults: string[] = [];
   let credit = '';
-  for (const { heading, title, lines } of sectionsOf(readLines(file), /^##? /)) {
+  for (const { heading, title, lines } of sections) {
     if (!heading.text.startsWith('##')) {
       credit = title;
       continue;
