@@ -80,9 +80,10 @@ service cloud.firestore {
           || (time < request.time && time >= timestamp.value(request.auth.token.auth_time * 1000));
       }
 
-      function profileAgrees() {
-        return getAfter(/databases/$(database)/documents/profiles/$(uid)).data.displayName
-          == incoming().displayName;
+      // Something other than spaces, marks, controls and blank letters.
+      function hasVisibleName() {
+        return incoming().displayName.matches(
+          '.*[^\\p{Z}\\p{M}\\p{Cc}\\p{Cf}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FFA0}].*');
       }
 
       allow get: if isMe(uid);
@@ -90,23 +91,12 @@ service cloud.firestore {
         && incoming().keys().hasOnly(choices().concat(['createdAt']))
         && validJoining(incoming().createdAt)
         && validChoices(incoming())
-        && profileAgrees()
+        && hasVisibleName()
         && !exists(/databases/$(database)/documents/deletions/$(uid));
       allow update: if isMe(uid)
         && incoming().diff(resource.data).affectedKeys().hasOnly(choices())
         && validChoices(incoming())
-        && (incoming().displayName == resource.data.displayName || profileAgrees());
-    }
-
-    // A name is all that a stranger can read about a member.
-    match /profiles/{uid} {
-      allow get: if isMember();
-      allow list: if isMember() && request.query.limit <= 20;
-      allow create, update: if isMe(uid)
-        && incoming().keys().hasOnly(['displayName', 'nameLower', 'lastNameLower'])
-        && incoming().displayName == getAfter(userPath(uid)).data.displayName
-        && isText(incoming().nameLower, 0, 600)
-        && isText(incoming().get('lastNameLower', ''), 0, 600);
+        && (incoming().displayName == resource.data.displayName || hasVisibleName());
     }
 
     match /prayerLogs/{id} {
@@ -278,26 +268,18 @@ service cloud.firestore {
 
     // People and feed
 
-    function postPath(postId) {
-      return /databases/$(database)/documents/feedPosts/$(postId);
-    }
-
-    // A block ends the follows between two people, so this needs no other look-up.
+    // One look-up, however many authors a query names. A block ends the follows between two people.
     function isFollowerOf(uid) {
-      let follow = /databases/$(database)/documents/follows/$(request.auth.uid + '_' + uid);
-      return exists(follow) && get(follow).data.status == 'accepted';
+      let feed = /databases/$(database)/documents/feeds/$(request.auth.uid);
+      return exists(feed) && uid in get(feed).data.get('authors', {});
     }
 
     function isOpenToMe(uid) {
       let author = get(userPath(uid)).data;
       return !(request.auth.uid in author.get('blockedIds', []))
         && !(uid in me().get('blockedIds', []))
-        && (!author.isPrivate || author.get('groupIds', []).hasAny(me().get('groupIds', [])));
-    }
-
-    function maySee(post) {
-      return signedIn() && 'shareId' in post && !post.get('takenDown', false)
-        && (isMe(post.userId) || isFollowerOf(post.userId) || isOpenToMe(post.userId));
+        && (!author.isPrivate || author.get('groupIds', [])
+          .removeAll(author.get('hiddenGroupIds', [])).hasAny(me().get('groupIds', [])));
     }
 
     match /follows/{id} {
@@ -306,30 +288,18 @@ service cloud.firestore {
       allow list: if isMe(resource.data.followerId) || isMe(resource.data.followeeId);
     }
 
-    // Checked at every read. A feed item only points here, and grants nothing.
     match /feedPosts/{id} {
-      allow get: if maySee(resource.data);
+      allow read: if signedIn() && (isMe(resource.data.userId)
+        || isFollowerOf(resource.data.userId) || isOpenToMe(resource.data.userId));
     }
 
-    match /feedItems/{id} {
-      allow read: if isMe(resource.data.ownerId);
+    match /feeds/{uid} {
+      allow get: if isMe(uid);
     }
 
     match /encouragements/{id} {
-      function validEncouragement(given) {
-        let post = get(postPath(given.postId)).data;
-        return given.keys().hasOnly(['postId', 'shareId', 'userId', 'createdAt'])
-          && isMe(given.userId)
-          && id == given.shareId + '~' + given.userId
-          && given.createdAt == request.time
-          && given.shareId == post.shareId
-          && given.userId != post.userId
-          && maySee(post);
-      }
-
-      allow get, delete: if id.split('~').size() == 2 && isMe(id.split('~')[1]);
+      allow get: if id.split('~').size() == 2 && isMe(id.split('~')[1]);
       allow list: if isMe(resource.data.userId);
-      allow create: if isMember() && validEncouragement(incoming());
     }
 
     match /activity/{uid} {

@@ -1,7 +1,6 @@
 import { WriteBatch } from 'firebase-admin/firestore';
 import { purge } from '../../functions/src/account';
-import { countEncouragements } from '../../functions/src/community/encouragements';
-import { syncFeeds } from '../../functions/src/community/feedItems';
+import { syncFeeds } from '../../functions/src/community/feeds';
 import { readMember } from '../../functions/src/core/members';
 import { firestorePhotos } from '../../functions/src/journal/firestorePhotos';
 import { deleteAccount } from '../../libs/domain/account/deletion';
@@ -74,7 +73,6 @@ test('a member who used every feature leaves no trace, however often the purge i
   await expect(server.call(uid, openDay)).rejects.toMatchObject({ reason: 'noAccount' });
   await server.deliverLog(uid, today);
   await syncFeeds(server, null, post);
-  await countEncouragements(server, { ...friendsPost, userId: uid, createdAt: Date.now() });
   const change = { uid, before: { ...member, displayName: 'Before', coarseLat: 0 }, after: member };
   await Promise.all(server.features.map(feature => feature.onMemberChange?.(change)));
   await server.runJob('finishDeletions');

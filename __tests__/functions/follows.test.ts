@@ -8,6 +8,7 @@ import {
   setBlocked,
   setFollowing,
 } from '../../libs/domain/community/people';
+import { DAY_MS } from '../../libs/domain/localDate';
 import { activityOf, feedOf, shareReflection } from '../support/community';
 import { testServer } from '../support/server';
 
@@ -29,17 +30,15 @@ test('a private member shows only a name until they accept, and then their recen
     {},
     { displayName: 'Bea', tradition: 'islam', prayedDaysAgo: [1, 2] },
   );
-  const { shareId } = await shareReflection(server, bea);
   expect(await follow(ana, bea)).toBe('pending');
   await answer(ana, bea, true);
   expect(await profile(ana, bea)).toEqual({
     uid: bea.uid,
     displayName: 'Bea',
-    followed: false,
+    status: 'pending',
     isPrivate: true,
     incoming: 'none',
     practice: null,
-    posts: [],
   });
   expect(await feedOf(server, ana)).toEqual([]);
   expect(await listed(bea, 'requests')).toEqual([ana.uid]);
@@ -49,9 +48,8 @@ test('a private member shows only a name until they accept, and then their recen
   expect(await follow(ana, bea)).toBe('accepted');
   expect(await profile(ana, bea)).toMatchObject({
     practice: { tradition: 'islam', streak: 2, longest: 2 },
-    posts: [{ shareId }],
   });
-  expect(await feedOf(server, ana)).toEqual([shareId]);
+  expect(await feedOf(server, ana)).toEqual([bea.uid]);
   expect(await listed(bea, 'requests')).toEqual([]);
   expect(await listed(bea, 'followers')).toEqual([ana.uid]);
   expect(await listed(ana, 'following')).toEqual([bea.uid]);
@@ -92,8 +90,8 @@ test('a block ends both follows, and makes a public member look private', async 
 
   await block(bea, ana);
   expect([await feedOf(server, ana), await feedOf(server, bea)]).toEqual([[], []]);
-  expect(await profile(ana, bea)).toMatchObject({ isPrivate: true, practice: null, posts: [] });
-  expect(await profile(bea, ana)).toMatchObject({ posts: [] });
+  expect(await profile(ana, bea)).toMatchObject({ isPrivate: true, practice: null });
+  expect(await profile(bea, ana)).toMatchObject({ practice: null });
   expect(await follow(ana, bea)).toBe('pending');
   expect(await activityOf(server, bea)).toEqual([]);
   expect(await activityOf(server, ana)).toEqual([]);
@@ -107,10 +105,11 @@ test('a block ends both follows, and makes a public member look private', async 
 
 test('a group mate sees a private profile for as long as they share the group', async () => {
   const [ana, bea] = await members({ groupIds: ['choir'] }, { groupIds: ['choir'] });
-  await shareReflection(server, bea);
-  expect((await profile(ana, bea)).posts).toHaveLength(1);
+  expect((await profile(ana, bea)).practice).not.toBeNull();
+  await server.db.doc(`users/${ana.uid}`).update({ hiddenGroupIds: ['choir'] });
+  expect(await profile(bea, ana)).toMatchObject({ practice: null });
   await server.db.doc(`users/${ana.uid}`).update({ groupIds: [] });
-  expect(await profile(ana, bea)).toMatchObject({ practice: null, posts: [] });
+  expect(await profile(ana, bea)).toMatchObject({ practice: null });
 });
 
 test('a removed follower loses old posts and gets no new ones', async () => {
@@ -150,4 +149,34 @@ test('oneself, a missing member and a full block list are refused', async () => 
   await expect(block(bea, bea)).rejects.toThrow('personNotFound');
   await expect(block(ana, bea)).rejects.toThrow('tooManyBlocked');
   expect(await profile(ana, { uid: 'nobody' })).toBeNull();
+});
+
+test('after a decline, asking again looks the same but reaches nobody for a week', async () => {
+  const [ana, bea] = await members({}, {});
+  const askAgain = () => follow(ana, bea, false).then(() => follow(ana, bea));
+  await follow(ana, bea);
+  await answer(bea, ana, false);
+  expect(await askAgain()).toBe('pending');
+  expect([await listed(bea, 'requests'), await activityOf(server, bea)]).toEqual([[], []]);
+
+  server.setTime(Date.now() + 8 * DAY_MS);
+  await askAgain();
+  expect(await listed(bea, 'requests')).toEqual([ana.uid]);
+});
+
+test('turning public accepts the requests that wait, and not those that were declined', async () => {
+  const [ana, declined, bea] = await members({}, {}, {});
+  await follow(ana, bea);
+  await follow(declined, bea);
+  await answer(bea, declined, false);
+  await server.changeMember(bea.uid, { isPrivate: false });
+  expect([await listed(bea, 'followers'), await listed(bea, 'requests')]).toEqual([[ana.uid], []]);
+});
+
+test('cancelling a request that has just been accepted leaves the follow', async () => {
+  const [ana, bea] = await members({}, {});
+  await makeFollower(server, ana.uid, bea.uid);
+  const cancel = { uid: bea.uid, following: false, requestOnly: true };
+  expect(await server.call(ana.uid, setFollowing, cancel)).toBe('accepted');
+  expect(await feedOf(server, ana)).toEqual([bea.uid]);
 });

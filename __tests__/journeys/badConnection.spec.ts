@@ -143,7 +143,9 @@ test('onboarding does not wait for Firestore, and the last answers are the ones 
   await expect
     .poll(() => server.read(`users/${uid}`))
     .toMatchObject({ displayName: 'Last Answer', tradition: 'taoism' });
-  expect(await server.read(`profiles/${uid}`)).toMatchObject({ displayName: 'Last Answer' });
+  await expect
+    .poll(() => server.read(`profiles/${uid}`))
+    .toMatchObject({ displayName: 'Last Answer' });
 });
 
 test('a 503 from Auth at launch signs nobody out', async ({ app, server }) => {

@@ -157,6 +157,11 @@ test('a long feed is read a page at a time, to its end', async ({ app, server })
     );
     await makeFollower(server, reader.uid, author.uid);
   }
+  for (const displayName of ['Wolfeschlegelsteinhausenberger', '🇧🇷 João', 'نور الهدى']) {
+    const friend = await server.member({ displayName });
+    await givePrayedPost(server, friend, displayName.length);
+    await makeFollower(server, reader.uid, friend.uid);
+  }
   const writer = await server.member({ displayName: 'Miriam Adler' });
   await makeFollower(server, reader.uid, writer.uid);
   await shareReflection(server, writer, `${'One slow breath after another. '.repeat(20)}Amen.`);
@@ -164,6 +169,9 @@ test('a long feed is read a page at a time, to its end', async ({ app, server })
   await openCommunity(app, reader);
   await expect(app.button('Read more')).toBeVisible();
   await app.inspect('feed');
+  await app.tap('Encourage 🇧🇷 João, 0 encouragements');
+  await app.page.mouse.wheel(0, 450);
+  await app.inspect('feed-day');
   await app.tap('Read more');
   await expect(async () => {
     await app.page.mouse.wheel(0, 900);
@@ -171,6 +179,10 @@ test('a long feed is read a page at a time, to its end', async ({ app, server })
   }).toPass({ intervals: [0] });
   await expect(app.text('77 days in a row')).toBeInViewport();
   await app.inspect('feed-end');
+
+  await app.goOffline();
+  await expect(app.text('Showing what was saved').last()).toBeInViewport();
+  await app.inspect('feed-end-offline');
 });
 
 test('a member reports a post, blocks its author and unblocks them', async ({ app, server }) => {
@@ -192,6 +204,7 @@ test('a member reports a post, blocks its author and unblocks them', async ({ ap
 
   await app.tap(/^Max Power, Reflection/);
   await app.tap('Options for Max Power');
+  await app.inspect('profile-menu');
   await app.tap('Block');
   await app.tap('Block this person');
   await expect(app.button('Block this person')).toBeHidden();
@@ -234,6 +247,7 @@ test('a member declines a request, removes a follower and unfollows', async ({ a
 
   await show('Following');
   await app.tap(`Unfollow ${ben.displayName}`);
+  await app.tap('Stop following');
   await expect(app.button(`Follow ${ben.displayName}`)).toBeVisible();
   await expect.poll(() => server.read(`follows/${ana.uid}_${ben.uid}`)).toBeNull();
   expect(await server.read(`follows/${ben.uid}_${ana.uid}`)).toBeNull();

@@ -28,7 +28,7 @@ const NOBODY = '';
 const TABLE = {
   // [get, list, write]
   users: [OWNER, NOBODY, OWNER],
-  profiles: [MEMBERS, MEMBERS, OWNER],
+  profiles: [NOBODY, NOBODY, NOBODY],
   prayerSettings: [OWNER, NOBODY, OWNER],
   prayerLogs: [OWNER, OWNER, NOBODY],
   streaks: [OWNER, NOBODY, NOBODY],
@@ -36,9 +36,9 @@ const TABLE = {
   reflections: [OWNER, OWNER, NOBODY],
   journals: [OWNER, NOBODY, NOBODY],
   follows: ['follower owner', OWNER, NOBODY],
-  feedPosts: ['follower groupMate owner', NOBODY, NOBODY],
-  feedItems: [OWNER, OWNER, NOBODY],
-  encouragements: [OWNER, OWNER, OWNER],
+  feedPosts: ['follower groupMate owner', 'follower groupMate owner', NOBODY],
+  feeds: [OWNER, NOBODY, NOBODY],
+  encouragements: [OWNER, OWNER, NOBODY],
   activity: [OWNER, NOBODY, NOBODY],
   groups: [NOBODY, NOBODY, NOBODY],
   groupSignals: ['groupMate owner', NOBODY, NOBODY],
@@ -54,7 +54,7 @@ const TABLE = {
   guides: [OWNER, NOBODY, NOBODY],
   ...Object.fromEntries(
     `receipts deletedReflections photoChunks photoChecks followRequests followerChunks reports codeGuesses
-    rosterSignals leaderboardTurnovers globeDots globeTallies deletions server`
+    followDeclines hourlyUses rosterSignals leaderboardTurnovers globeDots globeTallies deletions server`
       .split(/\s+/)
       .map(serverOnly => [serverOnly, [NOBODY, NOBODY, NOBODY]]),
   ),
@@ -66,10 +66,16 @@ let people, paths;
 
 beforeAll(async () => {
   people = await memberOfEverything(server);
-  const { owner, follower, ownPost, friendsPost } = people;
+  const { owner, follower, ownPost } = people;
   await sampleContent(server);
   // These exist only in passing.
-  const fleeting = ['photoChecks/one', 'deletions/someone', 'server/photoLinks'];
+  const fleeting = [
+    'photoChecks/one',
+    'followDeclines/one',
+    'hourlyUses/one',
+    'deletions/someone',
+    'server/photoLinks',
+  ];
   await Promise.all(fleeting.map(path => server.db.doc(path).set({ userId: owner.uid })));
   const first = async (name, premium) =>
     (await server.db.collection(name).where('premium', '==', premium).limit(1).get()).docs[0].ref
@@ -84,7 +90,7 @@ beforeAll(async () => {
     `activity/${owner.uid}`,
     `follows/${follower.uid}_${owner.uid}`,
     `feedPosts/${ownPost.postId}`,
-    `feedItems/${owner.uid}_${friendsPost.shareId}`,
+    `feeds/${owner.uid}`,
     ...(await mentionsOf(server, owner.uid, '"cells"')),
   ];
 });

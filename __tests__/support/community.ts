@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { giveEncouragement } from '../../dev/sample/social';
-import { countEncouragements } from '../../functions/src/community/encouragements';
-import { syncFeeds } from '../../functions/src/community/feedItems';
+import { syncFeeds } from '../../functions/src/community/feeds';
 import { readPost } from '../../functions/src/community/posts';
 import { reflectionPostId } from '../../functions/src/community/reflectionPost';
+import { setEncouraged } from '../../libs/domain/community/post';
 import { deleteReflection, saveReflection } from '../../libs/domain/journal/endpoints';
 
 /**
@@ -42,18 +41,12 @@ export async function shareReflection(server, author, text = 'Grateful for the q
   };
 }
 
-/** Encourages a post and delivers the trigger. */
-export async function encourage(server, member, post) {
-  const given = await giveEncouragement(server, member.uid, post);
-  await countEncouragements(server, given);
-  return given;
-}
+export const encourage = (server, { uid }, { postId, shareId }, given = true) =>
+  server.call(uid, setEncouraged, { postId, shareId, given });
 
-/** The `shareId`s that a member's feed points to. */
-export async function feedOf(server, { uid }) {
-  const items = await server.db.collection('feedItems').where('ownerId', '==', uid).get();
-  return items.docs.flatMap(item => item.get('post.shareId') ?? []);
-}
+/** Those whose posts are in a member's feed. */
+export const feedOf = async (server, { uid }) =>
+  Object.keys((await server.read(`feeds/${uid}`))?.authors ?? {});
 
 export const activityOf = async (server, { uid }) =>
   (await server.read(`activity/${uid}`))?.entries ?? [];

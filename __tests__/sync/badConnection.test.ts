@@ -1,8 +1,9 @@
 import { giveReflections } from '../../dev/sample/reflections';
-import { giveEncouragement, makeFollower } from '../../dev/sample/social';
+import { makeFollower } from '../../dev/sample/social';
 import { completeOnboarding } from '../../libs/redux/account/onboarding';
 import { selectEncourageCount, toggleEncouragement } from '../../libs/redux/community/encourage';
-import { selectPost, watchPost } from '../../libs/redux/community/posts';
+import { watchFeed } from '../../libs/redux/community/feed';
+import { selectPost } from '../../libs/redux/community/posts';
 import { selectUnsentCount } from '../../libs/redux/core/outbox/outboxSlice';
 import { selectOnline } from '../../libs/redux/core/statusSlice';
 import { joinGlobe, leaveGlobe, selectSharedPosition } from '../../libs/redux/globe/sharing';
@@ -14,7 +15,7 @@ import { updateMember } from '../../libs/redux/member/updateMember';
 import { markToday } from '../../libs/redux/streak/holds';
 import { selectStreak } from '../../libs/redux/streak/selectors';
 import { changePrayerSettings, selectPrayerSettings } from '../../libs/redux/times/settings';
-import { shareReflection } from '../support/community';
+import { encourage, shareReflection } from '../support/community';
 import { ownedIn, savedTexts, writeOn } from '../support/journal';
 import { errorAnswer } from '../support/network';
 import { allSent, eventually, newLogin, noticesOn, testPhones } from '../support/phone';
@@ -154,10 +155,11 @@ describe('the count of encouragements ends as the server’s', () => {
     other = await world.member();
     await makeFollower(world, reader.uid, author.uid);
     post = await shareReflection(world, author);
-    await giveEncouragement(world, other.uid, post);
+    await makeFollower(world, other.uid, author.uid);
+    await encourage(world, other, post);
     await eventually(async () => expect((await post.read()).encourageCount).toBe(1));
     phone = await world.phoneOf(reader);
-    stopWatching = phone.dispatch(watchPost(post));
+    stopWatching = phone.dispatch(watchFeed({ next() {} }));
     await eventually(() => expect(heard()).toBe(1));
   });
 
@@ -174,11 +176,11 @@ describe('the count of encouragements ends as the server’s', () => {
     phone.setOnline(false);
     phone.dispatch(toggleEncouragement(post));
     stopWatching();
-    await world.db.doc(`encouragements/${post.shareId}~${other.uid}`).delete();
+    await encourage(world, other, post, false);
     await eventually(async () => expect((await post.read()).encourageCount).toBe(0));
     phone.setOnline(true);
     await eventually(async () => expect((await post.read()).encourageCount).toBe(1));
-    phone.dispatch(watchPost(post));
+    phone.dispatch(watchFeed({ next() {} }));
     await allSent(phone);
     await eventually(() => expect([heard(), shown()]).toEqual([1, 1]));
   });

@@ -1,18 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { makeFollower } from '../../dev/sample/social';
-import { searchPrefixOf } from '../../libs/domain/community/nameSearch';
+import { range } from '../../dev/sample/members';
+import { givePrayedPost, makeFollower } from '../../dev/sample/social';
 import { removeFollower, setBlocked, setFollowing } from '../../libs/domain/community/people';
+import { HOUR_MS } from '../../libs/domain/localDate';
 import {
-  recheckEncouragement,
   selectEncourageCount,
   selectEncouraged,
   toggleEncouragement,
 } from '../../libs/redux/community/encourage';
-import { selectFeed, watchFeed } from '../../libs/redux/community/feed';
+import {
+  loadOlderPosts,
+  selectFeed,
+  selectFeedCursor,
+  watchFeed,
+} from '../../libs/redux/community/feed';
 import { followLane, selectFollowStatus, toggleFollow } from '../../libs/redux/community/follows';
 import { peopleApi } from '../../libs/redux/community/peopleApi';
-import { selectPost, watchPost } from '../../libs/redux/community/posts';
-import { selectProfile, watchFollow } from '../../libs/redux/community/profile';
+import { selectPost } from '../../libs/redux/community/posts';
+import { selectProfile, watchProfilePosts } from '../../libs/redux/community/profile';
 import { selectUnsentCount } from '../../libs/redux/core/outbox/outboxSlice';
 import { shareReflection } from '../support/community';
 import { allSent, diskOf, eventually, lastNoticeOn, testPhones } from '../support/phone';
@@ -23,14 +28,9 @@ const openFeed = phone => phone.dispatch(watchFeed({ next() {} }));
 const postOn = (phone, { shareId }) => phone.select(state => selectPost(state, shareId));
 
 const { endpoints } = peopleApi;
-const loadProfile = uid => endpoints.profile.initiate(uid, { subscribe: false });
-
-/** As when a post scrolls into view and out again. */
-async function glanceAt(phone, post, expected = expect.anything()) {
-  const stop = phone.dispatch(watchPost(post));
-  await eventually(() => expect(postOn(phone, post)).toEqual(expected));
-  stop();
-}
+const openProfile = (phone, { uid }) => phone.dispatch(watchProfilePosts(uid)({ next() {} }));
+const arrives = (phone, post) => eventually(() => expect(postOn(phone, post)).toBeDefined());
+const everythingOn = phone => diskOf(phone) + phone.select(JSON.stringify);
 
 async function followedPost() {
   const [author, reader] = await Promise.all([world.member(), world.member()]);
@@ -52,26 +52,19 @@ test.each([
     'a block',
     ({ author, reader }) => world.call(author.uid, setBlocked, { uid: reader.uid, blocked: true }),
   ],
-])(
-  '%s takes a post off the phone without it being on screen, and denies the next read',
-  async (_what, revoke) => {
-    const scene = await followedPost();
-    const { phone, post } = scene;
-    const leaveFeed = openFeed(phone);
-    await eventually(() => expect(phone.select(selectFeed)).toHaveLength(1));
-    await glanceAt(phone, post);
-    await eventually(() => expect(diskOf(phone)).toContain('Between us.'));
-    await phone.dispatch(loadProfile(scene.author.uid));
-    leaveFeed();
+])('%s takes a post off the phone, though its feed was closed', async (what, revoke) => {
+  const scene = await followedPost();
+  const { phone, author } = scene;
+  const stops = [openFeed(phone), openProfile(phone, author)];
+  await eventually(() => expect(diskOf(phone)).toContain('Between us.'));
+  stops.forEach(stop => stop());
 
-    await revoke(scene);
+  await revoke(scene);
+  if (['unsharing', 'deleting'].includes(what)) {
     openFeed(phone);
-    await eventually(() => expect(diskOf(phone)).not.toContain('Between us.'));
-    expect(phone.select(selectFeed)).toEqual([]);
-    expect(phone.select(JSON.stringify)).not.toContain('Between us.');
-    await glanceAt(phone, post, null);
-  },
-);
+  }
+  await eventually(() => expect(everythingOn(phone)).not.toContain('Between us.'));
+});
 
 test.each([
   ['turning private', { isPrivate: false }, { isPrivate: true }],
@@ -83,16 +76,16 @@ test.each([
   ]);
   const post = await shareReflection(world, author, 'Between us.');
   const phone = await world.phoneOf(viewer);
-  await phone.dispatch(loadProfile(author.uid));
-  await glanceAt(phone, post);
-  await world.db.doc(`users/${author.uid}`).update(after);
+  openProfile(phone, author);
+  await arrives(phone, post);
   expect(diskOf(phone)).not.toContain('Between us.');
-  await glanceAt(phone, post, null);
+  await world.db.doc(`users/${author.uid}`).update(after);
+  await eventually(() => expect(everythingOn(phone)).not.toContain('Between us.'));
 });
 
 test('an edit reaches a post that is on screen', async () => {
   const { phone, post } = await followedPost();
-  phone.dispatch(watchPost(post));
+  openFeed(phone);
   await eventually(() => expect(postOn(phone, post).text).toBe('Between us.'));
   await post.edit({ text: 'Between friends.' });
   await eventually(() => expect(postOn(phone, post).text).toBe('Between friends.'));
@@ -105,8 +98,8 @@ test('Encourage shows at once, the last tap wins, and a second phone learns of i
       selectEncouraged(state, post.shareId),
       selectEncourageCount(state, post.shareId),
     ]);
-  phone.dispatch(watchPost(post));
-  await glanceAt(phone, post);
+  openFeed(phone);
+  await arrives(phone, post);
   for (const expected of [
     [true, 1],
     [false, 0],
@@ -125,23 +118,24 @@ test('Encourage shows at once, the last tap wins, and a second phone learns of i
 
   const second = await world.phoneOf(reader);
   openFeed(second);
-  await glanceAt(second, post);
+  await arrives(second, post);
   await eventually(() => expect(shownOn(second)).toEqual([true, 1]));
 
   phone.dispatch(toggleEncouragement(post));
   await allSent(phone);
-  await second.dispatch(recheckEncouragement(post.shareId));
-  expect(shownOn(second)[0]).toBe(false);
+  await eventually(() => expect(shownOn(second)).toEqual([false, 0]));
 });
 
 test('a profile that opens while an unfollow is on its way ends up closed', async () => {
   const { phone, author } = await followedPost();
   const practice = () => phone.select(state => selectProfile(state, author.uid)).practice;
+  await eventually(() =>
+    expect(phone.select(state => selectFollowStatus(state, author.uid))).toBe('accepted'),
+  );
   phone.dispatch(endpoints.profile.initiate(author.uid));
   await eventually(() => expect(practice()).not.toBeNull());
   phone.dispatch(followLane.queue(author.uid, { uid: author.uid, following: false }));
   await allSent(phone);
-  phone.dispatch(watchFollow(author.uid));
   await eventually(() => expect(practice()).toBeNull());
 });
 
@@ -185,8 +179,7 @@ test('search finds either end of a name in any script, and tells only the name',
     [tag, ...names].map(displayName => world.member({ displayName })),
   );
   const phone = await world.phoneOf(seeker);
-  const search = typed =>
-    phone.dispatch(endpoints.searchPeople.initiate(searchPrefixOf(typed))).unwrap();
+  const search = typed => phone.dispatch(endpoints.searchPeople.initiate(typed)).unwrap();
   expect((await search(tag.toUpperCase())).map(one => one.displayName).sort()).toEqual(
     [...names].sort(),
   );
@@ -232,4 +225,49 @@ test('the phone last opened holds the push token, and only its own sign-out deta
   await newer.signOut();
   expect(await tokenOnRecord()).toBeNull();
   expect(newer.push.unregister).toHaveBeenCalled();
+});
+
+test('a new follow brings the last hour’s posts newest first', async () => {
+  const [author, reader] = await Promise.all([world.member(), world.member()]);
+  const newestFirst = [];
+  for (const text of ['One', 'Two', 'Three', 'Four', 'Five']) {
+    newestFirst.unshift((await shareReflection(world, author, text)).shareId);
+  }
+  const phone = await world.phoneOf(reader);
+  openFeed(phone);
+  await makeFollower(world, reader.uid, author.uid);
+  await eventually(() => expect(phone.select(selectFeed)).toHaveLength(5));
+  expect(phone.select(selectFeed).map(post => post.shareId)).toEqual(newestFirst);
+});
+
+test('a feed of many authors pages to its end, saves 60 posts and carries on after a restart', async () => {
+  const reader = await world.member();
+  const authors = {};
+  await Promise.all(
+    range(1, 35).map(async number => {
+      const author = { uid: `${reader.uid}f${number}`, displayName: 'Friend' };
+      const hoursAgo = hours => Math.floor(Date.now() / HOUR_MS - hours) * HOUR_MS;
+      authors[author.uid] = new Date(hoursAgo(number));
+      for (const streak of [number, number + 35]) {
+        await givePrayedPost({ ...world, now: () => hoursAgo(streak) }, author, streak);
+      }
+    }),
+  );
+  await world.db.doc(`feeds/${reader.uid}`).set({ authors, complete: true });
+  const phone = await world.phoneOf(reader);
+  const streaks = () => phone.select(selectFeed).map(post => post.streak);
+  const run = query => new Promise((next, error) => phone.dispatch(query({ next, error })));
+  async function readToEnd() {
+    await run(watchFeed);
+    while (phone.select(selectFeedCursor)) {
+      await run(loadOlderPosts(phone.select(selectFeedCursor)));
+    }
+    expect(streaks()).toEqual(range(1, 70));
+  }
+  await readToEnd();
+  await eventually(() => expect(diskOf(phone)).toContain(phone.select(selectFeed)[59].postId));
+  expect(diskOf(phone)).not.toContain(phone.select(selectFeed)[65].postId);
+  await phone.restart();
+  expect(streaks()).toEqual(range(1, 60));
+  await readToEnd();
 });

@@ -1,7 +1,7 @@
 import { DEFAULT_APPEARANCE } from '../../libs/common/appearance';
 import { gatherArchive } from '../../libs/redux/account/gatherArchive';
 import { selectActivity, selectSeenUpTo } from '../../libs/redux/community/activitySlice';
-import { selectOfflineFeed } from '../../libs/redux/community/feed';
+import { selectFeed, watchFeed } from '../../libs/redux/community/feed';
 import { selectQuote } from '../../libs/redux/content/quotes';
 import { selectUnsentCount } from '../../libs/redux/core/outbox/outboxSlice';
 import { openDeviceStore } from '../../libs/redux/device/store';
@@ -46,7 +46,7 @@ test('what version 1 stored opens whole offline, and its unsent work arrives', a
   expect(phone.select(selectJournal)).toHaveLength(exported.json.reflections.length);
   expect(phone.select(selectPlace)).toMatchObject({ name: 'Istanbul' });
   expect(phone.select(selectGroups)).toHaveLength(2);
-  expect(phone.select(selectOfflineFeed)).not.toEqual([]);
+  expect(phone.select(selectFeed)).not.toEqual([]);
   expect(phone.select(selectActivity)).not.toBeNull();
   expect(phone.select(selectSeenUpTo)).toBeGreaterThan(0);
   expect(phone.select(selectQuote)).toBeDefined();
@@ -78,5 +78,7 @@ test('what version 1 stored opens whole offline, and its unsent work arrives', a
     alerts: { fajr: false, maghrib: true },
   });
   expect(await world.read(`follows/${member.uid}_${people.stranger.uid}`)).not.toBeNull();
+  await new Promise((next, error) => phone.dispatch(watchFeed({ next, error })));
+  expect(phone.select(selectFeed)).toHaveLength(3);
   expect([noticesOn(phone), phone.reported]).toEqual([[], []]);
 });

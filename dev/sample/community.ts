@@ -1,6 +1,7 @@
 import { startFollow } from '../../functions/src/community/follows';
-import { readRecentPosts } from '../../functions/src/community/posts';
+import { latestPostBy } from '../../functions/src/community/posts';
 import type { ServerDeps } from '../../functions/src/features';
+import { visiblePost } from '../../libs/domain/community/post';
 import { HOUR_MS } from '../../libs/domain/localDate';
 import { LOGINS } from './logins';
 import { createMember } from './members';
@@ -69,6 +70,8 @@ function recentPrayers() {
 
 export async function sampleCommunity(deps: ServerDeps) {
   const earlier = (hours: number) => ({ ...deps, now: () => deps.now() - hours * HOUR_MS });
+  const latestPostOf = async (uid: string) =>
+    visiblePost((await latestPostBy(deps.db, uid).get()).docs[0]?.data());
   await Promise.all(PEOPLE.map(person => createMember(deps, person)));
   await Promise.all([
     ...recentPrayers().map(({ person, hoursAgo, streak }) =>
@@ -80,7 +83,7 @@ export async function sampleCommunity(deps: ServerDeps) {
   ]);
 
   for (const { uid, friends, alsoFollows, askedBy } of CIRCLES) {
-    const [ownPost] = await readRecentPosts(deps.db, uid);
+    const ownPost = await latestPostOf(uid);
     for (const [index, other] of [...friends, ...alsoFollows].entries()) {
       await makeFollower(earlier(60 + 40 * index), uid, other);
     }
@@ -96,9 +99,10 @@ export async function sampleCommunity(deps: ServerDeps) {
   }
 
   for (const [index, { uid }] of PEOPLE.slice(0, 12).entries()) {
-    const [latest] = await readRecentPosts(deps.db, uid);
+    const latest = await latestPostOf(uid);
     for (const wellWisher of PEOPLE.slice(index + 1, index + 1 + ((index + 3) % 4))) {
       if (latest) {
+        await makeFollower(earlier(200), wellWisher.uid, uid);
         await giveEncouragement(deps, wellWisher.uid, latest);
       }
     }

@@ -1,9 +1,10 @@
+import { encourage } from '../../functions/src/community/encouragements';
 import { answerFollowRequest, startFollow } from '../../functions/src/community/follows';
 import { addPrayedPost } from '../../functions/src/community/posts';
-import { docOf } from '../../functions/src/core/collections';
+import { readMember } from '../../functions/src/core/members';
 import type { ServerContext } from '../../functions/src/core/feature';
 import type { Person } from '../../libs/domain/community/people';
-import { encouragementId, encouragements, type PostKey } from '../../libs/domain/community/post';
+import type { PostKey } from '../../libs/domain/community/post';
 
 /** A request and its acceptance. */
 export async function makeFollower(context: ServerContext, followerId: string, followeeId: string) {
@@ -24,13 +25,17 @@ export async function givePrayedPost(
   return { postId, shareId: postId };
 }
 
-/** Writes an encouragement as the app would. */
 export async function giveEncouragement(
-  { db, now }: ServerContext,
-  userId: string,
+  context: Parameters<typeof encourage>[0],
+  uid: string,
   { postId, shareId }: PostKey,
 ) {
-  const given = { postId, shareId, userId, createdAt: now() };
-  await docOf(db, encouragements, encouragementId(shareId, userId)).set(given);
-  return given;
+  const member = await readMember(context.db, uid);
+  if (member) {
+    await encourage(
+      context,
+      { uid, member, signedInAt: context.now() },
+      { postId, shareId, given: true },
+    );
+  }
 }

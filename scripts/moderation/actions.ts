@@ -1,7 +1,8 @@
+import { takenDownFields } from '../../functions/src/community/posts';
 import { loadActivity } from '../../functions/src/core/activity';
 import { reports } from '../../functions/src/core/reports';
 import { deleteAll } from '../../functions/src/core/bulkWrites';
-import { collectionOf, docOf, readDoc, toUpdate } from '../../functions/src/core/collections';
+import { collectionOf, docOf, readDoc } from '../../functions/src/core/collections';
 import type { ServerContext } from '../../functions/src/core/feature';
 import { withEntry } from '../../libs/domain/community/activity';
 import { feedPosts } from '../../libs/domain/community/post';
@@ -45,7 +46,7 @@ export async function takeDown({ db, now }: ServerContext, postId: string) {
     }
     const authorId = post.userId;
     const { entries, save } = await loadActivity(db, transaction, authorId);
-    transaction.update(ref, toUpdate(feedPosts, { takenDown: true }));
+    transaction.update(ref, takenDownFields(now()));
     save(
       withEntry(entries, {
         id: postId,

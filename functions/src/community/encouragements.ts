@@ -1,111 +1,101 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { withEntry, type ActivityEntry } from '../../../libs/domain/community/activity';
+import { FieldValue } from 'firebase-admin/firestore';
 import {
   encouragementId,
   encouragements,
   feedPosts,
-  type Encouragement,
+  hourOf,
+  type Post,
   type PostKey,
 } from '../../../libs/domain/community/post';
-import { collectionOf, docOf, toUpdate } from '../core/collections';
-import type { ServerContext } from '../core/feature';
-import { readMember } from '../core/members';
-import { loadActivity } from '../core/activity';
+import { refused } from '../../../libs/ports/errors';
+import { addActivity, loadActivity } from '../core/activity';
+import { docOf, toUpdate } from '../core/collections';
+import type { Caller, ServerContext } from '../core/feature';
 import type { CommunityAdapters } from './adapters';
 import { readPost } from './posts';
+import { maySee } from './profiles';
 
-/** Counts from scratch, so a repeated trigger cannot skew the total. Null if the post was unshared. */
-async function loadCount(
-  { db, now }: ServerContext,
-  transaction: Transaction,
-  { postId, shareId }: PostKey,
-) {
-  const post = await readPost(db, postId, transaction);
-  if (post?.shareId !== shareId) {
-    return null;
-  }
-  const given = collectionOf(db, encouragements).where('shareId', '==', shareId);
-  const { count } = (await transaction.get(given.count())).data();
-  return {
-    post,
-    save(change = 0) {
-      // Also when the count is unchanged: a phone waits for a later `countedAt` to know that its tap was seen.
-      const countedAt = Math.max(now(), (post.countedAt ?? 0) + 1);
-      transaction.update(
-        docOf(db, feedPosts, postId),
-        toUpdate(feedPosts, { encourageCount: count + change, countedAt }),
-      );
-    },
-  };
+type Tap = PostKey & { given: boolean };
+
+async function readSharing({ db }: ServerContext, { postId, shareId }: PostKey) {
+  const post = await readPost(db, postId);
+  return post?.shareId === shareId ? post : null;
 }
-
-const refOf = (db: Firestore, { shareId, userId }: Encouragement) =>
-  docOf(db, encouragements, encouragementId(shareId, userId));
 
 /**
- * Updates a post's count and its author's Activity after an encouragement is given or taken
- * back. Only the run that first adds the entry sends a notification.
+ * Writes an encouragement and its post's count in one commit, and tells whether anything changed.
+ * The transaction never reads the post, so a crowd does not fight over its lock.
  */
-export async function countEncouragements(
-  context: ServerContext & CommunityAdapters,
-  encouragement: Encouragement,
-) {
-  const { db, push } = context;
-  const { userId: actorId, createdAt } = encouragement;
-  const ref = refOf(db, encouragement);
-  const notification = await db.runTransaction(async transaction => {
-    const count = await loadCount(context, transaction, encouragement);
-    if (!count) {
-      return null;
+function saveTap({ db, now }: ServerContext, userId: string, tap: Tap, post: Post | null) {
+  const { postId, shareId, given } = tap;
+  const ref = docOf(db, encouragements, encouragementId(shareId, userId));
+  return db.runTransaction(async transaction => {
+    if ((await transaction.get(ref)).exists === given) {
+      return false;
     }
-    const { userId: authorId, type } = count.post;
-    const [{ exists: given }, actor, author, activity] = await Promise.all([
-      transaction.get(ref),
-      readMember(db, actorId, transaction),
-      readMember(db, authorId, transaction),
-      loadActivity(db, transaction, authorId),
-    ]);
-    count.save();
-    const isInActivity = activity.entries.some(({ id }) => id === ref.id);
-    if (isInActivity) {
-      activity.save(
-        activity.entries.map(entry =>
-          entry.id === ref.id ? { ...entry, withdrawn: !given } : entry,
-        ),
+    if (given) {
+      transaction.create(ref, { postId, shareId, userId, createdAt: now() });
+    } else {
+      transaction.delete(ref);
+    }
+    if (post) {
+      transaction.update(
+        docOf(db, feedPosts, postId),
+        toUpdate(feedPosts, {
+          encourageCount: FieldValue.increment(given ? 1 : -1),
+          revision: FieldValue.increment(1),
+          changedAt: hourOf(now()),
+        }),
       );
     }
-    if (isInActivity || !given || !actor || !author || author.blockedIds.includes(actorId)) {
-      return null;
-    }
-    const entry: ActivityEntry = {
-      id: ref.id,
-      kind: type === 'prayed' ? 'encouragedPrayer' : 'encouragedReflection',
-      actorId,
-      actorName: actor.displayName,
-      createdAt,
-      withdrawn: false,
-    };
-    const entries = withEntry(activity.entries, entry);
-    activity.save(entries);
-    // An entry too old to fit on the list may have been notified already, before it dropped off.
-    return entries.includes(entry) ? { authorId, actorName: actor.displayName } : null;
+    return true;
   });
-  if (notification) {
-    await push.send(notification.authorId, {
-      kind: 'encouragement',
-      title: 'Daywick',
-      body: `${notification.actorName} encouraged you.`,
-    });
-  }
 }
 
-/** Deletes an encouragement and lowers its post's count in one commit. */
-export function eraseEncouragement(context: ServerContext, encouragement: Encouragement) {
-  const { db } = context;
-  return db.runTransaction(async transaction => {
-    const count = await loadCount(context, transaction, encouragement);
-    const { ref, exists } = await transaction.get(refOf(db, encouragement));
-    count?.save(exists ? -1 : 0);
-    transaction.delete(ref);
+/** Only the tap that first adds the entry to Activity sends a notification. */
+async function tellAuthor(
+  { db, now, push }: ServerContext & CommunityAdapters,
+  { uid: actorId, member: { displayName: actorName } }: Caller,
+  { userId: authorId, shareId, type }: Post,
+  given: boolean,
+) {
+  const id = encouragementId(shareId, actorId);
+  const kind = type === 'prayed' ? 'encouragedPrayer' : 'encouragedReflection';
+  if (
+    given &&
+    (await addActivity(db, authorId, { id, kind, actorId, actorName, createdAt: now() }))
+  ) {
+    return push.send(authorId, {
+      kind: 'encouragement',
+      title: 'Daywick',
+      body: `${actorName} encouraged you.`,
+    });
+  }
+  await db.runTransaction(async transaction => {
+    const { entries, save } = await loadActivity(db, transaction, authorId);
+    save(entries.map(entry => (entry.id === id ? { ...entry, withdrawn: !given } : entry)));
   });
+}
+
+export async function encourage(
+  context: ServerContext & CommunityAdapters,
+  caller: Caller,
+  tap: Tap,
+) {
+  const post = await readSharing(context, tap);
+  const isOthers = post && post.userId !== caller.uid;
+  if (tap.given && !(isOthers && (await maySee(context.db, caller, post.userId)))) {
+    throw refused('postNotFound');
+  }
+  const changed = await saveTap(context, caller.uid, tap, post);
+  if (!post) {
+    return 0;
+  }
+  await tellAuthor(context, caller, post, tap.given);
+  // Someone who only takes back nothing has not shown that they may see the post.
+  return changed || tap.given ? post.revision + Number(changed) : 0;
+}
+
+export async function eraseEncouragement(context: ServerContext, uid: string, key: PostKey) {
+  await saveTap(context, uid, { ...key, given: false }, await readSharing(context, key));
 }

@@ -4,8 +4,7 @@ import { collection, instant } from '../../../libs/domain/collection';
 import { followId, follows, type FollowStatus } from '../../../libs/domain/community/people';
 import { collectionOf, docOf, toUpdate } from '../core/collections';
 import type { ServerContext } from '../core/feature';
-import { addFeedItem, followerChunks, followerChunksOf } from './feedItems';
-import { readRecentPosts } from './posts';
+import { followerChunks, followerChunksOf, readLatestHour, setFeedAuthor } from './feeds';
 
 /** Fan-out reads one `followerChunks` document for this many followers. */
 export const CHUNK_SIZE = 400;
@@ -17,6 +16,12 @@ export const CHUNK_SIZE = 400;
 export const followRequests = collection(
   'followRequests',
   v.object({ followerId: v.string(), followeeId: v.string(), createdAt: instant }),
+);
+
+/** A request that was declined. Until it expires, asking again reaches nobody. */
+export const followDeclines = collection(
+  'followDeclines',
+  v.object({ followerId: v.string(), followeeId: v.string(), expiresAt: instant }),
 );
 
 /** Reads one member's follow of another in a transaction, and gives the ways to change it. */
@@ -58,8 +63,8 @@ export async function loadFollow(
 
     /** Reads before it writes, so it must be the transaction's first write. */
     async accept() {
-      const [posts, chunksWithRoom] = await Promise.all([
-        readRecentPosts(db, followeeId, transaction),
+      const [latestHour, chunksWithRoom] = await Promise.all([
+        readLatestHour(db, transaction, followeeId),
         transaction.get(followerChunksOf(db, followeeId).where('size', '<', CHUNK_SIZE).limit(1)),
       ]);
       const chunk = chunksWithRoom.docs[0]?.ref ?? collectionOf(db, followerChunks).doc();
@@ -74,11 +79,12 @@ export async function loadFollow(
       );
       transaction.set(follow.ref, { ...record, status: 'accepted', chunkId: chunk.id });
       dropRequest();
-      posts.forEach(post => addFeedItem(context, transaction, followerId, post));
+      setFeedAuthor(db, transaction, followerId, followeeId, latestHour);
     },
 
     end() {
       if (saved?.chunkId) {
+        setFeedAuthor(db, transaction, followerId, followeeId, null);
         transaction.update(
           docOf(db, followerChunks, saved.chunkId),
           toUpdate(followerChunks, {

@@ -1,19 +1,18 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { withEntry } from '../../../libs/domain/community/activity';
 import { MAX_BLOCKED, type FollowStatus } from '../../../libs/domain/community/people';
+import { DAY_MS } from '../../../libs/domain/localDate';
 import { users } from '../../../libs/domain/member';
 import { refused } from '../../../libs/ports/errors';
-import { docOf, toUpdate } from '../core/collections';
+import { collectionOf, docOf, readDoc, toUpdate } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 import { readMember, updateMember } from '../core/members';
 import { loadActivity } from '../core/activity';
-import { clearFeedItems, feedItemsBy } from './feedItems';
-import { loadFollow } from './followRecords';
+import { followDeclines, followRequests, loadFollow } from './followRecords';
 
-const clearFromFeed = ({ db }: ServerContext, followerId: string, followeeId: string) =>
-  clearFeedItems(feedItemsBy(db, followeeId).where('ownerId', '==', followerId));
+const COOLING_OFF_MS = 7 * DAY_MS;
 
-/** A blocked follower sees the same pending request as anyone who asks a private member. */
+/** Someone who is blocked or was just declined sees the same pending request as anyone who asks a private member. */
 export function startFollow(context: ServerContext, followerId: string, followeeId: string) {
   const { db, now } = context;
   return db.runTransaction<FollowStatus>(async transaction => {
@@ -36,12 +35,14 @@ export function startFollow(context: ServerContext, followerId: string, followee
     if (follow.status === 'accepted' || follow.status === status) {
       return follow.status;
     }
+    const decline = await readDoc(docOf(db, followDeclines, follow.id), transaction);
+    const notify = status === 'accepted' || (!isBlocked && (decline?.expiresAt ?? 0) <= now());
     if (status === 'accepted') {
       await follow.accept();
     } else {
-      follow.sendRequest({ notify: !isBlocked });
+      follow.sendRequest({ notify });
     }
-    if (!isBlocked) {
+    if (notify) {
       activity.save(
         withEntry(activity.entries, {
           id: follow.id,
@@ -72,6 +73,10 @@ export function answerFollowRequest(
       loadActivity(db, transaction, followeeId),
       loadActivity(db, transaction, followerId),
     ]);
+    if (!accept && follow.waiting) {
+      const expiresAt = now() + COOLING_OFF_MS;
+      transaction.set(docOf(db, followDeclines, follow.id), { followerId, followeeId, expiresAt });
+    }
     if (!accept || !follow.waiting || !follower || !followee) {
       follow.dropRequest();
       own.save(own.entries.filter(({ id, kind }) => id !== follow.id || kind !== 'request'));
@@ -93,18 +98,39 @@ export function answerFollowRequest(
   });
 }
 
-/** Cancels a request, unfollows, or removes a follower. */
-export async function endFollow(context: ServerContext, followerId: string, followeeId: string) {
+/** For a member who has turned public. It stops if they turn private again, and a retry carries on. */
+export async function acceptWaitingRequests(context: ServerContext, uid: string) {
   const { db } = context;
-  await db.runTransaction(async transaction => {
+  const waiting = collectionOf(db, followRequests).where('followeeId', '==', uid).limit(1);
+  for (;;) {
+    const [request] = (await waiting.get()).docs;
+    if (!request || (await readMember(db, uid))?.isPrivate !== false) {
+      return;
+    }
+    await answerFollowRequest(context, request.data().followerId, uid, true);
+  }
+}
+
+/** Cancels a request, unfollows, or removes a follower. With `requestOnly`, an accepted follow stays. */
+export function endFollow(
+  context: ServerContext,
+  followerId: string,
+  followeeId: string,
+  requestOnly = false,
+) {
+  const { db } = context;
+  return db.runTransaction<FollowStatus>(async transaction => {
     const [follow, activity] = await Promise.all([
       loadFollow(context, transaction, followerId, followeeId),
       loadActivity(db, transaction, followeeId),
     ]);
+    if (requestOnly && follow.status === 'accepted') {
+      return 'accepted';
+    }
     follow.end();
     activity.save(activity.entries.filter(({ id }) => id !== follow.id));
+    return 'none';
   });
-  await clearFromFeed(context, followerId, followeeId);
 }
 
 /** To the other person, this looks like an unfollow and a removal. */
@@ -135,7 +161,6 @@ export async function block(context: ServerContext, uid: string, otherId: string
     own.save(own.entries.filter(entry => entry.actorId !== otherId));
     theirs.save(theirs.entries.filter(({ id }) => id !== outgoing.id));
   });
-  await Promise.all([clearFromFeed(context, uid, otherId), clearFromFeed(context, otherId, uid)]);
 }
 
 export async function unblock({ db }: ServerContext, uid: string, otherId: string) {

@@ -1,40 +1,28 @@
-import type { Firestore } from 'firebase-admin/firestore';
-import { feedPosts } from '../../../libs/domain/community/post';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { users } from '../../../libs/domain/member';
-import { collectionOf, toUpdate } from '../core/collections';
-import { readMember, updateMember } from '../core/members';
-import { syncActivityActor } from './activity';
-import { postsBy } from './posts';
+import { collectionOf } from '../core/collections';
+import type { MemberChange, ServerContext } from '../core/feature';
+import { updateMember } from '../core/members';
+import { acceptWaitingRequests } from './follows';
+import { syncDisplayName } from './names';
+import { latestPostBy } from './posts';
 
-const RENAME_PAGE_SIZE = 200;
+const gains = (before: string[], after: string[]) => after.some(id => !before.includes(id));
 
-/**
- * Copies a member's name to their posts and to others' Activity. It reads the saved name, not the
- * event's, since two renames may arrive in either order.
- */
-export async function syncDisplayName(db: Firestore, uid: string) {
-  const renamePage = () =>
-    db.runTransaction(async transaction => {
-      const authorName = (await readMember(db, uid, transaction))?.displayName;
-      if (!authorName) {
-        return 0;
-      }
-      const outdated = await transaction.get(
-        postsBy(db, uid).where('authorName', '!=', authorName).select().limit(RENAME_PAGE_SIZE),
-      );
-      outdated.forEach(({ ref }) => transaction.update(ref, toUpdate(feedPosts, { authorName })));
-      return outdated.size;
-    });
+const shutsSomeoneOut = ({ before, after }: MemberChange) =>
+  (after.isPrivate && !before.isPrivate) ||
+  gains(before.blockedIds, after.blockedIds) ||
+  gains(before.hiddenGroupIds, after.hiddenGroupIds) ||
+  gains(after.groupIds, before.groupIds);
 
-  let renamed;
-  do {
-    renamed = await renamePage();
-  } while (renamed === RENAME_PAGE_SIZE);
-  await syncActivityActor(db, uid);
+/** Touches a member's latest post, so that the rules are asked again for everyone who has their profile open. */
+async function recheckViewers(db: Firestore, uid: string) {
+  const [latest] = (await latestPostBy(db, uid).get()).docs;
+  await latest?.ref.update({ revision: FieldValue.increment(1) });
 }
 
 /** An offline sign-out leaves a phone's token on the old account. Only the latest account keeps it. */
-export function removeDuplicatePushTokens(db: Firestore, token: string) {
+function removeDuplicatePushTokens(db: Firestore, token: string) {
   return db.runTransaction(async transaction => {
     const holders = await transaction.get(collectionOf(db, users).where('pushToken', '==', token));
     const [, ...earlier] = holders.docs.sort(
@@ -42,4 +30,20 @@ export function removeDuplicatePushTokens(db: Firestore, token: string) {
     );
     earlier.forEach(({ id }) => updateMember(db, transaction, id, { pushToken: null }));
   });
+}
+
+export async function applyMemberChange(context: ServerContext, change: MemberChange) {
+  const { uid, before, after } = change;
+  if (shutsSomeoneOut(change)) {
+    await recheckViewers(context.db, uid);
+  }
+  if (before.isPrivate && !after.isPrivate) {
+    await acceptWaitingRequests(context, uid);
+  }
+  if (after.pushToken && after.pushToken !== before.pushToken) {
+    await removeDuplicatePushTokens(context.db, after.pushToken);
+  }
+  if (after.displayName !== before.displayName) {
+    await syncDisplayName(context, uid);
+  }
 }

@@ -1,15 +1,15 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import {
   FEED_LIFETIME_MS,
   feedPosts,
+  hourOf,
+  postSchema,
   visiblePost,
   type Post,
+  type PostRecord,
 } from '../../../libs/domain/community/post';
-import { HOUR_MS } from '../../../libs/domain/localDate';
-import { collectionOf, docOf, readDoc } from '../core/collections';
+import { collectionOf, docOf, readDoc, toUpdate } from '../core/collections';
 import type { ServerContext } from '../core/feature';
-
-const RECENT_POSTS = 15;
 
 /** Null for a post that is missing, unshared or taken down. */
 export async function readPost(db: Firestore, postId: string, transaction?: Transaction) {
@@ -19,10 +19,33 @@ export async function readPost(db: Firestore, postId: string, transaction?: Tran
 export const postsBy = (db: Firestore, uid: string) =>
   collectionOf(db, feedPosts).where('userId', '==', uid);
 
-export async function readRecentPosts(db: Firestore, uid: string, transaction?: Transaction) {
-  const recent = postsBy(db, uid).orderBy('createdAt', 'desc').limit(RECENT_POSTS);
-  const { docs } = await (transaction ? transaction.get(recent) : recent.get());
-  return docs.flatMap(snapshot => visiblePost(snapshot.data()) ?? []);
+export const latestPostBy = (db: Firestore, uid: string) =>
+  postsBy(db, uid).orderBy('createdAt', 'desc').orderBy('postId', 'desc').limit(1);
+
+/** Empties a post of all but its author's id, for as long as a phone may hold a copy. */
+export function withdrawnFields(now: number) {
+  const fields = Object.keys(postSchema.entries).filter(field => field !== 'userId');
+  return {
+    ...Object.fromEntries(fields.map(field => [field, FieldValue.delete()])),
+    changedAt: hourOf(now),
+    expiresAt: hourOf(now) + FEED_LIFETIME_MS,
+  };
+}
+
+/** The update for a takedown, whose mark never expires. */
+export const takenDownFields = (now: number) =>
+  toUpdate(feedPosts, { ...withdrawnFields(now), takenDown: true, expiresAt: FieldValue.delete() });
+
+/** The journal writes a post without reading it, so an edit can put words back on one that was taken down. */
+export async function keepTakenDown({ db, now }: ServerContext, post: PostRecord | null) {
+  if (post?.takenDown && (post.text || post.expiresAt)) {
+    await db.runTransaction(async transaction => {
+      const { ref, exists } = await transaction.get(docOf(db, feedPosts, post.id));
+      if (exists) {
+        transaction.update(ref, takenDownFields(now()));
+      }
+    });
+  }
 }
 
 export function addPrayedPost(
@@ -30,11 +53,12 @@ export function addPrayedPost(
   transaction: Transaction,
   prayer: Pick<Post, 'userId' | 'authorName' | 'streak'>,
 ) {
-  // A random id and a whole hour: the date or the minute of a prayer would hint at a place and a faith.
+  // A random id, since the date of a prayer would hint at a place.
   const ref = collectionOf(db, feedPosts).doc();
-  const createdAt = Math.floor(now() / HOUR_MS) * HOUR_MS;
+  const createdAt = hourOf(now());
   transaction.create(ref, {
     ...prayer,
+    id: ref.id,
     postId: ref.id,
     shareId: ref.id,
     type: 'prayed',
@@ -42,6 +66,7 @@ export function addPrayedPost(
     text: null,
     encourageCount: 0,
     createdAt,
+    changedAt: createdAt,
     expiresAt: createdAt + FEED_LIFETIME_MS,
   });
   return ref.id;

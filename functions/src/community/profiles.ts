@@ -12,23 +12,31 @@ import { docOf, readDoc } from '../core/collections';
 import type { Caller, ServerContext } from '../core/feature';
 import { readHistory, readMember } from '../core/members';
 import { followRequests } from './followRecords';
-import { readRecentPosts } from './posts';
 
-async function isFollowing(db: Firestore, followerId: string, followeeId: string) {
-  const follow = await readDoc(docOf(db, follows, followId(followerId, followeeId)));
-  return follow?.status === 'accepted';
+async function followStatus(
+  db: Firestore,
+  followerId: string,
+  followeeId: string,
+): Promise<FollowStatus> {
+  return (await readDoc(docOf(db, follows, followId(followerId, followeeId))))?.status ?? 'none';
 }
 
-/** `maySee` is the same test as the rule on `feedPosts`. */
-export async function readAccess(db: Firestore, viewer: Caller, authorId: string, author: Member) {
-  const followed = await isFollowing(db, viewer.uid, authorId);
+function needsNoFollow(viewer: Caller, authorId: string, author: Member) {
   const blocked =
     author.blockedIds.includes(viewer.uid) || viewer.member.blockedIds.includes(authorId);
-  const needsNoFollow =
-    viewer.uid === authorId ||
-    !author.isPrivate ||
-    author.groupIds.some(id => viewer.member.groupIds.includes(id));
-  return { followed, maySee: !blocked && (followed || needsNoFollow) };
+  const sharesGroup = author.groupIds.some(
+    id => viewer.member.groupIds.includes(id) && !author.hiddenGroupIds.includes(id),
+  );
+  return !blocked && (viewer.uid === authorId || !author.isPrivate || sharesGroup);
+}
+
+/** The same test as the rule on `feedPosts`. A block ends follows, so a follower needs no second read. */
+export async function maySee(db: Firestore, viewer: Caller, authorId: string) {
+  if ((await followStatus(db, viewer.uid, authorId)) === 'accepted') {
+    return true;
+  }
+  const author = await readMember(db, authorId);
+  return author !== null && needsNoFollow(viewer, authorId, author);
 }
 
 async function incomingStatus(
@@ -36,7 +44,7 @@ async function incomingStatus(
   followerId: string,
   uid: string,
 ): Promise<FollowStatus> {
-  if (await isFollowing(db, followerId, uid)) {
+  if ((await followStatus(db, followerId, uid)) === 'accepted') {
     return 'accepted';
   }
   const request = await docOf(db, followRequests, followId(followerId, uid)).get();
@@ -49,24 +57,23 @@ export async function readProfile(
   viewer: Caller,
   uid: string,
 ): Promise<Profile | null> {
-  const [member, incoming] = await Promise.all([
+  const [member, incoming, status] = await Promise.all([
     readMember(db, uid),
     incomingStatus(db, uid, viewer.uid),
+    followStatus(db, viewer.uid, uid),
   ]);
   if (!member) {
     return null;
   }
-  const { followed, maySee } = await readAccess(db, viewer, uid, member);
-  const person = { uid, displayName: member.displayName, incoming, followed };
-  if (!maySee) {
-    return { ...person, isPrivate: true, practice: null, posts: [] };
+  const person = { uid, displayName: member.displayName, incoming, status };
+  if (status !== 'accepted' && !needsNoFollow(viewer, uid, member)) {
+    return { ...person, isPrivate: true, practice: null };
   }
-  const [history, posts] = await Promise.all([readHistory(db, uid), readRecentPosts(db, uid)]);
+  const history = await readHistory(db, uid);
   const { current, longest } = streakOf(history, localDateAt(now(), member.timeZone));
   return {
     ...person,
     isPrivate: member.isPrivate,
     practice: { tradition: member.tradition, streak: current, longest },
-    posts,
   };
 }

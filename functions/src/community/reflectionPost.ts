@@ -1,8 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { feedPosts, type Post } from '../../../libs/domain/community/post';
+import { feedPosts, hourOf, type Post } from '../../../libs/domain/community/post';
 import { docOf } from '../core/collections';
 import type { ReflectionChange, ServerContext } from '../core/feature';
+import { withdrawnFields } from './posts';
 
 /** Opaque, so that an id left in someone else's records says nothing of the author. */
 export function reflectionPostId(uid: string, reflectionId: string) {
@@ -17,32 +18,27 @@ export function syncReflectionPost(
 ) {
   const postId = reflectionPostId(uid, reflectionId);
   const ref = docOf(db, feedPosts, postId);
-  if (!after) {
-    transaction.delete(ref);
-    return;
-  }
-  // The reflection's date stays off the post: beside `createdAt`, it would reveal the author's zone.
-  const post: Omit<Post, 'userId'> = {
-    postId,
-    shareId: randomUUID(),
-    authorName: member.displayName,
-    type: 'reflection',
-    reflectionId,
-    text: after.text,
-    streak: null,
-    encourageCount: 0,
-    createdAt: now(),
-  };
   // Merging keeps an operator's `takenDown` mark through every edit, unsharing and sharing again.
   const merge = (changes: object) =>
-    transaction.set(ref, { ...changes, userId: uid }, { merge: true });
+    transaction.set(ref, { ...changes, userId: uid, changedAt: hourOf(now()) }, { merge: true });
 
-  if (after.shared && !before?.shared) {
-    merge(post);
-  } else if (after.shared && after.text !== before?.text) {
+  if (after?.shared && !before?.shared) {
+    // The reflection's date stays off the post: beside `createdAt`, it would reveal the author's zone.
+    const post: Omit<Post, 'userId' | 'revision'> = {
+      postId,
+      shareId: randomUUID(),
+      authorName: member.displayName,
+      type: 'reflection',
+      reflectionId,
+      text: after.text,
+      streak: null,
+      encourageCount: 0,
+      createdAt: now(),
+    };
+    merge({ ...post, expiresAt: FieldValue.delete() });
+  } else if (after?.shared && after.text !== before?.text) {
     merge({ text: after.text });
-  } else if (!after.shared && before?.shared) {
-    const fields = [...Object.keys(post), 'countedAt'];
-    merge(Object.fromEntries(fields.map(field => [field, FieldValue.delete()])));
+  } else if (!after?.shared && before?.shared) {
+    merge(withdrawnFields(now()));
   }
 }

@@ -5,7 +5,7 @@ import type { Caller, ServerContext } from '../core/feature';
 import { readMember } from '../core/members';
 import { reports } from '../core/reports';
 import { readPost } from './posts';
-import { readAccess } from './profiles';
+import { maySee } from './profiles';
 
 /** A member has one open report for each person or post; a second replaces the first. */
 export function fileReport(
@@ -19,10 +19,7 @@ export function fileReport(
       throw refused('personNotFound');
     }
     const post = postId ? await readPost(db, postId, transaction) : null;
-    if (
-      postId &&
-      (post?.userId !== uid || !(await readAccess(db, reporter, uid, reported)).maySee)
-    ) {
+    if (postId && (post?.userId !== uid || !(await maySee(db, reporter, uid)))) {
       throw refused('postNotFound');
     }
     transaction.set(docOf(db, reports, `${reporter.uid}_${postId ?? uid}`), {

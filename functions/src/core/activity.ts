@@ -1,12 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { activities, withEntry, type ActivityEntry } from '../../../libs/domain/community/activity';
-import { docOf, readDoc, toUpdate } from './collections';
+import { collectionOf, docOf, readDoc, toUpdate } from './collections';
 
 const activityWith = (entries: ActivityEntry[]) => ({
   entries,
   actorIds: [...new Set(entries.map(entry => entry.actorId))],
 });
+
+export const activityMentioning = (db: Firestore, actorId: string) =>
+  collectionOf(db, activities).where('actorIds', 'array-contains', actorId);
 
 /**
  * Adds an entry to a member's Activity, unless one with its id is there, and tells whether it did.
@@ -47,11 +50,11 @@ export async function addActivity(db: Firestore, uid: string, entry: ActivityEnt
 /** Locks a member's Activity, to change or remove entries. Call `save` after the transaction's other reads. */
 export async function loadActivity(db: Firestore, transaction: Transaction, uid: string) {
   const ref = docOf(db, activities, uid);
-  const entries = (await readDoc(ref, transaction))?.entries ?? [];
+  const saved = (await readDoc(ref, transaction)) ?? activityWith([]);
   return {
-    entries,
+    entries: saved.entries,
     save(changed: ActivityEntry[]) {
-      if (!isDeepStrictEqual(changed, entries)) {
+      if (!isDeepStrictEqual(activityWith(changed), saved)) {
         transaction.set(ref, activityWith(changed));
       }
     },

@@ -1,12 +1,24 @@
 import type { Firestore, Transaction, UpdateData } from 'firebase-admin/firestore';
+import * as v from 'valibot';
 import { EMPTY_HISTORY, type History } from '../../../libs/domain/history';
-import { users, type Member } from '../../../libs/domain/member';
+import { displayNameSchema, users, type Member } from '../../../libs/domain/member';
 import { streaks } from '../../../libs/domain/streak';
 import { docOf, readDoc, toUpdate } from './collections';
 
-/** Null before onboarding and after deletion. */
-export function readMember(db: Firestore, uid: string, transaction?: Transaction) {
-  return readDoc(docOf(db, users, uid), transaction);
+/** The name that others are shown. Every profile, post, roster and rank gets it from here. */
+export function publicName(chosen: string) {
+  const name = v.safeParse(displayNameSchema, chosen);
+  return name.success ? name.output : '???';
+}
+
+/** The member under their public name. Null before onboarding and after deletion. */
+export async function readMember(
+  db: Firestore,
+  uid: string,
+  transaction?: Transaction,
+): Promise<Member | null> {
+  const member = await readDoc(docOf(db, users, uid), transaction);
+  return member && { ...member, displayName: publicName(member.displayName) };
 }
 
 export function updateMember(

@@ -1,117 +1,78 @@
 import fc from 'fast-check';
-import { FEED_PAGE_SIZE, referencesOf, trimmed, withLatest, withOlder } from './feed';
-import { FEED_LIFETIME_MS } from './post';
+import { HOUR_MS } from '../localDate';
+import { newestFirst, pageOf, planPage } from './feed';
+import { feedRows } from './feedRows';
+import { FEED_LIFETIME_MS, hourOf, POSTS_PER_PAGE } from './post';
 
-const latestFirst = (a, b) => b.changedAt - a.changedAt || b.id.localeCompare(a.id);
-const item = (id, changedAt, postedAt) => ({
-  id,
-  changedAt,
-  postedAt,
-  post: { postId: id, shareId: id, authorId: 'ana' },
-});
-const shown = feed => referencesOf(feed).map(post => post.shareId);
+const NOW = Date.parse('2027-01-20T12:00Z');
 
-/** A member's feed items and their phone's view of them. */
-function world() {
-  const items = new Map();
-  let clock = 1000;
-  let feed = null;
-  const page = matches =>
-    [...items.values()].filter(matches).sort(latestFirst).slice(0, FEED_PAGE_SIZE);
-  function add(count, postedAt) {
-    clock += 1;
-    for (let index = 0; index < count; index++) {
-      const id = String(items.size).padStart(5, '0');
-      items.set(id, item(id, clock, postedAt?.(index)));
-    }
-  }
-  return {
-    items,
-    feed: () => feed,
-    post: count => Array.from({ length: count }, () => add(1)),
-    follow: count => add(count, index => clock - 3 * index - 1),
-    recall(step) {
-      clock += 1;
-      [...items.keys()]
-        .filter((_id, index) => index % step === 0)
-        .forEach(id => items.set(id, { id, changedAt: clock, post: null }));
-    },
-    open: () =>
-      (feed = withLatest(
-        feed,
-        page(one => one.changedAt >= (feed?.newest ?? 0)),
-      )),
-    scroll: () =>
-      feed?.readTo &&
-      (feed = withOlder(
-        feed,
-        page(one => latestFirst(one, feed.readTo) > 0),
-      )),
-    restart: count => (feed &&= trimmed(feed, count, clock)),
-  };
-}
-
-const histories = fc.array(
-  fc.tuple(
-    fc.constantFrom('post', 'follow', 'recall', 'open', 'scroll', 'restart'),
-    fc.integer({ min: 1, max: 30 }),
-  ),
-  { maxLength: 25, size: 'max' },
-);
-
-function openedAfter(history) {
-  const phone = world();
-  history.forEach(([step, count]) => phone[step](count));
-  phone.open();
-  return phone;
-}
-
-test('one read drops every recalled post, however far down it was saved', () => {
+test('paging gives every post of the last 30 days once and in order, however many authors share an hour', () => {
+  const sketch = fc.record({
+    author: fc.nat(120),
+    minutesAgo: fc.oneof(fc.constantFrom(60, 120), fc.nat(600), fc.nat(50_000)),
+    withdrawn: fc.boolean(),
+  });
   fc.assert(
-    fc.property(histories, history => {
-      const { feed, items } = openedAfter(history);
-      expect(feed().items.filter(({ id }) => !items.get(id).post)).toEqual([]);
+    fc.property(fc.array(sketch, { maxLength: 300, size: 'max' }), sketches => {
+      const authors = {};
+      const stored = sketches
+        .flatMap(({ author, minutesAgo, withdrawn }, index) => {
+          const post = {
+            postId: `p${index}`,
+            userId: `u${author}`,
+            createdAt: NOW - minutesAgo * 60_000,
+          };
+          authors[post.userId] = Math.max(authors[post.userId] ?? 0, hourOf(post.createdAt));
+          return withdrawn ? [] : post;
+        })
+        .sort(newestFirst);
+
+      const read = [];
+      let after = null;
+      do {
+        const plan = planPage(authors, after, NOW);
+        const inRange = stored.filter(
+          post => post.createdAt >= plan.since && (!after || newestFirst(post, after) > 0),
+        );
+        const page = pageOf(
+          plan.batches.flatMap(uids =>
+            inRange.filter(post => uids.includes(post.userId)).slice(0, POSTS_PER_PAGE),
+          ),
+          plan,
+        );
+        read.push(...page.posts);
+        after = page.next;
+      } while (after);
+      expect(read).toEqual(stored.filter(post => post.createdAt >= NOW - FEED_LIFETIME_MS));
     }),
   );
 });
 
-test('scrolling reaches every post once, and never puts a newer one above those already shown', () => {
-  fc.assert(
-    fc.property(histories, history => {
-      const { feed, items, scroll } = openedAfter(history);
-      const times = () =>
-        shown(feed()).map(id => items.get(id).postedAt ?? items.get(id).changedAt);
-      while (feed().readTo) {
-        const before = times();
-        scroll();
-        expect(times().slice(0, before.length)).toEqual(before);
-      }
-      expect(shown(feed()).sort()).toEqual(
-        [...items.values()].filter(one => one.post).map(one => one.id),
-      );
-      expect(times()).toEqual(times().sort((a, b) => b - a));
+test('a first page asks one batch of 500 authors who each post daily', () => {
+  const authors = Object.fromEntries(
+    Array.from({ length: 500 }, (_, index) => [`u${index}`, NOW - (index % 24) * HOUR_MS]),
+  );
+  expect(planPage(authors, null, NOW).batches).toHaveLength(1);
+});
+
+test('a day’s prayers share one card, and a further page only adds rows below', () => {
+  const posts = ['prayed', 'reflection', 'prayed', 'prayed', 'reflection', 'prayed'].map(
+    (type, index) => ({
+      shareId: `s${index}`,
+      type,
+      createdAt: NOW - index * 5 * HOUR_MS,
     }),
   );
-});
-
-test('a restart keeps the newest posts on show', () => {
-  fc.assert(
-    fc.property(histories, fc.integer({ min: 1, max: 60 }), (history, count) => {
-      const { feed, restart, scroll } = openedAfter(history);
-      scroll();
-      const before = shown(feed());
-      restart(count);
-      expect(shown(feed())).toEqual(before.slice(0, count));
-    }),
+  const keysOf = rows => rows.map(row => row.key).join();
+  const whole = feedRows(posts, 'UTC', false);
+  expect(keysOf(whole)).toBe('s0,s2,s1,s3,s5,s4');
+  expect(whole.filter(row => row.isFirst).map(row => row.date)).toEqual([
+    '2027-01-20',
+    '2027-01-19',
+  ]);
+  posts.forEach((_post, count) =>
+    expect(keysOf(whole).startsWith(keysOf(feedRows(posts.slice(0, count), 'UTC', true)))).toBe(
+      true,
+    ),
   );
-});
-
-test('an empty answer leaves the saved feed as it was', () => {
-  const feed = withLatest(null, [item('a', 5)]);
-  expect(withLatest(feed, [])).toEqual(feed);
-});
-
-test('a post leaves the saved feed when it expires', () => {
-  const feed = withLatest(null, [item('fresh', 20), item('broughtIn', 20, 5), item('old', 10)]);
-  expect(shown(trimmed(feed, 60, FEED_LIFETIME_MS + 15))).toEqual(['fresh']);
 });

@@ -1,102 +1,66 @@
 import * as v from 'valibot';
 import { collection, instant } from '../collection';
-import { FEED_LIFETIME_MS, postKeySchema } from './post';
+import { endpoint } from '../endpoint';
+import { HOUR_MS } from '../localDate';
+import { FEED_LIFETIME_MS, POSTS_PER_PAGE, type Post } from './post';
 
-export const FEED_PAGE_SIZE = 20;
+/** Firestore's limit for an `in` filter. */
+export const AUTHORS_PER_QUERY = 30;
 
-/** A position in a member's `feedItems`, which are read latest change first. */
-const cursorSchema = v.object({ id: v.string(), changedAt: instant });
+/** Everyone whom a member follows, each with the hour of their latest post. */
+export const authorsSchema = v.record(v.string(), instant);
 
-const referenceSchema = v.object({ ...postKeySchema.entries, authorId: v.string() });
+export type Authors = v.InferOutput<typeof authorsSchema>;
 
-const itemSchema = v.object({
-  ...cursorSchema.entries,
-  post: v.nullable(referenceSchema),
-  /** When the post was made, if it came to this feed much later, as with a new follow. */
-  postedAt: v.optional(instant),
-});
-
-/**
- * When access to its post ends, an item is emptied rather than deleted, so that a phone which
- * reads only what has changed still learns to drop its copy.
- */
-export const feedItems = collection(
-  'feedItems',
-  v.object({ ...itemSchema.entries, ownerId: v.string(), expiresAt: instant }),
+/** By uid. It tells the app whose posts to ask for, and the rules whose posts it may have. */
+export const feeds = collection(
+  'feeds',
+  v.object({ authors: v.optional(authorsSchema, {}), complete: v.optional(v.boolean()) }),
 );
 
-/** What a phone knows of its feed: every change from `newest` back to `readTo`. */
-export const feedSchema = v.object({
-  /** Newest post first, and none of them empty. */
-  items: v.array(itemSchema),
-  newest: v.number(),
-  /** Null once there is nothing older to read. */
-  readTo: v.nullable(cursorSchema),
-  /** It also holds every post made since this, wherever its change lies. */
-  wholeSince: v.optional(v.number()),
-});
+export const completeFeed = endpoint()('completeFeed', v.object({}));
+
+/** A place in the feed's order. */
+export const cursorSchema = v.object({ createdAt: v.number(), postId: v.string() });
 
 export type FeedCursor = v.InferOutput<typeof cursorSchema>;
-export type PostReference = v.InferOutput<typeof referenceSchema>;
-export type FeedItem = v.InferOutput<typeof itemSchema>;
-export type Feed = v.InferOutput<typeof feedSchema>;
 
-const postedAt = (item: FeedItem) => item.postedAt ?? item.changedAt;
+export const cursorAt = ({ createdAt, postId }: Post): FeedCursor => ({ createdAt, postId });
 
-function applied(items: FeedItem[], changes: FeedItem[]) {
-  const byId = new Map([...items, ...changes].map(item => [item.id, item]));
-  return [...byId.values()]
-    .filter(item => item.post)
-    .sort((a, b) => postedAt(b) - postedAt(a) || (a.id < b.id ? 1 : -1));
-}
+export const newestFirst = (a: FeedCursor, b: FeedCursor) =>
+  b.createdAt - a.createdAt || Number(a.postId < b.postId) - Number(a.postId > b.postId);
 
-function cursorAt(items: FeedItem[], count: number): FeedCursor | null {
-  const item = items[count - 1];
-  return item ? { id: item.id, changedAt: item.changedAt } : null;
-}
-
-/** Takes in the latest page of changes. If it does not reach back to what is known, the feed starts over from it. */
-export function withLatest(feed: Feed | null, page: FeedItem[]): Feed {
-  const end = cursorAt(page, FEED_PAGE_SIZE);
-  const known = feed && (!end || end.changedAt <= feed.newest) ? feed : { items: [], readTo: end };
-  return {
-    ...known,
-    items: applied(known.items, page),
-    newest: Math.max(feed?.newest ?? 0, page[0]?.changedAt ?? 0),
-  };
-}
-
-/** Takes in the page that follows `readTo`. */
-export function withOlder(feed: Feed, page: FeedItem[]): Feed {
-  return { ...feed, items: applied(feed.items, page), readTo: cursorAt(page, FEED_PAGE_SIZE) };
-}
-
-const shownSince = ({ readTo, wholeSince = Infinity }: Feed) =>
-  Math.min(readTo?.changedAt ?? 0, wholeSince);
-
-/** Forgets what has expired, and all but the newest `count` posts. Paging can read those again. */
-export function trimmed(feed: Feed, count: number, now: number): Feed {
-  const items = feed.items.filter(item => postedAt(item) > now - FEED_LIFETIME_MS);
-  const [oldestKept, ...dropped] = items.slice(count - 1);
-  if (!oldestKept || dropped.length === 0) {
-    return { ...feed, items };
+/**
+ * Those who may have posted since `time`, in batches of one query each. The next most recent fill
+ * the last batch, and nobody who is left out has posted since `wholeSince`.
+ */
+export function authorsSince(authors: Authors, time: number) {
+  const waiting = Object.entries(authors).sort(([, a], [, b]) => b - a);
+  const wholeSince = () => (waiting[0] ? waiting[0][1] + HOUR_MS : 0);
+  const batches: string[][] = [];
+  while (waiting.length > 0 && (batches.length === 0 || wholeSince() > time)) {
+    batches.push(waiting.splice(0, AUTHORS_PER_QUERY).map(([uid]) => uid));
   }
-  const latestGap = Math.max(feed.readTo?.changedAt ?? 0, ...dropped.map(item => item.changedAt));
-  return {
-    ...feed,
-    items: items.slice(0, count),
-    readTo: { id: oldestKept.id, changedAt: latestGap + 1 },
-    wholeSince: Math.max(shownSince(feed), postedAt(oldestKept)),
-  };
+  return { batches, wholeSince: wholeSince() };
 }
 
-/** Newest first. A post waits while one newer than it may be unread, so that no later page lands above it. */
-export function referencesOf(feed: Feed) {
-  return feed.items
-    .filter(item => postedAt(item) >= shownSince(feed))
-    .flatMap(item => item.post ?? []);
+/** Whom to ask for the page after a cursor, and how far back. Each author not yet reached has a post to give. */
+export function planPage(authors: Authors, after: FeedCursor | null, now: number) {
+  const expired = now - FEED_LIFETIME_MS;
+  const unreached = Object.values(authors)
+    .filter(hour => !after || hour + HOUR_MS <= after.createdAt)
+    .sort((a, b) => b - a);
+  const reach = Math.max(unreached[POSTS_PER_PAGE - 1] ?? 0, expired);
+  const { batches, wholeSince } = authorsSince(authors, reach);
+  return { batches, since: Math.max(wholeSince, expired), isLast: wholeSince <= expired };
 }
 
-/** An emptied item still has its post's `shareId`, after the owner's uid in its id. */
-export const revokedIn = (page: FeedItem[], uid: string) =>
-  page.filter(item => !item.post).map(({ id }) => id.slice(uid.length + 1));
+/** Joins the batches' answers. `next` is null when there is nothing older. */
+export function pageOf(found: Post[], { since, isLast }: ReturnType<typeof planPage>) {
+  const posts = [...found].sort(newestFirst).slice(0, POSTS_PER_PAGE);
+  const last = posts[POSTS_PER_PAGE - 1];
+  const afterAll = isLast ? null : { createdAt: since, postId: '' };
+  return { posts, next: last ? cursorAt(last) : afterAll };
+}
+
+export type FeedPage = ReturnType<typeof pageOf>;

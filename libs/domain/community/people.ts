@@ -3,7 +3,6 @@ import { collection, instant } from '../collection';
 import { endpoint } from '../endpoint';
 import type { Tradition } from '../member';
 import { idSchema } from '../text';
-import type { Post } from './post';
 
 export const PEOPLE_PAGE_SIZE = 20;
 export const MAX_BLOCKED = 1_000;
@@ -44,10 +43,10 @@ export interface Profile extends Person {
   isPrivate: boolean;
   /** Their follow of the viewer. */
   incoming: FollowStatus;
-  /** Whether the viewer was an accepted follower when this was read. */
-  followed: boolean;
+  /** The viewer's follow of them. */
+  status: FollowStatus;
+  /** Null unless the viewer may see their posts. */
   practice: Practice | null;
-  posts: Post[];
 }
 
 const PEOPLE_LISTS = ['followers', 'following', 'requests', 'blocked'] as const;
@@ -68,7 +67,12 @@ export interface PeoplePage {
 
 export const setFollowing = endpoint<FollowStatus>()(
   'setFollowing',
-  v.object({ uid: idSchema, following: v.boolean() }),
+  v.object({
+    uid: idSchema,
+    following: v.boolean(),
+    /** Cancels a request, unless it has been accepted meanwhile. */
+    requestOnly: v.optional(v.boolean()),
+  }),
   { ordered: true },
 );
 
@@ -91,4 +95,12 @@ export const getProfile = endpoint<Profile | null>()('getProfile', v.object({ ui
 export const listPeople = endpoint<PeoplePage>()(
   'listPeople',
   v.object({ list: v.picklist(PEOPLE_LISTS), from: v.nullable(idSchema) }),
+);
+
+/** The longest name, in UTF-16 units. */
+export const LONGEST_SEARCH = 60;
+
+export const searchPeople = endpoint<ListedPerson[]>()(
+  'searchPeople',
+  v.object({ typed: v.pipe(v.string(), v.maxLength(LONGEST_SEARCH)) }),
 );

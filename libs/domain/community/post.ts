@@ -1,9 +1,16 @@
 import * as v from 'valibot';
 import { collection, instant, type RecordOf } from '../collection';
-import { DAY_MS } from '../localDate';
+import { endpoint } from '../endpoint';
+import { DAY_MS, HOUR_MS } from '../localDate';
+import { clipStackedMarks, idSchema } from '../text';
+
+export const POSTS_PER_PAGE = 15;
 
 /** How long a post stays in feeds. A prayed post is deleted then; a shared reflection stays on its profile. */
 export const FEED_LIFETIME_MS = 30 * DAY_MS;
+
+/** The minute of a prayer would hint at a place and a faith, so only its hour is kept. */
+export const hourOf = (time: number) => Math.floor(time / HOUR_MS) * HOUR_MS;
 
 /** Names one sharing of a post. A reflection that is shared again keeps its `postId` and gets a new `shareId`. */
 export const postKeySchema = v.object({ postId: v.string(), shareId: v.string() });
@@ -15,31 +22,39 @@ export const postSchema = v.object({
   authorName: v.string(),
   type: v.picklist(['prayed', 'reflection']),
   reflectionId: v.nullable(v.string()),
-  text: v.nullable(v.string()),
+  text: v.nullable(v.pipe(v.string(), v.transform(clipStackedMarks))),
   streak: v.nullable(v.number()),
   encourageCount: v.number(),
-  /** When the encouragements were last counted, which tells a phone that its own tap is in the count. */
-  countedAt: v.optional(instant),
+  /** Rises with each change of the count, which tells a phone that its own tap is in it. */
+  revision: v.optional(v.number(), 0),
   createdAt: instant,
 });
 
 export type PostKey = v.InferOutput<typeof postKeySchema>;
 export type Post = v.InferOutput<typeof postSchema>;
 
-/** An unshared reflection leaves only `userId` and any `takenDown`. */
+/** A withdrawn post is emptied, so that a phone which reads only changes learns to drop its copy. */
 export const feedPosts = collection(
   'feedPosts',
   v.object({
     ...v.partial(postSchema).entries,
+    id: v.string(),
+    /** The hour of the latest change. */
+    changedAt: v.optional(instant),
     takenDown: v.optional(v.boolean()),
     expiresAt: v.optional(instant),
   }),
 );
 
+export type PostRecord = RecordOf<typeof feedPosts>;
+
 /** Null for a post that is missing, unshared or taken down. */
-export function visiblePost(record: RecordOf<typeof feedPosts> | null | undefined) {
+export function visiblePost(record: PostRecord | null | undefined) {
   return record?.shareId && !record.takenDown ? v.parse(postSchema, record) : null;
 }
+
+export const visiblePosts = (records: PostRecord[]) =>
+  records.flatMap(record => visiblePost(record) ?? []);
 
 /** How many of their own latest encouragements a member's phone keeps track of. */
 export const REMEMBERED_ENCOURAGEMENTS = 300;
@@ -54,3 +69,10 @@ export type Encouragement = RecordOf<typeof encouragements>;
 export function encouragementId(shareId: string, uid: string) {
   return `${shareId}~${uid}`;
 }
+
+/** Gives the `revision` from which the post's count includes the tap. */
+export const setEncouraged = endpoint<number>()(
+  'setEncouraged',
+  v.object({ postId: idSchema, shareId: idSchema, given: v.boolean() }),
+  { ordered: true },
+);

@@ -4,9 +4,10 @@ import {
   encouragements,
   postKeySchema,
   REMEMBERED_ENCOURAGEMENTS,
+  setEncouraged,
+  type Post,
   type PostKey,
 } from '../../domain/community/post';
-import { SERVER_TIME } from '../../ports/backend';
 import { outboxLane } from '../core/outbox/lane';
 import { sender } from '../core/outbox/sender';
 import type { RootState, Thunk } from '../core/types';
@@ -64,46 +65,33 @@ export const catchUpOnEncouragements =
       );
   };
 
-/** Catching up cannot tell of one that was taken back on another phone. */
-export const recheckEncouragement =
-  (shareId: string): Thunk<Promise<void>> =>
-  async (dispatch, getState, { backend, account }) => {
-    const { shareIds } = getState().encouraged;
-    const isGone =
-      shareIds.includes(shareId) &&
-      !(await backend.get(encouragements, encouragementId(shareId, account.uid)).catch(() => true));
-    if (isGone && getState().encouraged.shareIds === shareIds) {
-      dispatch(encouragementConfirmed({ shareId, given: false }));
-    }
-  };
+/** Rises when an encouragement is taken back, and not when one is given. */
+const takenBack = (post: Post) => post.revision - post.encourageCount;
 
-const selectCountedAt = (state: RootState, shareId: string) =>
-  selectPost(state, shareId)?.countedAt ?? 0;
+/** Catching up cannot tell of one that was taken back on another phone. Call it before the posts are stored. */
+export const recheckEncouragements =
+  (posts: Post[]): Thunk =>
+  (dispatch, getState, { backend, account }) =>
+    posts.forEach(async post => {
+      const { shareId } = post;
+      const known = selectPost(getState(), shareId);
+      const isInDoubt = () =>
+        selectEncouraged(getState(), shareId) && !selectTap(getState(), shareId);
+      if (takenBack(post) > (known ? takenBack(known) : 0) && isInDoubt()) {
+        const id = encouragementId(shareId, account.uid);
+        if (!(await backend.get(encouragements, id).catch(() => true)) && isInDoubt()) {
+          dispatch(encouragementConfirmed({ shareId, given: false }));
+        }
+      }
+    });
 
 export const sendEncouragements = sender(lane, {
-  async send({ payload: { postId, shareId, given } }, { backend, account, dispatch, getState }) {
-    const id = encouragementId(shareId, account.uid);
-    const countedBefore = selectCountedAt(getState(), shareId);
-    const changed = await backend.transact(async transaction => {
-      if (!!(await transaction.get(encouragements, id)) === given) {
-        return false;
-      }
-      if (given) {
-        transaction.merge(encouragements, id, {
-          postId,
-          shareId,
-          userId: account.uid,
-          createdAt: SERVER_TIME,
-        });
-      } else {
-        transaction.delete(encouragements, id);
-      }
-      return true;
-    });
+  async send({ payload: { postId, shareId, given } }, { backend, dispatch }) {
+    const revision = await backend.call(setEncouraged, { postId, shareId, given });
     dispatch(encouragementConfirmed({ shareId, given }));
-    return { changed, countedBefore };
+    return revision;
   },
-  isReflected: ({ payload: { shareId } }, state, { changed, countedBefore }) =>
-    !changed || !selectPost(state, shareId) || selectCountedAt(state, shareId) > countedBefore,
+  isReflected: ({ payload }, state, revision) =>
+    (selectPost(state, payload.shareId)?.revision ?? Infinity) >= revision,
   onRefused: () => ({ text: 'community.post.encourageRefused' }),
 });

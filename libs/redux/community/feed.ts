@@ -1,74 +1,140 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { RecordOf } from '../../domain/collection';
 import {
-  FEED_PAGE_SIZE,
-  feedItems,
-  referencesOf,
-  revokedIn,
+  authorsSince,
+  completeFeed,
+  pageOf,
+  planPage,
   type FeedCursor,
+  type FeedPage,
 } from '../../domain/community/feed';
-import type { Query } from '../../ports/backend';
-import { reporting } from '../core/liveQuery';
+import { feedPosts, visiblePosts, type PostRecord } from '../../domain/community/post';
+import { isRefusal } from '../../ports/errors';
+import type { Stop } from '../../ports/listening';
+import { readTime } from '../core/clock';
+import { loadOnce } from '../core/liveQuery';
+import { stopAll } from '../core/tasks';
 import type { LiveQuery, RootState, Thunk } from '../core/types';
-import { catchUpOnEncouragements } from './encourage';
-import { latestReceived, olderReceived } from './feedSlice';
+import { catchUpOnEncouragements, recheckEncouragements } from './encourage';
+import { changesReceived, feedOpened, firstPageReceived, olderPageReceived } from './feedSlice';
 import { followLane } from './follows';
-import { peopleApi } from './peopleApi';
-import { selectPost } from './posts';
-import { postsRevoked } from './postsSlice';
+import { pageOfPosts } from './posts';
 
-/** A write's timestamp is taken just before it commits, so two can become visible out of order. */
-export const OVERLAP_MS = 5_000;
+export const selectFeedKnown = (state: RootState) => state.feed.posts !== null;
 
-type FeedQuery = Query<RecordOf<typeof feedItems>>;
-
-export const selectFeedKnown = (state: RootState) => state.feed.known !== null;
-
-export const selectFeedCursor = (state: RootState) => state.feed.known?.readTo ?? null;
+export const selectFeedCursor = (state: RootState) => state.feed.next;
 
 /** The feed, without anyone whose unfollow is still on its way. */
 export const selectFeed = createSelector(
-  [(state: RootState) => state.feed.known, followLane.selectWaiting],
-  (feed, taps) =>
-    (feed ? referencesOf(feed) : []).filter(
-      ({ authorId }) => !taps.some(tap => tap.uid === authorId && !tap.following),
-    ),
+  [(state: RootState) => state.feed.posts, followLane.selectWaiting],
+  (posts, taps) =>
+    (posts ?? []).filter(({ userId }) => !taps.some(tap => tap.uid === userId && !tap.following)),
 );
 
-/** The part of the feed that can be shown with no network. */
-export const selectOfflineFeed = (state: RootState) =>
-  selectFeed(state).filter(({ shareId }) => selectPost(state, shareId));
-
-const pageOf = (uid: string, ...filters: NonNullable<FeedQuery['where']>): FeedQuery => ({
-  where: [['ownerId', '==', uid], ...filters],
-  orderBy: [
-    ['changedAt', 'desc'],
-    ['id', 'desc'],
-  ],
-  limit: FEED_PAGE_SIZE,
-});
-
-/** Reads only what has changed since the saved feed. */
-export const watchFeed: LiveQuery =
-  progress =>
-  (dispatch, getState, { backend, account }) => {
-    dispatch(catchUpOnEncouragements());
-    return backend.watchList(
-      feedItems,
-      pageOf(account.uid, ['changedAt', '>', (getState().feed.known?.newest ?? 0) - OVERLAP_MS]),
-      reporting(progress, page => {
-        dispatch(latestReceived(page));
-        const revoked = revokedIn(page, account.uid);
-        dispatch(postsRevoked(revoked));
-        // Whatever ended the access may have closed the whole profile.
-        dispatch(peopleApi.util.invalidateTags(revoked.map(id => ({ type: 'Profile', id }))));
-      }),
+const readPage =
+  (after: FeedCursor | null): Thunk<Promise<FeedPage>> =>
+  async (dispatch, getState, { backend }) => {
+    const plan = planPage(getState().feed.authors ?? {}, after, dispatch(readTime()));
+    const found = await Promise.all(
+      plan.batches.map(uids =>
+        backend.list(feedPosts, {
+          ...pageOfPosts(['userId', 'in', uids], ['createdAt', '>=', plan.since]),
+          ...(after && { startAfter: [after.createdAt, after.postId] }),
+        }),
+      ),
     );
+    return pageOf(visiblePosts(found.flat()), plan);
   };
 
-export const loadOlderPosts =
-  (after: FeedCursor): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { backend, account }) => {
-    const older = { ...pageOf(account.uid), startAfter: [after.changedAt, after.id] };
-    dispatch(olderReceived({ after, page: await backend.list(feedItems, older) }));
+const loadFirstPage: LiveQuery = progress => (dispatch, getState) => {
+  const syncedTo = Math.max(0, ...Object.values(getState().feed.authors ?? {}));
+  const load = loadOnce(readPage(null), page => () => {
+    dispatch(firstPageReceived({ ...page, syncedTo }));
+  });
+  return dispatch(load(progress));
+};
+
+export const loadOlderPosts = (after: FeedCursor) =>
+  loadOnce(readPage(after), page => (dispatch, getState) => {
+    // The feed may have started over while the page was on its way.
+    if (selectFeedCursor(getState()) === after) {
+      dispatch(olderPageReceived(page));
+    }
+  });
+
+const selectWatchedBatches = createSelector(
+  [
+    (state: RootState) => state.feed.authors,
+    (state: RootState) => state.feed.posts?.at(-1)?.createdAt,
+  ],
+  (authors, oldest) => authorsSince(authors ?? {}, oldest ?? Infinity).batches,
+);
+
+/** Hears of new posts, edits, counts and withdrawals, and reads nothing that is unchanged. */
+const watchChanges: LiveQuery =
+  progress =>
+  (dispatch, getState, { backend }) => {
+    const batches = selectWatchedBatches(getState());
+    const answers = new Map<string[], PostRecord[]>();
+    function receiveOnceAllAnswered() {
+      if (answers.size === batches.length) {
+        const changes = [...answers.values()].flat();
+        dispatch(recheckEncouragements(visiblePosts(changes)));
+        dispatch(changesReceived(changes));
+        progress.next();
+      }
+    }
+    receiveOnceAllAnswered();
+    const watchBatch = (uids: string[]) =>
+      backend.watchList(
+        feedPosts,
+        {
+          where: [
+            ['userId', 'in', uids],
+            ['changedAt', '>=', getState().feed.syncedTo],
+          ],
+        },
+        {
+          next(changes) {
+            answers.set(uids, changes);
+            receiveOnceAllAnswered();
+          },
+          // A refusal means that a follow has ended, and the new list of authors is on its way.
+          error: error => isRefusal(error) || progress.error?.(error),
+        },
+      );
+    return stopAll(...batches.map(watchBatch));
+  };
+
+/** Changes whenever the feed has to ask the server something else. */
+const selectQueryKey = createSelector(
+  [(state: RootState) => state.feed, selectWatchedBatches],
+  ({ authors, syncedTo }, batches) =>
+    authors &&
+    (syncedTo === null
+      ? `page ${Object.keys(authors).sort()}`
+      : `changes ${batches.flat().sort()}`),
+);
+
+function selectQuery({ feed }: RootState): LiveQuery {
+  if (!feed.authors) {
+    return ({ error }) =>
+      loadOnce((_dispatch, _getState, { backend }) => backend.call(completeFeed, {}))({
+        next() {},
+        error,
+      });
+  }
+  return feed.syncedTo === null ? loadFirstPage : watchChanges;
+}
+
+export const watchFeed: LiveQuery =
+  progress =>
+  (dispatch, getState, { observe }) => {
+    dispatch(catchUpOnEncouragements());
+    dispatch(feedOpened(dispatch(readTime())));
+    let stopQuery: Stop | undefined;
+    const stopObserving = observe(selectQueryKey, () => {
+      stopQuery?.();
+      stopQuery = dispatch(selectQuery(getState())(progress));
+    });
+    return stopAll(stopObserving, () => stopQuery?.());
   };

@@ -1,87 +1,122 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createTransform } from 'redux-persist';
 import * as v from 'valibot';
 import {
-  feedSchema,
-  trimmed,
-  withLatest,
-  withOlder,
-  type Feed,
-  type FeedCursor,
-  type FeedItem,
-  type PostReference,
+  AUTHORS_PER_QUERY,
+  authorsSchema,
+  cursorAt,
+  cursorSchema,
+  newestFirst,
+  type Authors,
+  type FeedPage,
 } from '../../domain/community/feed';
-import { postSchema } from '../../domain/community/post';
+import {
+  FEED_LIFETIME_MS,
+  postSchema,
+  visiblePosts,
+  type Post,
+  type PostRecord,
+} from '../../domain/community/post';
+import { DAY_MS } from '../../domain/localDate';
 import { cached } from '../core/storage/persist';
-import { followReceived } from './followsSlice';
-import { postLost, postReceived } from './postsSlice';
+import type { RootState } from '../core/types';
 
 /** Even at 5,000 characters each, this many stay under Android's limit for one stored value. */
 const SAVED_POSTS = 60;
+/** After this long, a first page costs less than catching up. */
+const CATCH_UP_MS = 3 * DAY_MS;
 
 const schema = v.object({
-  /** Null until the server has answered once. */
-  known: v.nullable(feedSchema),
-  /** Copies of the latest posts by `shareId`, for a restart or a spell offline. */
-  saved: v.record(v.string(), postSchema),
+  /** Null, like `posts`, until the server has answered once. */
+  authors: v.nullable(authorsSchema),
+  /** Newest first: every post as far as `next`. */
+  posts: v.nullable(v.array(postSchema)),
+  next: v.nullable(cursorSchema),
+  /** Every change before this hour is in `posts`. Null when the feed must start over from a first page. */
+  syncedTo: v.nullable(v.number()),
 });
 
 type FeedState = v.InferOutput<typeof schema>;
 
-const initialState: FeedState = { known: null, saved: {} };
+const initialState: FeedState = { authors: null, posts: null, next: null, syncedTo: null };
 
-const worthSaving = (feed: Feed | null) =>
-  new Set(feed?.items.slice(0, SAVED_POSTS).map(item => item.post?.shareId));
-
-function replaceFeed(state: FeedState, feed: Feed) {
-  state.known = feed;
-  const wanted = worthSaving(feed);
-  for (const shareId of Object.keys(state.saved)) {
-    if (!wanted.has(shareId)) {
-      delete state.saved[shareId];
-    }
-  }
-}
-
-function dropPosts(state: FeedState, matches: (post: PostReference) => boolean) {
-  const items = state.known?.items.filter(({ post }) => post && !matches(post)) ?? [];
-  if (state.known && items.length < state.known.items.length) {
-    replaceFeed(state, { ...state.known, items });
-  }
+function setPosts(state: FeedState, posts: Post[]) {
+  const { authors, next } = state;
+  state.posts = [...new Map(posts.map(post => [post.postId, post])).values()]
+    .filter(post => authors && post.userId in authors && (!next || newestFirst(post, next) <= 0))
+    .sort(newestFirst);
 }
 
 const slice = createSlice({
   name: 'feed',
   initialState,
   reducers: {
-    latestReceived: (state, { payload }: PayloadAction<FeedItem[]>) =>
-      replaceFeed(state, withLatest(state.known, payload)),
-    olderReceived(state, { payload }: PayloadAction<{ after: FeedCursor; page: FeedItem[] }>) {
-      // The feed may have started over while the page was on its way.
-      if (state.known && state.known.readTo?.id === payload.after.id) {
-        replaceFeed(state, withOlder(state.known, payload.page));
+    authorsReceived(state, { payload: authors }: PayloadAction<Authors>) {
+      const { authors: known, syncedTo } = state;
+      state.authors = authors;
+      if (state.posts) {
+        setPosts(state, state.posts);
+      }
+      if (syncedTo !== null) {
+        const all = Object.entries(authors);
+        const hasNewAuthor = all.some(([uid]) => known?.[uid] === undefined);
+        const isFarBehind = all.filter(([, hour]) => hour > syncedTo).length > AUTHORS_PER_QUERY;
+        // A slow fan-out can tell of a post from before `syncedTo`.
+        const newHours = all.filter(([uid, hour]) => known?.[uid] !== hour).map(([, hour]) => hour);
+        state.syncedTo = hasNewAuthor || isFarBehind ? null : Math.min(syncedTo, ...newHours);
       }
     },
-    feedTrimmed(state, { payload: now }: PayloadAction<number>) {
-      if (state.known) {
-        replaceFeed(state, trimmed(state.known, SAVED_POSTS, now));
+    firstPageReceived(state, { payload }: PayloadAction<FeedPage & { syncedTo: number }>) {
+      Object.assign(state, payload);
+      setPosts(state, payload.posts);
+    },
+    olderPageReceived(state, { payload }: PayloadAction<FeedPage>) {
+      state.next = payload.next;
+      setPosts(state, [...payload.posts, ...(state.posts ?? [])]);
+    },
+    changesReceived(state, { payload: changes }: PayloadAction<PostRecord[]>) {
+      const changedIds = new Set(changes.map(({ id }) => id));
+      const unchanged = state.posts?.filter(({ postId }) => !changedIds.has(postId)) ?? [];
+      setPosts(state, [...unchanged, ...visiblePosts(changes)]);
+      state.syncedTo = Math.max(state.syncedTo ?? 0, ...changes.map(post => post.changedAt ?? 0));
+    },
+    feedOpened(state, { payload: now }: PayloadAction<number>) {
+      if (now - (state.syncedTo ?? 0) > CATCH_UP_MS) {
+        state.syncedTo = null;
       }
+    },
+    /** Forgets what has expired, and has paging carry on from the last post that was saved. */
+    feedRestored(state, { payload: now }: PayloadAction<number>) {
+      const lastSaved = state.posts?.[SAVED_POSTS - 1];
+      state.next = lastSaved ? cursorAt(lastSaved) : state.next;
+      state.posts &&= state.posts.filter(post => post.createdAt > now - FEED_LIFETIME_MS);
     },
   },
-  extraReducers: builder =>
-    builder
-      .addCase(postReceived, (state, { payload: post }) => {
-        if (worthSaving(state.known).has(post.shareId)) {
-          state.saved[post.shareId] = post;
-        }
-      })
-      .addCase(postLost, (state, { payload }) => dropPosts(state, post => post.shareId === payload))
-      .addCase(followReceived, (state, { payload: { uid, status } }) => {
-        if (status === 'none') {
-          dropPosts(state, post => post.authorId === uid);
-        }
-      }),
 });
 
-export const feedSlice = cached(slice, { schema });
+export const feedSlice = cached(slice, {
+  schema,
+  migrations: {
+    2: ({ known, saved }) => ({
+      posts:
+        known && Object.values(v.parse(v.record(v.string(), postSchema), saved)).sort(newestFirst),
+    }),
+  },
+  transforms: [
+    createTransform((posts: Post[] | null) => posts && posts.slice(0, SAVED_POSTS), null, {
+      whitelist: ['posts'],
+    }),
+  ],
+});
 
-export const { latestReceived, olderReceived, feedTrimmed } = slice.actions;
+export const {
+  authorsReceived,
+  firstPageReceived,
+  olderPageReceived,
+  changesReceived,
+  feedOpened,
+  feedRestored,
+} = slice.actions;
+
+export const selectIsInFeed = (state: RootState, uid: string) =>
+  state.feed.authors?.[uid] !== undefined;

@@ -6,10 +6,10 @@ import { amendMember } from '../member/updateMember';
 import { activitySeenSlice, activitySlice, watchActivity } from './activitySlice';
 import { sendEncouragements } from './encourage';
 import { encouragedSlice } from './encouragedSlice';
-import { feedSlice, feedTrimmed } from './feedSlice';
-import { sendFollows } from './follows';
+import { feedSlice, feedRestored } from './feedSlice';
+import { sendFollows, watchFollowing } from './follows';
 import { followsSlice } from './followsSlice';
-import { postsSlice } from './postsSlice';
+import { profilePostsSlice } from './profilePostsSlice';
 import { pushSlice, tokenReceived } from './pushSlice';
 
 const slices = [
@@ -17,7 +17,7 @@ const slices = [
   encouragedSlice,
   activitySlice,
   activitySeenSlice,
-  postsSlice,
+  profilePostsSlice,
   followsSlice,
   pushSlice,
 ];
@@ -27,8 +27,8 @@ declare module '../core/types' {
 }
 
 // Only at launch: later it would pull the list from under someone who has scrolled far down.
-const trimFeed: Task = ({ dispatch }) => {
-  dispatch(feedTrimmed(dispatch(readTime())));
+const restoreFeed: Task = ({ dispatch }) => {
+  dispatch(feedRestored(dispatch(readTime())));
 };
 
 const attachPushToken: LiveQuery =
@@ -47,8 +47,12 @@ const attachPushToken: LiveQuery =
 export const communityFeature: Feature = {
   slices,
   senders: [sendFollows, sendEncouragements],
-  tasks: [trimFeed],
-  foregroundTasks: [retryOnReconnect(watchActivity), retryOnReconnect(attachPushToken)],
+  tasks: [restoreFeed],
+  foregroundTasks: [
+    retryOnReconnect(watchActivity),
+    retryOnReconnect(watchFollowing),
+    retryOnReconnect(attachPushToken),
+  ],
   async beforeSignOut({ dispatch, getState }) {
     const { token } = getState().push;
     if (token) {

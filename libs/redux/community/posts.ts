@@ -1,24 +1,29 @@
-import { feedPosts, visiblePost, type PostKey } from '../../domain/community/post';
-import type { Stop } from '../../ports/listening';
-import { deniedAsMissing } from '../core/liveQuery';
-import type { RootState, Thunk } from '../core/types';
-import { postLost, postReceived } from './postsSlice';
+import { createSelector } from '@reduxjs/toolkit';
+import { POSTS_PER_PAGE, type PostRecord } from '../../domain/community/post';
+import type { Query } from '../../ports/backend';
+import type { RootState } from '../core/types';
 
-/** Undefined until it has been read; null once it may no longer be seen. */
-export function selectPost({ posts, feed }: RootState, shareId: string) {
-  return shareId in posts.live ? posts.live[shareId] : feed.saved[shareId];
-}
+const selectPostsByShareId = createSelector(
+  [(state: RootState) => state.feed.posts, (state: RootState) => state.profilePosts],
+  (feed, profiles) =>
+    new Map(
+      [...(feed ?? []), ...Object.values(profiles).flat()]
+        .sort((a, b) => a.revision - b.revision)
+        .map(post => [post.shareId, post]),
+    ),
+);
 
-export const watchPost =
-  (key: PostKey): Thunk<Stop> =>
-  (dispatch, _getState, { backend }) =>
-    backend.watch(
-      feedPosts,
-      key.postId,
-      deniedAsMissing({
-        next(record) {
-          const post = visiblePost(record);
-          dispatch(post?.shareId === key.shareId ? postReceived(post) : postLost(key.shareId));
-        },
-      }),
-    );
+/** The latest copy of a post, from the feed or a profile. */
+export const selectPost = (state: RootState, shareId: string) =>
+  selectPostsByShareId(state).get(shareId);
+
+export const pageOfPosts = (
+  ...where: NonNullable<Query<PostRecord>['where']>
+): Query<PostRecord> => ({
+  where,
+  orderBy: [
+    ['createdAt', 'desc'],
+    ['postId', 'desc'],
+  ],
+  limit: POSTS_PER_PAGE,
+});

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { profiles, searchProfileOf } from '../../domain/community/nameSearch';
 import { HOUR_MS } from '../../domain/localDate';
 import { choicesSchema, users, type Member, type MemberChoices } from '../../domain/member';
 import { SERVER_TIME } from '../../ports/backend';
@@ -14,10 +13,7 @@ export const choicesLane = settingsLane<Member, Partial<MemberChoices>>({
   collection: users,
   selectSaved: state => state.member.record,
   createsMember: true,
-  alsoWrite({ uid, saved, changes, madeAt, now, transaction }) {
-    if (changes.displayName !== undefined) {
-      transaction.merge(profiles, uid, searchProfileOf(changes.displayName));
-    }
+  alsoWrite({ saved, madeAt, now }) {
     // The rules refuse holds from over a day before `createdAt`, so a record that is sent late is dated back.
     const isLate = now - madeAt > HOUR_MS;
     return saved ? {} : { isPrivate: true, createdAt: isLate ? madeAt : SERVER_TIME };

@@ -18,11 +18,11 @@ export function useTimeAgo() {
     if (age >= DAY_MS) {
       return t('community.ago.days', { count: Math.floor(age / DAY_MS) });
     }
+    if (toTheHour) {
+      return t('community.ago.within', { count: Math.floor(Math.max(age, 0) / HOUR_MS) + 1 });
+    }
     if (age >= HOUR_MS) {
       return t('community.ago.hours', { count: Math.floor(age / HOUR_MS) });
-    }
-    if (toTheHour) {
-      return t('community.ago.withinHour');
     }
     return age >= MINUTE_MS
       ? t('community.ago.minutes', { count: Math.floor(age / MINUTE_MS) })

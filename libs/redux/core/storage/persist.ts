@@ -1,5 +1,11 @@
 import type { Reducer, Store, UnknownAction } from '@reduxjs/toolkit';
-import { persistReducer, persistStore, type PersistedState, type Persistor } from 'redux-persist';
+import {
+  persistReducer,
+  persistStore,
+  type PersistConfig,
+  type PersistedState,
+  type Persistor,
+} from 'redux-persist';
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../../ports/device';
 import { entriesEngine, guardedEngine, type StorageEvents } from './engines';
@@ -8,6 +14,8 @@ import { migrate, versionOf, type Format } from './format';
 interface CacheFormat<State> extends Format<State> {
   /** The slice that held this data before it had its own. */
   formerName?: string;
+  /** For a slice that saves less than it holds. */
+  transforms?: PersistConfig<unknown>['transforms'];
 }
 
 interface Slice<Name extends string, State> {
@@ -63,6 +71,7 @@ export function persistWhole<State>(
       storage: engine,
       version: versionOf(format),
       migrate: read,
+      transforms: format.transforms as PersistConfig<State>['transforms'],
     },
     reducer,
   ) as Reducer<State>;

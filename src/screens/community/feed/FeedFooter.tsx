@@ -4,11 +4,10 @@ import { AppText, Icon, Loadable, Row } from '../../../../libs/components';
 import { useLive } from '../../../../libs/core/useLive';
 import type { FeedCursor } from '../../../../libs/domain/community/feed';
 import { loadOlderPosts } from '../../../../libs/redux/community/feed';
-import { loadOnce } from '../../../../libs/redux/core/liveQuery';
 
 /** Loads the next page of posts while it is mounted. */
 export function OlderPosts({ after }: { after: FeedCursor }) {
-  const live = useLive(useMemo(() => loadOnce(loadOlderPosts(after)), [after]));
+  const live = useLive(useMemo(() => loadOlderPosts(after), [after]));
   return <Loadable state={live} saved={false} />;
 }
 

@@ -11,27 +11,22 @@ import {
   IconButton,
   PendingNote,
   Row,
-  SkeletonCard,
   Touchable,
 } from '../../../../libs/components';
 import { useAppSelector, useSession } from '../../../../libs/core/store';
-import type { Post, PostKey } from '../../../../libs/domain/community/post';
+import type { Post } from '../../../../libs/domain/community/post';
 import { formatList } from '../../../../libs/localization/formats';
 import { selectEncouragementPending } from '../../../../libs/redux/community/encourage';
-import { selectPost } from '../../../../libs/redux/community/posts';
 import { useTimeAgo } from '../../shared/useTimeAgo';
 import { EncourageButton } from './EncourageButton';
 import { ExpandableText } from './ExpandableText';
-import { useLivePost } from './useLivePost';
 
-interface Props extends PostKey {
-  viewed: boolean;
-  /** The next post. It is prefetched so that its card shows no skeleton. */
-  next: PostKey | undefined;
+interface Props {
+  post: Post;
   onReport(post: Post): void;
 }
 
-const PostBody = memo(({ post, onReport }: Pick<Props, 'onReport'> & { post: Post }) => {
+export const PostCard = memo(({ post, onReport }: Props) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { uid } = useSession().account;
@@ -81,13 +76,6 @@ const PostBody = memo(({ post, onReport }: Pick<Props, 'onReport'> & { post: Pos
       {pending && <PendingNote />}
     </Card>
   );
-});
-
-export const PostCard = memo(({ viewed, next, onReport, ...key }: Props) => {
-  const post = useAppSelector(state => selectPost(state, key.shareId));
-  useLivePost(key, viewed);
-  useLivePost(next, false);
-  return post ? <PostBody post={post} onReport={onReport} /> : <SkeletonCard lines={4} />;
 });
 
 const styles = StyleSheet.create({

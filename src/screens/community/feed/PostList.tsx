@@ -1,65 +1,88 @@
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../../libs/common/metrics';
-import { Column, LiveList, Screen, type LoadState } from '../../../../libs/components';
+import {
+  Column,
+  LiveList,
+  Loadable,
+  OfflineBanner,
+  Screen,
+  type LoadState,
+} from '../../../../libs/components';
 import { useAppDispatch } from '../../../../libs/core/store';
-import type { Post, PostKey } from '../../../../libs/domain/community/post';
+import type { FeedRow } from '../../../../libs/domain/community/feedRows';
+import type { Post } from '../../../../libs/domain/community/post';
 import { report } from '../../../../libs/redux/community/people';
 import { ReportSheet } from '../../shared/ReportSheet';
 import { PostCard } from './PostCard';
-
-const VIEWABILITY = { minimumViewTime: 1_000, itemVisiblePercentThreshold: 1 };
-/** How far beyond the screen cards are drawn, in points. */
-const DRAW_AHEAD = 120;
+import { PrayedRow } from './PrayedRow';
 
 interface Props extends PropsWithChildren {
-  posts: PostKey[];
+  rows: FeedRow[];
   live: LoadState;
+  /** Whether the rows are known, even if there are none. */
+  saved: boolean;
+  header: ReactNode;
+  /** Under the header, once the rows are known. */
+  intro: ReactNode;
   /** Mounted only once the reader nears it. */
-  footer: ReactNode;
+  footer?: ReactNode;
 }
 
-/** A full-screen list of posts. `children` is its header. */
-export function PostList({ posts, live, footer, children }: Props) {
+/** A full-screen list of posts. `children` stay mounted however far it scrolls. */
+export function PostList({ rows, live, saved, header, intro, footer, children }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [reported, setReported] = useState<Post | null>(null);
-  const [viewedRows, setViewedRows] = useState<(number | null)[]>([]);
+  const pinsBanner = saved && live.status === 'offline';
   // FlashList anchors its first visible row. The header is a row so that a new post cannot push it off screen.
-  const rows = useMemo(() => ['header' as const, ...posts, 'footer' as const], [posts]);
-  const ends = { header: children, footer };
+  const data = [
+    { kind: 'header' as const, key: 'header' },
+    ...rows,
+    // A new footer for each page, or the list would follow the old one down.
+    { kind: 'footer' as const, key: `after ${rows.at(-1)?.key}` },
+  ];
+  const ends = {
+    header: (
+      <>
+        {header}
+        <Loadable state={pinsBanner ? { ...live, status: 'ready' } : live} saved={saved}>
+          {intro}
+        </Loadable>
+      </>
+    ),
+    footer,
+  };
   return (
     <Screen fixed>
+      {pinsBanner && (
+        <Column style={styles.banner}>
+          <OfflineBanner />
+        </Column>
+      )}
       <LiveList
         live={live}
-        data={rows}
-        keyExtractor={row => (typeof row === 'string' ? row : row.shareId)}
-        getItemType={row => (typeof row === 'string' ? row : 'post')}
-        renderItem={({ item: row, index }) => (
-          <Column gap="lg" style={styles.row}>
-            {typeof row === 'string' ? (
-              ends[row]
-            ) : (
-              <PostCard
-                postId={row.postId}
-                shareId={row.shareId}
-                // The header shifts each row by one.
-                next={posts[index]}
-                viewed={viewedRows.includes(index)}
-                onReport={setReported}
-              />
-            )}
-          </Column>
-        )}
+        data={data}
+        keyExtractor={row => row.key}
+        getItemType={row => row.kind}
+        renderItem={({ item: row }) =>
+          row.kind === 'prayed' ? (
+            <PrayedRow post={row.post} date={row.date} isFirst={row.isFirst} isLast={row.isLast} />
+          ) : (
+            <Column gap="lg" style={styles.row}>
+              {row.kind === 'post' ? (
+                <PostCard post={row.post} onReport={setReported} />
+              ) : (
+                ends[row.kind]
+              )}
+            </Column>
+          )
+        }
         firstRows={2}
         maintainVisibleContentPosition={{ disabled: false }}
-        drawDistance={DRAW_AHEAD}
-        viewabilityConfig={VIEWABILITY}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setViewedRows(viewableItems.map(row => row.index))
-        }
       />
+      {children}
       {reported && (
         <ReportSheet
           title={t('community.report.postTitle')}
@@ -73,4 +96,7 @@ export function PostList({ posts, live, footer, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: space.lg } });
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.lg },
+  banner: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -3,24 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { Loadable, PromptCard, RowGroup, Screen, SearchField } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
-import { searchPrefixOf } from '../../../../libs/domain/community/nameSearch';
-import { PEOPLE_PAGE_SIZE } from '../../../../libs/domain/community/people';
+import { LONGEST_SEARCH, PEOPLE_PAGE_SIZE } from '../../../../libs/domain/community/people';
 import { selectMember } from '../../../../libs/redux/member/selectors';
 import { FollowButton } from './FollowButton';
 import { PersonActionButton } from '../../shared/PersonActionSheet';
 import { PersonRow } from './PersonRow';
 import { usePeopleSearch } from './usePeopleSearch';
 
-/** The longest name, in UTF-16 units. */
-const MAX_TYPED = 60;
-
 function Results({ prefix }: { prefix: string }) {
   const { t } = useTranslation();
   const { blockedIds } = useAppSelector(selectMember);
-  const { live, people } = usePeopleSearch(prefix);
+  const { live, people, isOverLimit } = usePeopleSearch(prefix);
   useAnnouncement(
     live.status === 'ready' ? t('community.search.found', { count: people.length }) : null,
   );
+  if (isOverLimit) {
+    return (
+      <PromptCard
+        icon="timer-sand"
+        title={t('community.search.limitTitle')}
+        body={t('community.search.limitBody')}
+      />
+    );
+  }
   return (
     <Loadable state={live} saved={people.length > 0}>
       {people.length > 0 ? (
@@ -52,7 +57,7 @@ export function FindPeopleScreen() {
   const { t } = useTranslation();
   const { displayName } = useAppSelector(selectMember);
   const [typed, setTyped] = useState('');
-  const prefix = searchPrefixOf(typed);
+  const prefix = typed.trim();
   return (
     <Screen>
       <SearchField
@@ -60,7 +65,7 @@ export function FindPeopleScreen() {
         placeholder={t('community.search.placeholder')}
         value={typed}
         onChangeText={setTyped}
-        maxLength={MAX_TYPED}
+        maxLength={LONGEST_SEARCH}
         autoFocus
         autoCapitalize="words"
         autoComplete="off"

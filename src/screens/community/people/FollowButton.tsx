@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, PendingNote } from '../../../../libs/components';
+import { Button, Column, ConfirmSheet, PendingNote } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import type { Person } from '../../../../libs/domain/community/people';
 import {
@@ -7,6 +8,7 @@ import {
   selectFollowStatus,
   toggleFollow,
 } from '../../../../libs/redux/community/follows';
+import { selectProfile } from '../../../../libs/redux/community/profile';
 
 export function FollowButton({ person, compact }: { person: Person; compact?: boolean }) {
   const { t } = useTranslation();
@@ -15,17 +17,29 @@ export function FollowButton({ person, compact }: { person: Person; compact?: bo
   const pending = useAppSelector(state =>
     followLane.selectIsPending(state, tap => tap.uid === person.uid),
   );
+  const isPublic = useAppSelector(state => selectProfile(state, person.uid)?.isPrivate === false);
+  const [confirming, setConfirming] = useState(false);
+  const toggle = () => dispatch(toggleFollow(person.uid));
   return (
     <Column gap="xs">
-      {' '}
       <Button
         compact={compact}
         kind={status === 'none' ? 'primary' : 'secondary'}
         label={t(`community.follow.${status}`)}
         accessibilityLabel={t(`community.follow.spoken.${status}`, { name: person.displayName })}
-        onPress={() => dispatch(toggleFollow(person.uid))}
+        onPress={status === 'accepted' && !isPublic ? () => setConfirming(true) : toggle}
       />
       {pending && <PendingNote />}
+      {confirming && (
+        <ConfirmSheet
+          destructive
+          title={t('community.unfollow.title', { name: person.displayName })}
+          body={t('community.unfollow.body')}
+          confirmLabel={t('community.unfollow.confirm')}
+          onConfirm={() => status === 'accepted' && toggle()}
+          onClose={() => setConfirming(false)}
+        />
+      )}
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useLiveResult } from '../../../../libs/core/useLive';
 import { matchesName } from '../../../../libs/domain/community/nameSearch';
+import { reasonOf } from '../../../../libs/ports/errors';
 import { peopleApi } from '../../../../libs/redux/community/peopleApi';
 
 const TYPING_PAUSE_MS = 300;
@@ -17,6 +18,7 @@ export function usePeopleSearch(prefix: string) {
   const isBehind = live.status === 'ready' && asked !== prefix;
   return {
     live: { ...live, status: isBehind ? 'loading' : live.status },
+    isOverLimit: reasonOf(result.error) === 'tooManySearches',
     people: result.data?.filter(person => matchesName(person.displayName, prefix)) ?? [],
   };
 }

@@ -1,21 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
-import { AppText, Loadable, PromptCard } from '../../../../libs/components';
-import { useAppDispatch, useAppSelector, useSession } from '../../../../libs/core/store';
-import { useLiveResult } from '../../../../libs/core/useLive';
-import { useWhileOnScreen } from '../../../../libs/core/useOnScreen';
-import { catchUpOnEncouragements } from '../../../../libs/redux/community/encourage';
+import { AppText, PromptCard } from '../../../../libs/components';
+import { useAppSelector, useSession } from '../../../../libs/core/store';
+import { useLive, useLiveResult } from '../../../../libs/core/useLive';
+import { selectIsInFeed } from '../../../../libs/redux/community/feedSlice';
 import { selectFollowStatus } from '../../../../libs/redux/community/follows';
 import { peopleApi } from '../../../../libs/redux/community/peopleApi';
 import {
   selectBlocked,
   selectProfile,
   selectProfilePosts,
-  watchFollow,
+  watchProfilePosts,
 } from '../../../../libs/redux/community/profile';
-import type { RootState } from '../../../../libs/redux/core/types';
+import type { LiveQuery, RootState } from '../../../../libs/redux/core/types';
 import { PostList } from '../feed/PostList';
 import { OtherProfileHeader } from './OtherProfileHeader';
 import { OwnProfileHeader } from './OwnProfileHeader';
@@ -43,35 +41,42 @@ function selectWhyNoPosts(state: RootState, uid: string): keyof typeof PROMPT_IC
   return selectFollowStatus(state, uid) === 'none' ? 'private' : 'requested';
 }
 
+const watchNothing: LiveQuery = () => () => () => {};
+
 export function ProfileScreen({
   route: { params },
 }: StaticScreenProps<{ uid: string; displayName: string }>) {
   const { t } = useTranslation();
   const { uid } = params;
   const own = useSession().account.uid === uid;
-  const dispatch = useAppDispatch();
   const result = peopleApi.useProfileQuery(uid);
-  const live = useLiveResult(result, uid);
+  const liveProfile = useLiveResult(result, uid);
   const profile = result.currentData;
-  useWhileOnScreen(
-    useCallback(() => {
-      dispatch(catchUpOnEncouragements());
-      return dispatch(watchFollow(uid));
-    }, [dispatch, uid]),
-  );
   const blocked = useAppSelector(state => selectBlocked(state, uid));
-  const posts = useAppSelector(state => selectProfilePosts(state, uid), shallowEqual);
+  const isOpen = !!profile?.practice && !blocked;
+  // The end of a follow drops the posts, so they are asked for again.
+  const followed = useAppSelector(state => selectIsInFeed(state, uid));
+  const { query } = useMemo(
+    () => ({ followed, query: isOpen ? watchProfilePosts(uid) : watchNothing }),
+    [uid, isOpen, followed],
+  );
+  const livePosts = useLive(query);
+  const posts = useAppSelector(state => (isOpen ? selectProfilePosts(state, uid) : undefined));
   const why = useAppSelector(state => selectWhyNoPosts(state, uid));
   return (
-    <PostList posts={posts} live={live} footer={null}>
-      {profile && !own && <ProfileMenu profile={profile} blocked={blocked} />}
-      {own ? (
-        <OwnProfileHeader />
-      ) : (
-        <OtherProfileHeader person={profile ?? params} profile={profile} blocked={blocked} />
-      )}
-      <Loadable state={live} saved={profile !== undefined}>
-        {posts.length > 0 ? (
+    <PostList
+      rows={posts?.map(post => ({ kind: 'post', key: post.shareId, post })) ?? []}
+      live={isOpen && !posts ? livePosts : liveProfile}
+      saved={isOpen ? !!posts : profile !== undefined}
+      header={
+        own ? (
+          <OwnProfileHeader />
+        ) : (
+          <OtherProfileHeader person={profile ?? params} profile={profile} blocked={blocked} />
+        )
+      }
+      intro={
+        posts?.length ? (
           <AppText variant="section" tone="muted" role="heading">
             {t('community.profile.recent')}
           </AppText>
@@ -81,8 +86,10 @@ export function ProfileScreen({
             title={t(`community.profile.${why}.title`)}
             body={t(`community.profile.${why}.body`)}
           />
-        )}
-      </Loadable>
+        )
+      }
+    >
+      {profile && !own && <ProfileMenu profile={profile} blocked={blocked} />}
     </PostList>
   );
 }

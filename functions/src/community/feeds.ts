@@ -1,0 +1,102 @@
+import { FieldPath, FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { collection } from '../../../libs/domain/collection';
+import { feeds } from '../../../libs/domain/community/feed';
+import { follows } from '../../../libs/domain/community/people';
+import { encouragements, feedPosts, hourOf, type Post } from '../../../libs/domain/community/post';
+import { refused } from '../../../libs/ports/errors';
+import { deleteAll, updateAll } from '../core/bulkWrites';
+import { collectionOf, docOf, readDoc } from '../core/collections';
+import type { ServerContext } from '../core/feature';
+import { readMember } from '../core/members';
+import { latestPostBy, takenDownFields } from './posts';
+
+/** A member's followers, several hundred to a document, so that fan-out needs few reads. */
+export const followerChunks = collection(
+  'followerChunks',
+  v.object({ ownerId: v.string(), followerIds: v.array(v.string()), size: v.number() }),
+);
+
+export const followerChunksOf = (db: Firestore, uid: string) =>
+  collectionOf(db, followerChunks).where('ownerId', '==', uid);
+
+/** Puts an author in a member's feed with the hour of their latest post, or with null takes them out. */
+export function setFeedAuthor(
+  db: Firestore,
+  transaction: Transaction,
+  ownerId: string,
+  authorId: string,
+  hour: number | null,
+) {
+  const authors = { [authorId]: hour ?? FieldValue.delete() };
+  transaction.set(docOf(db, feeds, ownerId), { authors }, { merge: true });
+}
+
+export async function readLatestHour(db: Firestore, transaction: Transaction, authorId: string) {
+  const [latest] = (await transaction.get(latestPostBy(db, authorId))).docs;
+  return hourOf(latest?.data().createdAt ?? 0);
+}
+
+/** Tells each follower's feed of a post. Each chunk is a transaction, so it cannot undo an unfollow. */
+async function fanOut(db: Firestore, { userId: authorId, createdAt }: Post) {
+  const hour = hourOf(createdAt);
+  const chunks = followerChunksOf(db, authorId).orderBy(FieldPath.documentId()).limit(2);
+  const fanOutFirstChunk = (remaining: typeof chunks) =>
+    db.runTransaction(async transaction => {
+      const [chunk, next] = (await transaction.get(remaining)).docs;
+      const followerIds = chunk?.data().followerIds ?? [];
+      // A chunk is written whole, so its earliest follower shows whether it has been done.
+      const [firstId] = followerIds;
+      const first = firstId ? await readDoc(docOf(db, feeds, firstId), transaction) : null;
+      if ((first?.authors[authorId] ?? 0) < hour) {
+        followerIds.forEach(id => setFeedAuthor(db, transaction, id, authorId, hour));
+      }
+      return next && chunks.startAt(next.id);
+    });
+
+  let remaining: typeof chunks | undefined = chunks;
+  while (remaining) {
+    remaining = await fanOutFirstChunk(remaining);
+  }
+}
+
+/** Runs after a post is shared, unshared or deleted. Safe to run twice, and in any order. */
+export async function syncFeeds({ db }: ServerContext, before: Post | null, after: Post | null) {
+  if (before?.shareId === after?.shareId) {
+    return;
+  }
+  if (before) {
+    await deleteAll(collectionOf(db, encouragements).where('shareId', '==', before.shareId));
+  }
+  if (after) {
+    await fanOut(db, after);
+  }
+}
+
+/** Makes a member's feed from their follows, once. Those made in version 1 are in no feed until then. */
+export async function buildFeed({ db, now }: ServerContext, uid: string) {
+  // Version 1 left the words on a post that was taken down, and a query cannot leave it out.
+  await updateAll(
+    collectionOf(db, feedPosts).where('takenDown', '==', true).where('type', '==', 'reflection'),
+    takenDownFields(now()),
+  );
+  await db.runTransaction(async transaction => {
+    const ref = docOf(db, feeds, uid);
+    if ((await readDoc(ref, transaction))?.complete) {
+      return;
+    }
+    if (!(await readMember(db, uid, transaction))) {
+      throw refused('noAccount');
+    }
+    const own = await transaction.get(collectionOf(db, follows).where('followerId', '==', uid));
+    const authors = await Promise.all(
+      own.docs
+        .map(snapshot => snapshot.data())
+        .filter(follow => follow.status === 'accepted')
+        .map(
+          async ({ followeeId: id }) => [id, await readLatestHour(db, transaction, id)] as const,
+        ),
+    );
+    transaction.set(ref, { authors: Object.fromEntries(authors), complete: true });
+  });
+}
