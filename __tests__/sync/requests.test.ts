@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { setBlocked } from '../../libs/domain/community/people';
 import { leaveGroup } from '../../libs/domain/groups/endpoints';
+import '../../libs/localization';
+import { gatherArchive } from '../../libs/redux/account/gatherArchive';
+import { readableJournal } from '../../libs/redux/account/readableJournal';
 import { retryRequested } from '../../libs/redux/core/events';
 import { selectGroup } from '../../libs/redux/groups/selectors';
 import { watchGroups } from '../../libs/redux/groups/watchGroups';
-import { requestsFeature } from '../../libs/redux/requests';
 import {
   deleteRequest,
   editRequest,
@@ -49,9 +51,8 @@ test('a list written offline outlasts a kill, reaches a second phone and is expo
   watch(watchPrayerList, tablet);
   await eventually(() => expect(listOn(tablet)).toHaveLength(1));
 
-  const exported = await phone.dispatch((dispatch, getState, tools) =>
-    requestsFeature.exportData({ ...tools, dispatch, getState }),
-  );
+  const exported = await phone.dispatch(gatherArchive());
+  expect(readableJournal(exported)).toContain('since answered:\n\nMama\n\nHome again');
   expect(exported.prayerRequests).toMatchObject([
     { text: 'Mama', answered: true, note: 'Home again', shared: true },
   ]);

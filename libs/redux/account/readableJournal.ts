@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { Archive } from '../../domain/account/archive';
 import { localDateAt, type LocalDate } from '../../domain/localDate';
+import { requestsIn } from '../../domain/requests/archive';
 import { formatDate } from '../../localization/formats';
 
 // Without it, some viewers guess another encoding and garble every script but Latin.
@@ -14,7 +15,9 @@ function photoNotes({ hasPhoto, photo }: Archive['drafts'][number]) {
 }
 
 /** Plain text, a day at a time. Each reflection has paragraphs to itself, so it keeps its own direction. */
-export function readableJournal({ member, exportedAt, logs, reflections, drafts }: Archive) {
+export function readableJournal(archive: Archive) {
+  const { member, exportedAt, logs, reflections, drafts } = archive;
+  const dateOf = (instant: string) => localDateAt(Date.parse(instant), member.timeZone);
   const days = new Map<LocalDate, string[]>();
   const add = (date: LocalDate, ...paragraphs: string[]) =>
     days.set(date, [...(days.get(date) ?? []), ...paragraphs]);
@@ -23,8 +26,16 @@ export function readableJournal({ member, exportedAt, logs, reflections, drafts 
   drafts.forEach(entry =>
     add(entry.date, t('settings.export.draft'), entry.text, ...photoNotes(entry)),
   );
+  requestsIn(archive).forEach(({ createdAt, text, answered, note }) =>
+    add(
+      dateOf(createdAt),
+      t(`requests.export.${answered ? 'answered' : 'open'}`),
+      text,
+      ...(note ? [note] : []),
+    ),
+  );
 
-  const savedOn = formatDate(localDateAt(Date.parse(exportedAt), member.timeZone), 'dayMonthYear');
+  const savedOn = formatDate(dateOf(exportedAt), 'dayMonthYear');
   const entries = [...days.keys()].sort().flatMap(date => {
     const heading = formatDate(date, 'fullHeading');
     return [`\n${heading}\n${'-'.repeat(heading.length)}`, ...(days.get(date) ?? [])];

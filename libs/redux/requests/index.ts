@@ -1,3 +1,4 @@
+import { archivedRequest } from '../../domain/requests/archive';
 import { prayerRequests } from '../../domain/requests/request';
 import type { Feature, StateOf } from '../core/feature';
 import { selectPrayerList, sendRequestChange } from './list';
@@ -16,14 +17,6 @@ export const requestsFeature: Feature = {
   async exportData({ backend, account: { uid }, dispatch, getState }) {
     const saved = await backend.list(prayerRequests, { where: [['authorId', '==', uid]] });
     dispatch(requestsReceived(saved));
-    const newestFirst = selectPrayerList(getState(), uid).map(request => ({
-      text: request.text,
-      answered: request.answer !== null,
-      note: request.answer || null,
-      shared: request.groupIds.length > 0,
-      prayerCount: request.prayerCount,
-      createdAt: new Date(request.createdAt).toISOString(),
-    }));
-    return { prayerRequests: newestFirst.reverse() };
+    return { prayerRequests: selectPrayerList(getState(), uid).map(archivedRequest).reverse() };
   },
 };
