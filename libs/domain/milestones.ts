@@ -2,7 +2,7 @@ import { MARKS, type History } from './history';
 import { daysBetween, type LocalDate } from './localDate';
 import { streakOf } from './streak';
 
-export interface Milestone {
+interface Milestone {
   kind: 'streak' | 'total';
   days: number;
 }

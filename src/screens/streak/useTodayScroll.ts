@@ -29,7 +29,7 @@ export function useTodayScroll() {
           scrollRef.current?.scrollTo({ y: 0, animated: false });
         } else if (heldOn && heldOn !== revealedOn.current) {
           revealedOn.current = heldOn;
-          // The quote is last, so on most phones the page ends sooner and the flame stays in view.
+          // The quote is last, so on a tall phone the page ends, and the scroll stops, sooner.
           const reveal = () => scrollRef.current?.scrollTo({ y: heroBottom.current, animated });
           timer = setTimeout(reveal, PAUSE_MS);
         }

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
 import { useTapGuard } from '../../../libs/core/useTapGuard';
 import type { RootState } from '../../../libs/redux/core/types';
+import { selectDrafts } from '../../../libs/redux/journal/selectors';
 import { selectActivityOfferDue } from '../../../libs/redux/reminders/activity';
 import { selectReminderOfferDue } from '../../../libs/redux/reminders/selectors';
 import { selectHasMilestone } from '../../../libs/redux/streak/rewardSlice';
 import { selectZoneOffer } from '../../../libs/redux/streak/selectors';
+import { InterruptedDraft } from '../journal/InterruptedDraft';
 import { ActivityOffer } from '../reminders/ActivityOffer';
 import { ReminderOffer } from '../reminders/ReminderOffer';
 import { MilestoneCard } from '../streak/MilestoneCard';
@@ -23,6 +25,7 @@ const OFFERS: Offer[] = [
   { isDue: selectHasMilestone, Card: MilestoneCard },
   // The day's date depends on it.
   { isDue: selectZoneOffer, Card: ZoneOfferCard },
+  { isDue: state => selectDrafts(state).length, Card: InterruptedDraft },
   { isDue: selectReminderOfferDue, Card: ReminderOffer },
   { isDue: selectActivityOfferDue, Card: ActivityOffer },
 ];

@@ -1,7 +1,6 @@
 import { Column, Screen } from '../../../libs/components';
 import { SignInNote } from '../account/settings/SignInNote';
 import { QuoteCard } from '../content/QuoteCard';
-import { InterruptedDraft } from '../journal/InterruptedDraft';
 import { PrayNowButton } from '../pray/entries';
 import { GraceBanner } from '../premium/GraceBanner';
 import { PauseBanner } from '../shared/PauseBanner';
@@ -32,7 +31,6 @@ export function TodayScreen() {
       <PauseBanner />
       <GraceBanner />
       <OfflineHoldBanner />
-      <InterruptedDraft />
       <TodayOffer />
       <SignInNote />
       <NextPrayerTile />
