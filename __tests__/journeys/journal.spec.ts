@@ -253,7 +253,7 @@ test('the journal pages through everything, and one search finds drafts, months 
   const month = fullDate(addDays(member.today, -400)).split(' ').slice(-2).join(' ');
   await app.field('Search your journal').fill(month);
   await expect(app.text('1 found')).toBeVisible();
-  await found.click();
+  await app.text('tea with Zoë').click();
   await expect(cards(app)).toContainText([oldest]);
 });
 
