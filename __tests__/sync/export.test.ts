@@ -87,6 +87,9 @@ test('a photo goes through upload, export and account deletion', async () => {
   const { json, journal, photos } = await run();
   const path = `photos/${member.today}.jpg`;
   expect(json.reflections).toMatchObject([{ text: 'Morning light.', hasPhoto: true, photo: path }]);
+  expect(Object.keys(json)).toEqual(
+    expect.arrayContaining(['rest', 'reminders', 'prayerRequests', 'bookmarks', 'prayNow']),
+  );
   expect(journal).toContain(path);
   expect(photos[path].equals(PHOTO)).toBe(true);
 
