@@ -1,6 +1,6 @@
 import { markIn, numbersIn } from './marks';
 
-export interface Step {
+interface Step {
   /** The heading of the section that the step is in. */
   heading: string;
   markdown: string;
