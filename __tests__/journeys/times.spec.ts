@@ -102,7 +102,7 @@ test('blocked or switched-off location leads to the settings, and is rechecked o
 
   await app.control('locationAccess', 'off');
   await app.resume();
-  await expect(app.text('Location is switched off')).toBeVisible();
+  await expect(app.text('Location and Location Accuracy are both on')).toBeVisible();
   await expect(app.button('Enter city')).toBeVisible();
   await app.tap('Enable location');
   await expect.poll(() => app.happenings('locationSettings')).toEqual(['blocked', 'off']);

@@ -10,10 +10,11 @@ const testWithHermes =
 
 describe.each(['ios', 'android'])('the %s release bundle', platform => {
   const file = `build/${platform}.js`;
+  const sources = () => JSON.parse(readFileSync(`${file}.map`, 'utf8')).sources;
 
   test('has the real adapters, and nothing from dev, tests, content or the server', () => {
-    const own = JSON.parse(readFileSync(`${file}.map`, 'utf8'))
-      .sources.filter(source => !source.includes('node_modules'))
+    const own = sources()
+      .filter(source => !source.includes('node_modules'))
       .map(source => source.replace(process.cwd(), ''));
     expect(own).toContain('/src/services/phone/index.ts');
     expect(
@@ -24,6 +25,10 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
     expect(
       readFileSync(file, 'utf8').match(/demo-daywick|candlelight|example\.test|daywickDev/),
     ).toBeNull();
+  });
+
+  test('leaves the icon font to the native build, which already carries it', () => {
+    expect(sources().filter(source => source.includes('.ttf'))).toEqual([]);
   });
 
   testWithHermes('compiles for Hermes', async () => {

@@ -50,3 +50,10 @@ test('the native projects carry the app’s id and version', () => {
     `applicationId "${ios.bundleIdentifier}"`,
   );
 });
+
+test('Gradle takes Notifee’s core only from the copy in its package', () => {
+  const [, folder] = /exclusiveContent[^]*?"\$rootDir\/(.+?)"/.exec(
+    readFileSync('android/build.gradle', 'utf8'),
+  );
+  expect(readdirSync(`android/${folder}/app/notifee/core`)).toContain('maven-metadata.xml');
+});

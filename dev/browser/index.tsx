@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { loadAsync as loadFont } from 'expo-font';
 import { browserLocalPersistence } from 'firebase/auth';
 import { useSyncExternalStore } from 'react';
 import { App } from '../../App';
@@ -30,6 +31,12 @@ const browserOnline: Signal = {
 };
 
 const screens = control('screens', 'Screens (Android can rebuild them)', ['first', 'built afresh']);
+
+// On a phone the native build carries this font.
+loadFont(
+  'MaterialDesignIcons',
+  require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+);
 
 installControls();
 installFaults(ports);

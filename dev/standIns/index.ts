@@ -26,6 +26,7 @@ export const standIns = {
   apple,
   location,
   lock,
+  setNativeMode() {},
   online: signalFrom(network),
   foreground: signalFrom(control('app', 'App is in the', ['foreground', 'background'])),
   haptics: {

@@ -6,6 +6,8 @@ interface RouteOptions {
   title?: TextKey;
   /** Slides up over the tab bar, instead of being pushed inside the current tab. */
   modal?: boolean;
+  /** Its content is dragged or swiped, so only a swipe from the edge may go back. */
+  swipeable?: boolean;
 }
 
 export interface Route<Params> extends RouteOptions {

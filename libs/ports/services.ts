@@ -34,6 +34,8 @@ export interface Device
   location: LocationService;
   apple: AppleSignIn;
   lock: PhoneLock;
+  /** Gives the phone's own dialogs, pickers and keyboard the app's look. */
+  setNativeMode(mode: 'system' | 'light' | 'dark'): void;
   /** A random UUID. */
   newId(): string;
   Gradient: ComponentType<GradientProps>;

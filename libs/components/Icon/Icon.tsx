@@ -1,7 +1,7 @@
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
+} from '@react-native-vector-icons/material-design-icons/static';
 import type { Tone } from '../../common/palette';
 import { useTheme } from '../../common/theme';
 

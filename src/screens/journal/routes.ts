@@ -14,7 +14,11 @@ export const routes = {
     modal: true,
   }),
   Camera: route(behindLock(CameraScreen), { title: 'journal.camera.title', modal: true }),
-  Photo: route(behindLock(PhotoScreen), { title: 'journal.photo.label', modal: true }),
+  Photo: route(behindLock(PhotoScreen), {
+    title: 'journal.photo.label',
+    modal: true,
+    swipeable: true,
+  }),
 };
 
 declare module '../../../libs/core/route' {

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 import type { Device } from '../../../libs/ports/services';
 import { accountDevice } from './account';
 import { apple } from './apple';
@@ -42,5 +42,6 @@ export const phoneDevice: Device = {
   location,
   lock,
   apple,
+  setNativeMode: mode => Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode),
   Gradient: PhoneGradient,
 };

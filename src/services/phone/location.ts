@@ -30,7 +30,8 @@ function obstacleFrom({ code, ...codes }: GeolocationError): LocationObstacle {
   if (code === codes.PERMISSION_DENIED) {
     return 'blocked';
   }
-  // On Android this means that no provider is on. iOS reports its switch as a blocked permission.
+  // A rough position needs Android's network provider, which is off if either Location or Location
+  // Accuracy is. The library does not say which. iOS reports its switch as a blocked permission.
   return code === codes.POSITION_UNAVAILABLE && Platform.OS === 'android' ? 'off' : 'noFix';
 }
 
