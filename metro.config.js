@@ -1,3 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+
+module.exports = {
+  ...getDefaultConfig(__dirname),
+  // Settings are written into the cached code, so one build must not reuse another's.
+  cacheVersion: JSON.stringify(settings.sort()),
+};
