@@ -70,3 +70,11 @@ test('calendar arithmetic knows leap years', () => {
 test('a made-up zone is told from a real one', () => {
   expect([isTimeZone('Asia/Kolkata'), isTimeZone('Asia/Atlantis')]).toEqual([true, false]);
 });
+
+test('a zone costs one formatter, however its letters are cased', () => {
+  const made = jest.spyOn(Intl, 'DateTimeFormat');
+  const spellings = fc.sample(fc.mixedCase(fc.constant('America/Argentina/ComodRivadavia')), 200);
+  expect(spellings.every(isTimeZone)).toBe(true);
+  expect(made).toHaveBeenCalledTimes(1);
+  made.mockRestore();
+});

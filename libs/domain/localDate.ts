@@ -18,7 +18,9 @@ const formatters = new Map<string, Intl.DateTimeFormat>();
 
 // Numeric en-US fields are the only zone-aware output that Hermes gets right.
 function formatterFor(timeZone: string) {
-  let formatter = formatters.get(timeZone);
+  // A zone's name is valid in any letter case, so members could store endless spellings of one.
+  const key = timeZone.toLowerCase();
+  let formatter = formatters.get(key);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
       timeZone,
@@ -29,7 +31,7 @@ function formatterFor(timeZone: string) {
       minute: 'numeric',
       hour12: false,
     });
-    formatters.set(timeZone, formatter);
+    formatters.set(key, formatter);
   }
   return formatter;
 }
