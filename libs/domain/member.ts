@@ -44,6 +44,8 @@ export const memberSchema = v.object({
   createdAt: instant,
   // Only the server writes the rest.
   premiumUntil: orNull(instant),
+  /** The end of Premium that the operator gave. */
+  grantedUntil: orNull(instant),
   publicOnLeaderboard: v.optional(v.boolean(), false),
   graceMonthUsed: orNull(v.string()),
   billingId: orNull(v.string()),
@@ -75,4 +77,9 @@ export const MEMBER_DEFAULTS = v.parse(memberSchema, {
 
 export function isPremiumAt(member: Pick<Member, 'premiumUntil'>, now: number) {
   return (member.premiumUntil ?? 0) > now;
+}
+
+/** The `premiumUntil` to save for a store's answer, which never cuts a grant short. */
+export function withGrant(member: Pick<Member, 'grantedUntil'>, paidUntil: number) {
+  return Math.max(paidUntil, member.grantedUntil ?? 0);
 }

@@ -3,7 +3,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { collection, instant } from '../../../libs/domain/collection';
 import { DAY_MS, localDateAt } from '../../../libs/domain/localDate';
-import { users, type Member } from '../../../libs/domain/member';
+import { users, withGrant, type Member } from '../../../libs/domain/member';
 import { PLANS, type Receipt, type Subscription } from '../../../libs/domain/premium/subscription';
 import { refused, unreachable } from '../../../libs/ports/errors';
 import { collectionOf, docOf, readDoc } from '../core/collections';
@@ -99,17 +99,17 @@ function savePurchase(db: Firestore, uid: string, purchase: Purchase & Check) {
     }
     transaction.set(receiptRef(db, store, externalId), { userId: uid });
 
-    const premiumUntil = purchase.entitled
+    const paidUntil = purchase.entitled
       ? purchase.currentPeriodEnd
       : Math.min(purchase.currentPeriodEnd, checkedAt, member.premiumUntil ?? checkedAt);
     if (saved) {
       // Neither a slower, older answer nor some other, shorter purchase may cut Premium short.
       const isSame = saved.externalId === externalId || saved.externalId === purchase.replaces;
-      if (isSame ? saved.checkedAt > checkedAt : saved.currentPeriodEnd >= premiumUntil) {
+      if (isSame ? saved.checkedAt > checkedAt : saved.currentPeriodEnd >= paidUntil) {
         return { subscription: toSubscription(saved), premiumUntil: member.premiumUntil };
       }
     }
-    const subscription = { ...toSubscription(purchase), currentPeriodEnd: premiumUntil };
+    const subscription = { ...toSubscription(purchase), currentPeriodEnd: paidUntil };
     transaction.set(docOf(db, subscriptions, uid), {
       ...subscription,
       userId: uid,
@@ -118,6 +118,7 @@ function savePurchase(db: Firestore, uid: string, purchase: Purchase & Check) {
       sandbox,
       checkedAt,
     });
+    const premiumUntil = withGrant(member, paidUntil);
     if (premiumUntil !== member.premiumUntil) {
       updateMember(db, transaction, uid, { premiumUntil });
     }
