@@ -2,10 +2,12 @@ import { error as logError } from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { createApi, rethrowForClient } from '../../functions/src/core/api';
 import { handle } from '../../functions/src/core/feature';
-import { endpoint as declareEndpoint } from '../../libs/domain/endpoint';
+import { DELETED_ACCOUNTS_FUNCTION } from '../../libs/domain/account/deletion';
+import { CALLABLES, endpoint as declareEndpoint } from '../../libs/domain/endpoint';
 import { openDay } from '../../libs/domain/openDay';
 import { getServerTime } from '../../libs/domain/serverTime';
 import { failed, refused, unreachable } from '../../libs/ports/errors';
+import { DEMO_PROJECT, LOOPBACK, portsFrom } from '../../scripts/support/project';
 import { testServer } from '../support/server';
 
 jest.mock('firebase-functions/logger');
@@ -106,3 +108,17 @@ test('no handler is given half an emoji, whatever its schema', async () => {
     lines: ['Amen 🙏\ufffd'],
   });
 });
+
+test.each([...CALLABLES, DELETED_ACCOUNTS_FUNCTION])(
+  '%s refuses input nested 20,000 deep',
+  async name => {
+    const port = portsFrom(process.env.DAYWICK_PORT).functions;
+    const response = await fetch(`http://${LOOPBACK}:${port}/${DEMO_PROJECT}/us-central1/${name}`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: `{"data":${'[{"a":'.repeat(10_000)}1${'}]'.repeat(10_000)}}`,
+    });
+    expect(response.status).toBe(400);
+    expect((await response.json()).error.details.reason).toBe('invalidInput');
+  },
+);

@@ -145,3 +145,20 @@ test('text that ends in half an emoji is saved well-formed', async () => {
   expect(await savedTexts(server, member)).toEqual(['Amen \ufffd']);
   expect(await postedTexts(member)).toEqual(['Amen \ufffd']);
 });
+
+test('a save that outlasts its reflection’s tombstone is kept, but never shared', async () => {
+  const member = await server.member();
+  const shared = written(member, { text: 'Taken back.', shared: true });
+  await save(member, shared);
+  await remove(member, shared);
+  const tombstone = `deletedReflections/${member.uid}.${shared.id}`;
+  const { expiresAt } = await server.read(tombstone);
+  expect(expiresAt).toBeGreaterThan(Date.now() + 365 * DAY_MS);
+
+  // The emulator runs no TTL policy.
+  server.setTime(expiresAt);
+  await server.db.doc(tombstone).delete();
+  await save(member, shared);
+  expect(await savedTexts(server, member)).toEqual(['Taken back.']);
+  expect(await postedTexts(member)).toEqual([]);
+});

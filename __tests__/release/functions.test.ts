@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { isBuiltin } from 'node:module';
+import lock from '../../functions/package-lock.json';
 import manifest from '../../functions/package.json';
 import project from '../../package.json';
 import { buildReleaseFunctions } from '../../scripts/functionsBuild';
@@ -21,12 +22,17 @@ test('the functions folder deploys alone, with no stand-in in it', async () => {
   );
 
   const env = { GCLOUD_PROJECT: 'demo-release', METADATA_SERVER_DETECTION: 'none' };
-  const names = execFileSync(
-    process.execPath,
-    ['-p', 'Object.keys(require("./functions")).join()'],
-    { env },
-  );
-  expect(String(names).trim().split(',')).toEqual(
+  const listCaps = `JSON.stringify(Object.entries(require('./functions')).map(
+    ([name, { __endpoint }]) => [name, __endpoint.maxInstances]))`;
+  const caps = JSON.parse(execFileSync(process.execPath, ['-p', listCaps], { env }));
+  expect(caps.map(([name]) => name)).toEqual(
     expect.arrayContaining(['api', 'onPrayerLog', 'onDeletion']),
   );
+  expect(caps.filter(([, maxInstances]) => !(maxInstances > 0))).toEqual([]);
+});
+
+test('a deploy installs locked versions, from whichever registry the builder uses', () => {
+  const { '': root, ...installed } = lock.packages;
+  expect(root.dependencies).toEqual(manifest.dependencies);
+  expect(Object.values(installed).filter(entry => entry.resolved || !entry.integrity)).toEqual([]);
 });

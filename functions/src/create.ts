@@ -1,14 +1,17 @@
 import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
-import { onCall } from 'firebase-functions/v2/https';
+import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { CALLABLES } from '../../libs/domain/endpoint';
 import { users } from '../../libs/domain/member';
-import { createApi, rethrowForClient } from './core/api';
+import { createApi } from './core/api';
+import { callable } from './core/callable';
 import { parseSnapshot, triggerPath } from './core/collections';
 import { createFeatures, type ServerDeps } from './features';
 
 /** Every Cloud Function, by its deployed name. */
 export function createFunctions(deps: ServerDeps) {
+  // Bounds the bill if a trigger loops or a caller floods. Waiting events are retried.
+  setGlobalOptions({ maxInstances: 20 });
   const features = createFeatures(deps);
   const api = createApi(
     deps,
@@ -30,9 +33,7 @@ export function createFunctions(deps: ServerDeps) {
   };
   // Each can serve any endpoint, since phones on version 1.0 send their photos to `api`.
   for (const name of CALLABLES) {
-    functions[name] = onCall<unknown>({ memory: '1GiB', maxInstances: 20 }, ({ data, auth }) =>
-      api(data, auth).catch(rethrowForClient),
-    );
+    functions[name] = callable({ memory: '1GiB' }, ({ data, auth }) => api(data, auth));
   }
   for (const feature of features) {
     Object.assign(functions, feature.functions);

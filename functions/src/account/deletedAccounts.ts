@@ -1,9 +1,8 @@
-import { onCall } from 'firebase-functions/v2/https';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import * as v from 'valibot';
 import { accountIdsSchema } from '../../../libs/domain/account/deletion';
 import { refused, unreachable } from '../../../libs/ports/errors';
-import { rethrowForClient } from '../core/api';
+import { callable } from '../core/callable';
 import type { ServerContext } from '../core/feature';
 
 const CALLS_A_MINUTE = 60;
@@ -23,7 +22,5 @@ export function deletedAccounts({ auth }: ServerContext) {
     return uids.filter(uid => !users.some(user => user.uid === uid));
   }
 
-  return onCall<unknown>({ maxInstances: 2 }, ({ data, rawRequest }) =>
-    answer(data, rawRequest.ip).catch(rethrowForClient),
-  );
+  return callable({ maxInstances: 2 }, ({ data, rawRequest }) => answer(data, rawRequest.ip));
 }

@@ -20,7 +20,13 @@ import type { Feature } from '../core/feature';
 import { readMember } from '../core/members';
 import type { JournalContext } from './adapters';
 import { deletePhotoIfUnused, queuePhotoCheck, type PhotoCheck } from './photos';
-import { readSummary, reflectionsOf, reflectionsOn, tombstoneRef } from './records';
+import {
+  readSummary,
+  reflectionsOf,
+  reflectionsOn,
+  TOMBSTONE_LIFETIME_MS,
+  tombstoneRef,
+} from './records';
 
 /** The first zone to reach each date. A date that has not begun here is in the future everywhere. */
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
@@ -161,7 +167,9 @@ export function save(
         throw refused('futureDate');
       }
       await checkFreeLimit(state);
-      return replace(state, saved, { ...saved, createdAt: Math.min(input.createdAt, now) });
+      // One this old may have been deleted and lost its tombstone, so it is kept but not posted.
+      const shared = input.shared && input.createdAt > now - TOMBSTONE_LIFETIME_MS;
+      return replace(state, saved, { ...saved, shared, createdAt: Math.min(input.createdAt, now) });
     }
     if (hasSeen(stored.revisions, input.revisions)) {
       return unchanged(state);
@@ -201,7 +209,8 @@ export function remove(
     const outcome = stored ? await replace(state, stored, null) : unchanged(state);
     // Also for a reflection that never arrived: its save may still be on its way.
     if (!tombstone) {
-      transaction.create(tombstoneRef(context.db, uid, id), { userId: uid, revisions });
+      const expiresAt = context.now() + TOMBSTONE_LIFETIME_MS;
+      transaction.create(tombstoneRef(context.db, uid, id), { userId: uid, revisions, expiresAt });
     }
     return outcome;
   });

@@ -41,7 +41,7 @@ export function journalFeature(context: JournalContext, features: Feature[]): Fe
       ),
     ],
     functions: {
-      [PHOTO_FUNCTION]: onRequest({ memory: '1GiB', maxInstances: 20 }, servePhoto),
+      [PHOTO_FUNCTION]: onRequest({ memory: '1GiB' }, servePhoto),
     },
     jobs: {
       sweepPhotos: {

@@ -1,16 +1,18 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { collection } from '../../../libs/domain/collection';
+import { collection, instant, orNull } from '../../../libs/domain/collection';
 import { reflections } from '../../../libs/domain/journal/reflection';
 import { EMPTY_SUMMARY, journals } from '../../../libs/domain/journal/summary';
-import type { LocalDate } from '../../../libs/domain/localDate';
+import { DAY_MS, type LocalDate } from '../../../libs/domain/localDate';
 import { collectionOf, docOf, readDoc } from '../core/collections';
 
 /** A tombstone for each deleted reflection, so that a late save cannot bring it back. It holds no text. */
 export const deletedReflections = collection(
   'deletedReflections',
-  v.object({ userId: v.string(), revisions: v.array(v.string()) }),
+  v.object({ userId: v.string(), revisions: v.array(v.string()), expiresAt: orNull(instant) }),
 );
+
+export const TOMBSTONE_LIFETIME_MS = 400 * DAY_MS;
 
 export const tombstoneRef = (db: Firestore, uid: string, reflectionId: string) =>
   docOf(db, deletedReflections, `${uid}.${reflectionId}`);
