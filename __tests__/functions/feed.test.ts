@@ -13,7 +13,8 @@ import {
 } from '../../libs/domain/community/people';
 import { encouragementId, hourOf } from '../../libs/domain/community/post';
 import { sendReport } from '../../libs/domain/community/report';
-import { listReports, suspend, takeDown } from '../../scripts/moderation/actions';
+import { listReports, takeDown } from '../../scripts/moderation/actions';
+import { suspend } from '../../scripts/moderation/members';
 import { activityOf, encourage, feedOf, shareReflection } from '../support/community';
 import { mentionsOf } from '../support/everyFeature';
 import { ownedIn } from '../support/journal';

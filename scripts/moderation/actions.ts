@@ -6,19 +6,19 @@ import { collectionOf, docOf, readDoc } from '../../functions/src/core/collectio
 import type { ServerContext } from '../../functions/src/core/feature';
 import { withEntry } from '../../libs/domain/community/activity';
 import { feedPosts } from '../../libs/domain/community/post';
+import { quoted } from './quoted';
 
 const LISTED_REPORTS = 100;
 
-// A member's words must not be able to move the cursor or reorder the operator's screen.
-const quoted = (text: string) =>
-  JSON.stringify(text).replace(/[\p{Cc}\p{Bidi_Control}]/gu, '\ufffd');
-
 export async function listReports({ db }: ServerContext) {
   const open = collectionOf(db, reports);
-  const [total, { docs }] = await Promise.all([
+  const [total, dangers, oldest] = await Promise.all([
     open.count().get(),
+    open.where('reason', '==', 'danger').orderBy('createdAt').limit(LISTED_REPORTS).get(),
     open.orderBy('createdAt').limit(LISTED_REPORTS).get(),
   ]);
+  const others = oldest.docs.filter(report => report.data().reason !== 'danger');
+  const docs = [...dangers.docs, ...others].slice(0, LISTED_REPORTS);
   const described = docs.map(snapshot => {
     const report = snapshot.data();
     return [
@@ -32,7 +32,7 @@ export async function listReports({ db }: ServerContext) {
   });
   return [
     ...described,
-    `Showing the oldest ${docs.length} of ${total.data().count} open reports.`,
+    `Showing ${docs.length} of ${total.data().count} open reports: danger first, then the oldest.`,
   ].join('\n\n');
 }
 
@@ -58,10 +58,4 @@ export async function takeDown({ db, now }: ServerContext, postId: string) {
     );
   });
   await deleteAll(collectionOf(db, reports).where('postId', '==', postId));
-}
-
-/** Bars sign-in. A session already open ends with its ID token, within the hour. */
-export async function suspend({ auth }: ServerContext, uid: string) {
-  await auth.updateUser(uid, { disabled: true });
-  await auth.revokeRefreshTokens(uid);
 }

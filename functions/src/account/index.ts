@@ -19,6 +19,16 @@ const TOMBSTONE_MS = 2 * HOUR_MS;
 /** By uid: an account that is being deleted. While it exists, the rules let nobody recreate the account. */
 const deletions = collection('deletions', v.object({ requestedAt: instant }));
 
+/** This one commit ends the account: nothing can be written or called without the users document. */
+export async function startDeletion({ db, now }: ServerContext, uid: string) {
+  await db
+    .batch()
+    .set(docOf(db, deletions, uid), { requestedAt: now() })
+    .delete(docOf(db, users, uid))
+    .delete(docOf(db, profiles, uid))
+    .commit();
+}
+
 /** Removes a deleted member's login and all their data. Safe to interrupt and run again. */
 export async function purge({ auth }: ServerContext, features: Feature[], uid: string) {
   await auth.deleteUser(uid).catch((failure: { code?: string }) => {
@@ -36,17 +46,11 @@ export function accountFeature(context: ServerContext, features: Feature[]): Fea
   return {
     handlers: [
       handleWithoutMember(getServerTime, async () => now()),
-      // This one commit ends the account: nothing can be written or called without the users document.
       handle(deleteAccount, async (_input, { uid, signedInAt }) => {
         if (now() - signedInAt > RECENT_SIGN_IN_MS) {
           throw refused('signInAgain');
         }
-        await db
-          .batch()
-          .set(docOf(db, deletions, uid), { requestedAt: now() })
-          .delete(docOf(db, users, uid))
-          .delete(docOf(db, profiles, uid))
-          .commit();
+        await startDeletion(context, uid);
       }),
     ],
     functions: {

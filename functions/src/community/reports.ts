@@ -3,17 +3,17 @@ import { refused } from '../../../libs/ports/errors';
 import { docOf } from '../core/collections';
 import type { Caller, ServerContext } from '../core/feature';
 import { readMember } from '../core/members';
-import { reports } from '../core/reports';
+import { logReport, reports } from '../core/reports';
 import { readPost } from './posts';
 import { maySee } from './profiles';
 
 /** A member has one open report for each person or post; a second replaces the first. */
-export function fileReport(
+export async function fileReport(
   { db, now }: ServerContext,
   reporter: Caller,
   { uid, postId, reason }: Complaint,
 ) {
-  return db.runTransaction(async transaction => {
+  await db.runTransaction(async transaction => {
     const reported = await readMember(db, uid, transaction);
     if (!reported || uid === reporter.uid) {
       throw refused('personNotFound');
@@ -33,4 +33,5 @@ export function fileReport(
       createdAt: now(),
     });
   });
+  logReport(reason);
 }

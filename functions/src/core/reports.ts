@@ -1,6 +1,7 @@
+import { warn } from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { collection, instant, orNull } from '../../../libs/domain/collection';
-import { REPORT_REASONS } from '../../../libs/domain/community/report';
+import { REPORT_REASONS, type ReportReason } from '../../../libs/domain/community/report';
 
 /** A report keeps the name and words as they were, since their author can change them. */
 export const reports = collection(
@@ -16,3 +17,8 @@ export const reports = collection(
     createdAt: instant,
   }),
 );
+
+/** The entry that the operator's alert watches. Logs outlive an account, so it names nobody. */
+export function logReport(reason: ReportReason) {
+  warn('A report is waiting', { event: 'report', reason });
+}

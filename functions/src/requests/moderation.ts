@@ -3,7 +3,7 @@ import { addActivity } from '../core/activity';
 import { deleteAll } from '../core/bulkWrites';
 import { collectionOf, docOf, readDoc } from '../core/collections';
 import type { Caller, ServerContext } from '../core/feature';
-import { reports } from '../core/reports';
+import { logReport, reports } from '../core/reports';
 import { readMatesRequest, requestRef, writeRequest } from './records';
 
 /** A member has one open report for each request; a second replaces the first. */
@@ -24,6 +24,7 @@ export async function fileReport(
     text: [request.text, request.answer].filter(Boolean).join('\n\n'),
     createdAt: now(),
   });
+  logReport(reason);
 }
 
 /** For the operator: takes a request out of every group for good, tells its author, and closes its reports. */
