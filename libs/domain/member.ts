@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { chosenAtSchema } from './choices';
 import { collection, instant, orNull, type RecordOf } from './collection';
 import { localDateSchema, timeZoneSchema } from './localDate';
+import { withoutSlurs } from './slurs';
 import { nameSchema } from './text';
 
 export const TRADITIONS = [
@@ -59,7 +60,10 @@ export const users = collection('users', memberSchema);
 
 export type Member = RecordOf<typeof users>;
 
-export const displayNameSchema = nameSchema(2, 30, 'account.invalid.displayName');
+export const displayNameSchema = v.pipe(
+  nameSchema(2, 30, 'account.invalid.displayName'),
+  withoutSlurs,
+);
 
 export const onboardingSchema = v.object({
   displayName: displayNameSchema,

@@ -14,6 +14,7 @@ import { hasSeen, revised } from '../../../libs/domain/journal/revisions';
 import { journals, summaryAfter } from '../../../libs/domain/journal/summary';
 import { localDateAt } from '../../../libs/domain/localDate';
 import { isPremiumAt } from '../../../libs/domain/member';
+import { hasSlur } from '../../../libs/domain/slurs';
 import { refused } from '../../../libs/ports/errors';
 import { docOf, readDoc } from '../core/collections';
 import type { Feature } from '../core/feature';
@@ -162,6 +163,12 @@ export function save(
       }
       throw refused('deleted');
     }
+    if (stored && hasSeen(stored.revisions, input.revisions)) {
+      return unchanged(state);
+    }
+    if (input.shared && hasSlur(input.text)) {
+      throw refused('slur');
+    }
     if (!stored) {
       if (input.localDate > localDateAt(now, EARLIEST_ZONE)) {
         throw refused('futureDate');
@@ -170,9 +177,6 @@ export function save(
       // One this old may have been deleted and lost its tombstone, so it is kept but not posted.
       const shared = input.shared && input.createdAt > now - TOMBSTONE_LIFETIME_MS;
       return replace(state, saved, { ...saved, shared, createdAt: Math.min(input.createdAt, now) });
-    }
-    if (hasSeen(stored.revisions, input.revisions)) {
-      return unchanged(state);
     }
     if (!hasSeen(input.revisions, stored.revisions)) {
       return conflict(state, stored, input.shared);

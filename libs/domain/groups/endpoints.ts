@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { endpoint } from '../endpoint';
+import { withoutSlurs } from '../slurs';
 import { idSchema, nameSchema } from '../text';
 import { MAX_GROUPS_EACH, type Group, type GroupView } from './group';
 import { findInviteCode } from './inviteCode';
 
 const groupId = idSchema;
-const name = nameSchema(3, 40, 'groups.create.invalid');
+const name = v.pipe(nameSchema(3, 40, 'groups.create.invalid'), withoutSlurs);
 
 export const invitationSchema = v.object({
   code: v.pipe(

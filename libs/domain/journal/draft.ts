@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { localDateSchema } from '../localDate';
 import { hasVisibleText, type Reflection } from './reflection';
 
-const RETURN_REASONS = ['limit', 'changedElsewhere', 'deleted', 'futureDate'] as const;
+const RETURN_REASONS = ['limit', 'changedElsewhere', 'deleted', 'futureDate', 'slur'] as const;
 
 export const returnReason = (refusal: string) =>
   RETURN_REASONS.find(reason => reason === refusal) ?? 'other';

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { hasSlur } from '../slurs';
 import { characterCount, toWellFormed } from '../text';
 import type { SharedRequest } from './request';
 
@@ -17,6 +18,6 @@ export const requestTextSchema = v.pipe(noteSchema, v.nonEmpty('requests.editor.
 const VISIBLE = /[^\s\p{C}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 
 /** The one check on words that a group will read, for the editor and the server. Private words never meet it. */
-export function isFitToShare({ text }: Pick<SharedRequest, 'text' | 'answer'>) {
-  return VISIBLE.test(text);
+export function isFitToShare({ text, answer }: Pick<SharedRequest, 'text' | 'answer'>) {
+  return VISIBLE.test(text) && !hasSlur(text) && !hasSlur(answer ?? '');
 }

@@ -18,7 +18,7 @@ function returnedDraft({ reflection, newPhoto }: Change, refusal: string): Draft
   const changeId = reflection.revisions.at(-1) ?? reflection.id;
   const returned = returnReason(refusal);
   const draft: Draft = { ...draftOf(changeId, reflection), newPhoto, touched: true, returned };
-  if (returned === 'changedElsewhere' || returned === 'other') {
+  if (returned === 'changedElsewhere' || returned === 'slur' || returned === 'other') {
     return draft;
   }
   return asNewReflection(draft, returned === 'deleted' ? changeId : reflection.id);

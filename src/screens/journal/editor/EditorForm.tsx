@@ -12,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { isNewReflection, type Draft } from '../../../../libs/domain/journal/draft';
 import { reflectionTextSchema } from '../../../../libs/domain/journal/reflection';
 import { hasSeen } from '../../../../libs/domain/journal/revisions';
+import { hasSlur } from '../../../../libs/domain/slurs';
 import type { TextKey } from '../../../../libs/localization';
 import { draftChanged, draftKeptPrivate } from '../../../../libs/redux/journal/draftsSlice';
 import { selectReflection, selectReflectionsLeft } from '../../../../libs/redux/journal/selectors';
@@ -39,9 +40,13 @@ export function EditorForm({ draft }: { draft: Draft }) {
   const library = useLibraryPhoto(id);
   useLiveDay(draft.localDate);
 
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { text: draft.text } });
+  const { control, handleSubmit, setError, clearErrors } = useForm({
+    resolver,
+    defaultValues: { text: draft.text },
+  });
   const { field, fieldState } = useController({ control, name: 'text' });
   const invalid = fieldState.error?.message as TextKey | undefined;
+  useEffect(() => clearErrors(), [clearErrors, draft.shared]);
   function write(text: string) {
     field.onChange(text);
     dispatch(draftChanged({ id, text }));
@@ -63,7 +68,10 @@ export function EditorForm({ draft }: { draft: Draft }) {
       return;
     }
     Keyboard.dismiss();
-    if (newer && chosen === draft) {
+    if (chosen.shared && hasSlur(chosen.text)) {
+      setError('text', { message: 'journal.invalid.slur' });
+      setChoosing(false);
+    } else if (newer && chosen === draft) {
       setChoosing(true);
     } else if (isFull && isNewReflection(chosen)) {
       navigation.navigate('Paywall', { benefit: 'reflections' });

@@ -1,0 +1,59 @@
+import type * as Obscenity from 'obscenity';
+import * as v from 'valibot';
+import { foldText } from './text';
+
+// The library's own list also refuses swearing and parts of words, and so scripture's "ass",
+// the Spanish "negro" and the name Fagan. These match whole words, with or without a plural "s".
+const SLURS = [
+  'nigger, nigga, niggah, niggaz, sandnigger, jigaboo, darkie, porch monkey, jungle bunny',
+  'raghead, towelhead, camel jockey, sand monkey, muzrat, mudslime, dothead, pajeet',
+  'kikes, jewboy, christ killer, ching chong chang, chingchong, gooks, zipperhead',
+  'wetback, beaner, spics, faggot, fags, tranny, trannies, shemale',
+  'maricon, maricones, sudaca, negrata, negro de mierda, moro de mierda, judio de mierda',
+  'viado, traveco, boiola, preto imundo, preta imunda',
+  'منيوك, يا خول, يا لوطي, يا مخنث, يا زنجي, يا رافضي',
+].flatMap(line => line.split(', '));
+
+/** Each is also a name or an everyday word, so it counts only after an insult. */
+const AMBIGUOUS = 'kike yid heeb chink gook jap paki coon negro abo abeed spic dyke fag retard';
+const INSULTS = 'dirty filthy stupid dumb fucking fuckin';
+
+/** Folded words with a space around each, which finds their ends in any script. */
+function spacedWords(text: string) {
+  // "@", "$" and a "!" inside a word may stand for letters.
+  return ` ${foldText(text).replace(/[^\p{L}\p{M}\p{N}@$!]|!(?!\p{L})/gu, ' ')} `;
+}
+
+function createMatcher() {
+  // Required here, so that a launch does not build its tables.
+  const library: typeof Obscenity = require('obscenity');
+  const insults = INSULTS.split(' ').flatMap(insult =>
+    AMBIGUOUS.split(' ').map(word => `${insult} ${word}`),
+  );
+  return new library.RegExpMatcher({
+    blacklistedTerms: [...SLURS, ...insults].map((words, id) => ({
+      id,
+      pattern: library.parseRawPattern(` ${words}[s] `),
+    })),
+    blacklistMatcherTransformers: [
+      library.resolveConfusablesTransformer(),
+      library.resolveLeetSpeakTransformer(),
+      library.toAsciiLowerCaseTransformer(),
+      library.collapseDuplicatesTransformer({
+        defaultThreshold: 1,
+        customThresholds: new Map([...'egnop'].map(letter => [letter, 2])),
+      }),
+    ],
+  });
+}
+
+let matcher: Obscenity.RegExpMatcher | undefined;
+
+/** For names and for words that others will read. Private words must never meet it. */
+export function hasSlur(text: string) {
+  matcher ??= createMatcher();
+  return matcher.hasMatch(spacedWords(text));
+}
+
+/** For a member's or a group's name, which others always see. */
+export const withoutSlurs = v.check((name: string) => !hasSlur(name), 'errors.slurInName');
