@@ -176,6 +176,7 @@ test('a suspended member is told why they are signed out, and their unsent work 
 
   await expect(app.button('Create account')).toBeVisible();
   await expect(app.text('suspended')).toBeVisible();
+  await expect(app.text(/write to \S+@\S+ from the address/)).toBeVisible();
   await expect(app.text('kept on this phone')).toBeVisible();
   await app.inspect('welcome-suspended');
 

@@ -118,6 +118,9 @@ test('an owner reports and removes a request, and older ones are withdrawn too',
   await menu.click();
   await app.inspect('requests-menu');
   await app.tap('Report');
+  await app.page.getByRole('radio', { name: 'Violence or self-harm' }).click();
+  await expect(app.button('Find a helpline')).toBeVisible();
+  await app.inspect('report-danger');
   await app.tap('Send report');
   await menu.click();
   await app.tap('Remove from group');

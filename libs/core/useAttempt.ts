@@ -11,7 +11,7 @@ export function useAttempt<Args extends unknown[]>(
   knownReasons?: Record<string, TextKey>,
 ) {
   const { t } = useTranslation();
-  const { crashReports } = useServices();
+  const { crashReports, contactEmail } = useServices();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<TextKey | null>(null);
@@ -34,5 +34,5 @@ export function useAttempt<Args extends unknown[]>(
     setBusy(false);
   }
 
-  return { run, busy, error: failure && t(failure) };
+  return { run, busy, error: failure && t(failure, { contactEmail }) };
 }

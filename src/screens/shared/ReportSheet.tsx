@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ConfirmSheet, Row } from '../../../libs/components';
 import { REPORT_REASONS, type ReportReason } from '../../../libs/domain/community/report';
+import { CrisisHelp } from './CrisisHelp';
 
 interface Props {
   title: string;
@@ -31,6 +32,7 @@ export function ReportSheet({ title, onSend, onClose }: Props) {
           />
         ))}
       </Row>
+      {reason === 'danger' && <CrisisHelp />}
     </ConfirmSheet>
   );
 }

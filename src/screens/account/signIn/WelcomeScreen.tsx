@@ -24,7 +24,7 @@ export function WelcomeScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { auth, apple } = useServices();
+  const { auth, apple, contactEmail } = useServices();
   const revocation = useDeviceSelector(state => state.revocation);
   const appleSignIn = useAttempt(auth.signInWithApple);
   return (
@@ -48,7 +48,7 @@ export function WelcomeScreen() {
           <Banner
             icon="information-outline"
             title={t(`account.revoked.${revocation}.title`)}
-            body={t(`account.revoked.${revocation}.body`)}
+            body={t(`account.revoked.${revocation}.body`, { contactEmail })}
           />
         )}
         <WelcomeInvitation />
