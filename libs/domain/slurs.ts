@@ -21,38 +21,42 @@ const INSULTS = 'dirty filthy stupid dumb fucking fuckin';
 /** Folded words with a space around each, which finds their ends in any script. */
 function spacedWords(text: string) {
   // "@", "$" and a "!" inside a word may stand for letters.
-  return ` ${foldText(text).replace(/[^\p{L}\p{M}\p{N}@$!]|!(?!\p{L})/gu, ' ')} `;
+  return ` ${foldText(text).replace(/(?:[^\p{L}\p{M}\p{N}@$!]|!(?!\p{L}))+/gu, ' ')} `;
 }
 
-function createMatcher() {
+function createMatchers() {
   // Required here, so that a launch does not build its tables.
   const library: typeof Obscenity = require('obscenity');
   const insults = INSULTS.split(' ').flatMap(insult =>
     AMBIGUOUS.split(' ').map(word => `${insult} ${word}`),
   );
-  return new library.RegExpMatcher({
-    blacklistedTerms: [...SLURS, ...insults].map((words, id) => ({
-      id,
-      pattern: library.parseRawPattern(` ${words}[s] `),
-    })),
-    blacklistMatcherTransformers: [
-      library.resolveConfusablesTransformer(),
-      library.resolveLeetSpeakTransformer(),
-      library.toAsciiLowerCaseTransformer(),
-      library.collapseDuplicatesTransformer({
-        defaultThreshold: 1,
-        customThresholds: new Map([...'egnop'].map(letter => [letter, 2])),
-      }),
-    ],
-  });
+  const blacklistedTerms = [...SLURS, ...insults].map((words, id) => ({
+    id,
+    pattern: library.parseRawPattern(` ${words}[s] `),
+  }));
+  const blacklistMatcherTransformers = [
+    library.resolveConfusablesTransformer(),
+    library.resolveLeetSpeakTransformer(),
+    library.toAsciiLowerCaseTransformer(),
+    library.collapseDuplicatesTransformer({
+      defaultThreshold: 1,
+      customThresholds: new Map([...'egnop'].map(letter => [letter, 2])),
+    }),
+  ];
+  // Undoing disguises also turns Arabic letters into Latin ones, so text is matched as written too.
+  return [
+    new library.RegExpMatcher({ blacklistedTerms }),
+    new library.RegExpMatcher({ blacklistedTerms, blacklistMatcherTransformers }),
+  ];
 }
 
-let matcher: Obscenity.RegExpMatcher | undefined;
+let matchers: Obscenity.RegExpMatcher[] | undefined;
 
 /** For names and for words that others will read. Private words must never meet it. */
 export function hasSlur(text: string) {
-  matcher ??= createMatcher();
-  return matcher.hasMatch(spacedWords(text));
+  matchers ??= createMatchers();
+  const words = spacedWords(text);
+  return matchers.some(matcher => matcher.hasMatch(words));
 }
 
 /** For a member's or a group's name, which others always see. */
