@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceSheet, Icon, ListRow } from '../../../libs/components';
+import { ChoiceSheet, Icon, ListRow, PRAYER_BADGES } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { LEAD_MINUTES, leadOf } from '../../../libs/domain/reminders/settings';
 import type { MomentId } from '../../../libs/domain/schedule/moment';
@@ -20,8 +20,7 @@ export function AlertRow({ id, time }: { id: MomentId; time?: string }) {
   return (
     <>
       <ListRow
-        icon="sun-clock"
-        hue="amber"
+        {...PRAYER_BADGES[id]}
         title={name}
         description={formatList([time, describeLead(lead)], 'dot')}
         accessibilityLabel={formatList([name, time, describeLead(lead)], 'comma')}
