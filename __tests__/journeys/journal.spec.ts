@@ -272,7 +272,7 @@ test('the calendar opens no future date, and reaches a reflection from before jo
   await expect(app.button('Add reflection')).toHaveCount(0);
 
   await expect(app.text('70 reflections')).toBeVisible();
-  while (await app.button('Previous month').isEnabled()) {
+  while (!(await dayButton(app, early.localDate).isVisible())) {
     await app.tap('Previous month');
   }
   await dayButton(app, early.localDate).click();

@@ -107,7 +107,7 @@ test('when the phone’s passcode is removed, the account’s password turns the
 }) => {
   const member = await lockedMember(app, server);
   await app.control('lock', 'noPasscode');
-  await app.resume();
+  await app.restart();
   await openToday(app, member);
   await app.field('Password').fill('a guess');
   await app.tap('Turn the lock off');
