@@ -9,6 +9,7 @@ import globe from './globe.json';
 import groups from './groups.json';
 import holyDays from './holyDays.json';
 import journal from './journal.json';
+import language from './language.json';
 import leaderboard from './leaderboard.json';
 import legal from './legal.json';
 import lock from './lock.json';
@@ -18,6 +19,7 @@ import reminders from './reminders.json';
 import rest from './rest.json';
 import requests from './requests.json';
 import settings from './settings.json';
+import system from './system.json';
 import times from './times.json';
 import today from './today.json';
 import traditions from './traditions.json';
@@ -34,6 +36,7 @@ export const en = {
   groups,
   holyDays,
   journal,
+  language,
   leaderboard,
   legal,
   lock,
@@ -43,6 +46,7 @@ export const en = {
   rest,
   requests,
   settings,
+  system,
   times,
   today,
   traditions,
