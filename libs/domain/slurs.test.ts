@@ -23,6 +23,7 @@ test.each([
   'And the ass said unto Balaam; before the cock crow; the whore of Babylon; hell and damnation',
   'Be not niggardly, nor snigger. Light through a chink in the dyke, spic and span.',
   'Kike Fagundes, Dick Van Dyke, Abeed Abo Bakr, Nigar, Paki, Jung Gook, Ng Ching Chong, Coon',
+  'Ana Viado and Tom Beaner do not see a waggon-load of faggots; and of firewood, ten faggots.',
   'Niger, Nigeria, Scunthorpe, Montenegro, Río Negro, Pakistan',
   'El gato negro va a retardar al enviado. Sou uma mulher negra, de vestido preto.',
   'وَتَرَكْتُم مَّا خَوَّلْنَاكُمْ، يَا لُوطُ إِنَّا رُسُلُ رَبِّكَ، يا خولة، عبد الله',

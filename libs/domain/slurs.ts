@@ -8,15 +8,19 @@ const SLURS = [
   'nigger, nigga, niggah, niggaz, sandnigger, jigaboo, darkie, porch monkey, jungle bunny',
   'raghead, towelhead, camel jockey, sand monkey, muzrat, mudslime, dothead, pajeet',
   'kikes, jewboy, christ killer, ching chong chang, chingchong, gooks, zipperhead',
-  'wetback, beaner, spics, faggot, fags, tranny, trannies, shemale',
+  'wetback, beaners, spics, faggot, fags, tranny, trannies, shemale',
   'maricon, maricones, sudaca, negrata, negro de mierda, moro de mierda, judio de mierda',
-  'viado, traveco, boiola, preto imundo, preta imunda',
+  'viados, viadinho, seu viado, traveco, boiola, preto imundo, preta imunda',
   'منيوك, يا خول, يا لوطي, يا مخنث, يا زنجي, يا رافضي',
 ].flatMap(line => line.split(', '));
 
 /** Each is also a name or an everyday word, so it counts only after an insult. */
-const AMBIGUOUS = 'kike yid heeb chink gook jap paki coon negro abo abeed spic dyke fag retard';
+const AMBIGUOUS =
+  'kike yid heeb chink gook jap paki coon negro abo abeed spic beaner dyke fag retard';
 const INSULTS = 'dirty filthy stupid dumb fucking fuckin';
+
+/** Firewood, in the old translations of Mencius and Zhuangzi. */
+const INNOCENT = [' waggon load of faggots ', ' firewood ten faggots '];
 
 /** Folded words with a space around each, which finds their ends in any script. */
 function spacedWords(text: string) {
@@ -34,6 +38,7 @@ function createMatchers() {
     id,
     pattern: library.parseRawPattern(` ${words}[s] `),
   }));
+  const terms = { blacklistedTerms, whitelistedTerms: INNOCENT };
   const blacklistMatcherTransformers = [
     library.resolveConfusablesTransformer(),
     library.resolveLeetSpeakTransformer(),
@@ -45,8 +50,8 @@ function createMatchers() {
   ];
   // Undoing disguises also turns Arabic letters into Latin ones, so text is matched as written too.
   return [
-    new library.RegExpMatcher({ blacklistedTerms }),
-    new library.RegExpMatcher({ blacklistedTerms, blacklistMatcherTransformers }),
+    new library.RegExpMatcher(terms),
+    new library.RegExpMatcher({ ...terms, blacklistMatcherTransformers }),
   ];
 }
 
