@@ -40,6 +40,8 @@ export function launch(platform, disk, onError) {
       return true;
     },
     RN$LegacyInterop_UIManager_getConstants: () => ({ BVLinearGradient: { NativeProps: {} } }),
+    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
+    RN$LegacyInterop_UIManager_getDefaultEventTypes: () => ({}),
     __nativeComponentRegistry__hasComponent: () => true,
     nativeFabricUIManager: views.uiManager,
     nativeModuleProxy: reactNativeModules(platform, disk, calls),

@@ -90,10 +90,10 @@ async function markTheDay(app, disk) {
 
 const isHold = key => key.includes(':outbox:hold:');
 
-async function withApp(saved, use) {
+async function withApp(saved, explore) {
   const disk = new Map(Object.entries(saved).filter(([key]) => !isHold(key)));
   const app = launch(platform, disk, onError);
-  await use(app, disk);
+  await explore(app, disk);
   app.close();
 }
 
