@@ -3,7 +3,6 @@ import { makeFollower } from '../../dev/sample/social';
 import { communityFeature } from '../../functions/src/community';
 import { syncFeeds } from '../../functions/src/community/feeds';
 import { CHUNK_SIZE } from '../../functions/src/community/followRecords';
-import { keepTakenDown } from '../../functions/src/community/posts';
 import { completeFeed } from '../../libs/domain/community/feed';
 import {
   answerRequest,
@@ -184,7 +183,6 @@ test('a reported post is listed, taken down, and stays down through edits and sh
     expect(await post.edit(change)).toBeNull();
   }
   const stored = () => server.read(`feedPosts/${post.postId}`);
-  await keepTakenDown(server, { ...(await stored()), id: post.postId });
   expect(await stored()).toEqual({
     userId: author.uid,
     takenDown: true,
@@ -232,7 +230,9 @@ test('an erased member leaves no id, name, words or count behind, even after lat
   await syncFeeds(server, null, await theirs.read());
 
   const traces = await mentionsOf(server, leaver.uid, own.postId, 'Zebedee', 'Farewell');
-  expect(traces.filter(path => !/^(reflections|journals|prayerSettings|streaks)\//.test(path))).toEqual([]);
+  expect(
+    traces.filter(path => !/^(reflections|journals|prayerSettings|streaks)\//.test(path)),
+  ).toEqual([]);
 });
 
 test('a tower of accents is cut from a post', async () => {

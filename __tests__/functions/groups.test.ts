@@ -201,7 +201,7 @@ describe('a group of three', () => {
 
     await expectSeated(group, [owner, cleo]);
     await expectSeated(owned, []);
-    for (const name of ['groups', 'groupMembers', 'codeGuesses', 'rosterSignals']) {
+    for (const name of ['groups', 'groupMembers', 'rosterSignals']) {
       const { docs } = await server.db.collection(name).get();
       expect(JSON.stringify(docs.map(one => [one.id, one.data()]))).not.toContain(ben.uid);
     }

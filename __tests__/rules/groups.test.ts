@@ -26,7 +26,7 @@ beforeAll(() =>
       roster: { owner: {}, mate: {}, deleted: {} },
     },
     'groupMembers/g_mate': { groupId: 'g', userId: 'mate' },
-    'codeGuesses/mate': { userId: 'mate', misses: 10 },
+    'hourlyUses/mate': { userId: 'mate', uses: 10 },
     'rosterSignals/mate': {},
   }),
 );
@@ -70,7 +70,7 @@ test('a membership is read by its member alone', async () => {
   }
 });
 
-test.each(['codeGuesses', 'rosterSignals'])('%s belongs to the server', async name => {
+test.each(['hourlyUses', 'rosterSignals'])('%s belongs to the server', async name => {
   await assertFails(getDoc(at('mate', `${name}/mate`)));
   await assertFails(list('mate', name, where('userId', '==', 'mate')));
   await assertFails(setDoc(at('mate', `${name}/mate`), { userId: 'mate', misses: 0 }));

@@ -53,7 +53,7 @@ const TABLE = {
   quotes: [MEMBERS, NOBODY, NOBODY],
   guides: [OWNER, NOBODY, NOBODY],
   ...Object.fromEntries(
-    `receipts deletedReflections photoChunks photoChecks followRequests followerChunks reports codeGuesses
+    `receipts deletedReflections photoChunks photoChecks followRequests followerChunks reports
     followDeclines hourlyUses rosterSignals leaderboardTurnovers globeDots globeTallies deletions server`
       .split(/\s+/)
       .map(serverOnly => [serverOnly, [NOBODY, NOBODY, NOBODY]]),

@@ -60,7 +60,7 @@ export async function giveReflections(
     for (const after of records) {
       transaction.set(docOf(db, reflections, after.id), after);
       const change = { uid, member, reflectionId: after.id, before: null, after };
-      syncReflectionPost(context, transaction, change);
+      await syncReflectionPost(context, transaction, change);
       summary = summaryAfter(summary, {
         id: after.id,
         date: after.localDate,

@@ -16,28 +16,38 @@ import { useWhileOnScreen } from './useOnScreen';
 export function useLive(query: LiveQuery): LoadState {
   const { store, on } = useSession();
   const online = useAppSelector(selectOnline);
-  const [pulls, setPulls] = useState(0);
-  const [outcome, setOutcome] = useState<{ query: LiveQuery; pulls: number; status: LoadStatus }>();
+  const [pulled, setPulled] = useState(false);
+  const [outcome, setOutcome] = useState<{ query: LiveQuery; status: LoadStatus }>();
 
   useWhileOnScreen(
     useCallback(() => {
-      let stopped = false;
-      function report(status: LoadStatus) {
-        const next = { query, pulls, status };
-        setOutcome(last => (stopped || shallowEqual(last, next) ? last : next));
+      function start() {
+        let stopped = false;
+        function report(status: LoadStatus) {
+          if (!stopped) {
+            setOutcome(last => (shallowEqual(last, { query, status }) ? last : { query, status }));
+            setPulled(false);
+          }
+        }
+        const progress = { next: () => report('ready'), error: () => report('failed') };
+        return stopAll(retryOnReconnect(query, progress)({ ...store, on }), () => (stopped = true));
       }
-      const progress = { next: () => report('ready'), error: () => report('failed') };
-      return stopAll(retryOnReconnect(query, progress)({ ...store, on }), () => (stopped = true));
-    }, [store, on, query, pulls]),
+      let stop = start();
+      const stopRefreshing = on([retryRequested], () => {
+        stop();
+        stop = start();
+      });
+      return stopAll(stopRefreshing, () => stop());
+    }, [store, on, query]),
   );
 
   const status = outcome?.query === query ? outcome.status : 'loading';
   return {
     status: online ? status : 'offline',
-    refreshing: online && pulls > (outcome?.pulls ?? 0),
+    refreshing: online && pulled,
     refresh() {
+      setPulled(true);
       store.dispatch(retryRequested());
-      setPulls(pulls + 1);
     },
   };
 }

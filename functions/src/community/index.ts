@@ -22,7 +22,7 @@ import { answerFollowRequest, block, endFollow, startFollow, unblock } from './f
 import { applyMemberChange } from './memberChanges';
 import { publishProfile } from './names';
 import { readPeople } from './peopleLists';
-import { addPrayedPost, keepTakenDown } from './posts';
+import { addPrayedPost } from './posts';
 import { readProfile } from './profiles';
 import { syncReflectionPost } from './reflectionPost';
 import { fileReport } from './reports';
@@ -57,12 +57,10 @@ export function communityFeature(context: ServerContext & CommunityAdapters): Fe
       onFeedPost: onDocumentWritten(
         { document: triggerPath(feedPosts), retry: true, timeoutSeconds: 540 },
         async ({ data }) => {
-          const after = parseSnapshot(feedPosts, data?.after);
-          await keepTakenDown(context, after);
           await syncFeeds(
             context,
             visiblePost(parseSnapshot(feedPosts, data?.before)),
-            visiblePost(after),
+            visiblePost(parseSnapshot(feedPosts, data?.after)),
           );
         },
       ),

@@ -6,7 +6,6 @@ import {
   postSchema,
   visiblePost,
   type Post,
-  type PostRecord,
 } from '../../../libs/domain/community/post';
 import { collectionOf, docOf, readDoc, toUpdate } from '../core/collections';
 import type { ServerContext } from '../core/feature';
@@ -35,18 +34,6 @@ export function withdrawnFields(now: number) {
 /** The update for a takedown, whose mark never expires. */
 export const takenDownFields = (now: number) =>
   toUpdate(feedPosts, { ...withdrawnFields(now), takenDown: true, expiresAt: FieldValue.delete() });
-
-/** The journal writes a post without reading it, so an edit can put words back on one that was taken down. */
-export async function keepTakenDown({ db, now }: ServerContext, post: PostRecord | null) {
-  if (post?.takenDown && (post.text || post.expiresAt)) {
-    await db.runTransaction(async transaction => {
-      const { ref, exists } = await transaction.get(docOf(db, feedPosts, post.id));
-      if (exists) {
-        transaction.update(ref, takenDownFields(now()));
-      }
-    });
-  }
-}
 
 export function addPrayedPost(
   { db, now }: ServerContext,

@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { feedPosts, hourOf, type Post } from '../../../libs/domain/community/post';
-import { docOf } from '../core/collections';
+import { docOf, readDoc } from '../core/collections';
 import type { ReflectionChange, ServerContext } from '../core/feature';
 import { withdrawnFields } from './posts';
 
@@ -11,14 +11,17 @@ export function reflectionPostId(uid: string, reflectionId: string) {
 }
 
 /** Creates, edits, empties or deletes a reflection's post to match a change to the reflection. */
-export function syncReflectionPost(
+export async function syncReflectionPost(
   { db, now }: ServerContext,
   transaction: Transaction,
   { uid, member, reflectionId, before, after }: ReflectionChange,
 ) {
   const postId = reflectionPostId(uid, reflectionId);
   const ref = docOf(db, feedPosts, postId);
-  // Merging keeps an operator's `takenDown` mark through every edit, unsharing and sharing again.
+  // A takedown stands through every edit, unsharing and sharing again.
+  if (before && (before.shared || after?.shared) && (await readDoc(ref, transaction))?.takenDown) {
+    return;
+  }
   const merge = (changes: object) =>
     transaction.set(ref, { ...changes, userId: uid, changedAt: hourOf(now()) }, { merge: true });
 

@@ -81,8 +81,8 @@ export interface Feature {
   jobs?: Record<string, Job>;
   /** Runs inside the streak's transaction, after its reads, so it may only write. */
   onStreakChange?(transaction: Transaction, change: StreakChange): void;
-  /** Runs inside the transaction that saves or deletes the reflection, and may also only write. */
-  onReflectionChange?(transaction: Transaction, change: ReflectionChange): void;
+  /** Runs inside the transaction that saves or deletes the reflection, before its writes. */
+  onReflectionChange?(transaction: Transaction, change: ReflectionChange): Promise<void>;
   /** Runs when the store reports that Premium was renewed. `from` is the date it was due to end. */
   onPremiumRenewed?(uid: string, from: LocalDate): Promise<void>;
   /** Runs at least once for each change to `users/uid`, in no fixed order. */

@@ -15,10 +15,8 @@ import {
   renewInviteCode,
   setProgressHidden,
 } from '../../../libs/domain/groups/endpoints';
-import { deleteAll } from '../core/bulkWrites';
-import { collectionOf, docOf, triggerPath } from '../core/collections';
+import { docOf, triggerPath } from '../core/collections';
 import { handle, type Feature, type ServerContext } from '../core/feature';
-import { codeGuesses } from './guesses';
 import { hideProgress } from './hiding';
 import { create, join, preview } from './joining';
 import { leave } from './leaving';
@@ -76,7 +74,6 @@ export function groupsFeature(context: ServerContext, features: Feature[]): Feat
       for (const groupId of await groupIdsOf(db, uid)) {
         await leave(db, groupId, uid);
       }
-      await deleteAll(collectionOf(db, codeGuesses).where('userId', '==', uid));
       await signalRef(uid).delete();
     },
   };

@@ -84,14 +84,14 @@ async function replace(
   const gained = Number(after !== null) - Number(before !== null);
   const summary = summaryAfter(state.summary, { id: reflectionId, date, gained, written });
 
+  for (const feature of context.features) {
+    await feature.onReflectionChange?.(transaction, { uid, member, reflectionId, before, after });
+  }
   transaction.set(docOf(db, journals, uid), summary);
   if (after) {
     transaction.set(docOf(db, reflections, reflectionId), after);
   } else {
     transaction.delete(docOf(db, reflections, reflectionId));
-  }
-  for (const feature of context.features) {
-    feature.onReflectionChange?.(transaction, { uid, member, reflectionId, before, after });
   }
 
   return {
