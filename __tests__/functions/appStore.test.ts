@@ -1,77 +1,22 @@
-import { generateKeyPairSync, randomInt } from 'node:crypto';
-import { jwtVerify } from 'jose';
-import { appStore } from '../../functions/src/premium/appStore';
-import { DAY_MS } from '../../libs/domain/localDate';
+import * as logger from 'firebase-functions/logger';
 import { getBillingId, verifySubscription } from '../../libs/domain/premium/subscription';
 import { certificate, receiptSigner, signed } from '../support/appleCertificates';
-import { mockServer } from '../support/mockServer';
+import { inDays, mockApple } from '../support/mockApple';
 import { testServer } from '../support/server';
 
-const stores = new Map();
-const server = testServer(() => ({ stores }));
-const apiKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-const NOW = Date.now();
-const inDays = days => NOW + days * DAY_MS;
-const books = new Map();
-let root, signer, apple;
+jest.mock('firebase-functions/logger');
 
-beforeAll(async () => {
-  root = await certificate('CN=Test Root', { ca: true });
-  signer = await receiptSigner(root);
-  apple = await mockServer(async ({ url, headers }) => {
-    const { payload, protectedHeader } = await jwtVerify(
-      headers.authorization.slice('Bearer '.length),
-      apiKey.publicKey,
-      { issuer: 'issuer', audience: 'appstoreconnect-v1' },
-    );
-    return payload.bid === 'com.daywick' && protectedHeader.kid === 'key'
-      ? (books.get(url) ?? [404, {}])
-      : [401, {}];
-  });
-  stores.set(
-    'appStore',
-    appStore({
-      bundleId: 'com.daywick',
-      issuerId: 'issuer',
-      keyId: 'key',
-      privateKey: apiKey.privateKey.export({ type: 'pkcs8', format: 'pem' }),
-      rootFingerprint: root.fingerprint,
-      apiUrls: [`${apple.url}/Production`, `${apple.url}/Sandbox`],
-    }),
-  );
-});
-afterAll(() => apple.close());
+const apple = mockApple();
+const server = testServer(() => ({ stores: apple.stores }));
+
+beforeEach(() => jest.clearAllMocks());
 
 const verify = (uid, data) =>
   server.call(uid, verifySubscription, { receipt: data ? { store: 'appStore', data } : null });
 
-/** A member who has just paid, and a way to change what Apple says afterwards. */
-async function buyer(changes = {}) {
+async function buyer(changes) {
   const { uid } = await server.member();
-  const transaction = {
-    bundleId: 'com.daywick',
-    environment: 'Production',
-    type: 'Auto-Renewable Subscription',
-    inAppOwnershipType: 'PURCHASED',
-    originalTransactionId: String(randomInt(1e12)),
-    productId: 'daywick.premium.monthly',
-    expiresDate: inDays(30),
-    appAccountToken: (await server.call(uid, getBillingId)).toUpperCase(),
-    ...changes,
-  };
-  const { environment, originalTransactionId } = transaction;
-  const path = `/${environment}/inApps/v1/subscriptions/${originalTransactionId}`;
-  async function appleSays({ status = 1, renewal, ...latest } = {}) {
-    const last = {
-      originalTransactionId,
-      status,
-      signedTransactionInfo: await signed(signer, { ...transaction, ...latest }),
-      signedRenewalInfo: await signed(signer, { autoRenewStatus: 1, ...renewal }),
-    };
-    books.set(path, [200, { data: [{ lastTransactions: [last] }] }]);
-  }
-  await appleSays();
-  return { uid, path, transaction, appleSays, receipt: await signed(signer, transaction) };
+  return { uid, ...(await apple.sell(await server.call(uid, getBillingId), changes)) };
 }
 
 test.each(['Production', 'Sandbox'])(
@@ -80,7 +25,7 @@ test.each(['Production', 'Sandbox'])(
     const { uid, receipt, transaction } = await buyer({ environment });
     await verify(uid, receipt);
     await verify(uid, receipt);
-    expect(await server.read(`users/${uid}`)).toMatchObject({ premiumUntil: inDays(30) });
+    expect(await server.read(`users/${uid}`)).toMatchObject({ premiumUntil: inDays(33) });
     expect(await server.read(`subscriptions/${uid}`)).toMatchObject({
       userId: uid,
       plan: 'monthly',
@@ -94,12 +39,12 @@ test.each(['Production', 'Sandbox'])(
 
 test('a reviewer’s purchase goes through while production still turns the key away', async () => {
   const { uid, receipt, path } = await buyer({ environment: 'Sandbox' });
-  books.set(path.replace('Sandbox', 'Production'), [401, {}]);
-  expect(await verify(uid, receipt)).toMatchObject({ premiumUntil: inDays(30) });
+  apple.answers.set(path.replace('Sandbox', 'Production'), [401, {}]);
+  expect(await verify(uid, receipt)).toMatchObject({ premiumUntil: inDays(33) });
 });
 
 test.each([
-  ['a renewal', { expiresDate: inDays(60) }, 'active', 60],
+  ['a renewal', { expiresDate: inDays(60) }, 'active', 63],
   ['a cancellation', { renewal: { autoRenewStatus: 0 } }, 'canceled', 30],
   [
     'a failed payment in its grace period',
@@ -123,8 +68,8 @@ test.each([
   }
 });
 
-const signedUnder = chain => async claims => signed(await receiptSigner(root, chain), claims);
-const claiming = changes => claims => signed(signer, { ...claims, ...changes });
+const signedUnder = chain => async claims => signed(await receiptSigner(apple.root, chain), claims);
+const claiming = changes => claims => signed(apple.signer, { ...claims, ...changes });
 const impostor = async () => receiptSigner(await certificate('CN=Test Root', { ca: true }));
 
 test.each([
@@ -133,14 +78,17 @@ test.each([
     'that only names our root',
     async claims => {
       const other = await impostor();
-      return signed({ ...other, x5c: [...other.x5c.slice(0, 2), ...root.x5c] }, claims);
+      return signed({ ...other, x5c: [...other.x5c.slice(0, 2), ...apple.root.x5c] }, claims);
     },
   ],
   [
     'signed by another key',
-    async claims => signed({ ...(await impostor()), x5c: signer.x5c }, claims),
+    async claims => signed({ ...(await impostor()), x5c: apple.signer.x5c }, claims),
   ],
-  ['with a short chain', claims => signed({ ...signer, x5c: signer.x5c.slice(0, 2) }, claims)],
+  [
+    'with a short chain',
+    claims => signed({ ...apple.signer, x5c: apple.signer.x5c.slice(0, 2) }, claims),
+  ],
   ['from an unmarked leaf', signedUnder({ leaf: { oid: '1.2.3.4' } })],
   ['from an unmarked intermediate', signedUnder({ intermediate: { oid: '1.2.3.4' } })],
   ['whose intermediate is no authority', signedUnder({ intermediate: { ca: false } })],
@@ -148,6 +96,7 @@ test.each([
   ['for another app', claiming({ bundleId: 'com.other' })],
   ['for another product', claiming({ productId: 'coins' })],
   ['from a developer’s own machine', claiming({ environment: 'Xcode' })],
+  ['shared by family', claiming({ inAppOwnershipType: 'FAMILY_SHARED' })],
   ['that Apple does not know', claiming({ originalTransactionId: '1' })],
   ['that is only text', () => 'not a receipt'],
 ])('a receipt %s is refused', async (_name, make) => {
@@ -168,7 +117,7 @@ test('a receipt serves its buyer alone, until that account is deleted', async ()
 
   await server.db.doc(`users/${uid}`).delete();
   await Promise.all(server.features.map(feature => feature.erase?.(uid)));
-  expect(await verify(other.uid, receipt)).toMatchObject({ premiumUntil: inDays(30) });
+  expect(await verify(other.uid, receipt)).toMatchObject({ premiumUntil: inDays(33) });
 });
 
 test('of two accounts racing with an unmarked receipt, one wins', async () => {
@@ -181,7 +130,37 @@ test('of two accounts racing with an unmarked receipt, one wins', async () => {
 test('an outage at Apple takes nobody’s Premium away', async () => {
   const { uid, receipt, path } = await buyer();
   await verify(uid, receipt);
-  books.set(path, [503, {}]);
-  await expect(verify(uid)).rejects.toThrow('answered 503');
-  expect(await server.read(`users/${uid}`)).toMatchObject({ premiumUntil: inDays(30) });
+  apple.answers.set(path, [503, {}]);
+  await expect(verify(uid)).rejects.toMatchObject({ failure: 'unreachable' });
+  expect(await server.read(`users/${uid}`)).toMatchObject({ premiumUntil: inDays(33) });
+});
+
+test.each([
+  [404, 4040002, 'unreachable', 'warn'],
+  [404, 4040004, 'unreachable', 'warn'],
+  [404, 4040006, 'unreachable', 'warn'],
+  [429, 4290000, 'unreachable', 'warn'],
+  [404, 4040003, 'unreachable', 'error'],
+  [400, 4000002, 'unreachable', 'error'],
+  [404, undefined, 'unreachable', 'error'],
+  [404, 4040010, 'refused', 'info'],
+])('Apple’s %i, code %s, is %s and logged as %s', async (status, code, failure, level) => {
+  const { uid, receipt, path } = await buyer();
+  apple.answers.set(path, [status, code && { errorCode: code }]);
+  await expect(verify(uid, receipt)).rejects.toMatchObject({ failure });
+  expect(logger[level]).toHaveBeenCalledWith(expect.any(String), {
+    event: 'storeError',
+    host: apple.server.host,
+    status,
+    code,
+  });
+});
+
+test('a seat that someone else paid for gives Premium until it is taken back', async () => {
+  const { receipt, appleSays } = await buyer({ inAppOwnershipType: 'ASSIGNED' });
+  const { uid } = await server.member();
+  await appleSays({ renewal: null });
+  expect(await verify(uid, receipt)).toMatchObject({ subscription: { status: 'active' } });
+  await appleSays({ status: 5, revocationDate: inDays(-1), revocationType: 'ASSIGNMENT_REVOKE' });
+  expect(await verify(uid)).toMatchObject({ premiumUntil: inDays(-1) });
 });

@@ -103,10 +103,10 @@ test('a hold that arrives before news of a renewal earns its grace all the same'
         boughtAt: Date.parse(date),
       }),
     });
-  await paidOn('2026-12-20');
+  await paidOn('2026-12-17');
   server.setTime('2027-01-21T09:00Z');
   await server.pray(uid, '2027-01-20T10:00Z');
-  await paidOn('2027-01-19');
+  await paidOn('2027-01-16');
   expect(await graceState(uid)).toEqual({ ...ONE_GRACE, days: 'pgp' });
 });
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import * as logger from 'firebase-functions/logger';
 import { fakeReceipt } from '../../dev/fakeReceipt';
 import { premiumAdapters } from '../../functions/src/premium/adapters';
 import { play } from '../../functions/src/premium/play';
@@ -6,6 +7,8 @@ import { DAY_MS } from '../../libs/domain/localDate';
 import { getBillingId, verifySubscription } from '../../libs/domain/premium/subscription';
 import { mockServer } from '../support/mockServer';
 import { testServer } from '../support/server';
+
+jest.mock('firebase-functions/logger');
 
 // The release's own adapters, with nothing configured until the test adds Play.
 const server = testServer(() => premiumAdapters({}));
@@ -15,6 +18,8 @@ const inDays = days => NOW + days * DAY_MS;
 const books = new Map();
 let google;
 
+const playError = (code, reason) => [code, { error: { code, errors: [{ reason }] } }];
+
 beforeAll(async () => {
   google = await mockServer(({ method, url, headers }) => {
     if (headers.authorization !== 'Bearer access') {
@@ -22,7 +27,8 @@ beforeAll(async () => {
     }
     return method === 'POST'
       ? [200, {}]
-      : (books.get(url.replace(`${PURCHASES}/subscriptionsv2/tokens/`, '')) ?? [400, {}]);
+      : (books.get(url.replace(`${PURCHASES}/subscriptionsv2/tokens/`, '')) ??
+          playError(400, 'invalid'));
   });
   server.stores.set(
     'play',
@@ -63,7 +69,7 @@ test('a purchase is written, then acknowledged, but never for the wrong account'
   expect(acknowledgements(token)).toEqual([]);
 
   expect(await verify(buyer.uid, token)).toEqual({
-    premiumUntil: inDays(365),
+    premiumUntil: inDays(368),
     subscription: { plan: 'yearly', status: 'active', currentPeriodEnd: inDays(365) },
   });
   expect(acknowledgements(token)).toEqual([
@@ -72,7 +78,7 @@ test('a purchase is written, then acknowledged, but never for the wrong account'
 });
 
 test.each([
-  ['ACTIVE', 'active', 400],
+  ['ACTIVE', 'active', 403],
   ['CANCELED', 'canceled', 400],
   ['IN_GRACE_PERIOD', 'past_due', 400],
   ['ON_HOLD', 'past_due', 0],
@@ -91,7 +97,7 @@ test('restoring an old, ended purchase leaves the current one standing', async (
   await verify(uid, playSays());
   expect(await verify(uid, playSays({ state: 'EXPIRED', days: -90 }))).toMatchObject({
     subscription: { status: 'active' },
-    premiumUntil: inDays(365),
+    premiumUntil: inDays(368),
   });
 });
 
@@ -107,7 +113,7 @@ test('a change of plan replaces the purchase that it links to, for the same acco
   await expect(verify(other.uid, second)).rejects.toMatchObject({ reason: 'receiptInUse' });
   expect(await verify(buyer.uid, second)).toMatchObject({
     subscription: { plan: 'monthly' },
-    premiumUntil: inDays(200),
+    premiumUntil: inDays(203),
   });
 });
 
@@ -115,13 +121,22 @@ test('a purchase that Play has forgotten has expired, but not while it is paid f
   const { uid } = await server.member();
   const token = playSays({ days: 30 });
   await verify(uid, token);
-  books.set(token, [410, {}]);
+  books.set(token, playError(410, 'purchaseTokenNoLongerValid'));
   await expect(verify(uid)).rejects.toMatchObject({ failure: 'unreachable' });
   server.setTime(inDays(100));
   expect(await verify(uid)).toMatchObject({
     subscription: { status: 'expired' },
     premiumUntil: inDays(30),
   });
+});
+
+test('a wrong package name is the operator’s to hear of, and no fault of the receipt', async () => {
+  const { uid } = await server.member();
+  books.set('secret-token', playError(404, 'applicationNotFound'));
+  await expect(verify(uid, 'secret-token')).rejects.toMatchObject({ failure: 'unreachable' });
+  const logged = JSON.stringify(logger.error.mock.calls);
+  expect(logged).toContain('applicationNotFound');
+  expect(logged).not.toContain('secret-token');
 });
 
 test.each([

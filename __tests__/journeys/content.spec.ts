@@ -150,6 +150,7 @@ test('a course gives its first day free, keeps the place, and locks again when P
   expect(await savedText(app)).not.toContain(second.question);
 
   await app.tap(/Day 2, locked/);
+  await expect(app.text(`Read “${second.title}”`)).toBeVisible();
   await expect(app.text(/clergy have not reviewed/)).toBeVisible();
   await app.inspect('course-paywall');
   await app.tap(/^Subscribe/);

@@ -35,7 +35,8 @@ test('opened offline after one miss, the streak never shows 0', async ({ app, se
 test('a purchase returns to where the member was, with Premium on', async ({ app, server }) => {
   const member = await server.member();
   await openPaywall(app, member);
-  await app.page.getByRole('radio', { name: 'Yearly, $24.99 a year' }).click();
+  await app.page.getByRole('radio', { name: 'Yearly, $24.99 a year, Save 30%' }).click();
+  await expect(app.text(/leaderboard$/)).toHaveCount(1);
   await app.inspect('paywall');
   await app.tap('Subscribe for $24.99 a year');
 
@@ -48,6 +49,10 @@ test('a purchase returns to where the member was, with Premium on', async ({ app
   await app.tap(/^Manage subscription/);
   expect(await app.happenings('storePage')).toHaveLength(1);
   await app.inspect('settings-premium');
+
+  await app.goOffline();
+  await app.setClock(Date.now() + 31 * DAY_MS);
+  await expect(app.text(/confirm the renewal/)).toBeVisible();
 });
 
 test('a failure says what to do, and a cancel is quiet', async ({ app, server }) => {
@@ -70,21 +75,22 @@ test('without a store the Paywall says so, and offers nothing', async ({ app, se
   await app.inspect('paywall-unavailable');
 });
 
-test('a purchase whose verification is cut off is finished on the next launch', async ({
+test('a purchase waits for approval, then for the server, and is not sold twice', async ({
   app,
   server,
 }) => {
-  const member = await server.member();
-  await openPaywall(app, member);
-  await app.page.route('**/api', route =>
-    route.request().postData()?.includes('verifySubscription') ? route.abort() : route.continue(),
-  );
+  await openPaywall(app, await server.member(), { checkout: 'awaits approval' });
   await app.tap(/^Subscribe/);
-  await expect(app.text('There’s no need to buy again')).toBeVisible();
+  await expect(app.text('Waiting for approval')).toBeVisible();
+  await app.inspect('paywall-pending');
+
+  await app.page.route('**/billing', route => route.abort());
+  await app.control('checkout', 'succeeds');
+  await expect(app.text('Confirming your purchase').last()).toBeVisible();
+  await expect(app.button(/^Subscribe/)).toHaveCount(0);
+  await app.inspect('paywall-confirming');
 
   await app.page.unrouteAll();
-  await app.restart();
-  await app.openSettings('Premium');
   await expect(app.text('Monthly plan')).toBeVisible();
 });
 

@@ -23,12 +23,18 @@ test('the functions folder deploys alone, with no stand-in in it', async () => {
 
   const env = { GCLOUD_PROJECT: 'demo-release', METADATA_SERVER_DETECTION: 'none' };
   const listCaps = `JSON.stringify(Object.entries(require('./functions')).map(
-    ([name, { __endpoint }]) => [name, __endpoint.maxInstances]))`;
+    ([name, { __endpoint }]) => [name, __endpoint.maxInstances, __endpoint.secretEnvironmentVariables]))`;
   const caps = JSON.parse(execFileSync(process.execPath, ['-p', listCaps], { env }));
   expect(caps.map(([name]) => name)).toEqual(
     expect.arrayContaining(['api', 'onPrayerLog', 'onDeletion']),
   );
   expect(caps.filter(([, maxInstances]) => !(maxInstances > 0))).toEqual([]);
+  expect(
+    caps.flatMap(([name, , secrets]) => (secrets ?? []).map(({ key }) => [name, key])),
+  ).toEqual([
+    ['billing', 'APP_STORE_PRIVATE_KEY'],
+    ['recheckSubscriptions', 'APP_STORE_PRIVATE_KEY'],
+  ]);
 });
 
 test('a deploy installs locked versions, from whichever registry the builder uses', () => {

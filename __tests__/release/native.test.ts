@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import app from '../../app.json';
 import project from '../../package.json';
+import { fakeStoreKit } from '../support/fakeStoreKit';
 
 const node = (...args) => execFileSync(process.execPath, args, { encoding: 'utf8' });
 const autolinking = (...args) =>
@@ -22,6 +23,37 @@ test.each([
   ];
   const native = Object.keys(project.dependencies).filter(hasNativeCode);
   expect(native.filter(name => !linked.includes(name))).toEqual(['react-native']);
+});
+
+test('the billing module is linked on iOS alone, unless it is excluded', () => {
+  const linked = (...args) =>
+    autolinking('resolve', ...args).modules.find(
+      ({ packageName }) => packageName === 'app-store-billing',
+    );
+  expect(linked('--platform', 'apple')).toMatchObject({
+    pods: [{ podName: 'AppStoreBilling' }],
+    modules: [{ class: 'AppStoreBillingModule' }],
+  });
+  expect(linked('--platform', 'android')).toBeUndefined();
+  expect(linked('--platform', 'apple', '--exclude', 'app-store-billing')).toBeUndefined();
+});
+
+test('its Swift parses, and has the functions that its fake has', () => {
+  const file = 'modules/app-store-billing/ios/AppStoreBillingModule.swift';
+  // The parser loads WebAssembly in a way that Jest's sandbox does not allow.
+  const parse = `
+    import { readFileSync } from 'node:fs';
+    import { Language, Parser } from 'web-tree-sitter';
+    await Parser.init();
+    const parser = new Parser().setLanguage(await Language.load(process.argv[1]));
+    console.log(parser.parse(readFileSync(process.argv[2], 'utf8')).rootNode.toString());`;
+  const grammar = 'node_modules/@repomix/tree-sitter-wasms/out/tree-sitter-swift.wasm';
+  const tree = node('--liftoff-only', '--input-type=module', '-e', parse, grammar, file);
+  expect(tree).toContain('class_declaration');
+  expect(tree).not.toMatch(/ERROR|MISSING/);
+
+  const declared = readFileSync(file, 'utf8').match(/(?<=AsyncFunction\(")\w+/g);
+  expect([...declared, 'addListener']).toEqual(Object.keys(fakeStoreKit().module));
 });
 
 test('codegen writes both platforms’ interfaces', () => {

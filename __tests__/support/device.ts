@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { storeBilling } from '../../src/services/phone/storeBilling';
 
 function testSignal() {
   const listeners = new Set();
@@ -73,7 +74,7 @@ export function testDevice(baseTime = Date.now) {
         online,
         foreground,
         newId: randomUUID,
-        billing: { status: async () => ({ unfinished: [] }) },
+        billing: storeBilling(null),
         clock: {
           now: () => baseTime() + clockShift,
           timeZone: () => timeZone,

@@ -27,7 +27,7 @@ async function httpLine(port, isOnline) {
       const body = await text(request);
       const forward = () =>
         realFetch(`http://${LOOPBACK}:${port}${url}`, { method, headers, body });
-      const answer = isOnline() && (await intercept(url + body, forward));
+      const answer = isOnline() && (await intercept(url + body, forward, body));
       const json = await answer.text();
       response.writeHead(answer.status, { 'content-type': 'application/json' }).end(json);
     } catch {
@@ -37,9 +37,10 @@ async function httpLine(port, isOnline) {
   const line = {
     port: await listen(server),
     close: () => server.close().closeAllConnections(),
-    /** `answer(forward)` decides what becomes of each request whose address or body holds `words`. */
+    /** `answer(forward, body)` decides what becomes of each request whose address or body holds `words`. */
     intercept(words, answer) {
-      intercept = (request, forward) => (request.includes(words) ? answer(forward) : forward());
+      intercept = (request, forward, body) =>
+        request.includes(words) ? answer(forward, body) : forward();
     },
     hang: () => line.intercept('', () => never),
     restore: () => (intercept = pass),

@@ -46,5 +46,5 @@ export function premiumFakes({ db }: ServerContext): PremiumAdapters {
       };
     },
   };
-  return { stores: new Map([[FAKE_STORE, store]]) };
+  return { stores: new Map([[FAKE_STORE, store]]), storeSecrets: [] };
 }

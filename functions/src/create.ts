@@ -18,6 +18,8 @@ export function createFunctions(deps: ServerDeps) {
     features.flatMap(feature => feature.handlers ?? []),
   );
 
+  const secretsOf = (name: string) => features.flatMap(feature => feature.secrets?.[name] ?? []);
+
   const functions: Record<string, object> = {
     onMemberChange: onDocumentUpdated(
       { document: triggerPath(users), retry: true },
@@ -33,13 +35,19 @@ export function createFunctions(deps: ServerDeps) {
   };
   // Each can serve any endpoint, since phones on version 1.0 send their photos to `api`.
   for (const name of CALLABLES) {
-    functions[name] = callable({ memory: '1GiB' }, ({ data, auth }) => api(data, auth));
+    functions[name] = callable({ memory: '1GiB', secrets: secretsOf(name) }, ({ data, auth }) =>
+      api(data, auth),
+    );
   }
   for (const feature of features) {
     Object.assign(functions, feature.functions);
     for (const [name, job] of Object.entries(feature.jobs ?? {})) {
       functions[name] = onSchedule(
-        { schedule: `every ${job.everyMinutes} minutes`, timeoutSeconds: 540 },
+        {
+          schedule: `every ${job.everyMinutes} minutes`,
+          timeoutSeconds: 540,
+          secrets: secretsOf(name),
+        },
         () => job.run(),
       );
     }

@@ -3,8 +3,9 @@ import type * as v from 'valibot';
 /**
  * The callable functions. `api` serves nearly every endpoint, so that a rare one has no cold start
  * of its own. `upload` takes megabytes a call, which must not queue in front of the rest.
+ * `billing` alone is given Apple's key.
  */
-export const CALLABLES = ['api', 'upload'] as const;
+export const CALLABLES = ['api', 'upload', 'billing'] as const;
 
 interface Limits {
   /** The function that serves it. */

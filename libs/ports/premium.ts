@@ -1,9 +1,12 @@
 import type { PlanId, Receipt } from '../domain/premium/subscription';
+import type { Stop } from './listening';
 
 export interface Plan {
   id: PlanId;
   /** The amount billed each period, as the store spells it. */
   price: string;
+  /** The same as a number, for comparing plans. */
+  amount: number;
   period: 'month' | 'year';
 }
 
@@ -14,7 +17,9 @@ export interface BillingService {
   purchase(plan: PlanId, billingId: string): Promise<Receipt>;
   restore(): Promise<Receipt[]>;
   /** The purchases that the store has charged for, and not yet been told are finished. */
-  status(): Promise<{ unfinished: Receipt[] }>;
+  status(): Promise<{ unfinished: { receipt: Receipt; billingId?: string }[] }>;
+  /** Tells of each purchase that joins those outside checkout, as when a parent approves it. */
+  watch(onPurchase: () => void): Stop;
   /** Called only after the server has written the subscription. */
   finish(receipt: Receipt): Promise<void>;
   /** Opens the store's own page for changing or cancelling. */

@@ -5,10 +5,11 @@ import { collectionOf, docOf, readDoc, whereInstant } from '../../functions/src/
 import type { ServerContext } from '../../functions/src/core/feature';
 import { readMember, updateMember } from '../../functions/src/core/members';
 import { reports } from '../../functions/src/core/reports';
-import { subscriptions } from '../../functions/src/premium/verify';
+import { subscriptions } from '../../functions/src/premium/subscriptions';
 import { resetSchema } from '../../libs/domain/credentials';
 import { endOfDate, isRealDate, localDateSchema } from '../../libs/domain/localDate';
 import { users, withGrant } from '../../libs/domain/member';
+import { premiumEndOf } from '../../libs/domain/premium/subscription';
 import { idSchema, tidyName } from '../../libs/domain/text';
 import { SetupError } from '../support/prerequisites';
 import { quoted } from './quoted';
@@ -101,7 +102,7 @@ export async function grantPremium({ db }: ServerContext, uid: string, lastDate:
     const grantedUntil = endOfDate(lastDate, member.timeZone);
     const paidUntil =
       member.premiumUntil === member.grantedUntil
-        ? subscription?.currentPeriodEnd
+        ? subscription && premiumEndOf(subscription)
         : member.premiumUntil;
     const premiumUntil = withGrant({ grantedUntil }, paidUntil ?? 0);
     updateMember(db, transaction, uid, { grantedUntil, premiumUntil });

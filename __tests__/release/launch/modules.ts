@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import project from '../../../package.json';
+import { fakeStoreKit } from '../../support/fakeStoreKit';
 import { WINDOW } from './views';
 
 const subscription = () => ({ remove() {} });
@@ -54,6 +55,7 @@ export function reactNativeModules(platform, disk, calls) {
       NativePerformanceCxx: null,
       NativeUnimoduleProxy: null,
       EXDevLauncher: null,
+      AppStoreBilling: null,
       PlatformLocalStorage: null,
       RNC_AsyncSQLiteDBStorage: null,
     },
@@ -112,7 +114,7 @@ export function reactNativeModules(platform, disk, calls) {
 }
 
 /** What Expo's native core installs as `globalThis.expo`. Every request fails, as with no signal. */
-export function expoCore(calls, onRequest) {
+export function expoCore(platform, calls, onRequest) {
   class NativeRequest {
     async start(url, _init, body) {
       onRequest(url, Buffer.from(body ?? []).toString());
@@ -136,7 +138,10 @@ export function expoCore(calls, onRequest) {
     getViewConfig: () => ({ validAttributes: {}, directEventTypes: {} }),
     modules: registry(
       calls,
-      { NativeModulesProxy: null },
+      {
+        NativeModulesProxy: null,
+        AppStoreBilling: platform === 'ios' ? fakeStoreKit().module : null,
+      },
       {
         ExponentConstants: { manifest: null, executionEnvironment: 'bare' },
         ExpoFetchModule: { NativeRequest },

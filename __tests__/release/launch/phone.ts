@@ -45,7 +45,7 @@ export function launch(platform, disk, onError) {
     __nativeComponentRegistry__hasComponent: () => true,
     nativeFabricUIManager: views.uiManager,
     nativeModuleProxy: reactNativeModules(platform, disk, calls),
-    expo: expoCore(calls, (url, body) => url.includes('/envelope/') && onError(body)),
+    expo: expoCore(platform, calls, (url, body) => url.includes('/envelope/') && onError(body)),
     NitroModulesProxy: nitro,
     // With this global, Reanimated runs worklets on the one thread that there is here.
     jest: {},

@@ -79,6 +79,8 @@ export interface Feature {
   /** Triggers and HTTPS functions, by their deployed names. */
   functions?: Record<string, object>;
   jobs?: Record<string, Job>;
+  /** By a callable's or a job's name: the secrets that it finds in its environment. */
+  secrets?: Record<string, string[]>;
   /** Runs inside the streak's transaction, after its reads, so it may only write. */
   onStreakChange?(transaction: Transaction, change: StreakChange): void;
   /** Runs inside the transaction that saves or deletes the reflection, before its writes. */

@@ -2,7 +2,7 @@ import { importPKCS8, SignJWT } from 'jose';
 import * as v from 'valibot';
 import { refused } from '../../../libs/ports/errors';
 import { signedClaims } from './appleSignature';
-import { askStore, planOf, type Purchase, type Store } from './store';
+import { askStore, planOf, type ErrorReader, type Purchase, type Store } from './store';
 
 interface AppStoreSettings {
   bundleId: string;
@@ -16,6 +16,18 @@ interface AppStoreSettings {
 
 const STATUS = { active: 1, expired: 2, billingRetry: 3, billingGrace: 4, revoked: 5 };
 
+// From `APIError` in Apple's App Store Server Library.
+const NO_SUCH_PURCHASE = [4000006, 4000008, 4040001, 4040005, 4040010];
+const RETRYABLE = [4040002, 4040004, 4040006];
+
+const readError: ErrorReader = body => {
+  const code = v.is(v.object({ errorCode: v.number() }), body) ? body.errorCode : undefined;
+  if (code && NO_SUCH_PURCHASE.includes(code)) {
+    return { code, meaning: 'noSuchPurchase' };
+  }
+  return { code, meaning: code && RETRYABLE.includes(code) ? 'temporary' : 'fault' };
+};
+
 const statusesSchema = v.object({
   data: v.array(
     v.object({
@@ -24,7 +36,7 @@ const statusesSchema = v.object({
           originalTransactionId: v.string(),
           status: v.number(),
           signedTransactionInfo: v.string(),
-          signedRenewalInfo: v.string(),
+          signedRenewalInfo: v.optional(v.string()),
         }),
       ),
     }),
@@ -32,7 +44,7 @@ const statusesSchema = v.object({
 });
 
 const renewalSchema = v.object({
-  autoRenewStatus: v.number(),
+  autoRenewStatus: v.optional(v.number()),
   gracePeriodExpiresDate: v.optional(v.number()),
 });
 
@@ -40,7 +52,8 @@ const transactionSchema = v.object({
   bundleId: v.string(),
   environment: v.picklist(['Production', 'Sandbox']),
   type: v.literal('Auto-Renewable Subscription'),
-  inAppOwnershipType: v.literal('PURCHASED'),
+  // `ASSIGNED` is a seat that an organization or a group has paid for.
+  inAppOwnershipType: v.picklist(['PURCHASED', 'ASSIGNED']),
   originalTransactionId: v.pipe(v.string(), v.regex(/^\d+$/)),
   productId: v.string(),
   expiresDate: v.number(),
@@ -57,7 +70,7 @@ function termOf(
   switch (revocationDate || isUpgraded ? STATUS.revoked : status) {
     case STATUS.active:
       return {
-        status: renewal.autoRenewStatus ? 'active' : 'canceled',
+        status: renewal.autoRenewStatus === 0 ? 'canceled' : 'active',
         entitled: true,
         currentPeriodEnd: expiresDate,
       };
@@ -108,6 +121,7 @@ export function appStore({
       const response = await askStore(
         `${apiUrl}/inApps/v1/subscriptions/${externalId}`,
         token,
+        readError,
       ).catch((error: unknown) => {
         failure = error;
       });
@@ -134,11 +148,15 @@ export function appStore({
       const transaction = await readTransaction(latest.signedTransactionInfo);
       const renewal = v.parse(
         renewalSchema,
-        await signedClaims(latest.signedRenewalInfo, rootFingerprint),
+        latest.signedRenewalInfo
+          ? await signedClaims(latest.signedRenewalInfo, rootFingerprint)
+          : {},
       );
+      // A seat belongs to its holder, whoever paid.
+      const isBuyer = transaction.inAppOwnershipType === 'PURCHASED';
       return {
         plan: transaction.plan,
-        billingId: transaction.appAccountToken?.toLowerCase(),
+        billingId: isBuyer ? transaction.appAccountToken?.toLowerCase() : undefined,
         sandbox: transaction.environment === 'Sandbox',
         ...termOf(latest.status, transaction, renewal),
       };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { refused, unreachable } from '../../../libs/ports/errors';
-import { askStore, planOf, type Purchase, type Store } from './store';
+import { askStore, planOf, type ErrorReader, type Purchase, type Store } from './store';
 
 interface PlaySettings {
   packageName: string;
@@ -33,6 +33,18 @@ const purchaseSchema = v.object({
   lineItems: v.tupleWithRest([lineItemSchema], lineItemSchema),
 });
 
+const errorSchema = v.object({
+  error: v.object({ errors: v.looseTuple([v.object({ reason: v.string() })]) }),
+});
+
+// Play's reasons for a token that is malformed, unknown, another app's or too old.
+const NO_SUCH_PURCHASE = /^(invalid|invalidValue|purchaseToken\w+|subscriptionNoLongerAvailable)$/;
+
+const readError: ErrorReader = body => {
+  const code = v.is(errorSchema, body) ? body.error.errors[0].reason : undefined;
+  return { code, meaning: NO_SUCH_PURCHASE.test(code ?? '') ? 'noSuchPurchase' : 'fault' };
+};
+
 const endOf = ({ expiryTime }: v.InferOutput<typeof lineItemSchema>) =>
   expiryTime ? Date.parse(expiryTime) : 0;
 
@@ -49,7 +61,11 @@ export function play({ packageName, apiUrl, accessToken }: PlaySettings): Store 
 
     async fetchPurchase(token) {
       const access = await accessToken();
-      const response = await askStore(`${purchases}/subscriptionsv2/tokens/${token}`, access);
+      const response = await askStore(
+        `${purchases}/subscriptionsv2/tokens/${token}`,
+        access,
+        readError,
+      );
       if (!response) {
         return null;
       }
@@ -75,7 +91,7 @@ export function play({ packageName, apiUrl, accessToken }: PlaySettings): Store 
           const isUnacknowledged =
             term.entitled && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
           const url = `${purchases}/subscriptions/${item.productId}/tokens/${token}:acknowledge`;
-          if (isUnacknowledged && !(await askStore(url, access, 'POST'))) {
+          if (isUnacknowledged && !(await askStore(url, access, readError, 'POST'))) {
             throw unreachable('storeUnreachable');
           }
         },

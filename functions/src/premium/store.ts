@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import { PLANS, productIdOf, type Subscription } from '../../../libs/domain/premium/subscription';
 import { refused, unreachable } from '../../../libs/ports/errors';
 
@@ -31,21 +32,36 @@ export function planOf(productId: string) {
   return plan;
 }
 
-/** Null where the store has no such purchase. An outage or a bad key throws instead. */
-export async function askStore(url: string, token: string, method = 'GET') {
+/** What one store's error means. A `fault` is for the operator to put right. */
+export type ErrorReader = (body: unknown) => {
+  code: string | number | undefined;
+  meaning: 'noSuchPurchase' | 'temporary' | 'fault';
+};
+
+const LOG_LEVELS = { noSuchPurchase: 'info', temporary: 'warn', fault: 'error' } as const;
+
+/** Null only where the store says that it has no such purchase. Any other failure is worth retrying. */
+export async function askStore(url: string, token: string, readError: ErrorReader, method = 'GET') {
+  // The rest of the address names the purchase, and is kept out of the log.
+  const entry = { event: 'storeError', host: new URL(url).host };
   const response = await fetch(url, {
     method,
     headers: { authorization: `Bearer ${token}` },
     signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
   }).catch((cause: unknown) => {
+    logger.warn('A store did not answer', entry);
     throw unreachable('storeUnreachable', cause);
   });
-  if ([400, 404, 410].includes(response.status)) {
-    return null;
+  if (response.ok) {
+    return response;
   }
-  if (!response.ok) {
-    // Not a ServiceError, so that it is logged for the operator. The app tries again later.
-    throw new Error(`${new URL(url).host} answered ${response.status}`);
+  const { status } = response;
+  const { code, meaning } = readError(await response.json().catch(() => null));
+  const isOutage = status === 429 || status >= 500;
+  const level = LOG_LEVELS[isOutage ? 'temporary' : meaning];
+  logger[level]('A store answered with an error', { ...entry, status, code });
+  if (isOutage || meaning !== 'noSuchPurchase') {
+    throw unreachable('storeUnreachable');
   }
-  return response;
+  return null;
 }

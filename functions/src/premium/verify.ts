@@ -1,39 +1,27 @@
 import { createHash } from 'node:crypto';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import * as v from 'valibot';
-import { collection, instant } from '../../../libs/domain/collection';
-import { DAY_MS, localDateAt } from '../../../libs/domain/localDate';
+import { localDateAt } from '../../../libs/domain/localDate';
 import { users, withGrant, type Member } from '../../../libs/domain/member';
-import { PLANS, type Receipt, type Subscription } from '../../../libs/domain/premium/subscription';
+import {
+  premiumEndOf,
+  type Receipt,
+  type Subscription,
+} from '../../../libs/domain/premium/subscription';
 import { refused, unreachable } from '../../../libs/ports/errors';
 import { collectionOf, docOf, readDoc } from '../core/collections';
-import type { Caller, Feature, ServerContext } from '../core/feature';
+import type { Feature, ServerContext } from '../core/feature';
 import { readMember, updateMember } from '../core/members';
 import type { PremiumAdapters } from './adapters';
 import type { Purchase } from './store';
+import {
+  FORGOTTEN_AFTER_MS,
+  nextCheckOf,
+  receipts,
+  subscriptions,
+  type SavedSubscription,
+} from './subscriptions';
 
 export type PremiumContext = ServerContext & PremiumAdapters;
-
-/** By uid: the store's latest answer about the member's subscription. */
-export const subscriptions = collection(
-  'subscriptions',
-  v.object({
-    userId: v.string(),
-    plan: v.picklist(PLANS),
-    status: v.picklist(['active', 'past_due', 'canceled', 'expired']),
-    currentPeriodEnd: instant,
-    store: v.string(),
-    externalId: v.string(),
-    sandbox: v.boolean(),
-    checkedAt: instant,
-  }),
-);
-
-/** Which account each purchase belongs to, so that it cannot give Premium to a second. */
-export const receipts = collection('receipts', v.object({ userId: v.string() }));
-
-/** Play forgets a purchase sixty days after it ends. Much sooner, "not found" is an error at the store. */
-const FORGOTTEN_AFTER_MS = 30 * DAY_MS;
 
 interface Check {
   store: string;
@@ -84,6 +72,20 @@ async function belongsToAnother(
   return !(await transaction.get(buyer)).empty;
 }
 
+const scheduled = (saved: Omit<SavedSubscription, 'recheckAt'>) => ({
+  ...saved,
+  recheckAt: nextCheckOf(saved),
+});
+
+/** When a running subscription was renewed, if this answer is the first news of it. */
+function renewalIn(saved: SavedSubscription | null, purchase: Purchase & Check) {
+  const wasRunning =
+    saved?.externalId === purchase.externalId && premiumEndOf(saved) > saved.checkedAt;
+  return wasRunning && purchase.currentPeriodEnd > saved.currentPeriodEnd
+    ? saved.currentPeriodEnd
+    : null;
+}
+
 function savePurchase(db: Firestore, uid: string, purchase: Purchase & Check) {
   return db.runTransaction(async transaction => {
     const { store, externalId, checkedAt, sandbox } = purchase;
@@ -106,23 +108,46 @@ function savePurchase(db: Firestore, uid: string, purchase: Purchase & Check) {
       // Neither a slower, older answer nor some other, shorter purchase may cut Premium short.
       const isSame = saved.externalId === externalId || saved.externalId === purchase.replaces;
       if (isSame ? saved.checkedAt > checkedAt : saved.currentPeriodEnd >= paidUntil) {
-        return { subscription: toSubscription(saved), premiumUntil: member.premiumUntil };
+        return { saved, member };
       }
     }
-    const subscription = { ...toSubscription(purchase), currentPeriodEnd: paidUntil };
-    transaction.set(docOf(db, subscriptions, uid), {
-      ...subscription,
+    const next = scheduled({
+      ...toSubscription(purchase),
+      currentPeriodEnd: paidUntil,
       userId: uid,
       store,
       externalId,
       sandbox,
       checkedAt,
+      unannouncedRenewal: saved?.unannouncedRenewal ?? renewalIn(saved, purchase),
     });
-    const premiumUntil = withGrant(member, paidUntil);
+    transaction.set(docOf(db, subscriptions, uid), next);
+    const premiumUntil = withGrant(member, premiumEndOf(next));
     if (premiumUntil !== member.premiumUntil) {
       updateMember(db, transaction, uid, { premiumUntil });
     }
-    return { subscription, premiumUntil };
+    return { saved: next, member: { ...member, premiumUntil } };
+  });
+}
+
+/** A renewal is marked in the commit that records it, so the next check repeats this if it is cut off. */
+async function announceRenewal(
+  db: Firestore,
+  features: Feature[],
+  { userId, unannouncedRenewal }: SavedSubscription,
+  timeZone: string,
+) {
+  if (unannouncedRenewal === null) {
+    return;
+  }
+  const from = localDateAt(unannouncedRenewal, timeZone);
+  await Promise.all(features.map(feature => feature.onPremiumRenewed?.(userId, from)));
+  await db.runTransaction(async transaction => {
+    const ref = docOf(db, subscriptions, userId);
+    const latest = await readDoc(ref, transaction);
+    if (latest?.unannouncedRenewal === unannouncedRenewal) {
+      transaction.set(ref, scheduled({ ...latest, unannouncedRenewal: null }));
+    }
   });
 }
 
@@ -130,13 +155,13 @@ function savePurchase(db: Firestore, uid: string, purchase: Purchase & Check) {
 export async function verify(
   { db, now, stores }: PremiumContext,
   features: Feature[],
-  { uid, member }: Caller,
+  uid: string,
   receipt: Receipt | null,
 ) {
   const saved = await readDoc(docOf(db, subscriptions, uid));
   const source = receipt ?? saved;
   if (!source) {
-    return { subscription: null, premiumUntil: member.premiumUntil };
+    return null;
   }
   const store = stores.get(source.store);
   if (!store) {
@@ -155,11 +180,7 @@ export async function verify(
     externalId,
     checkedAt,
   });
-  const wasRunning = saved?.externalId === externalId && saved.currentPeriodEnd > saved.checkedAt;
-  if (wasRunning && purchase.currentPeriodEnd > saved.currentPeriodEnd) {
-    const from = localDateAt(saved.currentPeriodEnd, member.timeZone);
-    await Promise.all(features.map(feature => feature.onPremiumRenewed?.(uid, from)));
-  }
+  await announceRenewal(db, features, outcome.saved, outcome.member.timeZone);
   await purchase.acknowledge?.();
-  return outcome;
+  return { subscription: toSubscription(outcome.saved), premiumUntil: outcome.member.premiumUntil };
 }

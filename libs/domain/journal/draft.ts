@@ -27,6 +27,8 @@ export const draftSchema = v.object({
   touched: v.boolean(),
   /** Why the server sent it back. */
   returned: v.nullable(v.picklist([...RETURN_REASONS, 'other'])),
+  /** Sent back as over the free limit, and not opened or changed since. */
+  awaitsRoom: v.optional(v.boolean()),
 });
 
 export type Draft = v.InferOutput<typeof draftSchema>;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { instant } from '../collection';
 import { endpoint } from '../endpoint';
+import { DAY_MS } from '../localDate';
 
 export const PLANS = ['monthly', 'yearly'] as const;
 export type PlanId = (typeof PLANS)[number];
@@ -26,6 +27,13 @@ export const subscriptionSchema = v.object({
 
 export type Subscription = v.InferOutput<typeof subscriptionSchema>;
 
+/** Three days span a prayed day, a missed one and the next, so even a phone that is offline gives the grace. */
+const RENEWAL_LEEWAY_MS = 3 * DAY_MS;
+
+/** A plan that is set to renew runs a little past its period, while news of the renewal is on its way. */
+export const premiumEndOf = ({ status, currentPeriodEnd }: Subscription) =>
+  currentPeriodEnd + (status === 'active' ? RENEWAL_LEEWAY_MS : 0);
+
 /** The account's own UUID, which the stores attach to a purchase. */
 export const getBillingId = endpoint<string>()('getBillingId', v.object({}), { perMinute: 10 });
 
@@ -34,6 +42,7 @@ export const verifySubscription = endpoint<{
   subscription: Subscription | null;
   premiumUntil: number | null;
 }>()('verifySubscription', v.object({ receipt: v.nullable(receiptSchema) }), {
+  callable: 'billing',
   maxBytes: 16_000,
   perMinute: 20,
 });

@@ -5,6 +5,11 @@ import { reconnected } from './events';
 import type { LiveQuery, Selector, SessionContext, Task, Thunk } from './types';
 
 const WAIT_LIMIT_MS = 15_000;
+const FIRST_RETRY_MS = 2_000;
+const LONGEST_RETRY_MS = 60_000;
+
+export const retryDelayAfter = (earlierFailures: number) =>
+  Math.min(FIRST_RETRY_MS * 2 ** earlierFailures, LONGEST_RETRY_MS);
 
 export function stopAll(...stops: (Stop | void)[]): Stop {
   return () => stops.forEach(stop => stop?.());

@@ -17,7 +17,11 @@ const slice = createSlice({
       const draft = entries[payload.id];
       if (draft) {
         Object.assign(draft, payload, { touched: true, savedAs: undefined });
+        delete draft.awaitsRoom;
       }
+    },
+    draftOpened({ entries }, { payload: id }: PayloadAction<string>) {
+      delete entries[id]?.awaitsRoom;
     },
     draftSaved({ entries }, { payload }: PayloadAction<{ draft: Draft; as: Reflection }>) {
       entries[payload.draft.id] = { ...payload.draft, savedAs: payload.as.revisions.at(-1) };
@@ -57,6 +61,7 @@ export const draftsSlice = kept(slice, { schema: draftSchema });
 export const {
   draftStarted,
   draftChanged,
+  draftOpened,
   draftSaved,
   draftKeptPrivate,
   draftReturned,

@@ -4,6 +4,7 @@ import { draftsSlice } from './draftsSlice';
 import { browsingSlice, journalSlice } from './journalSlices';
 import { releasePhotoFiles } from './photos';
 import { fillFirstPage, followChanges, liveSummary } from './queries';
+import { resendWithPremium } from './resending';
 import { sendChanges, sendPhotos } from './sending';
 import { tidyDrafts } from './writing';
 
@@ -17,7 +18,7 @@ export const journalFeature: Feature = {
   slices,
   senders: [sendChanges, sendPhotos],
   tasks: [releasePhotoFiles],
-  foregroundTasks: [retryOnReconnect(liveSummary), followChanges, fillFirstPage],
+  foregroundTasks: [retryOnReconnect(liveSummary), followChanges, fillFirstPage, resendWithPremium],
   // An editor that was killed while open leaves an unchanged copy of its reflection.
   beforeSignOut: ({ dispatch }) => dispatch(tidyDrafts()),
   afterSignOut: ({ services }) => services.pictures.clearCache(),

@@ -21,7 +21,8 @@ function returnedDraft({ reflection, newPhoto }: Change, refusal: string): Draft
   if (returned === 'changedElsewhere' || returned === 'slur' || returned === 'other') {
     return draft;
   }
-  return asNewReflection(draft, returned === 'deleted' ? changeId : reflection.id);
+  const asNew = asNewReflection(draft, returned === 'deleted' ? changeId : reflection.id);
+  return { ...asNew, awaitsRoom: returned === 'limit' };
 }
 
 const selectIsTurningPrivate = (state: RootState) =>

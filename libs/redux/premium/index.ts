@@ -1,6 +1,7 @@
 import type { Feature, StateOf } from '../core/feature';
 import { loadOnce } from '../core/liveQuery';
 import { during, retryOnReconnect } from '../core/tasks';
+import { confirmPurchases } from './confirming';
 import { premiumSlice } from './premiumSlice';
 import { checkSubscription, selectCheckOccasion } from './purchases';
 
@@ -9,11 +10,6 @@ const slices = [premiumSlice];
 declare module '../core/types' {
   interface RootState extends StateOf<typeof slices> {}
 }
-
-const finishPurchases = loadOnce(async (dispatch, _getState, { services }) => {
-  const { unfinished } = await services.billing.status();
-  await Promise.all(unfinished.map(receipt => dispatch(checkSubscription(receipt))));
-});
 
 const checkIfDue = loadOnce(async (dispatch, getState) => {
   const { subscription, checkedFor } = getState().premium;
@@ -25,8 +21,5 @@ const checkIfDue = loadOnce(async (dispatch, getState) => {
 
 export const premiumFeature: Feature = {
   slices,
-  foregroundTasks: [
-    retryOnReconnect(finishPurchases),
-    during(selectCheckOccasion, retryOnReconnect(checkIfDue)),
-  ],
+  foregroundTasks: [confirmPurchases, during(selectCheckOccasion, retryOnReconnect(checkIfDue))],
 };

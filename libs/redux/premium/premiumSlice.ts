@@ -7,25 +7,35 @@ const schema = v.object({
   subscription: v.nullable(subscriptionSchema),
   /** The occasion on which the store was last asked. */
   checkedFor: v.nullable(v.string()),
+  /** The store has charged for a purchase, and the server has yet to confirm it. */
+  confirming: v.optional(v.boolean(), false),
 });
 
 type PremiumState = v.InferOutput<typeof schema>;
 
-const initialState: PremiumState = { subscription: null, checkedFor: null };
+const initialState: PremiumState = { subscription: null, checkedFor: null, confirming: false };
 
 const slice = createSlice({
   name: 'premium',
   initialState,
   reducers: {
-    subscriptionChecked: (_state, { payload }: PayloadAction<PremiumState>) => payload,
+    subscriptionChecked(state, { payload }: PayloadAction<Omit<PremiumState, 'confirming'>>) {
+      Object.assign(state, payload);
+    },
+    confirmingChanged(state, { payload }: PayloadAction<boolean>) {
+      state.confirming = payload;
+    },
     checkOutdated(state) {
       state.checkedFor = null;
     },
   },
-  selectors: { selectSubscription: state => state.subscription },
+  selectors: {
+    selectSubscription: state => state.subscription,
+    selectIsConfirming: state => state.confirming,
+  },
 });
 
 export const premiumSlice = cached(slice, { schema });
 
-export const { subscriptionChecked, checkOutdated } = slice.actions;
-export const { selectSubscription } = slice.selectors;
+export const { subscriptionChecked, confirmingChanged, checkOutdated } = slice.actions;
+export const { selectSubscription, selectIsConfirming } = slice.selectors;

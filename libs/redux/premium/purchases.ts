@@ -5,13 +5,14 @@ import {
   type PlanId,
   type Receipt,
 } from '../../domain/premium/subscription';
-import { isRefusal, refused, unreachable } from '../../ports/errors';
+import { isRefusal, refused } from '../../ports/errors';
+import { retryRequested } from '../core/events';
 import { notify } from '../core/notices';
 import { selectNow } from '../core/statusSlice';
 import { waitUntil } from '../core/tasks';
 import type { RootState, Thunk } from '../core/types';
 import { selectIsPremium, selectMember, selectToday } from '../member/selectors';
-import { subscriptionChecked } from './premiumSlice';
+import { confirmingChanged, subscriptionChecked } from './premiumSlice';
 
 /** Changes whenever the store is worth asking again: each new day, and when Premium changes or runs out. */
 export function selectCheckOccasion(
@@ -28,20 +29,29 @@ export const checkSubscription =
     const { subscription, premiumUntil } = await backend.call(verifySubscription, { receipt });
     const checkedFor = selectCheckOccasion(getState(), premiumUntil);
     dispatch(subscriptionChecked({ subscription, checkedFor }));
+    await dispatch(waitUntil(state => selectMember(state).premiumUntil === premiumUntil));
     if (receipt) {
       await services.billing.finish(receipt);
     }
-    await dispatch(waitUntil(state => selectMember(state).premiumUntil === premiumUntil));
   };
 
+/** Once the store has charged, only a refusal rejects. `confirmPurchases` takes over from any other failure. */
 export const subscribe =
   (plan: PlanId): Thunk<Promise<void>> =>
   async (dispatch, getState, { backend, services }) => {
     const billingId = selectMember(getState()).billingId ?? (await backend.call(getBillingId, {}));
     const receipt = await services.billing.purchase(plan, billingId);
-    await dispatch(checkSubscription(receipt)).catch((error: unknown) => {
-      throw isRefusal(error) ? error : unreachable('verificationDelayed', error);
-    });
+    dispatch(confirmingChanged(true));
+    try {
+      await dispatch(checkSubscription(receipt));
+      dispatch(confirmingChanged(false));
+    } catch (error) {
+      if (isRefusal(error)) {
+        dispatch(confirmingChanged(false));
+        throw error;
+      }
+      dispatch(retryRequested());
+    }
   };
 
 export const restorePurchases =

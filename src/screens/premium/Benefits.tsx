@@ -9,7 +9,7 @@ import {
   RowGroup,
   type IconName,
 } from '../../../libs/components';
-import { BENEFITS, type Benefit } from '../../../libs/domain/premium/benefits';
+import { benefitsBesides, type Benefit } from '../../../libs/domain/premium/benefits';
 
 const BADGES: Record<Benefit, { icon: IconName; hue: BadgeHue }> = {
   grace: { icon: 'feather', hue: 'teal' },
@@ -19,30 +19,44 @@ const BADGES: Record<Benefit, { icon: IconName; hue: BadgeHue }> = {
   listing: { icon: 'account-star', hue: 'blue' },
 };
 
-/** Every Premium benefit. `featured` is the one that opened the paywall, and comes first. */
-export function Benefits({ featured }: { featured: Benefit }) {
+/** What the member came to the Paywall for. */
+export type Wish = {
+  benefit: Benefit;
+  /** The title of the locked text that they tried to open. */
+  reading?: string;
+};
+
+export function WishCard({ benefit, reading }: Wish) {
   const { t } = useTranslation();
   return (
-    <>
-      <HeroCard>
-        <Column gap="xs">
-          <Icon name={BADGES[featured].icon} size={30} tone="onAccent" />
-          <AppText variant="prompt" tone="onAccent" role="heading">
-            {t(`premium.benefits.${featured}.title`)}
-          </AppText>
-          <AppText tone="onAccent">{t(`premium.benefits.${featured}.body`)}</AppText>
-        </Column>
-      </HeroCard>
-      <RowGroup title={t('premium.included')} footnote={t('premium.contentNote')}>
-        {BENEFITS.filter(benefit => benefit !== featured).map(benefit => (
-          <ListRow
-            key={benefit}
-            {...BADGES[benefit]}
-            title={t(`premium.benefits.${benefit}.title`)}
-            description={t(`premium.benefits.${benefit}.body`)}
-          />
-        ))}
-      </RowGroup>
-    </>
+    <HeroCard>
+      <Column gap="xs">
+        <Icon name={BADGES[benefit].icon} size={30} tone="onAccent" />
+        <AppText variant="prompt" tone="onAccent" role="heading">
+          {reading
+            ? t('premium.readOn', { title: reading })
+            : t(`premium.benefits.${benefit}.title`)}
+        </AppText>
+        <AppText tone="onAccent">
+          {t(reading ? 'premium.readOnBody' : `premium.benefits.${benefit}.body`)}
+        </AppText>
+      </Column>
+    </HeroCard>
+  );
+}
+
+export function OtherBenefits({ featured }: { featured: Benefit }) {
+  const { t } = useTranslation();
+  return (
+    <RowGroup title={t('premium.included')} footnote={t('premium.contentNote')}>
+      {benefitsBesides(featured).map(benefit => (
+        <ListRow
+          key={benefit}
+          {...BADGES[benefit]}
+          title={t(`premium.benefits.${benefit}.title`)}
+          description={t(`premium.benefits.${benefit}.body`)}
+        />
+      ))}
+    </RowGroup>
   );
 }

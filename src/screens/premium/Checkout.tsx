@@ -4,6 +4,7 @@ import { radius, space } from '../../../libs/common/metrics';
 import { themedStyles } from '../../../libs/common/theme';
 import {
   AppText,
+  Banner,
   Button,
   Column,
   Icon,
@@ -11,20 +12,25 @@ import {
   Row,
   Touchable,
 } from '../../../libs/components';
-import { useAppDispatch } from '../../../libs/core/store';
-import { useAttempt } from '../../../libs/core/useAttempt';
-import type { PlanId } from '../../../libs/domain/premium/subscription';
+import { yearlySaving } from '../../../libs/domain/premium/saving';
+import { PLANS, type PlanId } from '../../../libs/domain/premium/subscription';
 import { formatList } from '../../../libs/localization/formats';
 import type { Plan } from '../../../libs/ports/premium';
-import { subscribe } from '../../../libs/redux/premium/purchases';
-import { PURCHASE_ERRORS } from './purchaseErrors';
+import type { usePurchase } from './usePurchase';
 
-export function Checkout({ plans }: { plans: Plan[] }) {
+interface Props {
+  plans: Plan[];
+  purchase: ReturnType<typeof usePurchase>;
+}
+
+export function Checkout({ plans, purchase }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const [chosenId, setChosenId] = useState<PlanId>();
-  const purchase = useAttempt((plan: PlanId) => dispatch(subscribe(plan)), PURCHASE_ERRORS);
+  const [monthly, yearly] = PLANS.map(id => plans.find(plan => plan.id === id));
+  const percent = monthly && yearly ? yearlySaving(monthly.amount, yearly.amount) : 0;
+  const savingOf = (plan: Plan) =>
+    plan === yearly && percent > 0 && t('premium.saving', { percent });
   const chosen = plans.find(plan => plan.id === chosenId) ?? plans[0];
   const priceOf = ({ price, period }: Plan) => t(`premium.price.${period}`, { price });
   if (!chosen) {
@@ -38,7 +44,10 @@ export function Checkout({ plans }: { plans: Plan[] }) {
             key={plan.id}
             role="radio"
             aria-checked={plan === chosen}
-            label={formatList([t(`premium.plans.${plan.id}`), priceOf(plan)], 'comma')}
+            label={formatList(
+              [t(`premium.plans.${plan.id}`), priceOf(plan), savingOf(plan)],
+              'comma',
+            )}
             onPress={() => setChosenId(plan.id)}
             style={[styles.plan, plan === chosen && styles.chosen]}
           >
@@ -50,9 +59,21 @@ export function Checkout({ plans }: { plans: Plan[] }) {
               <AppText variant="row">{t(`premium.plans.${plan.id}`)}</AppText>
             </Row>
             <AppText>{priceOf(plan)}</AppText>
+            {savingOf(plan) && (
+              <AppText variant="label" tone="accent">
+                {savingOf(plan)}
+              </AppText>
+            )}
           </Touchable>
         ))}
       </Row>
+      {purchase.awaitsApproval && (
+        <Banner
+          icon="timer-sand"
+          title={t('premium.pendingTitle')}
+          body={t('premium.errors.purchasePending')}
+        />
+      )}
       <InlineError message={purchase.error} />
       <Button
         label={t('premium.subscribe', { price: priceOf(chosen) })}

@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Column, LegalLinks, Loadable, PromptCard, Screen } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { useLive } from '../../../libs/core/useLive';
-import type { Benefit } from '../../../libs/domain/premium/benefits';
 import { reasonOf } from '../../../libs/ports/errors';
 import type { Plan } from '../../../libs/ports/premium';
 import { loadOnce } from '../../../libs/redux/core/liveQuery';
 import { notify } from '../../../libs/redux/core/notices';
 import { selectIsPremium } from '../../../libs/redux/member/selectors';
-import { Benefits } from './Benefits';
+import { selectIsConfirming } from '../../../libs/redux/premium/premiumSlice';
+import { OtherBenefits, WishCard, type Wish } from './Benefits';
 import { Checkout } from './Checkout';
+import { ConfirmingCard } from './ConfirmingCard';
 import { RestoreButton } from './RestoreButton';
+import { usePurchase } from './usePurchase';
 
 /** Prices come from the app store and are never cached. An empty list means that purchases are unavailable. */
 function usePlans() {
@@ -44,24 +46,29 @@ function useLeaveOncePremium() {
   }, [dispatch, navigation, isPremium, focused]);
 }
 
-export function PaywallScreen({ route }: StaticScreenProps<{ benefit: Benefit }>) {
+export function PaywallScreen({ route }: StaticScreenProps<Wish>) {
   const { t } = useTranslation();
   const { plans, live } = usePlans();
+  const purchase = usePurchase();
+  const isConfirming = useAppSelector(selectIsConfirming);
   useLeaveOncePremium();
   return (
     <Screen>
-      <Benefits featured={route.params.benefit} />
-      {plans?.length === 0 ? (
+      <WishCard {...route.params} />
+      {isConfirming ? (
+        <ConfirmingCard />
+      ) : plans?.length === 0 ? (
         <PromptCard
           icon="store-off-outline"
           title={t('premium.unavailableTitle')}
           body={t('premium.errors.purchasesUnavailable')}
         />
       ) : plans ? (
-        <Checkout plans={plans} />
+        <Checkout plans={plans} purchase={purchase} />
       ) : (
         <Loadable state={live} saved={false} />
       )}
+      <OtherBenefits featured={route.params.benefit} />
       <Column>
         {plans?.length !== 0 && <RestoreButton />}
         <LegalLinks />

@@ -5,19 +5,53 @@ import { useServices } from '../../../libs/core/services';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { localDateAt, monthOf } from '../../../libs/domain/localDate';
 import { isGraceSpent } from '../../../libs/domain/premium/grace';
-import type { Subscription } from '../../../libs/domain/premium/subscription';
 import { formatDate } from '../../../libs/localization/formats';
+import { selectNow } from '../../../libs/redux/core/statusSlice';
+import type { RootState } from '../../../libs/redux/core/types';
 import { selectIsPremium, selectMember, selectToday } from '../../../libs/redux/member/selectors';
-import { checkOutdated, selectSubscription } from '../../../libs/redux/premium/premiumSlice';
+import {
+  checkOutdated,
+  selectIsConfirming,
+  selectSubscription,
+} from '../../../libs/redux/premium/premiumSlice';
 import { selectHistory } from '../../../libs/redux/streak/selectors';
+import { ConfirmingCard } from './ConfirmingCard';
 import { RestoreButton } from './RestoreButton';
 
-/** Once Premium has run out, an "active" status from the app store is stale and is ignored. */
-function subscriptionStateOf(status: Subscription['status'] | undefined, isPremium: boolean) {
-  if (isPremium) {
-    return status ?? 'until';
+function selectStanding(state: RootState) {
+  const subscription = selectSubscription(state);
+  // Once Premium has run out, an "active" status from the app store is stale and is ignored.
+  if (!selectIsPremium(state)) {
+    return subscription?.status === 'past_due' ? 'onHold' : 'expired';
   }
-  return status === 'past_due' ? 'onHold' : 'expired';
+  if (subscription?.status === 'active') {
+    return subscription.currentPeriodEnd > selectNow(state) ? 'active' : 'renewing';
+  }
+  const { premiumUntil, grantedUntil } = selectMember(state);
+  return subscription && premiumUntil !== grantedUntil ? subscription.status : 'until';
+}
+
+function PlanRow({ premiumUntil }: { premiumUntil: number }) {
+  const { t } = useTranslation();
+  const { timeZone } = useAppSelector(selectMember);
+  const subscription = useAppSelector(selectSubscription);
+  const standing = useAppSelector(selectStanding);
+  // A plan renews before its Premium would end.
+  const time = subscription && standing === 'active' ? subscription.currentPeriodEnd : premiumUntil;
+  return (
+    <ListRow
+      icon="star-four-points"
+      hue="amber"
+      title={
+        subscription && standing !== 'until'
+          ? t('premium.settings.plan', { plan: t(`premium.plans.${subscription.plan}`) })
+          : t('premium.name')
+      }
+      description={t(`premium.settings.${standing}`, {
+        date: formatDate(localDateAt(time, timeZone), 'dayMonthYear'),
+      })}
+    />
+  );
 }
 
 function GraceRow() {
@@ -37,29 +71,15 @@ export function PremiumGroup() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { billing } = useServices();
-  const { premiumUntil, timeZone } = useAppSelector(selectMember);
+  const { premiumUntil } = useAppSelector(selectMember);
   const isPremium = useAppSelector(selectIsPremium);
-  const subscription = useAppSelector(selectSubscription);
+  if (useAppSelector(selectIsConfirming) && !isPremium) {
+    return <ConfirmingCard />;
+  }
   return (
     <Column>
-      <RowGroup title={t('premium.name')}>
-        {premiumUntil !== null && (
-          <ListRow
-            icon="star-four-points"
-            hue="amber"
-            title={
-              subscription
-                ? t('premium.settings.plan', { plan: t(`premium.plans.${subscription.plan}`) })
-                : t('premium.name')
-            }
-            description={t(
-              `premium.settings.${subscriptionStateOf(subscription?.status, isPremium)}`,
-              {
-                date: formatDate(localDateAt(premiumUntil, timeZone), 'dayMonthYear'),
-              },
-            )}
-          />
-        )}
+      <RowGroup>
+        {premiumUntil !== null && <PlanRow premiumUntil={premiumUntil} />}
         {isPremium ? (
           <GraceRow />
         ) : (

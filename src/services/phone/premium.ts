@@ -1,22 +1,17 @@
+import { requireOptionalNativeModule } from 'expo';
 import { Linking, Platform } from 'react-native';
-import { refused } from '../../../libs/ports/errors';
 import type { PremiumDevice } from '../../../libs/ports/premium';
+import { storeBilling, type StoreKit } from './storeBilling';
 
+// Only the App Store sells, so that is where a member on Android manages a plan too.
 const MANAGEMENT_PAGE =
   Platform.OS === 'ios'
     ? 'https://apps.apple.com/account/subscriptions'
-    : 'https://play.google.com/store/account/subscriptions';
+    : 'https://account.apple.com';
 
-const unavailable = () => Promise.reject(refused('purchasesUnavailable'));
-
-/** There is no native bridge to the stores, so nothing can be bought. docs/premium.md says what one must do. */
 export const premiumDevice: PremiumDevice = {
   billing: {
-    getPlans: unavailable,
-    purchase: unavailable,
-    restore: unavailable,
-    finish: unavailable,
-    status: async () => ({ unfinished: [] }),
+    ...storeBilling(requireOptionalNativeModule<StoreKit>('AppStoreBilling')),
     openManagement: () => Linking.openURL(MANAGEMENT_PAGE),
   },
 };

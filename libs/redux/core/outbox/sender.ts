@@ -4,14 +4,11 @@ import { appResumed, reconnected, retryRequested } from '../events';
 import { notify } from '../notices';
 import { selectCutOff, selectOnline } from '../statusSlice';
 import type { Format } from '../storage/format';
-import { stopAll } from '../tasks';
+import { retryDelayAfter, stopAll } from '../tasks';
 import type { RootState, SessionContext, Task } from '../types';
 import { finish, redateLane, rollBack, type Delivery } from './delivery';
 import type { Lane } from './lane';
 import { entryAttempted, selectAnyFailed, type OutboxEntry } from './outboxSlice';
-
-const FIRST_RETRY_MS = 2_000;
-const LONGEST_RETRY_MS = 60_000;
 
 export interface Sender {
   kind: string;
@@ -71,10 +68,7 @@ function sendLane<Payload, Answer>(
   function delay(entry: Entry, error: unknown) {
     const earlier = failures.get(entry) ?? 0;
     failures.set(entry, earlier + 1);
-    const timer = setTimeout(
-      () => delays.delete(entry) && drain(),
-      Math.min(FIRST_RETRY_MS * 2 ** earlier, LONGEST_RETRY_MS),
-    );
+    const timer = setTimeout(() => delays.delete(entry) && drain(), retryDelayAfter(earlier));
     // A bad connection keeps the lane in order. An entry that fails while the server answers is passed.
     const blocksLane = isUnreachable(error) && (earlier === 0 || !selectOnline(getState()));
     delays.set(entry, { timer, blocksLane });

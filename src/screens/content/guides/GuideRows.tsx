@@ -28,7 +28,7 @@ export function GuideRow({ guide, finished, onOpen }: RowProps) {
       description={withLanguageNote(t(`content.guide.about.${state}`, words), guide.language)}
       accessibilityLabel={withLanguageNote(t(`content.guide.spoken.${state}`, words), guide.language)}
       trailing={isLocked ? <TintedIcon icon="lock-outline" /> : undefined}
-      onPress={isLocked ? () => navigate('Paywall', { benefit: 'content' }) : onOpen}
+      onPress={isLocked ? () => navigate('Paywall', { benefit: 'content', reading: guide.title }) : onOpen}
     />
   );
 }

@@ -43,7 +43,7 @@ export function Reader(props: Props) {
   const isPremium = useAppSelector(selectIsPremium);
   return props.guide.premium && !isPremium ? (
     <PromptCard icon="lock-outline" title={t('content.guide.lockedTitle')} body={t('content.guide.lockedBody')}>
-      <Button label={t('content.guide.unlock')} onPress={() => navigate('Paywall', { benefit: 'content' })} />
+      <Button label={t('content.guide.unlock')} onPress={() => navigate('Paywall', { benefit: 'content', reading: props.guide.title })} />
     </PromptCard>
   ) : (
     <GuideText {...props} />

@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useEffect } from 'react';
 import { Screen } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
+import { draftOpened } from '../../../../libs/redux/journal/draftsSlice';
 import { selectDraft } from '../../../../libs/redux/journal/selectors';
 import { tidyDrafts } from '../../../../libs/redux/journal/writing';
 import { LockGate } from '../../shared/lock/LockGate';
@@ -11,7 +12,11 @@ import { EditorForm } from './EditorForm';
 export function ReflectionEditorScreen({ route }: StaticScreenProps<{ draftId: string }>) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const draft = useAppSelector(state => selectDraft(state, route.params.draftId));
+  const { draftId } = route.params;
+  const draft = useAppSelector(state => selectDraft(state, draftId));
+  useEffect(() => {
+    dispatch(draftOpened(draftId));
+  }, [dispatch, draftId]);
   useEffect(
     () => navigation.addListener('beforeRemove', () => dispatch(tidyDrafts())),
     [navigation, dispatch],
