@@ -19,6 +19,7 @@ const rules = testRules();
 
 const SERVER_ONLY = {
   premiumUntil: daysFromNow(300),
+  grantedUntil: daysFromNow(300),
   publicOnLeaderboard: true,
   graceMonthUsed: '2020-01',
   billingId: 'mine',
