@@ -27,7 +27,7 @@ export function gatherCrowd({ db, now }: ServerContext, size: number) {
   const crowd = crowdOf(size);
   return db.runTransaction(async transaction =>
     crowd.forEach(({ position, timeZone }, index) => {
-      const dot = dotFor(position, localDateAt(now(), timeZone), timeZone);
+      const dot = dotFor(position, localDateAt(now(), timeZone), { timeZone });
       queueDot(db, transaction, `sample${index}`, dot);
     }),
   );

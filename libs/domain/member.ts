@@ -49,6 +49,8 @@ export const memberSchema = v.object({
   grantedUntil: orNull(instant),
   publicOnLeaderboard: v.optional(v.boolean(), false),
   graceMonthUsed: orNull(v.string()),
+  /** How far the phone's clock for this zone was ahead of the server's, at the last hold. */
+  zoneDrift: v.nullish(v.object({ timeZone: v.string(), minutes: v.number() })),
   billingId: orNull(v.string()),
   groupIds: v.optional(v.array(v.string()), []),
   /** The groups that see only the member's name. */

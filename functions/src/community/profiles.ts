@@ -5,9 +5,9 @@ import {
   type FollowStatus,
   type Profile,
 } from '../../../libs/domain/community/people';
-import { localDateAt } from '../../../libs/domain/localDate';
 import type { Member } from '../../../libs/domain/member';
 import { streakOf } from '../../../libs/domain/streak';
+import { dateFor } from '../../../libs/domain/zoneDrift';
 import { docOf, readDoc } from '../core/collections';
 import type { Caller, ServerContext } from '../core/feature';
 import { readHistory, readMember } from '../core/members';
@@ -70,7 +70,7 @@ export async function readProfile(
     return { ...person, isPrivate: true, practice: null };
   }
   const history = await readHistory(db, uid);
-  const { current, longest } = streakOf(history, localDateAt(now(), member.timeZone));
+  const { current, longest } = streakOf(history, dateFor(member, now()));
   return {
     ...person,
     isPrivate: member.isPrivate,

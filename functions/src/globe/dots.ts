@@ -3,8 +3,9 @@ import * as v from 'valibot';
 import { collection, instant } from '../../../libs/domain/collection';
 import { sharedPositionOf } from '../../../libs/domain/globe/sharing';
 import { logOn } from '../../../libs/domain/history';
-import { endOfDate, localDateAt, type LocalDate } from '../../../libs/domain/localDate';
+import type { LocalDate } from '../../../libs/domain/localDate';
 import type { Position } from '../../../libs/domain/times/place';
+import { dateFor, midnightFor, type MemberZone } from '../../../libs/domain/zoneDrift';
 import { collectionOf, docOf, readDoc } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 import { readHistory, readMember } from '../core/members';
@@ -23,8 +24,8 @@ export const globeDots = collection(
   v.object({ wanted: v.nullable(dotSchema), counted: v.optional(dotSchema), pending: v.boolean() }),
 );
 
-export function dotFor(position: Position, today: LocalDate, timeZone: string): Dot {
-  return { ...position, until: endOfDate(today, timeZone) };
+export function dotFor(position: Position, today: LocalDate, member: MemberZone): Dot {
+  return { ...position, until: midnightFor(member, today) };
 }
 
 /** Queues a dot for the next `publishGlobe`. Null takes the member off the globe. */
@@ -43,9 +44,9 @@ export function refreshDot({ db, now }: ServerContext, uid: string) {
       return;
     }
     const position = sharedPositionOf(member);
-    const today = localDateAt(now(), member.timeZone);
+    const today = dateFor(member, now());
     const isShown = position && logOn(history, today) === 'prayed';
-    queueDot(db, transaction, uid, isShown ? dotFor(position, today, member.timeZone) : null);
+    queueDot(db, transaction, uid, isShown ? dotFor(position, today, member) : null);
   });
 }
 

@@ -16,7 +16,7 @@ export function globeFeature(context: ServerContext): Feature {
     onStreakChange(transaction, { uid, member, prayedOn }) {
       const position = sharedPositionOf(member);
       if (prayedOn && position) {
-        queueDot(db, transaction, uid, dotFor(position, prayedOn, member.timeZone));
+        queueDot(db, transaction, uid, dotFor(position, prayedOn, member));
       }
     },
 

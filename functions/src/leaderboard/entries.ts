@@ -3,8 +3,9 @@ import * as v from 'valibot';
 import { collection, instant } from '../../../libs/domain/collection';
 import type { History } from '../../../libs/domain/history';
 import { leaderboard, scoresOf } from '../../../libs/domain/leaderboard/scores';
-import { endOfDate, localDateAt, MINUTE_MS } from '../../../libs/domain/localDate';
+import { MINUTE_MS } from '../../../libs/domain/localDate';
 import { isPremiumAt, type Member } from '../../../libs/domain/member';
+import { dateFor, midnightFor } from '../../../libs/domain/zoneDrift';
 import { refused } from '../../../libs/ports/errors';
 import { drain } from '../core/bulkWrites';
 import { docOf, whereInstant } from '../core/collections';
@@ -35,8 +36,8 @@ export function writeEntry(
     transaction.delete(entryRef).delete(turnoverRef);
     return;
   }
-  const today = localDateAt(now(), member.timeZone);
-  const midnight = endOfDate(today, member.timeZone);
+  const today = dateFor(member, now());
+  const midnight = midnightFor(member, today);
   transaction.set(entryRef, {
     id: uid,
     displayName: member.displayName,

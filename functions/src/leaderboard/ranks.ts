@@ -7,7 +7,7 @@ import {
   type OwnRank,
 } from '../../../libs/domain/leaderboard/ranking';
 import { leaderboard, scoresOf, type Board } from '../../../libs/domain/leaderboard/scores';
-import { localDateAt } from '../../../libs/domain/localDate';
+import { dateFor } from '../../../libs/domain/zoneDrift';
 import { collectionOf, docOf, readDoc } from '../core/collections';
 import type { Caller, ServerContext } from '../core/feature';
 import { readHistory } from '../core/members';
@@ -27,7 +27,7 @@ export async function readOwnRank(
   { uid, member }: Caller,
   board: Board,
 ): Promise<OwnRank> {
-  const today = localDateAt(now(), member.timeZone);
+  const today = dateFor(member, now());
   const score = scoresOf(member, await readHistory(db, uid), today)[board];
   if (!earnsRank(board, score)) {
     return { score, rank: null };

@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { addDays, localDateAt, type LocalDate } from '../../../libs/domain/localDate';
+import { addDays, type LocalDate } from '../../../libs/domain/localDate';
 import { prayerRequests } from '../../../libs/domain/requests/request';
+import { dateFor } from '../../../libs/domain/zoneDrift';
 import { addActivity } from '../core/activity';
 import { docOf, readDoc, toUpdate } from '../core/collections';
 import type { Caller, ServerContext } from '../core/feature';
@@ -18,10 +19,10 @@ export async function countPrayer(
 ) {
   const { uid, member } = caller;
   const { request } = await readMatesRequest(db, caller, requestId);
-  const today = localDateAt(now(), member.timeZone);
+  const today = dateFor(member, now());
   const yesterday = addDays(today, -1);
   // A tap that waited offline must not use up today's, nor may a phone count as many past days as it likes.
-  const isLate = tappedOn < today && localDateAt(request.createdAt, member.timeZone) < today;
+  const isLate = tappedOn < today && dateFor(member, request.createdAt) < today;
   const date = isLate ? yesterday : today;
 
   const isCounted = await db.runTransaction(async transaction => {

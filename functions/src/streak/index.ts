@@ -1,9 +1,9 @@
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
-import { localDateAt } from '../../../libs/domain/localDate';
 import { isPremiumAt } from '../../../libs/domain/member';
 import { openDay } from '../../../libs/domain/openDay';
 import { prayerLogs } from '../../../libs/domain/prayerLog';
 import { streaks } from '../../../libs/domain/streak';
+import { dateFor } from '../../../libs/domain/zoneDrift';
 import { deleteAll } from '../core/bulkWrites';
 import { collectionOf, docOf, parseSnapshot, triggerPath } from '../core/collections';
 import { handle, type Feature, type ServerContext } from '../core/feature';
@@ -18,13 +18,7 @@ export function streakFeature(context: ServerContext, features: Feature[]): Feat
         await applyMissedLogs(context, features, uid);
         const openedAt = now();
         if (isPremiumAt(member, openedAt)) {
-          await updateStreak(
-            context,
-            features,
-            uid,
-            localDateAt(openedAt, member.timeZone),
-            openedAt,
-          );
+          await updateStreak(context, features, uid, dateFor(member, openedAt), openedAt);
         }
       }),
     ],

@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { lastDateOf, logOn } from '../../../libs/domain/history';
-import { addDays, localDateAt, type LocalDate } from '../../../libs/domain/localDate';
+import { addDays, type LocalDate } from '../../../libs/domain/localDate';
 import { prayerLogId, prayerLogs } from '../../../libs/domain/prayerLog';
 import {
   followsOneMiss,
@@ -8,6 +9,7 @@ import {
   type Visit,
 } from '../../../libs/domain/premium/grace';
 import { streakOf, streaks, type StreakRecord } from '../../../libs/domain/streak';
+import { dateFor, zoneDriftOf } from '../../../libs/domain/zoneDrift';
 import { docOf } from '../core/collections';
 import type { Feature, ServerContext } from '../core/feature';
 import { readHistory, readMember, updateMember } from '../core/members';
@@ -61,6 +63,15 @@ export function updateStreak(
     if (lastGraceMonth(history) !== lastGraceMonth(before)) {
       updateMember(db, transaction, uid, { graceMonthUsed: lastGraceMonth(history) });
     }
+    const { heldAt, utcOffsetMinutes = 0 } =
+      graceCandidates.find(log => log.localDate === lastDateOf(history)) ?? {};
+    if (heldAt) {
+      const zoneDrift = zoneDriftOf({ heldAt, utcOffsetMinutes }, member.timeZone);
+      if (!isDeepStrictEqual(zoneDrift, member.zoneDrift ?? null)) {
+        member.zoneDrift = zoneDrift;
+        updateMember(db, transaction, uid, { zoneDrift });
+      }
+    }
     const streak: StreakRecord = {
       userId: uid,
       ...history,
@@ -69,7 +80,7 @@ export function updateStreak(
     transaction.set(docOf(db, streaks, uid), streak);
 
     // A fast clock, or a change of zone that is still on its way, dates today's hold tomorrow.
-    const today = localDateAt(now(), member.timeZone);
+    const today = dateFor(member, now());
     const prayedOn = [addDays(today, 1), today].find(
       day => logOn(history, day) === 'prayed' && logOn(before, day) !== 'prayed',
     );

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 import { instant } from '../collection';
 import { lastDateOf, type History } from '../history';
-import { addDays, endOfDate } from '../localDate';
+import { addDays } from '../localDate';
 import type { Member } from '../member';
 import { streakOf } from '../streak';
 import { foldText } from '../text';
+import { midnightFor, type MemberZone } from '../zoneDrift';
 
 /**
  * What a group knows of one member: their progress, or only their name. The two instants are that
@@ -33,7 +34,7 @@ export function withoutProgressOf(uids: Set<string>, roster: Roster): Roster {
 }
 
 export function rosterEntryOf(
-  { displayName, timeZone }: Pick<Member, 'displayName' | 'timeZone'>,
+  { displayName, ...zone }: Pick<Member, 'displayName'> & MemberZone,
   history: History,
 ): RosterEntry {
   const lastDate = lastDateOf(history);
@@ -43,8 +44,8 @@ export function rosterEntryOf(
   return {
     displayName,
     streak: streakOf(history, lastDate).current,
-    prayedUntil: endOfDate(lastDate, timeZone),
-    streakUntil: endOfDate(addDays(lastDate, 1), timeZone),
+    prayedUntil: midnightFor(zone, lastDate),
+    streakUntil: midnightFor(zone, addDays(lastDate, 1)),
   };
 }
 
