@@ -159,13 +159,16 @@ service cloud.firestore {
 
       function validForEachPrayer() {
         return incoming().get('offsets', {}).keys().hasOnly(prayers())
+          && incoming().get('confirmedOffsets', {}).keys().hasOnly(prayers())
           && validFor('fajr') && validFor('dhuhr') && validFor('asr')
           && validFor('maghrib') && validFor('isha');
       }
 
       function validCalculation() {
         return setting('method') in [null, 'MWL', 'ISNA', 'Egypt', 'Makkah', 'Karachi', 'Dubai',
-            'Kuwait', 'Moonsighting', 'Qatar', 'Singapore', 'Tehran', 'Turkey']
+            'Kuwait', 'Moonsighting', 'Qatar', 'Singapore', 'Tehran', 'Turkey', 'Jafari', 'Twelve',
+            'Algeria', 'Azerbaijan', 'Bahrain', 'Indonesia', 'Jordan', 'Kazakhstan', 'Malaysia',
+            'Morocco', 'Oman', 'Russia', 'Tunisia']
           && setting('asr') in [null, 'Shafi', 'Hanafi']
           && incoming().get('highLatitudeRule', 'TwilightAngle')
             in ['TwilightAngle', 'SeventhOfTheNight', 'MiddleOfTheNight'];
@@ -221,7 +224,7 @@ service cloud.firestore {
       allow create, update: if isMe(uid) && existsAfter(userPath(uid))
         && incoming().keys().hasOnly(['userId', 'method', 'asr', 'highLatitudeRule', 'offsets',
           'followsPhone', 'manualCity', 'lat', 'lon', 'country', 'timeZone', 'showOnToday',
-          'schedule', 'hijriShift', 'branches', 'showHolyDays',
+          'schedule', 'hijriShift', 'branches', 'showHolyDays', 'confirmedOffsets',
           'remindAt', 'dailyTimes', 'alerts', 'silentOnSabbath', 'reminderDeclined', 'rest',
           'chosenAt'])
         && incoming().userId == uid

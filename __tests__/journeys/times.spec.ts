@@ -163,9 +163,63 @@ test('Today shows the next prayer until it is hidden, or the location forgotten'
   await app.tap(/^London, Near your location/);
   await app.inspect('location');
   await app.tap('Forget location');
+  await app.tap('Forget it');
   await expect(app.button('Enable location')).toBeVisible();
 
   await app.restart();
   await app.openSettings('Times and place');
   await expect(app.button('Location, Not set')).toBeVisible();
+});
+
+test('a journey asks about the place and the adjustments, and forgetting says what will stop', async ({
+  app,
+  server,
+}) => {
+  const member = await server.member({
+    timeZone: 'America/New_York',
+    coarseLat: 55,
+    coarseLon: -1.6,
+  });
+  await server.db
+    .doc(`prayerSettings/${member.uid}`)
+    .update({ alerts: { fajr: true }, offsets: { maghrib: -5 } });
+  await app.signIn(member, { timeZone: 'America/New_York' });
+  await app.tap('Set a place');
+  await app.control('timeZone', 'Europe/London');
+  await app.resume();
+  await app.tap('Enter city');
+  await app.field('City or town').fill('Newcastle');
+  await app.inspect('city-home-zone');
+  await app.field('City or town').press('Enter');
+  await expect(app.text('The city you chose · United Kingdom')).toBeVisible();
+  await app.tap('Back');
+
+  await app.control('timeZone', 'America/New_York');
+  await app.resume();
+  const question = app.text('Still in Newcastle upon Tyne?');
+  await app.button('Update place').scrollIntoViewIfNeeded();
+  await app.inspect('today-place-offer');
+  await app.openSettings('Reminders');
+  await expect(question).toBeVisible();
+  await explore(app, 'Compass');
+  await expect(question).toBeVisible();
+  await expect(app.page.getByTestId('dial')).toHaveCount(0);
+  await app.inspect('compass-place-offer');
+  await app.tap('Update place');
+  await app.tap('Enter city');
+  await app.tap(/^New York/);
+
+  await app.tab('Today');
+  await app.tap(/Islamic prayer time/);
+  await expect(app.button(/Standard Asr.*Maghrib −5 min/)).toBeVisible();
+  await expect(app.text(/^Mosques in this country/)).toBeVisible();
+  await app.inspect('times-reset-offer');
+  await app.tap('Reset adjustments');
+  await expect(app.button(/Standard Asr$/)).toBeVisible();
+
+  await app.tap(/^New York.*Change location/);
+  await app.tap('Forget location');
+  await expect(app.text('Your prayer alert will stop.')).toBeVisible();
+  await expect(app.text('You’ll leave the Globe.')).toBeVisible();
+  await app.inspect('forget-location');
 });

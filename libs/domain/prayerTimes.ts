@@ -1,8 +1,8 @@
-import { CalculationMethod, Coordinates, HighLatitudeRule, Madhab, PrayerTimes } from 'adhan';
+import { Coordinates, HighLatitudeRule, Madhab, PrayerTimes } from 'adhan';
 import dayjs from 'dayjs';
 import { addDays, daysBetween, localDateAt, MINUTE_MS, type LocalDate } from './localDate';
 import { NO_OFFSETS, type Calculation, type Offsets, type Prayer } from './times/calculation';
-import { isInRamadan } from './times/hijri';
+import { METHOD_PARAMETERS } from './times/methods';
 import type { Place, Position } from './times/place';
 
 type Whereabouts = Pick<Place, 'lat' | 'lon' | 'timeZone'>;
@@ -15,33 +15,14 @@ interface DayTimes extends Instants {
   estimated: boolean;
 }
 
-const ADHAN_METHODS = {
-  MWL: CalculationMethod.MuslimWorldLeague,
-  ISNA: CalculationMethod.NorthAmerica,
-  Egypt: CalculationMethod.Egyptian,
-  Makkah: CalculationMethod.UmmAlQura,
-  Karachi: CalculationMethod.Karachi,
-  Dubai: CalculationMethod.Dubai,
-  Kuwait: CalculationMethod.Kuwait,
-  Moonsighting: CalculationMethod.MoonsightingCommittee,
-  Qatar: CalculationMethod.Qatar,
-  Singapore: CalculationMethod.Singapore,
-  Tehran: CalculationMethod.Tehran,
-  Turkey: CalculationMethod.Turkey,
-};
-
 /** Up to here the sun rises and sets clearly enough for every method, all year. */
 const LAST_RELIABLE_LATITUDE = 64.5;
-const RAMADAN_ISHA_MINUTES = 120;
 
-function parametersOn(date: LocalDate, calculation: Calculation) {
+function parametersOn(date: LocalDate, place: Position, calculation: Calculation) {
   const { method, asr = 'Shafi', highLatitudeRule = 'TwilightAngle' } = calculation;
-  const parameters = ADHAN_METHODS[method]();
+  const parameters = METHOD_PARAMETERS[method](place, date);
   parameters.madhab = Madhab[asr];
   parameters.highLatitudeRule = HighLatitudeRule[highLatitudeRule];
-  if (method === 'Makkah' && isInRamadan(date)) {
-    parameters.ishaInterval = RAMADAN_ISHA_MINUTES;
-  }
   return parameters;
 }
 
@@ -88,7 +69,7 @@ export function prayerTimesOn(
   place: Whereabouts,
   calculation: Calculation,
 ): DayTimes {
-  const parameters = parametersOn(date, calculation);
+  const parameters = parametersOn(date, place, calculation);
   const firstTry = sunTimes(date, place, parameters);
   // adhan counts days by longitude alone, which is a day out where the date line bends, as at Samoa.
   const solarDate = addDays(date, daysBetween(localDateAt(firstTry.dhuhr, place.timeZone), date));

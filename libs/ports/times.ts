@@ -3,8 +3,8 @@ import type { Observer, Stop } from './listening';
 
 /** The list is loaded by the first call. */
 export interface CityList {
-  /** Best first. */
-  search(query: string): City[];
+  /** Best first, favouring the phone's zone. */
+  search(query: string, phoneZone?: string): City[];
   near(position: Position): City[];
 }
 

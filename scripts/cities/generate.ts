@@ -4,56 +4,108 @@ import {
   packNumbers,
   searchKey,
   type PackedCities,
-  type SortedLines,
+  type Run,
 } from '../../src/services/cities/format';
 import { countryNamesOf, regionNamesOf } from './areas';
-import { readTowns, type Town } from './geoNames';
+import { countyNamesOf } from './counties';
+import { withCurrentNames } from './currentNames';
+import { readSmallTowns, readTowns, type Town } from './geoNames';
 import { otherKeysOf } from './otherNames';
 
-const OUTPUT = 'src/services/cities/cities.generated.json';
+/** Each gets a `countries.json` in its catalogue. */
+const LANGUAGES = ['en'];
+/** Their timetables allow for a town's height. */
+const HEIGHT_COUNTRIES = ['EH', 'ID', 'JO', 'MA'];
 
 const distinct = (values: string[]) => [...new Set(values)].sort();
 
+function write(file: string, data: unknown, indent?: number) {
+  const json = `${JSON.stringify(data, null, indent)}\n`;
+  writeFileSync(file, json);
+  console.log(`${file}: ${Buffer.byteLength(json)} bytes`);
+}
+
 /** Puts entries in the order that the search expects, and joins their names. */
-function arrange<Entry extends { name: string }>(unsorted: Entry[]) {
+function arrange<Entry extends { name: string; isSmall: boolean }>(unsorted: Entry[]) {
   const sorted = unsorted
     .map(entry => ({ ...entry, key: searchKey(entry.name) }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key));
-  const ascii = sorted.filter(entry => isAscii(Buffer.from(entry.name)));
-  const other = sorted.filter(entry => !isAscii(Buffer.from(entry.name)));
-  const joined = (entries: Entry[]) => entries.map(entry => entry.name).join('\n');
-  const lines: SortedLines = [joined(ascii), joined(other)];
-  return { entries: [...ascii, ...other], lines };
+  let entries: Entry[] = [];
+  const runs: Run[] = [];
+  for (const isSmall of [false, true]) {
+    for (const ascii of [true, false]) {
+      const run = sorted.filter(
+        entry => entry.isSmall === isSmall && isAscii(Buffer.from(entry.name)) === ascii,
+      );
+      runs.push({ start: entries.length, isSmall, lines: run.map(entry => entry.name).join('\n') });
+      entries = entries.concat(run);
+    }
+  }
+  return { entries, runs };
 }
 
-const { entries: towns, lines: names } = arrange(readTowns());
+const largeTowns = readTowns();
+const { entries: towns, runs: names } = arrange(
+  withCurrentNames([...largeTowns, ...readSmallTowns()]),
+);
 const otherNames = arrange(
-  // Composed again, a Korean syllable is one character instead of three.
-  towns.flatMap((town, id) => otherKeysOf(town).map(key => ({ id, name: key.normalize('NFC') }))),
+  towns.flatMap((town, id) =>
+    // Composed again, a Korean syllable is one character instead of three.
+    otherKeysOf(town).map(key => ({ id, name: key.normalize('NFC'), isSmall: town.isSmall })),
+  ),
 );
 const zones = distinct(towns.map(town => town.timeZone));
 const areaOf = (town: Town) =>
-  [town.country, zones.indexOf(town.timeZone), ...regionNamesOf(town)].join('|');
+  [
+    town.country,
+    zones.indexOf(town.timeZone),
+    regionNamesOf(town).join(';'),
+    countyNamesOf(town).join(';'),
+  ].join('|');
 const areas = distinct(towns.map(areaOf));
+const countries = distinct(towns.map(town => town.country));
+const byCountry = <Value>(valueOf: (code: string) => Value) =>
+  Object.fromEntries(countries.map(code => [code, valueOf(code)]));
+const aliasOf = (timeZone: string) =>
+  new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
 
-const packed: PackedCities = {
+write('src/services/cities/cities.generated.json', {
   credit: 'Adapted from GeoNames (geonames.org), CC BY 4.0. Country names from Unicode CLDR.',
+  size: towns.length,
+  firstSmallTown: largeTowns.length,
   names,
   lats: packNumbers(towns.map(town => (town.lat + 90) * 100)),
   lons: packNumbers(towns.map(town => (town.lon + 180) * 100)),
   populationRoots: packNumbers(towns.map(town => Math.sqrt(town.population) || 1)),
   areaIds: packNumbers(towns.map(town => areas.indexOf(areaOf(town)))),
-  otherNames: otherNames.lines,
+  otherNames: otherNames.runs,
   otherNameIds: packNumbers(otherNames.entries.map(entry => entry.id)),
   areas: areas.join('\n'),
+  areaKeys: distinct(
+    ['', ...distinct(towns.flatMap(regionNamesOf)), ...countries.flatMap(countryNamesOf)].map(
+      searchKey,
+    ),
+  ).join('\n'),
   zones,
-  countries: Object.fromEntries(
-    distinct(towns.map(town => town.country)).map(code => [code, countryNamesOf(code)]),
+  zoneAliases: Object.fromEntries(
+    zones.filter(zone => aliasOf(zone) !== zone).map(zone => [aliasOf(zone), zone]),
   ),
-};
+  countries: byCountry(countryNamesOf),
+} satisfies PackedCities);
+console.log(`${towns.length} places, ${otherNames.entries.length} other names`);
 
-const json = `${JSON.stringify(packed)}\n`;
-writeFileSync(OUTPUT, json);
-console.log(
-  `${OUTPUT}: ${towns.length} places, ${otherNames.entries.length} other names, ${Buffer.byteLength(json)} bytes`,
+write(
+  'libs/domain/times/heights.generated.json',
+  largeTowns
+    .filter(town => HEIGHT_COUNTRIES.includes(town.country))
+    .map(({ lat, lon, metres }) => [+lat.toFixed(2), +lon.toFixed(2), Math.max(0, metres)]),
 );
+
+for (const language of LANGUAGES) {
+  const regions = new Intl.DisplayNames(language, { type: 'region' });
+  write(
+    `libs/localization/${language}/countries.json`,
+    byCountry(code => regions.of(code)),
+    2,
+  );
+}

@@ -1,8 +1,8 @@
 import { searchKey } from '../../src/services/cities/format';
 import type { Town } from './geoNames';
 
-/** The populations above which a town keeps its other names. These are as low as the size limit allows. */
-const POPULATION = { regionalCapital: 55_000, town: 100_000, forForeignScripts: 400_000 };
+/** The populations above which a town keeps names that are not in its country's script, as low as the size limit allows. */
+const POPULATION = { regionalCapital: 30_000, town: 70_000, forForeignScripts: 400_000 };
 
 const LATIN = /^[a-z]+$/;
 const WIDESPREAD_SCRIPT = /^[\p{scx=Arab}\p{scx=Cyrl}\p{scx=Hani}]+$/u;
@@ -22,22 +22,31 @@ export const localeOf = (country: string) => new Intl.Locale(`und-${country}`).m
 
 export const initialsOf = (name: string) => name.match(/\b[A-Z]/g)?.join('') ?? '';
 
-function isInOwnScript(key: string, country: string) {
+function ownScriptOf(country: string) {
   const { script = 'Latn' } = localeOf(country);
   const letters = (SCRIPTS_BEHIND[script] ?? [script]).map(name => `\\p{scx=${name}}`).join('');
-  return new RegExp(`^[${letters}]+$`, 'u').test(key);
+  return new RegExp(`^[${letters}]+$`, 'u');
 }
+
+const ownScripts: Record<string, RegExp> = {};
+
+const isInOwnScript = (key: string, country: string) =>
+  (ownScripts[country] ??= ownScriptOf(country)).test(key);
 
 function isWorthKeeping(alternate: string, town: Town) {
   const { name, country, population, isCapital, isRegionalCapital } = town;
   const smallest = isRegionalCapital ? POPULATION.regionalCapital : POPULATION.town;
   const key = searchKey(alternate);
   const isMajor = isCapital || population >= POPULATION.forForeignScripts;
-  if (key.length > LONGEST_KEY || (!isMajor && population < smallest)) {
+  if (key.length > LONGEST_KEY) {
     return false;
   }
   if (!LATIN.test(key)) {
     return isInOwnScript(key, country) || (isMajor && WIDESPREAD_SCRIPT.test(key));
+  }
+  if (!isMajor && population < smallest) {
+    // A fuller form of its name, such as Anandpur Sahib.
+    return !town.isSmall && alternate.startsWith(`${name} `) && /^\S+ [A-Z][a-z]+$/.test(alternate);
   }
   // Capitals alone are an airport's code, unless they are initials such as NYC.
   if (alternate === alternate.toUpperCase()) {
@@ -50,7 +59,8 @@ function isWorthKeeping(alternate: string, town: Town) {
 /** The keys, besides its own name's, that should find a town. */
 export function otherKeysOf(town: Town) {
   const spellings = [
-    town.asciiName,
+    ...town.spellings,
+    town.name.replace(/đ/gi, town.country === 'VN' ? 'd' : 'dj'),
     town.asciiName.replace(LEADING_ARTICLE, ''),
     town.name.replace(/^(Sankt|Sint)\b/, 'Saint'),
     ...town.alternates.filter(alternate => isWorthKeeping(alternate, town)),

@@ -1,17 +1,31 @@
 export const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 
+/** Those used in many countries, then the national ones. */
 export const METHODS = [
   'MWL',
   'ISNA',
   'Egypt',
   'Makkah',
   'Karachi',
-  'Dubai',
-  'Kuwait',
   'Moonsighting',
+  'Jafari',
+  'Twelve',
+  'Algeria',
+  'Azerbaijan',
+  'Bahrain',
+  'Dubai',
+  'Indonesia',
+  'Jordan',
+  'Kazakhstan',
+  'Kuwait',
+  'Malaysia',
+  'Morocco',
+  'Oman',
   'Qatar',
+  'Russia',
   'Singapore',
   'Tehran',
+  'Tunisia',
   'Turkey',
 ] as const;
 
@@ -51,13 +65,30 @@ const METHOD_COUNTRIES: Partial<Record<Method, string[]>> = {
   Kuwait: ['KW'],
   Moonsighting: ['GB'],
   Qatar: ['QA'],
-  Singapore: ['SG', 'MY', 'ID', 'BN'],
+  Singapore: ['SG', 'BN'],
   Tehran: ['IR'],
   Turkey: ['TR'],
+  Algeria: ['DZ'],
+  Azerbaijan: ['AZ'],
+  Bahrain: ['BH'],
+  Indonesia: ['ID'],
+  Jordan: ['JO'],
+  Kazakhstan: ['KZ'],
+  Malaysia: ['MY'],
+  Morocco: ['MA', 'EH'],
+  Oman: ['OM'],
+  Russia: ['RU'],
+  Tunisia: ['TN'],
 };
 
-// Turkey is largely Hanafi, but its official timetable gives the earlier Asr.
-const HANAFI_COUNTRIES = ['PK', 'IN', 'BD', 'AF', 'NP', 'KZ', 'KG', 'TJ', 'TM', 'UZ'];
+// Turkey is largely Hanafi, but its official timetable gives the earlier Asr. Azerbaijan is the reverse.
+const HANAFI_COUNTRIES = ['PK', 'IN', 'BD', 'AF', 'NP', 'KZ', 'KG', 'TJ', 'TM', 'UZ', 'AZ'];
+
+const DIVIDED_COUNTRIES = 'AT BE CA CH DE DK ES FI FR GB IE IQ IT LB NL NO RU SE US'.split(' ');
+
+/** True where no one timetable is kept nationwide, so that any default is only a start. */
+export const mosquesDisagreeIn = (country: string | null) =>
+  DIVIDED_COUNTRIES.includes(country ?? '');
 
 /** What most timetables in a country follow. */
 export function customaryIn(country: string | null): { method: Method; asr: AsrSchool } {

@@ -20,7 +20,8 @@ export type Place = v.InferOutput<typeof placeSchema>;
 export interface City extends Place {
   id: number;
   country: string;
-  countryName: string;
+  /** These two are empty where unknown. */
+  county: string;
   region: string;
   population: number;
 }

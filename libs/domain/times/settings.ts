@@ -39,6 +39,8 @@ const settingsSchema = v.object({
   ...reminderSettingsSchema.entries,
   // Each prayer has a field of its own, so that a phone with an old copy changes only what the member touched.
   offsets: v.record(v.picklist(PRAYERS), v.number()),
+  /** A copy of each offset, which the first release did not write. See `offsetsInUse`. */
+  confirmedOffsets: v.record(v.picklist(PRAYERS), v.fallback(v.number(), 0)),
 });
 
 export const chosenSettingsSchema = v.partial(settingsSchema);
@@ -56,7 +58,7 @@ export const prayerSettings = collection(
 
 export type ChosenSettings = v.InferOutput<typeof chosenSettingsSchema>;
 
-interface PrayerSettings extends Required<Omit<ChosenSettings, 'offsets' | 'alerts'>> {
+export interface PrayerSettings extends Required<Omit<ChosenSettings, 'offsets' | 'alerts'>> {
   offsets: Offsets;
   /** The moments whose alerts are on, in any schedule. */
   alerts: string[];
@@ -70,6 +72,7 @@ const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
   asr: null,
   highLatitudeRule: 'TwilightAngle',
   offsets: NO_OFFSETS,
+  confirmedOffsets: {},
   followsPhone: true,
   showOnToday: true,
   schedule: null,

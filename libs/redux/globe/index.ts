@@ -9,7 +9,7 @@ import { during, stopAll } from '../core/tasks';
 import type { RootState, Task } from '../core/types';
 import { choicesLane } from '../member/choicesLane';
 import { amendMember } from '../member/updateMember';
-import { selectPlace } from '../times/place';
+import { selectPlace, selectWantsNoPlace } from '../times/place';
 import { globeSlice } from './globeSlice';
 import { leaveGlobe, selectSharedPosition } from './sharing';
 
@@ -58,11 +58,11 @@ const moveWithPlace: Task = context => {
 };
 
 // Having no place yet, as on a new phone, is not the same as asking for it to be forgotten.
-const leaveWithPlace: Task = ({ dispatch, observe }) => {
+const leaveWithPlace: Task = ({ dispatch, getState, observe }) => {
   let hadPlace = false;
   return observe(selectPlace, place => {
     // Whatever this phone believes: the member may have joined on another.
-    if (hadPlace && !place) {
+    if (hadPlace && selectWantsNoPlace(getState())) {
       dispatch(leaveGlobe());
     }
     hadPlace = place !== null;

@@ -4,11 +4,14 @@ import type { ReminderAccess } from '../../ports/reminders';
 
 interface AccessState {
   locationObstacle: LocationObstacle | null;
+  /** The member has asked for the phone's position in place of their city, and it has not come yet. */
+  awaitsPosition: boolean;
   reminders: ReminderAccess;
 }
 
 const initialState: AccessState = {
   locationObstacle: null,
+  awaitsPosition: false,
   reminders: { daily: true, prayer: true, activity: true, exact: true },
 };
 
@@ -19,6 +22,9 @@ export const accessSlice = createSlice({
   reducers: {
     locationAnswered(state, { payload }: PayloadAction<LocationObstacle | null>) {
       state.locationObstacle = payload;
+    },
+    positionAwaited(state, { payload }: PayloadAction<boolean>) {
+      state.awaitsPosition = payload;
     },
     reminderAccessRead(state, { payload }: PayloadAction<ReminderAccess>) {
       // The same answer again is then no change, and sets off no new plan.
@@ -31,5 +37,5 @@ export const accessSlice = createSlice({
   },
 });
 
-export const { locationAnswered, reminderAccessRead } = accessSlice.actions;
+export const { locationAnswered, positionAwaited, reminderAccessRead } = accessSlice.actions;
 export const { selectLocationObstacle, selectReminderAccess } = accessSlice.selectors;

@@ -5,9 +5,11 @@ import { selectPhoneTimeZone } from '../core/statusSlice';
 import { retryOnReconnect } from '../core/tasks';
 import type { LiveQuery, RootState, Task } from '../core/types';
 import { accessSlice } from './accessSlice';
-import { locate, selectUsesLocation } from './place';
+import { noticeMoves } from './offsets';
+import { locate, selectSeeksPosition } from './place';
 import { prayerSettingsLane, selectPrayerSettings } from './settings';
 import { fixChanged, settingsReceived, timesSlice } from './timesSlice';
+import { confirmLikelyPlace } from './travel';
 
 const slices = [timesSlice, accessSlice];
 
@@ -26,7 +28,7 @@ const watchSettings: LiveQuery =
 
 // A new zone means that the phone has travelled, so it is a reason to look again.
 const selectZoneToLocateIn = (state: RootState) =>
-  selectUsesLocation(state) ? selectPhoneTimeZone(state) : null;
+  selectSeeksPosition(state) ? selectPhoneTimeZone(state) : null;
 
 const locatePhone: Task = ({ dispatch, observe }) =>
   observe(selectZoneToLocateIn, zone => (zone ? dispatch(locate()) : dispatch(fixChanged(null))));
@@ -34,6 +36,7 @@ const locatePhone: Task = ({ dispatch, observe }) =>
 export const timesFeature: Feature = {
   slices,
   senders: [prayerSettingsLane.sender],
+  tasks: [noticeMoves, confirmLikelyPlace],
   foregroundTasks: [retryOnReconnect(watchSettings), locatePhone],
   async exportData({ getState }) {
     const { schedule, branches, hijriShift, showHolyDays } = selectPrayerSettings(getState());

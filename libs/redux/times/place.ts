@@ -8,39 +8,50 @@ import {
   type Place,
   type Position,
 } from '../../domain/times/place';
-import { NO_CITY } from '../../domain/times/settings';
+import { NO_CITY, type ChosenSettings } from '../../domain/times/settings';
+import { selectPhoneTimeZone } from '../core/statusSlice';
 import { selectTimeZone } from '../member/selectors';
 import type { RootState, Thunk } from '../core/types';
-import { locationAnswered, selectLocationObstacle } from './accessSlice';
+import { locationAnswered, positionAwaited, selectLocationObstacle } from './accessSlice';
 import {
   changePrayerSettings,
   selectChosenSettings,
   selectPrayerSettings,
   selectSettingsKnown,
 } from './settings';
-import { fixChanged } from './timesSlice';
+import { fixChanged, placeConfirmed } from './timesSlice';
 
 /** A move this short shifts prayer times by seconds. */
-const SAME_PLACE_KM = 3;
+export const SAME_PLACE_KM = 3;
 
-export const selectUsesLocation = (state: RootState) =>
+const selectUsesLocation = (state: RootState) =>
   selectChosenSettings(state).followsPhone ?? selectSettingsKnown(state);
+
+export const selectSeeksPosition = (state: RootState) =>
+  selectUsesLocation(state) || state.phoneAccess.awaitsPosition;
 
 const selectPhonePlace = (state: RootState) =>
   selectUsesLocation(state) ? (state.times.fix?.place ?? null) : null;
 
+export const selectSavedCity = createSelector(
+  [selectPrayerSettings, selectTimeZone],
+  ({ manualCity: name, lat, lon, country, timeZone }, memberZone): Place | null =>
+    name === null || lat === null || lon === null
+      ? null
+      : { name, lat, lon, country, timeZone: timeZone ?? memberZone },
+);
+
+// The first release kept the city of a member who went on to follow their phone, wherever that took them.
+const selectChosenCity = (state: RootState) =>
+  selectChosenSettings(state).followsPhone ? null : selectSavedCity(state);
+
 /** The phone's last position or the chosen city. It keeps its identity until it changes. */
 export const selectPlace = createSelector(
-  [selectPhonePlace, selectPrayerSettings, selectTimeZone],
-  (phonePlace, settings, memberZone): Place | null => {
-    const { lat, lon, country, timeZone } = phonePlace ?? settings;
-    const name = phonePlace?.name ?? settings.manualCity;
-    if (name === null || lat === null || lon === null) {
-      return null;
-    }
+  [selectPhonePlace, selectChosenCity, selectTimeZone],
+  (phonePlace, city, memberZone): Place | null => {
+    const place = phonePlace ?? city;
     // An older phone may not know a recently named zone.
-    const knownZone = timeZone && isTimeZone(timeZone) ? timeZone : memberZone;
-    return { name, lat, lon, country, timeZone: knownZone };
+    return place && !isTimeZone(place.timeZone) ? { ...place, timeZone: memberZone } : place;
   },
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
@@ -56,10 +67,37 @@ export function selectPlaceSource(state: RootState) {
 export const selectIsLocating = (state: RootState) =>
   selectUsesLocation(state) && !state.times.fix && !selectLocationObstacle(state);
 
-export const chooseCity = ({ name, lat, lon, country, timeZone }: Place) =>
-  changePrayerSettings({ followsPhone: false, manualCity: name, lat, lon, country, timeZone });
+/** Alerts are on, and the phone that they follow could not find itself. */
+export const selectNoPlaceOfferDue = (state: RootState) =>
+  selectUsesLocation(state) &&
+  !selectPlace(state) &&
+  !selectIsLocating(state) &&
+  !state.times.declinedPlace &&
+  selectPrayerSettings(state).alerts.length > 0;
 
-export const forgetPlace = () => changePrayerSettings({ followsPhone: false, ...NO_CITY });
+/** True after "Forget location", and not while the phone has yet to find itself. */
+export const selectWantsNoPlace = (state: RootState) =>
+  selectChosenSettings(state).followsPhone === false && !selectPlace(state);
+
+/** Notes that the place is right for as long as the phone stays in its zone. */
+export const confirmPlace = (): Thunk => (dispatch, getState) => {
+  const place = selectPlace(getState());
+  const phoneZone = selectPhoneTimeZone(getState());
+  dispatch(placeConfirmed(place && { placeZone: place.timeZone, phoneZone }));
+};
+
+const stopFollowing =
+  (city: Pick<ChosenSettings, keyof typeof NO_CITY>): Thunk =>
+  dispatch => {
+    dispatch(positionAwaited(false));
+    dispatch(changePrayerSettings({ followsPhone: false, ...city }));
+    dispatch(confirmPlace());
+  };
+
+export const chooseCity = ({ name, lat, lon, country, timeZone }: Place) =>
+  stopFollowing({ manualCity: name, lat, lon, country, timeZone });
+
+export const forgetPlace = () => stopFollowing(NO_CITY);
 
 const arriveAt =
   (position: Position): Thunk =>
@@ -69,6 +107,10 @@ const arriveAt =
     if (fix?.phoneZone !== phoneZone || kilometresBetween(fix.place, position) > SAME_PLACE_KM) {
       const place = placeAt(position, cities.near(position), phoneZone, clock.now());
       dispatch(fixChanged({ place, phoneZone }));
+    }
+    if (getState().phoneAccess.awaitsPosition) {
+      dispatch(changePrayerSettings({ followsPhone: true, ...NO_CITY }));
+      dispatch(positionAwaited(false));
     }
   };
 
@@ -80,7 +122,7 @@ export const locate =
     if (typeof found === 'object') {
       dispatch(locationAnswered(null));
       // The member may have chosen a city while the phone was looking.
-      if (selectUsesLocation(getState())) {
+      if (selectSeeksPosition(getState())) {
         dispatch(arriveAt(blurred(found)));
       }
     } else if (found !== 'denied' || selectLocationObstacle(getState()) !== 'blocked') {
@@ -96,9 +138,11 @@ export const enableLocation =
     const before = selectLocationObstacle(getState());
     const access = await location.requestAccess();
     const saidNo = access === 'denied' || (access === 'blocked' && before !== 'blocked');
-    // A no on this phone must not make another give up the chosen city.
-    if (!saidNo || !selectPlace(getState())) {
+    if (!selectChosenCity(getState())) {
       dispatch(changePrayerSettings({ followsPhone: true }));
+    } else if (!saidNo) {
+      // The city stays in use, on every phone, until there is a position to take its place.
+      dispatch(positionAwaited(true));
     }
     if (access === 'granted') {
       await dispatch(locate());

@@ -3,6 +3,7 @@ import { localDateAt } from '../../domain/localDate';
 import { prayerTimesOn } from '../../domain/prayerTimes';
 import type { Circumstances } from '../../domain/schedule/moment';
 import { customaryIn, type Calculation } from '../../domain/times/calculation';
+import { offsetsInUse } from '../../domain/times/formerOffsets';
 import { createClockSelector, selectNow } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { selectHijriShift, selectInIsrael } from './observance';
@@ -15,12 +16,12 @@ export const selectCustomary = createSelector(
 );
 
 export const selectCalculation = createSelector(
-  [selectPrayerSettings, selectCustomary],
-  ({ method, asr, highLatitudeRule, offsets }, customary): Required<Calculation> => ({
-    method: method ?? customary.method,
-    asr: asr ?? customary.asr,
-    highLatitudeRule,
-    offsets,
+  [selectPrayerSettings, selectCustomary, selectPlace],
+  (settings, customary, place): Required<Calculation> => ({
+    method: settings.method ?? customary.method,
+    asr: settings.asr ?? customary.asr,
+    highLatitudeRule: settings.highLatitudeRule,
+    offsets: offsetsInUse(settings, place),
   }),
 );
 

@@ -10,6 +10,10 @@ const schema = v.object({
   settingsKnown: v.boolean(),
   /** Where this phone last found itself, and its zone at the time. It is never sent anywhere. */
   fix: v.nullable(v.object({ place: placeSchema, phoneZone: v.string() })),
+  /** The place's zone and the phone's, when the place was last known to be right. */
+  confirmed: v.nullish(v.object({ placeZone: v.string(), phoneZone: v.string() }), null),
+  hasMovedSinceAdjusting: v.optional(v.boolean(), false),
+  declinedPlace: v.optional(v.boolean(), false),
   askedToRemind: v.boolean(),
 });
 
@@ -19,6 +23,9 @@ const initialState: TimesState = {
   settings: { chosenAt: {} },
   settingsKnown: false,
   fix: null,
+  confirmed: null,
+  hasMovedSinceAdjusting: false,
+  declinedPlace: false,
   askedToRemind: false,
 };
 
@@ -33,6 +40,15 @@ const slice = createSlice({
     fixChanged(state, { payload }: PayloadAction<TimesState['fix']>) {
       state.fix = payload;
     },
+    placeConfirmed(state, { payload }: PayloadAction<TimesState['confirmed']>) {
+      state.confirmed = payload;
+    },
+    movedSinceAdjusting(state, { payload }: PayloadAction<boolean>) {
+      state.hasMovedSinceAdjusting = payload;
+    },
+    placeOfferDeclined(state) {
+      state.declinedPlace = true;
+    },
     reminderAccessAsked(state) {
       state.askedToRemind = true;
     },
@@ -41,4 +57,11 @@ const slice = createSlice({
 
 export const timesSlice = cached(slice, { schema });
 
-export const { settingsReceived, fixChanged, reminderAccessAsked } = slice.actions;
+export const {
+  settingsReceived,
+  fixChanged,
+  placeConfirmed,
+  movedSinceAdjusting,
+  placeOfferDeclined,
+  reminderAccessAsked,
+} = slice.actions;

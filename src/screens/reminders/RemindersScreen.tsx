@@ -1,6 +1,7 @@
 import { Screen } from '../../../libs/components';
 import { PrayerSettingsPending } from '../shared/PrayerSettingsPending';
 import { PauseBanner } from '../shared/PauseBanner';
+import { PlaceOffer } from '../shared/PlaceOffer';
 import { ActivityGroup } from './ActivityGroup';
 import { AlertGroups } from './AlertGroups';
 import { DailyGroup } from './DailyGroup';
@@ -13,6 +14,7 @@ export function RemindersScreen() {
     <Screen>
       <PermissionBanner />
       <PauseBanner />
+      <PlaceOffer />
       <DailyGroup />
       <AlertGroups />
       <PrayerSettingsPending />

@@ -6,7 +6,12 @@ import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { useAnnouncement } from '../../../libs/core/useAnnouncement';
 import { useAttempt } from '../../../libs/core/useAttempt';
 import { selectLocationObstacle } from '../../../libs/redux/times/accessSlice';
-import { enableLocation, selectIsLocating } from '../../../libs/redux/times/place';
+import {
+  chooseCity,
+  enableLocation,
+  selectIsLocating,
+  selectSavedCity,
+} from '../../../libs/redux/times/place';
 
 /** Asks for the location permission, and shows why if the location is unavailable. */
 export function EnableLocationButton() {
@@ -54,10 +59,19 @@ export function EnterCityButton() {
 /** Asks the member to set a location. `body` says what it is needed for. */
 export function PlacePrompt({ body }: { body: string }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const earlierCity = useAppSelector(selectSavedCity);
   return (
     <PromptCard icon="map-marker-outline" title={t('times.place.promptTitle')} body={body}>
       <EnableLocationButton />
       <EnterCityButton />
+      {earlierCity && (
+        <Button
+          kind="quiet"
+          label={t('times.place.useAgain', { place: earlierCity.name })}
+          onPress={() => dispatch(chooseCity(earlierCity))}
+        />
+      )}
     </PromptCard>
   );
 }

@@ -9,10 +9,16 @@ import { selectReminderOfferDue } from '../../../libs/redux/reminders/selectors'
 import { selectHasMilestone } from '../../../libs/redux/streak/rewardSlice';
 import { selectZoneOffer } from '../../../libs/redux/streak/selectors';
 import { InterruptedDraft } from '../journal/InterruptedDraft';
+import { selectResetOfferDue } from '../../../libs/redux/times/offsets';
+import { selectNoPlaceOfferDue } from '../../../libs/redux/times/place';
+import { selectPlaceLeftBehind } from '../../../libs/redux/times/travel';
 import { ActivityOffer } from '../reminders/ActivityOffer';
 import { ReminderOffer } from '../reminders/ReminderOffer';
+import { PlaceOffer } from '../shared/PlaceOffer';
 import { MilestoneCard } from '../streak/MilestoneCard';
 import { ZoneOfferCard } from '../streak/ZoneOfferCard';
+import { ResetOffer } from '../times/calculation/ResetOffer';
+import { NoPlaceOffer } from '../times/location/NoPlaceOffer';
 
 interface Offer {
   /** Truthy while the card has something to offer. */
@@ -25,6 +31,9 @@ const OFFERS: Offer[] = [
   { isDue: selectHasMilestone, Card: MilestoneCard },
   // The day's date depends on it.
   { isDue: selectZoneOffer, Card: ZoneOfferCard },
+  { isDue: selectPlaceLeftBehind, Card: PlaceOffer },
+  { isDue: selectNoPlaceOfferDue, Card: NoPlaceOffer },
+  { isDue: selectResetOfferDue, Card: ResetOffer },
   { isDue: state => selectDrafts(state).length, Card: InterruptedDraft },
   { isDue: selectReminderOfferDue, Card: ReminderOffer },
   { isDue: selectActivityOfferDue, Card: ActivityOffer },

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
+import { countryName } from '../../../libs/localization/countryName';
+import { formatList } from '../../../libs/localization/formats';
 import { selectPlace } from '../../../libs/redux/times/place';
 
 export function LocationRow() {
@@ -13,7 +15,11 @@ export function LocationRow() {
       icon="map-marker"
       hue="blue"
       title={t('times.place.title')}
-      description={place?.name ?? t('times.place.none')}
+      description={
+        place
+          ? formatList([place.name, countryName(place.country)], 'comma')
+          : t('times.place.none')
+      }
       onPress={() => navigate('Location')}
     />
   );

@@ -1,28 +1,27 @@
 import type { City } from '../../../libs/domain/times/place';
-import { numberAt, type PackedCities, type SortedLines } from './format';
+import { numberAt, searchKey, type PackedCities, type Run } from './format';
 
-/** One sorted run of names, and the city that each stands for. */
-interface NameList {
-  names: string[];
-  isMainName: boolean;
-  cityAt(line: number): number;
+/** One sorted run of names, split when it is first read, and the city that each stands for. */
+function listOf({ start, isSmall, lines }: Run, ids?: PackedCities['otherNameIds']) {
+  let names: string[] | undefined;
+  const readNames = () => (names ??= lines.split('\n'));
+  // Each keystroke's search visits nearly the same lines as the one before.
+  const keys: Record<number, string> = {};
+  return {
+    start,
+    isSmall,
+    isMainName: !ids,
+    readNames,
+    keyAt: (line: number) => (keys[line] ??= searchKey(readNames()[line] ?? '')),
+    cityAt: (line: number) => (ids ? numberAt(ids, start + line) : start + line),
+  };
 }
 
-function listsOf(sorted: SortedLines, ids?: PackedCities['otherNameIds']): NameList[] {
-  const [ascii = [], other = []] = sorted.map(lines => lines.split('\n'));
-  return [ascii, other].map(names => {
-    const start = names === ascii ? 0 : ascii.length;
-    return {
-      names,
-      isMainName: !ids,
-      cityAt: line => (ids ? numberAt(ids, start + line) : start + line),
-    };
-  });
-}
+export type NameList = ReturnType<typeof listOf>;
 
 function unpack(packed: PackedCities) {
-  const mainLists = listsOf(packed.names);
-  const names = ([] as string[]).concat(...mainLists.map(list => list.names));
+  const mainLists = packed.names.map(run => listOf(run));
+  const otherLists = packed.otherNames.map(run => listOf(run, packed.otherNameIds));
   const areas = packed.areas.split('\n');
 
   const latOf = (id: number) => (numberAt(packed.lats, id) - 9000) / 100;
@@ -31,19 +30,33 @@ function unpack(packed: PackedCities) {
   const areaIdOf = (id: number) => numberAt(packed.areaIds, id);
 
   function area(areaId: number) {
-    const [country = '', zone, ...regionNames] = areas[areaId]?.split('|') ?? [];
-    const countryNames = packed.countries[country] ?? [];
-    return { country, countryNames, regionNames, timeZone: packed.zones[Number(zone)] ?? 'UTC' };
+    const [country = '', zone, regions = '', counties = ''] = areas[areaId]?.split('|') ?? [];
+    return {
+      country,
+      countryNames: packed.countries[country] ?? [],
+      regionNames: regions.split(';'),
+      countyNames: counties.split(';'),
+      timeZone: packed.zones[Number(zone)] ?? 'UTC',
+    };
+  }
+
+  const areasByZone: Record<string, boolean[]> = {};
+
+  /** Whether each area, by its id, keeps the zone's time. */
+  function areasIn(timeZone: string) {
+    const field = `|${packed.zones.indexOf(packed.zoneAliases[timeZone] ?? timeZone)}|`;
+    return (areasByZone[timeZone] ??= areas.map(line => line.includes(field)));
   }
 
   function city(id: number): City {
-    const { country, countryNames, regionNames, timeZone } = area(areaIdOf(id));
+    const { country, regionNames, countyNames, timeZone } = area(areaIdOf(id));
+    const list = mainLists.filter(({ start }) => start <= id).pop();
     return {
       id,
-      name: names[id] ?? '',
+      name: list?.readNames()[id - list.start] ?? '',
+      county: countyNames[0] ?? '',
       region: regionNames[0] ?? '',
       country,
-      countryName: countryNames[0] ?? country,
       lat: latOf(id),
       lon: lonOf(id),
       timeZone,
@@ -51,8 +64,21 @@ function unpack(packed: PackedCities) {
     };
   }
 
-  const lists = [...mainLists, ...listsOf(packed.otherNames, packed.otherNameIds)];
-  return { size: names.length, lists, latOf, lonOf, populationOf, areaIdOf, area, city };
+  return {
+    size: packed.size,
+    firstSmallTown: packed.firstSmallTown,
+    /** Small towns come last. */
+    lists: [...mainLists, ...otherLists].sort((a, b) => Number(a.isSmall) - Number(b.isSmall)),
+    /** Whether some region's or country's key begins like this. */
+    knowsArea: (key: string) => packed.areaKeys.includes(`\n${key}`),
+    latOf,
+    lonOf,
+    populationOf,
+    areaIdOf,
+    areasIn,
+    area,
+    city,
+  };
 }
 
 let atlas: ReturnType<typeof unpack> | undefined;

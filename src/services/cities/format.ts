@@ -4,7 +4,13 @@ import { foldText } from '../../../libs/domain/text';
  * Lines sorted by `searchKey`, so that a search needs no index built first. ASCII lines come in a
  * string of their own, which Hermes stores at one byte a letter instead of two.
  */
-export type SortedLines = [ascii: string, other: string];
+export interface Run {
+  lines: string;
+  /** How many lines the runs before it hold. */
+  start: number;
+  /** Small towns have runs of their own, which a query of a letter or two can pass over. */
+  isSmall: boolean;
+}
 
 /** Whole numbers side by side in one string, so that any of them can be read without parsing the rest. */
 interface Numbers {
@@ -15,19 +21,26 @@ interface Numbers {
 /** The generated file. A city's id is its place among the lines of `names`. */
 export interface PackedCities {
   credit: string;
-  names: SortedLines;
+  size: number;
+  /** Small towns have the ids from here on. */
+  firstSmallTown: number;
+  names: Run[];
   /** Hundredths of a degree from the south pole, and from 180° west. */
   lats: Numbers;
   lons: Numbers;
   /** Square roots, which need fewer digits. */
   populationRoots: Numbers;
   areaIds: Numbers;
-  otherNames: SortedLines;
+  otherNames: Run[];
   /** The city of each line of `otherNames`. */
   otherNameIds: Numbers;
-  /** Lines of `country|zone index|region|abbreviation`. */
+  /** Lines of `country|zone index|region;abbreviation|county;other names`. */
   areas: string;
+  /** The key of every region and country, each after a line break. */
+  areaKeys: string;
   zones: string[];
+  /** The older names that phones give some zones, such as Asia/Calcutta. */
+  zoneAliases: Record<string, string>;
   /** By ISO code: the English name, then what else people call it. */
   countries: Record<string, string[]>;
 }
@@ -63,8 +76,14 @@ const NOT_SPELLING = /[^\p{L}\p{M}\p{N}]|[\u02b9-\u02bf]/gu;
 // People type a name with or without it, and GeoNames often has only one of the two.
 const ARABIC_ARTICLE = /^(ال)+/;
 
+const ONE_PLAIN_WORD = /^[a-z]*$/i;
+
 /** A name without its case, accents, spaces and punctuation. */
 export function searchKey(name: string) {
+  // Most names are, and a keystroke makes hundreds of keys.
+  if (ONE_PLAIN_WORD.test(name)) {
+    return name.toLowerCase();
+  }
   const key = foldText(name)
     .replace(SHORT_FORM, word => SHORT_FORMS[word] ?? word)
     .replace(NOT_SPELLING, '');

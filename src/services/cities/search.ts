@@ -1,56 +1,47 @@
 import { LONGEST_CITY_QUERY } from '../../../libs/domain/times/place';
-import { openAtlas } from './atlas';
+import { areaTest } from './areas';
+import { openAtlas, type NameList } from './atlas';
 import { searchKey } from './format';
 
 const MOST_RESULTS = 12;
-const MOST_AREA_WORDS = 6;
+const MOST_AREA_WORDS = 10;
 /** Before a region or country, anything shorter has to be a whole name. */
 const SHORTEST_STEM = 4;
+/** Anything shorter looks among small towns only if larger ones leave room. */
+const SHORTEST_FOR_SMALL_TOWNS = 3;
 const POSTCODE = /\d{4,}/g;
+const GAP = /[\s,،，、(]+/g;
+const COMMA = /[,،，、(]/;
 
 /** A match is worth its city's population, times each of these that applies. */
 const WEIGHTS = { wholeName: 40, otherName: 1 / 8, guessedArea: 1 / 50 };
+/** And by one of these in the phone's zone. A whole name elsewhere still beats half of one there. */
+const HOME_WEIGHTS = { wholeName: 50, stem: 8 };
 
-/** One way to read a query: a name, then perhaps a region or country. */
+/** One way to read a query: a name, then perhaps the words of a county, region or country. */
 interface Reading {
   name: string;
-  area: string;
+  areaWords: string[];
   weight: number;
 }
 
 function readingsOf(query: string): Reading[] {
-  const splits = [...query.matchAll(/[\s,،，、(]+/g)].slice(-MOST_AREA_WORDS).map(gap => ({
+  const splits = [...query.matchAll(GAP)].slice(-MOST_AREA_WORDS).map(gap => ({
     name: searchKey(query.slice(0, gap.index)),
-    area: searchKey(query.slice(gap.index)),
+    areaWords: query.slice(gap.index).split(GAP).filter(searchKey),
     weight: gap[0].trim() ? 1 : WEIGHTS.guessedArea,
   }));
   return [
-    { name: searchKey(query), area: '', weight: 1 },
-    ...splits.filter(split => split.area),
+    { name: searchKey(query), areaWords: [], weight: 1 },
+    ...splits.filter(split => split.areaWords.length > 0),
   ].filter(reading => reading.name);
 }
 
-const areaSpellings = new Map<number, string[]>();
-
-/** "texas", "tx", "usa", "texasusa" and so on. */
-function spellingsOf(areaId: number) {
-  let spellings = areaSpellings.get(areaId);
-  if (!spellings) {
-    const { country, countryNames, regionNames } = openAtlas().area(areaId);
-    const countries = [country, ...countryNames].map(searchKey);
-    spellings = ['', ...regionNames.map(searchKey)].flatMap(region =>
-      countries.map(name => region + name),
-    );
-    areaSpellings.set(areaId, spellings);
-  }
-  return spellings;
-}
-
 /** The first line whose key is not before `key`. */
-function firstLineFrom(names: string[], key: string, low = 0, high = names.length) {
+function firstLineFrom(list: NameList, key: string, low = 0, high = list.readNames().length) {
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (searchKey(names[middle] ?? '') < key) {
+    if (list.keyAt(middle) < key) {
       low = middle + 1;
     } else {
       high = middle;
@@ -61,47 +52,72 @@ function firstLineFrom(names: string[], key: string, low = 0, high = names.lengt
 
 /** Keeps the best few of thousands without sorting them all. */
 function shortlist() {
-  let best: { id: number; score: number }[] = [];
-  let toBeat = 0;
+  const best: { id: number; score: number }[] = [];
   return {
     ids: () => best.map(match => match.id),
-    wouldTake: (score: number) => score > toBeat,
+    /** Zero until the list is full. */
+    scoreToBeat: () => best[MOST_RESULTS - 1]?.score ?? 0,
     add(id: number, score: number) {
-      if (!best.some(match => match.id === id && match.score >= score)) {
-        best = [...best.filter(match => match.id !== id), { id, score }]
-          .sort((a, b) => b.score - a.score)
-          .slice(0, MOST_RESULTS);
-        toBeat = best[MOST_RESULTS - 1]?.score ?? 0;
+      const earlier = best.findIndex(match => match.id === id);
+      if (score > (best[earlier]?.score ?? 0)) {
+        best.splice(earlier < 0 ? MOST_RESULTS - 1 : earlier, 1);
+        const rank = best.findIndex(match => match.score < score);
+        best.splice(rank < 0 ? best.length : rank, 0, { id, score });
       }
     },
   };
 }
 
-/** The cities that a whole or half-typed query may mean, best first. */
-export function searchCities(query: string) {
-  if (query.length > LONGEST_CITY_QUERY) {
-    return [];
-  }
+function findCities(query: string, phoneZone: string) {
   const matches = shortlist();
-  for (const { name, area, weight } of readingsOf(query.replace(POSTCODE, ''))) {
-    const { lists, populationOf, areaIdOf } = openAtlas();
-    const isInArea = (id: number) =>
-      !area || spellingsOf(areaIdOf(id)).some(spelling => spelling.startsWith(area));
+  for (const { name, areaWords, weight } of readingsOf(query)) {
+    const { lists, populationOf, areaIdOf, areasIn } = openAtlas();
+    const isHome = areasIn(phoneZone);
+    const hasArea = areaWords.length > 0;
+    let isInArea: ReturnType<typeof areaTest> | undefined;
 
-    for (const { names, isMainName, cityAt } of lists) {
-      const first = firstLineFrom(names, name);
-      const stemsEnd = firstLineFrom(names, `${name}\uffff`, first);
-      const wholeEnd = firstLineFrom(names, `${name}\0`, first, stemsEnd);
-      const end = area && name.length < SHORTEST_STEM ? wholeEnd : stemsEnd;
+    for (const list of lists) {
+      const { isMainName, isSmall, cityAt } = list;
+      let toBeat = matches.scoreToBeat();
+      if (isSmall && toBeat > 0 && name.length < SHORTEST_FOR_SMALL_TOWNS) {
+        break;
+      }
+      const first = firstLineFrom(list, name);
+      if (!list.keyAt(first).startsWith(name)) {
+        continue;
+      }
+      const stemsEnd = firstLineFrom(list, `${name}\uffff`, first);
+      const wholeEnd = firstLineFrom(list, `${name}\0`, first, stemsEnd);
+      const end = hasArea && name.length < SHORTEST_STEM ? wholeEnd : stemsEnd;
       const listWeight = weight * (isMainName ? 1 : WEIGHTS.otherName);
       for (let line = first; line < end; line++) {
         const id = cityAt(line);
-        const score = populationOf(id) * listWeight * (line < wholeEnd ? WEIGHTS.wholeName : 1);
-        if (matches.wouldTake(score) && isInArea(id)) {
+        const isWhole = line < wholeEnd;
+        const away = populationOf(id) * listWeight * (isWhole ? WEIGHTS.wholeName : 1);
+        const home = away * (isWhole ? HOME_WEIGHTS.wholeName : HOME_WEIGHTS.stem);
+        const score = home > toBeat && isHome[areaIdOf(id)] ? home : away;
+        if (score > toBeat && (!hasArea || (isInArea ??= areaTest(areaWords))(areaIdOf(id)))) {
           matches.add(id, score);
+          toBeat = matches.scoreToBeat();
         }
       }
     }
   }
   return matches.ids().map(id => openAtlas().city(id));
+}
+
+/** The cities that a whole or half-typed query may mean, best first. Those in the phone's zone are favoured. */
+export function searchCities(query: string, phoneZone = '') {
+  if (query.length > LONGEST_CITY_QUERY) {
+    return [];
+  }
+  const address = query.replace(POSTCODE, '');
+  const found = findCities(address, phoneZone);
+  if (found.length > 0) {
+    return found;
+  }
+  // An address may name a district or an old county that the list lacks. That is no reason to find nothing.
+  const [name, ...areas] = address.split(COMMA);
+  const known = areas.filter(area => openAtlas().knowsArea(searchKey(area)));
+  return known.length < areas.length ? findCities([name, ...known].join(), phoneZone) : [];
 }

@@ -11,6 +11,7 @@ import { changePrayerSettings, selectPrayerSettings } from '../../../../libs/red
 import { PrayerSettingsPending } from '../../shared/PrayerSettingsPending';
 import { ChoiceRow } from './ChoiceRow';
 import { OffsetsGroup } from './OffsetsGroup';
+import { useMosquesNote } from './useMosquesNote';
 
 type Wording<Value extends string> = Record<Value, { name: string; detail: string }>;
 
@@ -27,6 +28,7 @@ export function CalculationScreen() {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectPrayerSettings);
   const customary = useAppSelector(selectCustomary);
+  const mosquesNote = useMosquesNote();
   const methods = t('times.calculation.methods', { returnObjects: true });
   const schools = t('times.calculation.schools', { returnObjects: true });
   const rules = t('times.calculation.rules', { returnObjects: true });
@@ -38,7 +40,7 @@ export function CalculationScreen() {
   });
   return (
     <Screen>
-      <RowGroup>
+      <RowGroup footnote={mosquesNote}>
         <ChoiceRow
           icon="sun-clock"
           hue="amber"

@@ -10,14 +10,14 @@ import {
   type Prayer,
 } from '../../../../libs/domain/times/calculation';
 import { formatList, formatNumber } from '../../../../libs/localization/formats';
-import { selectTimesToday } from '../../../../libs/redux/times/schedule';
-import { changePrayerSettings, selectPrayerSettings } from '../../../../libs/redux/times/settings';
+import { selectHasOffsets, setOffsets } from '../../../../libs/redux/times/offsets';
+import { selectCalculation, selectTimesToday } from '../../../../libs/redux/times/schedule';
 
 function OffsetRow({ prayer }: { prayer: Prayer }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const formatTime = useFormatTime();
-  const { offsets } = useAppSelector(selectPrayerSettings);
+  const { offsets } = useAppSelector(selectCalculation);
   const day = useAppSelector(selectTimesToday);
   const name = t(`times.prayers.${prayer}`);
   const offset = offsets[prayer];
@@ -25,7 +25,7 @@ function OffsetRow({ prayer }: { prayer: Prayer }) {
     t('times.calculation.offsets.minutes', { minutes: formatNumber(minutes, 'signed') });
 
   function moveTo(minutes: number) {
-    dispatch(changePrayerSettings({ offsets: { [prayer]: minutes } }));
+    dispatch(setOffsets({ [prayer]: minutes }));
     AccessibilityInfo.announceForAccessibility(formatOffset(minutes));
   }
 
@@ -62,7 +62,7 @@ function OffsetRow({ prayer }: { prayer: Prayer }) {
 export function OffsetsGroup() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { offsets } = useAppSelector(selectPrayerSettings);
+  const hasOffsets = useAppSelector(selectHasOffsets);
   return (
     <>
       <RowGroup
@@ -73,11 +73,11 @@ export function OffsetsGroup() {
           <OffsetRow key={prayer} prayer={prayer} />
         ))}
       </RowGroup>
-      {PRAYERS.some(prayer => offsets[prayer] !== 0) && (
+      {hasOffsets && (
         <Button
           kind="quiet"
           label={t('times.calculation.offsets.reset')}
-          onPress={() => dispatch(changePrayerSettings({ offsets: NO_OFFSETS }))}
+          onPress={() => dispatch(setOffsets(NO_OFFSETS))}
         />
       )}
     </>

@@ -16,6 +16,8 @@ import { onCompass } from '../../../../libs/domain/times/angles';
 import { kilometresBetween, type Place } from '../../../../libs/domain/times/place';
 import { formatNumber } from '../../../../libs/localization/formats';
 import { selectPlace } from '../../../../libs/redux/times/place';
+import { selectPlaceLeftBehind } from '../../../../libs/redux/times/travel';
+import { PlaceOffer } from '../../shared/PlaceOffer';
 import { PlacePrompt } from '../../shared/PlacePrompt';
 import { PlaceRow } from '../location/PlaceRow';
 import { Dial } from './Dial';
@@ -124,6 +126,18 @@ function Compass({ place, toward }: { place: Place; toward: HolyPlace }) {
 function CompassPage({ toward }: { toward: HolyPlace }) {
   const { t } = useTranslation();
   const place = useAppSelector(selectPlace);
+  const leftBehind = useAppSelector(selectPlaceLeftBehind);
+  // A needle for the wrong place would point the member the wrong way, so it waits for their answer.
+  if (leftBehind) {
+    return (
+      <Screen>
+        <PlaceOffer />
+        <RowGroup footnote={t('times.travel.compassWaits')}>
+          <PlaceRow place={leftBehind} />
+        </RowGroup>
+      </Screen>
+    );
+  }
   return (
     <Screen>
       {place ? (

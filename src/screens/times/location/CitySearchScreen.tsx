@@ -15,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
 import { LONGEST_CITY_QUERY, type City } from '../../../../libs/domain/times/place';
 import { zoneCity } from '../../../../libs/domain/travel';
+import { countryName } from '../../../../libs/localization/countryName';
 import { formatList } from '../../../../libs/localization/formats';
 import { selectPhoneTimeZone } from '../../../../libs/redux/core/statusSlice';
 import { chooseCity } from '../../../../libs/redux/times/place';
@@ -31,11 +32,11 @@ export function CitySearchScreen() {
   const found = useMemo(() => {
     if (query === '') {
       return cities
-        .search(zoneCity(phoneZone))
+        .search(zoneCity(phoneZone), phoneZone)
         .filter(city => city.timeZone === phoneZone)
         .slice(0, 1);
     }
-    return query ? cities.search(query) : [];
+    return query ? cities.search(query, phoneZone) : [];
   }, [cities, query, phoneZone]);
   const notFound = !!query && found.length === 0;
   useAnnouncement(notFound ? t('times.search.notFound') : null);
@@ -54,7 +55,7 @@ export function CitySearchScreen() {
         hint={typed ? undefined : t('times.search.hint')}
         value={typed}
         onChangeText={setTyped}
-        onSubmitEditing={() => pick(cities.search(typed)[0])}
+        onSubmitEditing={() => pick(cities.search(typed, phoneZone)[0])}
         autoFocus
         autoCapitalize="words"
         enterKeyHint="done"
@@ -75,7 +76,10 @@ export function CitySearchScreen() {
               key={city.id}
               leading={<TintedIcon icon="map-marker-outline" />}
               title={city.name}
-              description={formatList([city.region, city.countryName], 'comma')}
+              description={formatList(
+                [city.county || city.region, countryName(city.country)],
+                'comma',
+              )}
               onPress={() => pick(city)}
             />
           ))}

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText, ListRow } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import type { Place } from '../../../../libs/domain/times/place';
+import { countryName } from '../../../../libs/localization/countryName';
+import { formatList } from '../../../../libs/localization/formats';
 import { selectPlaceSource } from '../../../../libs/redux/times/place';
 
 const ICONS = {
@@ -16,14 +18,18 @@ export function PlaceRow({ place, fixed }: { place: Place; fixed?: boolean }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const source = useAppSelector(selectPlaceSource);
-  const row = { icon: ICONS[source], title: place.name, description: t(`times.place.${source}`) };
+  const details = [t(`times.place.${source}`), countryName(place.country)];
+  const row = { icon: ICONS[source], title: place.name, description: formatList(details, 'dot') };
   return fixed ? (
     <ListRow {...row} hue="blue" />
   ) : (
     <ListRow
       {...row}
       hue="blue"
-      accessibilityLabel={t('times.place.spoken', { place: row.title, source: row.description })}
+      accessibilityLabel={t('times.place.spoken', {
+        place: row.title,
+        source: formatList(details, 'comma'),
+      })}
       onPress={() => navigate('Location')}
       trailing={
         <AppText variant="label" tone="accent">

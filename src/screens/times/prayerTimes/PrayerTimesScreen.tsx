@@ -13,6 +13,8 @@ import { selectPlace } from '../../../../libs/redux/times/place';
 import { PlacePrompt } from '../../shared/PlacePrompt';
 import { PrayerSettingsPending } from '../../shared/PrayerSettingsPending';
 import { MethodRow } from '../calculation/MethodRow';
+import { ResetOffer } from '../calculation/ResetOffer';
+import { useMosquesNote } from '../calculation/useMosquesNote';
 import { HijriRow } from '../observance/HijriRow';
 import { ScheduleRow } from '../observance/ScheduleRow';
 import { CountdownHero } from './CountdownHero';
@@ -38,12 +40,14 @@ function Day({ tradition }: { tradition: Tradition }) {
   const { t } = useTranslation();
   const place = useAppSelector(selectPlace);
   const moments = useAppSelector(state => selectMomentsToday(state, tradition));
+  const mosquesNote = useMosquesNote();
   if (!place) {
     return <PlacePrompt body={t('times.needsPlace')} />;
   }
   return (
     <>
       <PlaceCard place={place} tradition={tradition} />
+      {tradition === 'islam' && <ResetOffer />}
       <CountdownHero tradition={tradition} />
       {moments.some(moment => moment.estimated) && (
         <Banner
@@ -62,9 +66,9 @@ function Day({ tradition }: { tradition: Tradition }) {
       )}
       {tradition === 'judaism' && <ZmanimList place={place} />}
       {tradition === 'islam' && (
-        <RowGroup>
-          <MethodRow />
+        <RowGroup footnote={mosquesNote}>
           <HijriRow />
+          <MethodRow />
         </RowGroup>
       )}
     </>
