@@ -51,7 +51,7 @@ test('a purchase returns to where the member was, with Premium on', async ({ app
   await app.inspect('settings-premium');
 
   await app.goOffline();
-  await app.setClock(Date.now() + 31 * DAY_MS);
+  await app.setClock(Date.now() + 366 * DAY_MS);
   await expect(app.text(/confirm the renewal/)).toBeVisible();
 });
 
