@@ -5,6 +5,7 @@ import calendar from './calendar.json';
 import common from './common.json';
 import community from './community.json';
 import content from './content.json';
+import countries from './countries.json';
 import errors from './errors.json';
 import formats from './formats.json';
 import globe from './globe.json';
@@ -36,6 +37,7 @@ export const ar = {
   common,
   community,
   content,
+  countries,
   errors,
   formats,
   globe,
