@@ -66,6 +66,16 @@ describe('an entry', () => {
     expect(await entryOf(ana)).toMatchObject({ today: 1, week: 1, allTime: 1 });
   });
 
+  test('keeps the day of joining at 9 pm in New York after a move to London', async () => {
+    server.setTime('2026-06-20T21:00-04:00');
+    const ana = await listed({ timeZone: 'America/New_York' });
+    await server.pray(ana.uid);
+    server.setTime('2026-06-21T12:00Z');
+    await server.pray(ana.uid);
+    await server.changeMember(ana.uid, { timeZone: 'Europe/London' });
+    expect(await entryOf(ana)).toMatchObject({ today: 2, week: 2, allTime: 2 });
+  });
+
   test('is erased for good', async () => {
     const ana = await listed();
     const date = await server.writeHold(ana.uid);

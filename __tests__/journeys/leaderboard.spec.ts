@@ -88,7 +88,10 @@ test('a premium member pages through a live board with their row pinned, until P
     await expect(app.button(/^Rank 120, Pilgrim 119/)).toBeVisible({ timeout: 150 });
   }).toPass({ intervals: [0] });
   await expect(ownPlace(app)).toBeInViewport({ ratio: 1 });
+  await app.goOffline();
+  await expect(app.page.getByRole('status').getByText('Offline')).toBeInViewport();
   await app.inspect('leaderboard-paged');
+  await app.goOnline();
 
   await app.setClock(premiumUntil);
   await expect(rows(app)).toHaveCount(3);

@@ -1,4 +1,7 @@
-import { joinGlobe, selectSharedPosition } from '../../libs/redux/globe/sharing';
+import { lightsNear, peopleIn } from '../../libs/domain/globe/lights';
+import { choiceToShare } from '../../libs/domain/globe/sharing';
+import { selectLights, watchLights, watchOwnDot } from '../../libs/redux/globe/lights';
+import { joinGlobe, leaveGlobe, selectSharedPosition } from '../../libs/redux/globe/sharing';
 import { amendMember } from '../../libs/redux/member/updateMember';
 import { chooseCity, forgetPlace } from '../../libs/redux/times/place';
 import { eventually, testPhones } from '../support/phone';
@@ -67,4 +70,38 @@ test('forgetting the place leaves a globe that was joined on another phone', asy
   phone.dispatch(forgetPlace());
   phone.setOnline(true);
   await expectShared(member.uid, null, null);
+});
+
+test('the member is counted once, before the next publish and after it', async () => {
+  const [ascension, tristan] = [
+    { lat: -7.9, lon: -14.4 },
+    { lat: -37.1, lon: -12.3 },
+  ];
+  const neighbour = await world.member(choiceToShare(ascension));
+  await world.pray(neighbour.uid);
+  await world.runJob('publishGlobe');
+  const member = await world.member({ prayedDaysAgo: [0] });
+  const phone = await world.phoneOf(member);
+  [watchLights, watchOwnDot].filter(Boolean).forEach(watch => phone.dispatch(watch({ next() {} })));
+  const shown = () =>
+    [ascension, tristan].map(island => peopleIn(lightsNear(phone.select(selectLights), island)));
+  await eventually(() => expect(shown()).toEqual([1, 0]));
+
+  for (const [place, people] of [
+    [ascension, [2, 0]],
+    [tristan, [1, 1]],
+    [null, [1, 0]],
+  ]) {
+    phone.dispatch(place ? joinGlobe(place) : leaveGlobe());
+    expect(shown()).toEqual(people);
+    await eventually(async () =>
+      expect((await world.read(`globeDots/${member.uid}`))?.wanted?.lat).toBe(place?.lat),
+    );
+    await world.runJob('publishGlobe');
+    await eventually(async () => {
+      const { lights } = await world.read('globe/today');
+      expect(phone.select(state => state.globe.lights)).toBe(lights);
+      expect(shown()).toEqual(people);
+    });
+  }
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { clustersOf } from './clusters';
-import { peopleIn } from './lights';
+import { lightsNear, peopleIn } from './lights';
 import { closeness, DEGREE, vectorOf } from './sphere';
 
 const anyLights = fc.array(
@@ -16,7 +16,9 @@ test('the counts and the lone lights add up to everyone, and no two counts crowd
   fc.assert(
     fc.property(anyLights, fc.integer({ min: 5, max: 40 }), (lights, degreesApart) => {
       const clusters = clustersOf(lights, degreesApart, lights[0] ?? null);
-      const alone = lights.filter(light => light.count === 1).length;
+      const near = lights[0] ? lightsNear(lights, lights[0]) : [];
+      const underFlame = near.length > 1 ? near : [];
+      const alone = lights.filter(light => light.count === 1 && !underFlame.includes(light)).length;
       expect(peopleIn(clusters) + alone).toBe(peopleIn(lights));
       const pairs = clusters.flatMap((one, index) =>
         clusters.slice(0, index).map(other => closeness(one.vector, other.vector)),
@@ -44,8 +46,18 @@ test('a small island does not take the count of a coast near it', () => {
   expect(counts).toEqual([1200, 2]);
 });
 
-test('the count for the member’s region stands at their own light, not across it', () => {
-  const mumbai = { lat: 19.1, lon: 72.9 };
-  expect(clustersOf([delhi], 25, mumbai)).toEqual([{ vector: vectorOf(mumbai), count: 900 }]);
-  expect(clustersOf([delhi], 5, mumbai)).toEqual([{ vector: vectorOf(delhi), count: 900 }]);
+test('the count under the member’s flame is of those near them, and the next keeps clear of it', () => {
+  const mumbai = { lat: 19.1, lon: 72.9, count: 3 };
+  const pune = { lat: 18.5, lon: 73.9, count: 1 };
+  const [own, next] = clustersOf([delhi, mumbai, pune], 25, mumbai);
+  expect(own).toEqual({ vector: vectorOf(mumbai), count: 4 });
+  expect(next.count).toBe(900);
+  const degreesTo = place => Math.acos(closeness(next.vector, vectorOf(place))) / DEGREE;
+  expect(degreesTo(mumbai)).toBeCloseTo(25, 0);
+  expect(degreesTo(delhi)).toBeCloseTo(14.6, 0);
+});
+
+test('a member with nobody near has no count', () => {
+  const alone = { ...chagos, count: 1 };
+  expect(clustersOf([alone, delhi], 25, alone)).toEqual([{ vector: vectorOf(delhi), count: 900 }]);
 });
