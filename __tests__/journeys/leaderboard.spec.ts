@@ -1,5 +1,5 @@
 import { range } from '../../dev/sample/members';
-import { HOUR_MS } from '../../libs/domain/localDate';
+import { DAY_MS, HOUR_MS } from '../../libs/domain/localDate';
 import { expect, test } from '../support/journey';
 import { fillBoard } from '../support/leaderboard';
 
@@ -122,4 +122,30 @@ test('a premium member is on Today only after opting in and praying, and leaves 
   await app.tap('Close');
   await expect(ownRow).toBeHidden();
   await expect(ownPlace(app)).toHaveAccessibleName(/3 days, Not\slisted/);
+});
+
+test.describe('at 320 wide with the largest text', () => {
+  test.use({
+    viewport: { width: 320, height: 568 },
+    appearance: JSON.stringify({ textSize: JSON.stringify('largest') }),
+  });
+
+  test('four rows fit, and a member is told when late holds are not ranked', async ({
+    app,
+    server,
+  }) => {
+    const member = await server.member({ premium: true, prayedDaysAgo: [1, 20] });
+    await app.signIn(member);
+    await openBoard(app, 'All-time');
+    await app.button(/^Rank 1,/).waitFor();
+    await app.inspect('leaderboard-small');
+    await expect(app.button(/^Rank 4, Pilgrim 4/)).toBeInViewport({ ratio: 1 });
+
+    const notice = app.text('Some days aren’t ranked');
+    await expect(notice).toBeHidden();
+    await server.pray(member.uid, Date.now() - 19 * DAY_MS);
+    await expect(notice).toBeVisible();
+    await expect(ownPlace(app)).toHaveAccessibleName(/, 1 day,/);
+    await app.inspect('leaderboard-late');
+  });
 });

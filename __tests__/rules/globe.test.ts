@@ -32,12 +32,12 @@ test.each(['globe/today', 'globe/mine', 'globeDots/ana', 'globeTallies/1'])(
   },
 );
 
-test.each([
-  ['globeDots', 'ana'],
-  ['globeTallies', '1'],
-])('no client reads %s', async (name, id) => {
-  await assertFails(getDoc(doc(rules.as('ana'), name, id)));
-  await assertFails(getDocs(collection(rules.as('ana'), name)));
+test('a member reads their own dot, and no other dot or tally', async () => {
+  await assertSucceeds(getDoc(doc(rules.as('ana'), 'globeDots/ana')));
+  await assertFails(getDoc(doc(rules.as('ben'), 'globeDots/ana')));
+  await assertFails(getDoc(doc(rules.as('ana'), 'globeTallies/1')));
+  await assertFails(getDocs(collection(rules.as('ana'), 'globeDots')));
+  await assertFails(getDocs(collection(rules.as('ana'), 'globeTallies')));
 });
 
 test('any position is accepted once the app has rounded it', async () => {

@@ -82,7 +82,7 @@ test('the member is counted once, before the next publish and after it', async (
   await world.runJob('publishGlobe');
   const member = await world.member({ prayedDaysAgo: [0] });
   const phone = await world.phoneOf(member);
-  [watchLights, watchOwnDot].filter(Boolean).forEach(watch => phone.dispatch(watch({ next() {} })));
+  [watchLights, watchOwnDot].forEach(watch => phone.dispatch(watch({ next() {} })));
   const shown = () =>
     [ascension, tristan].map(island => peopleIn(lightsNear(phone.select(selectLights), island)));
   await eventually(() => expect(shown()).toEqual([1, 0]));

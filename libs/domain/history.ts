@@ -3,7 +3,14 @@ import { addDays, daysBetween, localDateSchema, type LocalDate } from './localDa
 import type { Hold, LogKind } from './prayerLog';
 
 /** A member's whole history at one character a day, from `start` to the latest log. */
-export const historySchema = v.object({ start: v.nullable(localDateSchema), days: v.string() });
+export const historySchema = v.object({
+  start: v.nullable(localDateSchema),
+  days: v.string(),
+  /** Dates whose log reached the server too late to be ranked. */
+  lateDates: v.optional(v.array(localDateSchema)),
+  /** Graced dates whose hold came too late to give the grace back. */
+  keptGraces: v.optional(v.array(localDateSchema)),
+});
 
 export type History = v.InferOutput<typeof historySchema>;
 
@@ -23,10 +30,10 @@ export function withLog(history: History, date: LocalDate, kind: LogKind): Histo
   const start = history.start ?? date;
   const index = daysBetween(start, date);
   if (index < 0) {
-    return { start: date, days: MARKS[kind].padEnd(-index, MARKS.none) + history.days };
+    return { ...history, start: date, days: MARKS[kind].padEnd(-index, MARKS.none) + history.days };
   }
   const before = history.days.slice(0, index).padEnd(index, MARKS.none);
-  return { start, days: before + MARKS[kind] + history.days.slice(index + 1) };
+  return { ...history, start, days: before + MARKS[kind] + history.days.slice(index + 1) };
 }
 
 export const withHolds = (history: History, holds: Pick<Hold, 'localDate'>[]) =>

@@ -16,7 +16,13 @@ type Streak = v.InferOutput<typeof streakSchema>;
 /** By uid. Its `current` is as of the latest log. */
 export const streaks = collection(
   'streaks',
-  v.object({ userId: v.string(), ...historySchema.entries, ...streakSchema.entries }),
+  v.object({
+    userId: v.string(),
+    ...historySchema.entries,
+    ...streakSchema.entries,
+    /** False until the late holds from version 1, which noted none, have been looked for. */
+    arrivalsChecked: v.optional(v.boolean(), false),
+  }),
 );
 
 export type StreakRecord = RecordOf<typeof streaks>;

@@ -1,6 +1,5 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import * as v from 'valibot';
-import { collection, instant } from '../../../libs/domain/collection';
+import { globeDots, type Dot } from '../../../libs/domain/globe/lights';
 import { sharedPositionOf } from '../../../libs/domain/globe/sharing';
 import { logOn } from '../../../libs/domain/history';
 import type { LocalDate } from '../../../libs/domain/localDate';
@@ -9,20 +8,6 @@ import { dateFor, midnightFor, type MemberZone } from '../../../libs/domain/zone
 import { collectionOf, docOf, readDoc } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 import { readHistory, readMember } from '../core/members';
-
-/** A person on the globe, until their own midnight. */
-const dotSchema = v.object({ lat: v.number(), lon: v.number(), until: instant });
-
-export type Dot = v.InferOutput<typeof dotSchema>;
-
-/**
- * By uid. Triggers only set `wanted`, so repeating one is harmless. `publishGlobe` then takes
- * `counted` out of the tallies, adds `wanted` and clears `pending`.
- */
-export const globeDots = collection(
-  'globeDots',
-  v.object({ wanted: v.nullable(dotSchema), counted: v.optional(dotSchema), pending: v.boolean() }),
-);
 
 export function dotFor(position: Position, today: LocalDate, member: MemberZone): Dot {
   return { ...position, until: midnightFor(member, today) };

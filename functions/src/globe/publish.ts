@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 import { collection } from '../../../libs/domain/collection';
-import { GLOBE_ID, globes, packLights, type GlobeRecord } from '../../../libs/domain/globe/lights';
+import { GLOBE_ID, globeDots, globes, packLights, type Dot, type GlobeRecord } from '../../../libs/domain/globe/lights';
 import { collectionOf, docOf, toUpdate } from '../core/collections';
 import type { ServerContext } from '../core/feature';
-import { globeDots, type Dot } from './dots';
 import { countPerson, lightsOf, type Tally } from './tally';
 
 export const PAGE_SIZE = 1000;

@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { collection, instant } from '../../../libs/domain/collection';
-import type { History } from '../../../libs/domain/history';
-import { leaderboard, scoresOf } from '../../../libs/domain/leaderboard/scores';
+import { EMPTY_HISTORY, type History } from '../../../libs/domain/history';
+import { leaderboard, scoresOf, type Scores } from '../../../libs/domain/leaderboard/scores';
 import { MINUTE_MS } from '../../../libs/domain/localDate';
 import { isPremiumAt, type Member } from '../../../libs/domain/member';
 import { dateFor, midnightFor } from '../../../libs/domain/zoneDrift';
@@ -10,7 +10,9 @@ import { refused } from '../../../libs/ports/errors';
 import { drain } from '../core/bulkWrites';
 import { docOf, whereInstant } from '../core/collections';
 import type { ServerContext } from '../core/feature';
-import { readHistory, readMember, updateMember } from '../core/members';
+import { readMember, updateMember } from '../core/members';
+import { readCheckedHistory } from './checkedHistory';
+import { readCounted, recount } from './tally';
 
 const RESCORED_AT_ONCE = 50;
 /** A choice dated further ahead than this came from a wrong clock, and must not block later ones. */
@@ -22,37 +24,54 @@ const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
  */
 const turnovers = collection('leaderboardTurnovers', v.object({ dueAt: instant }));
 
+interface EntrySources {
+  member: Member | null;
+  history: History;
+  /** What the tally holds for the member so far. */
+  counted: Scores | null;
+}
+
 /** Writes a member's entry, or deletes it if they have opted out or are not Premium. */
 export function writeEntry(
   { db, now }: ServerContext,
   transaction: Transaction,
   uid: string,
-  member: Member | null,
-  history: History,
+  { member, history, counted }: EntrySources,
 ) {
   const entryRef = docOf(db, leaderboard, uid);
   const turnoverRef = docOf(db, turnovers, uid);
   if (!member?.publicOnLeaderboard || !isPremiumAt(member, now())) {
     transaction.delete(entryRef).delete(turnoverRef);
+    recount(db, transaction, uid, counted, null);
     return;
   }
   const today = dateFor(member, now());
   const midnight = midnightFor(member, today);
-  transaction.set(entryRef, {
-    id: uid,
-    displayName: member.displayName,
-    ...scoresOf(member, history, today),
-  });
+  const scores = scoresOf(member, history, today);
+  recount(db, transaction, uid, counted, scores);
+  transaction.set(entryRef, { id: uid, displayName: member.displayName, ...scores });
   transaction.set(turnoverRef, { dueAt: Math.min(midnight, member.premiumUntil ?? midnight) });
+}
+
+async function rewriteEntry(
+  context: ServerContext,
+  transaction: Transaction,
+  uid: string,
+  member: Member | null,
+) {
+  const counted = await readCounted(context.db, uid, transaction);
+  const history = member?.publicOnLeaderboard
+    ? await readCheckedHistory(context.db, uid, transaction)
+    : EMPTY_HISTORY;
+  writeEntry(context, transaction, uid, { member, history, counted });
 }
 
 /** Rewrites a member's entry from their current record and history. */
 export function refreshEntry(context: ServerContext, uid: string) {
   const { db } = context;
-  return db.runTransaction(async transaction => {
-    const member = await readMember(db, uid, transaction);
-    writeEntry(context, transaction, uid, member, await readHistory(db, uid, transaction));
-  });
+  return db.runTransaction(async transaction =>
+    rewriteEntry(context, transaction, uid, await readMember(db, uid, transaction)),
+  );
 }
 
 /** The choice and the entry change in one commit, so opting out takes effect at the next read. */
@@ -75,12 +94,11 @@ export function setOptIn(
     if (publicOnLeaderboard && !isPremiumAt(member, now())) {
       throw refused('premiumRequired');
     }
-    const history = await readHistory(db, uid, transaction);
+    await rewriteEntry(context, transaction, uid, { ...member, publicOnLeaderboard });
     updateMember(db, transaction, uid, {
       publicOnLeaderboard,
       'chosenAt.publicOnLeaderboard': chosenAt,
     });
-    writeEntry(context, transaction, uid, { ...member, publicOnLeaderboard }, history);
   });
 }
 

@@ -2,6 +2,7 @@ import { getStandings, setListing } from '../../../libs/domain/leaderboard/endpo
 import { handle, type Feature, type ServerContext } from '../core/feature';
 import { refreshDueEntries, refreshEntry, setOptIn, writeEntry } from './entries';
 import { readOwnRank, readTop } from './ranks';
+import { readCounted, tallyOldEntries } from './tally';
 
 const ENTRY_DEPENDS_ON = [
   'publicOnLeaderboard',
@@ -25,12 +26,22 @@ export function leaderboardFeature(context: ServerContext): Feature {
       ),
     ],
 
-    jobs: { turnOverLeaderboard: { everyMinutes: 5, run: () => refreshDueEntries(context) } },
+    jobs: {
+      turnOverLeaderboard: {
+        everyMinutes: 5,
+        async run() {
+          await refreshDueEntries(context);
+          await tallyOldEntries(context.db);
+        },
+      },
+    },
 
-    onStreakChange(transaction, { uid, member, streak }) {
-      if (member.publicOnLeaderboard) {
-        writeEntry(context, transaction, uid, member, streak);
+    async prepareStreakChange(transaction, { uid, member, streak }) {
+      if (!member.publicOnLeaderboard) {
+        return undefined;
       }
+      const counted = await readCounted(context.db, uid, transaction);
+      return () => writeEntry(context, transaction, uid, { member, history: streak, counted });
     },
 
     async onMemberChange({ uid, before, after }) {

@@ -10,7 +10,8 @@ import { leaderboard, scoresOf, type Board } from '../../../libs/domain/leaderbo
 import { dateFor } from '../../../libs/domain/zoneDrift';
 import { collectionOf, docOf, readDoc } from '../core/collections';
 import type { Caller, ServerContext } from '../core/feature';
-import { readHistory } from '../core/members';
+import { readCheckedHistory } from './checkedHistory';
+import { countAhead } from './tally';
 
 export async function readTop(db: Firestore, board: Board) {
   const { least, order } = BOARD_QUERIES[board];
@@ -28,15 +29,20 @@ export async function readOwnRank(
   board: Board,
 ): Promise<OwnRank> {
   const today = dateFor(member, now());
-  const score = scoresOf(member, await readHistory(db, uid), today)[board];
+  const score = scoresOf(member, await readCheckedHistory(db, uid), today)[board];
   if (!earnsRank(board, score)) {
     return { score, rank: null };
   }
-  const [ahead, ownEntry] = await Promise.all([
-    collectionOf(db, leaderboard).where(board, '>', score).count().get(),
-    readDoc(docOf(db, leaderboard, uid)),
-  ]);
+  // One snapshot, so that nobody is counted twice while their score moves. It takes no locks.
+  const [ahead, ownEntry] = await db.runTransaction(
+    transaction =>
+      Promise.all([
+        countAhead(db, transaction, board, score),
+        readDoc(docOf(db, leaderboard, uid), transaction),
+      ]),
+    { readOnly: true },
+  );
   // Just after midnight, the member's own entry may still hold yesterday's higher score.
   const countedSelf = ownEntry !== null && ownEntry[board] > score;
-  return { score, rank: 1 + ahead.data().count - Number(countedSelf) };
+  return { score, rank: 1 + ahead - Number(countedSelf) };
 }

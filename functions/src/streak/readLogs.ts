@@ -1,5 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { logOn, withLog, type History } from '../../../libs/domain/history';
+import { withArrival } from '../../../libs/domain/lateHolds';
 import { addDays, daysBetween, monthOf, type LocalDate } from '../../../libs/domain/localDate';
 import { prayerLogId, prayerLogs } from '../../../libs/domain/prayerLog';
 import { followsOneMiss } from '../../../libs/domain/premium/grace';
@@ -44,7 +45,7 @@ export async function readLogs(
     log =>
       log.localDate === date || (unseen.includes(log) && monthOf(log.localDate) === monthOf(date)),
   );
-  const logged = unseen.reduce((built, log) => withLog(built, log.localDate, log.kind), history);
+  const logged = unseen.reduce((built, log) => withLog(withArrival(built, log), log.localDate, log.kind), history);
   // A late log can leave just one missed day before a later one.
   const later = addDays(date, 2);
   if (mayHaveGrace && logOn(logged, later) && followsOneMiss(logged, later)) {

@@ -1,7 +1,7 @@
-import { isDeepStrictEqual } from 'node:util';
-import { lastDateOf, logOn } from '../../../libs/domain/history';
+import { EMPTY_HISTORY, lastDateOf, logOn } from '../../../libs/domain/history';
+import { withArrival } from '../../../libs/domain/lateHolds';
 import { addDays, type LocalDate } from '../../../libs/domain/localDate';
-import { prayerLogId, prayerLogs } from '../../../libs/domain/prayerLog';
+import { prayerLogId, prayerLogs, type PrayerLog } from '../../../libs/domain/prayerLog';
 import {
   followsOneMiss,
   lastGraceMonth,
@@ -9,8 +9,7 @@ import {
   type Visit,
 } from '../../../libs/domain/premium/grace';
 import { streakOf, streaks, type StreakRecord } from '../../../libs/domain/streak';
-import { dateFor, zoneDriftOf } from '../../../libs/domain/zoneDrift';
-import { docOf } from '../core/collections';
+import { docOf, readDoc } from '../core/collections';
 import type { Feature, ServerContext } from '../core/feature';
 import { readHistory, readMember, updateMember } from '../core/members';
 import { readLogs } from './readLogs';
@@ -28,14 +27,15 @@ export function updateStreak(
   openedAt?: number,
 ) {
   return db.runTransaction(async transaction => {
-    const [member, before] = await Promise.all([
+    const [member, saved] = await Promise.all([
       readMember(db, uid, transaction),
-      readHistory(db, uid, transaction),
+      readDoc(docOf(db, streaks, uid), transaction),
     ]);
     if (!member) {
       return;
     }
 
+    const before = saved ?? EMPTY_HISTORY;
     const { logged, graceCandidates } = await readLogs(db, transaction, {
       uid,
       date,
@@ -45,48 +45,40 @@ export function updateStreak(
     const visits: Visit[] = graceCandidates
       .flatMap(({ localDate, heldAt }) => (heldAt ? [{ date: localDate, at: heldAt }] : []))
       .concat(openedAt ? [{ date, at: openedAt }] : []);
-    const history = withGraces(logged, member, visits);
-    if (history === before) {
+    const graced = withGraces(logged, member, visits);
+    if (graced === before) {
       return;
     }
 
-    for (const localDate of new Set(visits.map(visit => addDays(visit.date, -1)))) {
-      if (logOn(history, localDate) !== logOn(logged, localDate)) {
-        transaction.create(docOf(db, prayerLogs, prayerLogId(uid, localDate)), {
-          userId: uid,
-          localDate,
-          kind: 'grace',
-          createdAt: now(),
-        });
-      }
-    }
-    if (lastGraceMonth(history) !== lastGraceMonth(before)) {
-      updateMember(db, transaction, uid, { graceMonthUsed: lastGraceMonth(history) });
-    }
-    const { heldAt, utcOffsetMinutes = 0 } =
-      graceCandidates.find(log => log.localDate === lastDateOf(history)) ?? {};
-    if (heldAt) {
-      const zoneDrift = zoneDriftOf({ heldAt, utcOffsetMinutes }, member.timeZone);
-      if (!isDeepStrictEqual(zoneDrift, member.zoneDrift ?? null)) {
-        member.zoneDrift = zoneDrift;
-        updateMember(db, transaction, uid, { zoneDrift });
-      }
-    }
+    const graces = [...new Set(visits.map(visit => addDays(visit.date, -1)))]
+      .filter(localDate => logOn(graced, localDate) !== logOn(logged, localDate))
+      .map((localDate): PrayerLog => ({ userId: uid, localDate, kind: 'grace', createdAt: now() }));
+    const history = graces.reduce((noted, grace) => withArrival(noted, grace), graced);
     const streak: StreakRecord = {
       userId: uid,
       ...history,
       ...streakOf(history, lastDateOf(history) ?? date),
+      arrivalsChecked: saved?.arrivalsChecked ?? true,
     };
-    transaction.set(docOf(db, streaks, uid), streak);
-
     // A fast clock, or a change of zone that is still on its way, dates today's hold tomorrow.
     const today = dateFor(member, now());
     const prayedOn = [addDays(today, 1), today].find(
       day => logOn(history, day) === 'prayed' && logOn(before, day) !== 'prayed',
     );
-    for (const feature of features) {
-      feature.onStreakChange?.(transaction, { uid, member, streak, prayedOn });
+    const change = { uid, member, streak, prayedOn };
+    const prepared = await Promise.all(
+      features.map(feature => feature.prepareStreakChange?.(transaction, change)),
+    );
+
+    transaction.set(docOf(db, streaks, uid), streak);
+    for (const grace of graces) {
+      transaction.create(docOf(db, prayerLogs, prayerLogId(uid, grace.localDate)), grace);
     }
+    if (lastGraceMonth(history) !== lastGraceMonth(before)) {
+      updateMember(db, transaction, uid, { graceMonthUsed: lastGraceMonth(history) });
+    }
+    prepared.forEach(write => write?.());
+    features.forEach(feature => feature.onStreakChange?.(transaction, change));
   });
 }
 

@@ -1,6 +1,8 @@
 import type { Position } from '../times/place';
-import type { Light } from './lights';
-import { closeness, DEGREE, vectorOf, type Vector } from './sphere';
+import { lightsNear, peopleIn, type Light } from './lights';
+import { closeness, DEGREE, stepTowards, vectorOf, type Vector } from './sphere';
+
+const MARGIN_DEGREES = 0.1;
 
 interface Cluster {
   vector: Vector;
@@ -10,14 +12,21 @@ interface Cluster {
 /**
  * The counts to write on the globe, at its most crowded lights and at least `degreesApart`.
  * Every light of several people is in one of them, so these and the lone lights make the total.
- * The crowds around `first` are counted there, and the other counts keep clear of it.
+ * The count at `own` is of exactly the people near it, and the other counts step clear of it.
  */
-export function clustersOf(lights: Light[], degreesApart: number, first: Position | null) {
+export function clustersOf(lights: Light[], degreesApart: number, own: Position | null) {
   const inReach = Math.cos(degreesApart * DEGREE);
-  const crowds = lights.filter(light => light.count > 1).sort((a, b) => b.count - a.count);
-  const clusters: Cluster[] = first ? [{ vector: vectorOf(first), count: 0 }] : [];
-  for (const crowd of crowds) {
-    const vector = vectorOf(crowd);
+  const near = own ? lightsNear(lights, own) : [];
+  const home = own && { vector: vectorOf(own), count: peopleIn(near) };
+  const clearOfHome = (vector: Vector) =>
+    home && closeness(home.vector, vector) >= inReach
+      ? stepTowards(home.vector, vector, degreesApart + MARGIN_DEGREES)
+      : vector;
+
+  const crowds = lights.filter(light => light.count > 1 && !near.includes(light));
+  const clusters: Cluster[] = [];
+  for (const crowd of crowds.sort((a, b) => b.count - a.count)) {
+    const vector = clearOfHome(vectorOf(crowd));
     const nearness = clusters.map(cluster => closeness(cluster.vector, vector));
     const nearest = Math.max(...nearness);
     if (nearest >= inReach) {
@@ -26,5 +35,5 @@ export function clustersOf(lights: Light[], degreesApart: number, first: Positio
       clusters.push({ vector, count: crowd.count });
     }
   }
-  return clusters.filter(cluster => cluster.count > 0);
+  return home && home.count > 1 ? [home, ...clusters] : clusters;
 }

@@ -14,3 +14,11 @@ export function vectorOf({ lat, lon }: Position): Vector {
 export function closeness(a: Vector, b: Vector) {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }
+
+/** The point `degrees` from `origin`, on the way to `towards`. */
+export function stepTowards(origin: Vector, towards: Vector, degrees: number) {
+  const cosine = closeness(origin, towards);
+  const sideways = Math.sin(degrees * DEGREE) / Math.sqrt(1 - cosine ** 2);
+  const along = Math.cos(degrees * DEGREE) - sideways * cosine;
+  return origin.map((part, axis) => along * part + sideways * towards[axis]!) as Vector;
+}

@@ -3,7 +3,7 @@ import { addDays } from '../localDate';
 import { scoresOf } from './scores';
 
 const TODAY = '2026-06-20';
-const joined = daysAgo => ({ timeZone: 'UTC', createdAt: Date.parse(addDays(TODAY, -daysAgo)) });
+const joined = daysAgo => ({ createdAt: Date.parse(`${addDays(TODAY, -daysAgo)}T12:00Z`) });
 const ending = (daysAgo, days) => ({
   start: days ? addDays(TODAY, 1 - daysAgo - days.length) : null,
   days,

@@ -9,13 +9,24 @@ export interface Visit {
 }
 
 /** A grace is charged to the month of the day after it, which is when it was given. */
-export function isGraceSpent(history: History, month: Month) {
-  return datesOfMonth(month).some(date => logOn(history, addDays(date, -1)) === 'grace');
+const monthCharged = (graced: LocalDate) => monthOf(addDays(graced, 1));
+
+/** Whether the month's grace stays spent on a day whose hold then arrived too late. */
+export function isGraceKept({ keptGraces = [] }: History, month: Month) {
+  return keptGraces.map(monthCharged).includes(month);
 }
 
-export function lastGraceMonth({ start, days }: History): Month | null {
+export function isGraceSpent(history: History, month: Month) {
+  return (
+    isGraceKept(history, month) ||
+    datesOfMonth(month).some(date => logOn(history, addDays(date, -1)) === 'grace')
+  );
+}
+
+export function lastGraceMonth({ start, days, keptGraces = [] }: History): Month | null {
   const index = days.lastIndexOf(MARKS.grace);
-  return start && index >= 0 ? monthOf(addDays(start, index + 1)) : null;
+  const graced = start && index >= 0 ? [addDays(start, index)] : [];
+  return [...graced, ...keptGraces].map(monthCharged).sort().pop() ?? null;
 }
 
 export function followsOneMiss(history: History, date: LocalDate) {

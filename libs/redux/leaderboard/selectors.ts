@@ -1,9 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { withArrival } from '../../domain/lateHolds';
 import { earnsRank, ranked, rankWithin, type OwnRank } from '../../domain/leaderboard/ranking';
 import { scoresOf, type Board } from '../../domain/leaderboard/scores';
+import { createClockSelector, selectNow } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { selectMember, selectToday } from '../member/selectors';
-import { selectHistory, selectSavedHistory } from '../streak/selectors';
+import { holdsLane, selectHistory, selectSavedHistory } from '../streak/selectors';
 
 /** Undefined until the board has been seen once. */
 export const selectRows = createSelector(
@@ -14,7 +16,23 @@ export const selectRows = createSelector(
   (first, later = []) => first && ranked([...first, ...later]),
 );
 
-const selectOwnScores = createSelector([selectMember, selectHistory, selectToday], scoresOf);
+/** The history as the server would note it, if the unsent holds arrived now. */
+const selectArrivedHistory = createClockSelector(
+  [selectHistory, holdsLane.selectWaiting, selectNow],
+  (history, holds, createdAt) =>
+    holds.reduce((noted, hold) => withArrival(noted, { ...hold, createdAt }), history),
+);
+
+const selectOwnScores = createSelector([selectMember, selectArrivedHistory, selectToday], scoresOf);
+
+const selectScoresWithLateDates = createSelector(
+  [selectMember, selectHistory, selectToday],
+  (member, { start, days }, today) => scoresOf(member, { start, days }, today),
+);
+
+/** Whether holds that arrived late would have given the member a higher score on this board. */
+export const selectLoweredByLateHolds = (state: RootState, board: Board) =>
+  selectOwnScores(state)[board] < selectScoresWithLateDates(state)[board];
 
 /** The member's scores without their unsent holds: those that the server would rank. */
 export const selectConfirmedScores = createSelector(

@@ -7,12 +7,14 @@ import { useLive } from '../../../libs/core/useLive';
 import { lightsNear, peopleIn } from '../../../libs/domain/globe/lights';
 import { formatList, formatNumber } from '../../../libs/localization/formats';
 import { selectNow } from '../../../libs/redux/core/statusSlice';
-import type { RootState } from '../../../libs/redux/core/types';
+import type { LiveQuery, RootState } from '../../../libs/redux/core/types';
 import {
   selectLights,
   selectLightsKnown,
+  selectMayHaveDot,
   selectOwnLight,
   watchLights,
+  watchOwnDot,
 } from '../../../libs/redux/globe/lights';
 import { selectSharedPosition } from '../../../libs/redux/globe/sharing';
 import { selectTimeZone } from '../../../libs/redux/member/selectors';
@@ -26,14 +28,17 @@ const selectOwnPosition = (state: RootState) => selectPlace(state) ?? selectShar
 const selectHome = (state: RootState) =>
   selectOwnPosition(state) ?? positionOfZone(selectTimeZone(state), selectNow(state));
 
+const watchNothing: LiveQuery = () => () => () => {};
+
 export function GlobeScreen() {
   const { t } = useTranslation();
   const live = useLive(watchLights);
+  useLive(useAppSelector(selectMayHaveDot) ? watchOwnDot : watchNothing);
   const known = useAppSelector(selectLightsKnown);
   const lights = useAppSelector(selectLights);
   const ownLight = useAppSelector(selectOwnLight);
   const sharing = useAppSelector(selectSharedPosition) !== null;
-  const ownPosition = useAppSelector(selectOwnPosition);
+  const ownPosition = useAppSelector(state => ownLight ?? selectOwnPosition(state));
   const home = useAppSelector(selectHome, shallowEqual);
 
   const count = peopleIn(lights);
@@ -47,7 +52,7 @@ export function GlobeScreen() {
   const caption = count > 0 ? t('globe.prayed', { count }) : t('globe.emptyBody');
   const aboutYou = [
     sharing && t(ownLight ? 'globe.lit' : 'globe.unlit'),
-    othersNear > 0 && t('globe.near', { count: othersNear }),
+    othersNear > 0 && t(ownLight ? 'globe.nearWithYou' : 'globe.near', { count: othersNear }),
   ].filter(line => line !== false);
   const summary = known
     ? formatList([t('globe.summary', { count }), ...aboutYou], 'space')

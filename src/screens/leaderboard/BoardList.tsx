@@ -3,17 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../libs/common/metrics';
 import {
+  AppText,
+  Banner,
   Column,
   LiveList,
   Loadable,
+  OfflineBanner,
   PromptCard,
   SkeletonCard,
+  usePagePadding,
   type LoadState,
 } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import type { Board } from '../../../libs/domain/leaderboard/scores';
-import { selectRows } from '../../../libs/redux/leaderboard/selectors';
+import { selectLoweredByLateHolds, selectRows } from '../../../libs/redux/leaderboard/selectors';
 import { RankedMember } from './RankedMember';
+import { useCramped } from './useCramped';
 
 interface Props {
   board: Board;
@@ -25,36 +30,63 @@ interface Props {
 export function BoardList({ board, live, footer, onEndReached }: Props) {
   const { t } = useTranslation();
   const rows = useAppSelector(state => selectRows(state, board));
+  const lowered = useAppSelector(state => selectLoweredByLateHolds(state, board));
+  const cramped = useCramped();
+  const saved = rows !== undefined;
+  const pinsBanner = saved && live.status === 'offline';
   return (
-    <LiveList
-      keyExtractor={person => person.uid}
-      live={live}
-      data={rows}
-      renderItem={({ item }) => <RankedMember board={board} row={item} />}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      ListHeaderComponent={
-        <Column gap="md">
-          <Loadable state={live} saved={rows !== undefined} skeleton={<SkeletonCard lines={6} />}>
-            {rows?.length === 0 && (
-              <PromptCard
-                icon="podium"
-                title={t(`leaderboard.${board}.emptyTitle`)}
-                body={t(`leaderboard.${board}.emptyBody`)}
+    <>
+      {pinsBanner && (
+        <Column style={styles.banner}>
+          <OfflineBanner body={cramped ? '' : undefined} />
+        </Column>
+      )}
+      <LiveList
+        keyExtractor={person => person.uid}
+        live={live}
+        data={rows}
+        renderItem={({ item }) => <RankedMember board={board} row={item} />}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        contentContainerStyle={{ ...usePagePadding(), paddingTop: 0 }}
+        ListHeaderComponent={
+          <Column gap="md">
+            <AppText variant="caption" tone="muted" centered>
+              {t(`leaderboard.${board}.about`)}
+            </AppText>
+            {lowered && (
+              <Banner
+                icon="clock-outline"
+                title={t('leaderboard.late.title')}
+                body={t('leaderboard.late.body')}
               />
             )}
-          </Loadable>
-        </Column>
-      }
-      ListFooterComponent={
-        <Column gap="lg" style={styles.footer}>
-          {footer}
-        </Column>
-      }
-    />
+            <Loadable
+              state={pinsBanner ? { ...live, status: 'ready' } : live}
+              saved={saved}
+              skeleton={<SkeletonCard lines={6} />}
+            >
+              {rows?.length === 0 && (
+                <PromptCard
+                  icon="podium"
+                  title={t(`leaderboard.${board}.emptyTitle`)}
+                  body={t(`leaderboard.${board}.emptyBody`)}
+                />
+              )}
+            </Loadable>
+          </Column>
+        }
+        ListFooterComponent={
+          <Column gap="lg" style={styles.footer}>
+            {footer}
+          </Column>
+        }
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  banner: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   footer: { paddingTop: space.lg },
 });

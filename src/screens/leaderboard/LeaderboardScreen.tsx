@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../libs/common/metrics';
-import { AppText, Column, Screen, Segments } from '../../../libs/components';
+import { Column, Screen, Segments } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
 import { BOARDS, type Board } from '../../../libs/domain/leaderboard/scores';
 import { selectIsPremium } from '../../../libs/redux/member/selectors';
@@ -15,16 +15,13 @@ export function LeaderboardScreen() {
   const ShownBoard = useAppSelector(selectIsPremium) ? FullBoard : FreeBoard;
   return (
     <Screen fixed>
-      <Column gap="sm" style={styles.tabs}>
+      <Column style={styles.tabs}>
         <Segments<Board>
           label={t('leaderboard.period')}
           options={BOARDS.map(value => ({ value, label: t(`leaderboard.${value}.tab`) }))}
           value={board}
           onChange={setBoard}
         />
-        <AppText variant="caption" tone="muted" centered>
-          {t(`leaderboard.${board}.about`)}
-        </AppText>
       </Column>
       <ShownBoard key={board} board={board} />
     </Screen>

@@ -3,6 +3,7 @@ import { radius, shadow, space } from '../../../libs/common/metrics';
 import { themedStyles } from '../../../libs/common/theme';
 import { AppText, Avatar, Column, Row } from '../../../libs/components';
 import { formatNumber } from '../../../libs/localization/formats';
+import { useCramped } from './useCramped';
 
 interface Props {
   rank: number | null;
@@ -17,16 +18,17 @@ interface Props {
 
 export function RankRow({ rank, name, title, detail, emphasis, trailing }: Props) {
   const styles = useStyles();
+  const cramped = useCramped();
   const filled = emphasis === 'filled';
   const tone = filled ? 'onAccent' : 'text';
   return (
-    <Row gap="md" style={[styles.row, emphasis && styles[emphasis]]}>
+    <Row gap={cramped ? 'sm' : 'md'} style={[styles.row, cramped && styles.tight, emphasis && styles[emphasis]]}>
       <AppText variant="heading" tone={tone} centered style={styles.rank}>
         {rank === null ? '–' : formatNumber(rank)}
       </AppText>
-      <Column style={styles.ring}>
+      {!cramped && (<Column style={styles.ring}>
         <Avatar name={name} />
-      </Column>
+      </Column>)}
       <Column fill style={styles.words}>
         <AppText variant="row" tone={tone}>
           {title}
@@ -35,7 +37,7 @@ export function RankRow({ rank, name, title, detail, emphasis, trailing }: Props
           {detail}
         </AppText>
       </Column>
-      {trailing}
+      {!cramped && trailing}
     </Row>
   );
 }
@@ -50,6 +52,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: shadow.card,
   },
+  tight: { paddingVertical: space.xs, paddingHorizontal: space.sm },
   outlined: { borderColor: colors.accent },
   filled: { borderColor: colors.accent, backgroundColor: colors.accent },
   rank: { minWidth: 28, flexShrink: 0, fontVariant: ['tabular-nums'] },
