@@ -335,5 +335,9 @@ service cloud.firestore {
     match /globe/today {
       allow get: if isMember();
     }
+
+    match /globeDots/{uid} {
+      allow get: if isMe(uid);
+    }
   }
 }

@@ -48,13 +48,15 @@ const TABLE = {
   groupMembers: [OWNER, OWNER, NOBODY],
   leaderboard: [OWNER, OWNER, NOBODY],
   globe: [MEMBERS, NOBODY, NOBODY],
+  globeDots: [OWNER, NOBODY, NOBODY],
   bookmarks: [OWNER, NOBODY, OWNER],
   catalogue: [MEMBERS, NOBODY, NOBODY],
   quotes: [MEMBERS, NOBODY, NOBODY],
   guides: [OWNER, NOBODY, NOBODY],
   ...Object.fromEntries(
     `receipts deletedReflections photoChunks photoChecks followRequests followerChunks reports
-    followDeclines hourlyUses rosterSignals leaderboardTurnovers globeDots globeTallies deletions server`
+    followDeclines hourlyUses rosterSignals leaderboardTurnovers leaderboardCounted leaderboardTallies
+    globeTallies deletions server`
       .split(/\s+/)
       .map(serverOnly => [serverOnly, [NOBODY, NOBODY, NOBODY]]),
   ),
@@ -91,7 +93,7 @@ beforeAll(async () => {
     `follows/${follower.uid}_${owner.uid}`,
     `feedPosts/${ownPost.postId}`,
     `feeds/${owner.uid}`,
-    ...(await mentionsOf(server, owner.uid, '"cells"')),
+    ...(await mentionsOf(server, owner.uid, '"cells"', '"counts"')),
   ];
 });
 

@@ -62,6 +62,7 @@ export async function createMember({ db, auth, now }: ServerContext, sketch: Mem
       userId: uid,
       ...history,
       ...streakOf(history, lastDateOf(history) ?? today),
+      arrivalsChecked: true,
     });
   }
   await batch.commit();

@@ -83,6 +83,11 @@ export interface Feature {
   secrets?: Record<string, string[]>;
   /** Runs inside the streak's transaction, after its reads, so it may only write. */
   onStreakChange?(transaction: Transaction, change: StreakChange): void;
+  /** The same for a feature that must read first. It only reads, and returns its writing. */
+  prepareStreakChange?(
+    transaction: Transaction,
+    change: StreakChange,
+  ): Promise<(() => void) | undefined>;
   /** Runs inside the transaction that saves or deletes the reflection, before its writes. */
   onReflectionChange?(transaction: Transaction, change: ReflectionChange): Promise<void>;
   /** Runs when the store reports that Premium was renewed. `from` is the date it was due to end. */

@@ -1,4 +1,5 @@
-import { EMPTY_HISTORY } from '../../domain/history';
+import * as v from 'valibot';
+import { EMPTY_HISTORY, historySchema } from '../../domain/history';
 import { openDay } from '../../domain/openDay';
 import { streaks } from '../../domain/streak';
 import { appResumed, dayChanged, reconnected } from '../core/events';
@@ -26,8 +27,8 @@ const watchHistory: LiveQuery =
       streaks,
       account.uid,
       reporting(progress, record => {
-        const { start, days } = record ?? EMPTY_HISTORY;
-        dispatch(historyReceived({ saved: { start, days }, receivedOn: selectToday(getState()) }));
+        const saved = v.parse(historySchema, record ?? EMPTY_HISTORY);
+        dispatch(historyReceived({ saved, receivedOn: selectToday(getState()) }));
       }),
     );
 

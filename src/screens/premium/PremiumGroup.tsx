@@ -4,7 +4,7 @@ import { Column, ListRow, RowGroup } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
 import { localDateAt, monthOf } from '../../../libs/domain/localDate';
-import { isGraceSpent } from '../../../libs/domain/premium/grace';
+import { isGraceKept, isGraceSpent } from '../../../libs/domain/premium/grace';
 import { formatDate } from '../../../libs/localization/formats';
 import { selectNow } from '../../../libs/redux/core/statusSlice';
 import type { RootState } from '../../../libs/redux/core/types';
@@ -56,12 +56,14 @@ function PlanRow({ premiumUntil }: { premiumUntil: number }) {
 
 function GraceRow() {
   const { t } = useTranslation();
-  const spent = isGraceSpent(useAppSelector(selectHistory), monthOf(useAppSelector(selectToday)));
+  const history = useAppSelector(selectHistory);
+  const month = monthOf(useAppSelector(selectToday));
+  const spent = isGraceKept(history, month) ? 'graceKept' : 'graceSpent';
   return (
     <ListRow
       icon="feather"
       title={t('premium.settings.grace')}
-      description={t(spent ? 'premium.settings.graceSpent' : 'premium.settings.graceReady')}
+      description={t(`premium.settings.${isGraceSpent(history, month) ? spent : 'graceReady'}`)}
     />
   );
 }
