@@ -162,6 +162,7 @@ test('a member’s dot appears only once they have opted in and prayed, and goes
   await expect(islandDot).toHaveCount(1);
   await globe(app).scrollIntoViewIfNeeded();
   await app.inspect('globe-own-light');
+  await expect(globe(app), 'counted once').toHaveAccessibleName(/Your light is shining\.$/);
 
   await app.toggle(SWITCH);
   await expect(ownFlame(app)).toHaveCount(0);

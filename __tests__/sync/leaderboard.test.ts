@@ -1,10 +1,16 @@
 import { range } from '../../dev/sample/members';
-import { HOUR_MS } from '../../libs/domain/localDate';
+import { DAY_MS, HOUR_MS } from '../../libs/domain/localDate';
 import { chooseListing, selectOptedIn } from '../../libs/redux/leaderboard/listing';
-import { selectRows } from '../../libs/redux/leaderboard/selectors';
+import {
+  selectLoweredByLateHolds,
+  selectOwnRank,
+  selectRows,
+} from '../../libs/redux/leaderboard/selectors';
 import { watchFullBoard } from '../../libs/redux/leaderboard/watchBoard';
+import { markToday } from '../../libs/redux/streak/holds';
+import { holdsLane, selectStreak } from '../../libs/redux/streak/selectors';
 import { fillBoard } from '../support/leaderboard';
-import { eventually, lastNoticeOn, testPhones } from '../support/phone';
+import { eventually, lastNoticeOn, offlineSince, testPhones } from '../support/phone';
 
 const world = testPhones();
 
@@ -70,4 +76,23 @@ test('a refused choice rolls back with a notice', async () => {
     text: 'leaderboard.listing.refused',
     tone: 'error',
   });
+});
+
+test('a hold unsent for over 7 days stays in the streak, and leaves the score before and after it is sent', async () => {
+  const phone = await world.phoneOf(await world.member({ prayedDaysAgo: [10] }));
+  offlineSince(phone, Date.now() - 9 * DAY_MS);
+  await phone.dispatch(markToday());
+  const shown = () =>
+    phone.select(state => [
+      selectStreak(state).longest,
+      selectOwnRank(state, 'allTime', 'me').score,
+      selectLoweredByLateHolds(state, 'allTime'),
+    ]);
+  expect(shown()).toEqual([2, 2, false]);
+
+  offlineSince(phone, Date.now());
+  expect(shown()).toEqual([2, 1, true]);
+  phone.setOnline(true);
+  await eventually(() => expect(phone.select(holdsLane.selectEntries)).toEqual([]));
+  expect(shown()).toEqual([2, 1, true]);
 });

@@ -28,5 +28,8 @@ export function withoutLateDates({ start, days, lateDates }: History): History {
     return { start, days };
   }
   const late = new Set(lateDates.map(date => daysBetween(start, date)));
-  return { start, days: days.replace(/./g, (mark, index) => (late.has(index) ? MARKS.none : mark)) };
+  return {
+    start,
+    days: days.replace(/./g, (mark, index) => (late.has(index) ? MARKS.none : mark)),
+  };
 }

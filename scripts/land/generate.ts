@@ -9,8 +9,8 @@ import { readTowns } from '../cities/geoNames';
 
 const OUTPUT = 'src/screens/globe/drawing/earth.generated.json';
 
-/** In steradians. A bend in a coast that is smaller covers about one square point of the screen. */
-const SMALLEST_BEND = 0.00005;
+/** In steradians. A bend in a coast that is smaller covers at most four square points of the screen. */
+const SMALLEST_BEND = 0.00015;
 
 /** Each coast as [latitude, longitude] pairs, without the closing one. */
 function coasts() {

@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 import { collection } from '../../../libs/domain/collection';
-import { GLOBE_ID, globeDots, globes, packLights, type Dot, type GlobeRecord } from '../../../libs/domain/globe/lights';
+import {
+  GLOBE_ID,
+  globeDots,
+  globes,
+  packLights,
+  type Dot,
+  type GlobeRecord,
+} from '../../../libs/domain/globe/lights';
 import { collectionOf, docOf, toUpdate } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 import { countPerson, lightsOf, type Tally } from './tally';

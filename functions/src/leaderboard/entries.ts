@@ -29,6 +29,8 @@ interface EntrySources {
   history: History;
   /** What the tally holds for the member so far. */
   counted: Scores | null;
+  /** The history may hold late holds that nobody has looked for, so the job must rescore it. */
+  unchecked?: boolean;
 }
 
 /** Writes a member's entry, or deletes it if they have opted out or are not Premium. */
@@ -36,7 +38,7 @@ export function writeEntry(
   { db, now }: ServerContext,
   transaction: Transaction,
   uid: string,
-  { member, history, counted }: EntrySources,
+  { member, history, counted, unchecked }: EntrySources,
 ) {
   const entryRef = docOf(db, leaderboard, uid);
   const turnoverRef = docOf(db, turnovers, uid);
@@ -50,7 +52,9 @@ export function writeEntry(
   const scores = scoresOf(member, history, today);
   recount(db, transaction, uid, counted, scores);
   transaction.set(entryRef, { id: uid, displayName: member.displayName, ...scores });
-  transaction.set(turnoverRef, { dueAt: Math.min(midnight, member.premiumUntil ?? midnight) });
+  transaction.set(turnoverRef, {
+    dueAt: unchecked ? now() : Math.min(midnight, member.premiumUntil ?? midnight),
+  });
 }
 
 async function rewriteEntry(

@@ -41,7 +41,8 @@ export function leaderboardFeature(context: ServerContext): Feature {
         return undefined;
       }
       const counted = await readCounted(context.db, uid, transaction);
-      return () => writeEntry(context, transaction, uid, { member, history: streak, counted });
+      const sources = { member, history: streak, counted, unchecked: !streak.arrivalsChecked };
+      return () => writeEntry(context, transaction, uid, sources);
     },
 
     async onMemberChange({ uid, before, after }) {

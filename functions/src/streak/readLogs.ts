@@ -45,7 +45,10 @@ export async function readLogs(
     log =>
       log.localDate === date || (unseen.includes(log) && monthOf(log.localDate) === monthOf(date)),
   );
-  const logged = unseen.reduce((built, log) => withLog(withArrival(built, log), log.localDate, log.kind), history);
+  const logged = unseen.reduce(
+    (built, log) => withLog(withArrival(built, log), log.localDate, log.kind),
+    history,
+  );
   // A late log can leave just one missed day before a later one.
   const later = addDays(date, 2);
   if (mayHaveGrace && logOn(logged, later) && followsOneMiss(logged, later)) {

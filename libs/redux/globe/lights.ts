@@ -1,5 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { GLOBE_ID, globeDots, globes, packLights, unpackLights, withPersonMoved } from '../../domain/globe/lights';
+import {
+  GLOBE_ID,
+  globeDots,
+  globes,
+  packLights,
+  unpackLights,
+  withPersonMoved,
+} from '../../domain/globe/lights';
 import { reporting } from '../core/liveQuery';
 import { selectNow } from '../core/statusSlice';
 import type { LiveQuery, RootState } from '../core/types';
@@ -47,5 +54,6 @@ const selectCountedDot = ({ globe: { ownDot, receivedAt } }: RootState) =>
 /** The server's lights as they will be once it has caught up with the member. */
 export const selectLights = createSelector(
   [(state: RootState) => state.globe.lights, selectCountedDot, selectOwnLight],
-  (packed, counted, own) => withPersonMoved(packed === null ? [] : unpackLights(packed), counted, own),
+  (packed, counted, own) =>
+    withPersonMoved(packed === null ? [] : unpackLights(packed), counted, own),
 );

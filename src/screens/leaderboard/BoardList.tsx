@@ -48,7 +48,7 @@ export function BoardList({ board, live, footer, onEndReached }: Props) {
         renderItem={({ item }) => <RankedMember board={board} row={item} />}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
-        contentContainerStyle={{ ...usePagePadding(), paddingTop: 0 }}
+        contentContainerStyle={{ ...usePagePadding(), ...styles.content }}
         ListHeaderComponent={
           <Column gap="md">
             <AppText variant="caption" tone="muted" centered>
@@ -88,5 +88,6 @@ export function BoardList({ board, live, footer, onEndReached }: Props) {
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  content: { paddingTop: 0 },
   footer: { paddingTop: space.lg },
 });

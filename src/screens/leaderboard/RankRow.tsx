@@ -22,13 +22,18 @@ export function RankRow({ rank, name, title, detail, emphasis, trailing }: Props
   const filled = emphasis === 'filled';
   const tone = filled ? 'onAccent' : 'text';
   return (
-    <Row gap={cramped ? 'sm' : 'md'} style={[styles.row, cramped && styles.tight, emphasis && styles[emphasis]]}>
+    <Row
+      gap={cramped ? 'sm' : 'md'}
+      style={[styles.row, cramped && styles.tight, emphasis && styles[emphasis]]}
+    >
       <AppText variant="heading" tone={tone} centered style={styles.rank}>
         {rank === null ? '–' : formatNumber(rank)}
       </AppText>
-      {!cramped && (<Column style={styles.ring}>
-        <Avatar name={name} />
-      </Column>)}
+      {!cramped && (
+        <Column style={styles.ring}>
+          <Avatar name={name} />
+        </Column>
+      )}
       <Column fill style={styles.words}>
         <AppText variant="row" tone={tone}>
           {title}

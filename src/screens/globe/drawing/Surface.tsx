@@ -14,6 +14,9 @@ import { loadCoasts } from './earth';
 import { CENTER, dotsPath, landPath, RADIUS } from './frame';
 import type { GlobeView } from './Pin';
 
+/** A narrower dot, under three points, looks much the same as a square, which has no curves to paint. */
+const NARROWEST_ROUND = 16;
+
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 function LivePath({ outline, ...paint }: PathProps & { outline: DerivedValue<string> }) {
@@ -32,7 +35,7 @@ function Lights({ camera, points, discs }: Tier & Pick<GlobeView, 'camera'>) {
       stroke={color}
       strokeOpacity={opacity}
       strokeWidth={width}
-      strokeLinecap="round"
+      strokeLinecap={width < NARROWEST_ROUND ? 'square' : 'round'}
     />
   ));
 }

@@ -9,18 +9,10 @@ const { glow, ember, core } = GLOBE_COLORS;
 type Disc = [width: number, color: string, opacity: number];
 
 const candle = (width: number): Disc[] => [
-  [width * 4.6, glow, 0.1],
-  [width * 3.2, glow, 0.16],
-  [width * 2.2, glow, 0.3],
-  [width * 1.5, glow, 0.85],
+  [width * 3.8, glow, 0.2],
+  [width * 1.8, glow, 0.75],
   [width, core, 1],
 ];
-const lamp = (width: number): Disc[] => [
-  [width * 2.8, glow, 0.22],
-  [width * 1.6, glow, 0.75],
-  [width, core, 1],
-];
-const beacon = (width: number): Disc[] => [[width * 5.5, glow, 0.11], ...lamp(width)];
 const spark = (width: number): Disc[] => [
   [width * 2.2, glow, 0.35],
   [width, ember, 1],
@@ -34,14 +26,14 @@ const DENSITIES = [
   {
     mostLights: 600,
     tiers: [
-      { share: 0.15, discs: beacon(19) },
+      { share: 0.15, discs: candle(19) },
       { share: 1, discs: spark(15) },
     ],
   },
   {
     mostLights: Infinity,
     tiers: [
-      { share: 0.07, discs: beacon(19) },
+      { share: 0.07, discs: candle(19) },
       { share: 0.33, discs: spark(14) },
       { share: 1, discs: speck(10) },
     ],

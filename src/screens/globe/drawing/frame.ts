@@ -66,7 +66,7 @@ export function locate(points: Points, camera: Camera) {
   };
 }
 
-/** A speck for each point on the near side. A round-capped stroke makes each a dot. */
+/** A speck for each point on the near side. A stroke's caps make each a dot. */
 export function dotsPath(points: Points, camera: Camera) {
   'worklet';
   const { rightX, rightZ, downX, downY, downZ, outX, outY, outZ, center, shift } = camera;
