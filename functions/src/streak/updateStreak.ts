@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { EMPTY_HISTORY, lastDateOf, logOn } from '../../../libs/domain/history';
 import { withArrival } from '../../../libs/domain/lateHolds';
 import { addDays, type LocalDate } from '../../../libs/domain/localDate';
@@ -9,6 +10,7 @@ import {
   type Visit,
 } from '../../../libs/domain/premium/grace';
 import { streakOf, streaks, type StreakRecord } from '../../../libs/domain/streak';
+import { dateFor, zoneDriftOf } from '../../../libs/domain/zoneDrift';
 import { docOf, readDoc } from '../core/collections';
 import type { Feature, ServerContext } from '../core/feature';
 import { readHistory, readMember, updateMember } from '../core/members';
@@ -60,6 +62,13 @@ export function updateStreak(
       ...streakOf(history, lastDateOf(history) ?? date),
       arrivalsChecked: saved?.arrivalsChecked ?? true,
     };
+
+    const savedDrift = member.zoneDrift ?? null;
+    const { heldAt, utcOffsetMinutes = 0 } =
+      graceCandidates.find(log => log.localDate === lastDateOf(history)) ?? {};
+    member.zoneDrift = heldAt
+      ? zoneDriftOf({ heldAt, utcOffsetMinutes }, member.timeZone)
+      : savedDrift;
     // A fast clock, or a change of zone that is still on its way, dates today's hold tomorrow.
     const today = dateFor(member, now());
     const prayedOn = [addDays(today, 1), today].find(
@@ -76,6 +85,9 @@ export function updateStreak(
     }
     if (lastGraceMonth(history) !== lastGraceMonth(before)) {
       updateMember(db, transaction, uid, { graceMonthUsed: lastGraceMonth(history) });
+    }
+    if (!isDeepStrictEqual(member.zoneDrift, savedDrift)) {
+      updateMember(db, transaction, uid, { zoneDrift: member.zoneDrift });
     }
     prepared.forEach(write => write?.());
     features.forEach(feature => feature.onStreakChange?.(transaction, change));
