@@ -7,7 +7,11 @@ const world = testPhones();
 
 test('yesterday’s unsent hold goes before the open, so no grace is spent on it', async () => {
   const { uid, ...member } = await world.member({ prayedDaysAgo: [2] });
-  const phone = await world.phoneOf({ uid, ...member });
+  const phone = await world.phoneOf();
+  await Promise.all([
+    phone.network.functions.holdAnswer('openDay'),
+    phone.signIn({ uid, ...member }),
+  ]);
   offlineSince(phone, Date.now() - DAY_MS);
   await phone.dispatch(markToday());
   await phone.kill();

@@ -1,5 +1,4 @@
 import type { ServerContext } from '../../functions/src/core/feature';
-import { API_FUNCTION } from '../../libs/domain/endpoint';
 import { DEMO_PROJECT, LOOPBACK, type Ports } from '../../scripts/support/project';
 import { createMember } from '../sample/members';
 
@@ -11,6 +10,6 @@ const API_PROCESSES = 4;
  */
 export async function warmUp(deps: ServerContext, ports: Ports) {
   await createMember(deps, { displayName: 'Warm-up', prayedDaysAgo: [1] });
-  const url = `http://${LOOPBACK}:${ports.functions}/${DEMO_PROJECT}/us-central1/${API_FUNCTION}`;
+  const url = `http://${LOOPBACK}:${ports.functions}/${DEMO_PROJECT}/us-central1/api`;
   await Promise.all(Array.from({ length: API_PROCESSES }, () => fetch(url, { method: 'OPTIONS' })));
 }

@@ -23,7 +23,7 @@ export async function openDeviceStore(storage: KeyValueStorage) {
       }),
       revocation: revocationSlice.reducer,
     }),
-    middleware: defaults => defaults({ serializableCheck: false }),
+    middleware: defaults => defaults({ serializableCheck: false, immutableCheck: false }),
   });
   await restore(store);
   return store;
