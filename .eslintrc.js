@@ -60,11 +60,17 @@ const IMPORT_DIRECTION = [
   zone('./libs', ['./src', './functions'], 'libs/ is the lower layer.'),
   zone('./libs/domain', './libs', 'The domain stands alone.', ['./domain']),
   zone(
-    ['./libs/ports', './src/services', './functions'],
+    ['./libs/ports', './src/services'],
     './libs',
-    'Only ports and domain are shared with adapters and functions.',
+    'Only ports and domain are shared with adapters.',
     ['./domain', './ports'],
   ),
+  zone('./functions', './libs', 'Only ports, domain and words are shared with functions.', [
+    './domain',
+    './ports',
+    './localization/languages.ts',
+    './localization/translator.ts',
+  ]),
   zone(
     './libs/components',
     ['./libs/redux', './libs/core/store.ts', './libs/core/deviceStore.tsx'],
@@ -84,7 +90,7 @@ const IMPORT_DIRECTION = [
     'Adapters know nothing of screens.',
   ),
   zone('./src', './functions', 'The app reaches the server through its ports.'),
-  zone('./functions', './src', 'Functions share only libs/domain and libs/ports.'),
+  zone('./functions', './src', 'Functions share only parts of libs/.'),
   ...SERVER_FOLDER_ZONES,
   zone('./scripts', './dev', 'dev/ imports scripts/, not the reverse.'),
 ];
@@ -121,6 +127,12 @@ const HAND_FORMATTING = [
   "CallExpression[callee.property.name='join'] > Literal[value=/ /]",
   'CallExpression[callee.property.name=/^toLocale.*String$/]',
 ].map(selector => ({ selector, message: 'Use libs/localization/formats.' }));
+
+const FIXED_SIDE = {
+  selector:
+    'CallExpression:matches([callee.property.name="create"], [callee.name=/^(themedStyles|useAnimatedStyle)$/]) ObjectExpression > Property[key.name=/^(left|right|(margin|padding)(Left|Right))$/]',
+  message: 'Use start and end, which follow the language.',
+};
 
 const missingOnHermes = (object, properties) =>
   properties.map(property => ({ object, property, message: 'Missing or wrong on Hermes.' }));
@@ -192,7 +204,7 @@ module.exports = {
     {
       files: ['src/screens/**', 'src/navigation/**', 'libs/components/**'],
       excludedFiles: TESTS,
-      rules: { 'no-restricted-syntax': ['error', ...HAND_FORMATTING] },
+      rules: { 'no-restricted-syntax': ['error', ...HAND_FORMATTING, FIXED_SIDE] },
     },
     {
       files: ['src/services/**'],

@@ -57,7 +57,7 @@ service cloud.firestore {
     match /users/{uid} {
       function choices() {
         return ['displayName', 'tradition', 'timeZone', 'zoneChangedOn', 'isPrivate',
-          'coarseLat', 'coarseLon', 'pushToken', 'chosenAt'];
+          'coarseLat', 'coarseLon', 'pushToken', 'pushLanguage', 'chosenAt'];
       }
 
       function validChoices(user) {
@@ -71,6 +71,7 @@ service cloud.firestore {
           && validChosenAt()
           && user.isPrivate is bool
           && ((lat == null && lon == null) || (isRounded(lat, 90, 10) && isRounded(lon, 180, 10)))
+          && isUnsetOr(user.get('pushLanguage', null), '[a-z]{2,3}')
           && (user.get('pushToken', null) == null || isText(user.pushToken, 1, 4096));
       }
 

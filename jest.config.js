@@ -10,7 +10,7 @@ const shared = {
   transformIgnorePatterns: [
     '/node_modules/(?!(p-timeout|p-limit|yocto-queue|d3-[a-z]+|internmap|adhan)/)',
   ],
-  setupFiles: ['<rootDir>/__tests__/support/seed.ts'],
+  setupFiles: ['<rootDir>/__tests__/support/seed.ts', '<rootDir>/__tests__/support/english.ts'],
 };
 
 module.exports = {

@@ -121,7 +121,7 @@ test('an owner sees the group offline, opens a profile, renews the code and leav
   await expect(app.button('Rex, Blocked')).toBeVisible();
   await app.inspect('groups-detail');
 
-  await app.tap('نور الهدى, Prayed today, 4-day streak');
+  await app.tap(/نور الهدى.*, Prayed today, 4-day streak/);
   await expect(app.page.getByRole('heading', { name: 'Profile' })).toBeVisible();
   await app.tap('Back');
 

@@ -1,9 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { wordsIn } from '../../libs/localization/translator';
 
 /** One member's phone: a page, and the things that people do with it. */
-export function appOn(page) {
+export function appOn(page, language = 'en') {
+  const t = wordsIn(language);
   // Other tabs stay in the page, hidden only from screen readers and behind the current one.
   const inView = found =>
     found
@@ -13,11 +15,12 @@ export function appOn(page) {
     app.control('clock', `${(new Date(time).getTime() - Date.now()) / 1000}s`);
   const app = {
     page,
+    t,
     button: name => page.getByRole('button', { name, exact: true }),
     text: words => inView(page.getByText(words)),
     field: label => page.getByLabel(label, { exact: true }).filter({ visible: true }),
     tap: name => app.button(name).click(),
-    tab: name => page.getByRole('tab', { name }).click(),
+    tab: name => page.getByRole('tab', { name: t(`common.tabs.${name}`, name) }).click(),
     /** Opens a page of Settings. The second tap on the tab closes any page that was left open. */
     async openSettings(title) {
       await app.tab('Settings');
@@ -63,30 +66,32 @@ export function appOn(page) {
       }
     },
     async enterCredentials({ email, password }, action) {
-      await app.field('Email').fill(email);
-      await app.field('Password').fill(password);
+      await app.field(t('account.email')).fill(email);
+      await app.field(t('account.password')).fill(password);
       await app.tap(action);
     },
     async signIn(member, controls) {
       if (page.url() === 'about:blank') {
         await app.open(controls);
       }
-      await app.tap('Sign in');
-      await app.enterCredentials(member, 'Sign in');
+      await app.tap(t('account.signIn'));
+      await app.enterCredentials(member, t('account.signIn'));
       await app.streak().waitFor();
     },
 
-    streak: () => page.getByRole('group', { name: /^Current streak/ }),
+    streak: () => page.getByRole('group', { name: new RegExp(`^${t('today.currentStreak')}`) }),
     expectStreak: days =>
       expect(app.streak()).toHaveAccessibleName(
-        new RegExp(`: ${days.toLocaleString('en')} days?$`),
+        new RegExp(`: ${t('common.days', { count: days })}$`),
       ),
     /** A real press, for a given time or else until the day is marked. */
     async hold(milliseconds) {
-      await app.button('Mark today’s prayer').hover();
+      await app.button(t('today.hold.label')).hover();
       await Promise.all([
         page.mouse.down(),
-        milliseconds ? sleep(milliseconds) : expect(app.text('You prayed today')).toBeVisible(),
+        milliseconds
+          ? sleep(milliseconds)
+          : expect(app.text(t('today.hold.doneTitle'))).toBeVisible(),
       ]);
       await page.mouse.up();
     },

@@ -36,6 +36,7 @@ export function testDevice(baseTime = Date.now) {
   const foreground = testSignal();
   let clockShift = 0;
   let timeZone = 'UTC';
+  let languages = ['en-GB'];
   let beforeStorage = async _operation => {};
 
   return {
@@ -54,6 +55,9 @@ export function testDevice(baseTime = Date.now) {
       },
       setTimeZone(zone) {
         timeZone = zone;
+      },
+      setLanguages(...tags) {
+        languages = tags;
       },
       /** Runs before each 'read' or 'write', to slow it down or make it fail. */
       interceptStorage(intercept = async () => {}) {
@@ -75,6 +79,7 @@ export function testDevice(baseTime = Date.now) {
         foreground,
         newId: randomUUID,
         billing: storeBilling(null),
+        languages: { preferred: () => languages, declare() {} },
         clock: {
           now: () => baseTime() + clockShift,
           timeZone: () => timeZone,

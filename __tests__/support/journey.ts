@@ -1,6 +1,8 @@
 import { test as base, expect } from '@playwright/test';
+import { bestLanguage } from '../../libs/localization/languages';
 import { appOn } from './app';
 import { EMULATOR_FAULT, watchFailedCommits } from './emulatorFault';
+import './english';
 import { expectIndexesDeclared } from './indexes';
 import { waitOutMidnight } from './midnight';
 import { liveProject } from './project';
@@ -69,7 +71,7 @@ export const test = base.extend({
           faults.push(`Request beyond loopback: ${request.url()}`);
         }
       });
-      return Object.assign(appOn(page), { faults });
+      return Object.assign(appOn(page, bestLanguage([options?.locale])), { faults });
     });
     await Promise.all(contexts.map(context => context.close()));
     expect(faults).toEqual([]);

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setBlocked } from '../../libs/domain/community/people';
 import { leaveGroup } from '../../libs/domain/groups/endpoints';
-import '../../libs/localization';
 import { gatherArchive } from '../../libs/redux/account/gatherArchive';
 import { readableJournal } from '../../libs/redux/account/readableJournal';
 import { retryRequested } from '../../libs/redux/core/events';

@@ -17,6 +17,7 @@ import { standIns } from '../standIns';
 import { offerWakeUp } from '../standIns/wakeUp';
 import { bothSignals } from '../standIns/world';
 import { CssGradient } from './CssGradient';
+import { languages } from './languages';
 import { installControls } from './panel';
 import { ports } from './ports';
 
@@ -46,6 +47,7 @@ const device = {
   ...standIns,
   online: bothSignals(browserOnline, standIns.online),
   foreground: bothSignals(basics.foreground, standIns.foreground),
+  languages,
   Gradient: CssGradient,
 };
 const cloud = firebaseCloud(emulatedClients(ports, browserLocalPersistence), device);

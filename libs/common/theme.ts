@@ -1,17 +1,25 @@
 import { createContext, use } from 'react';
 import type { StyleSheet } from 'react-native';
+import type { Direction } from '../domain/direction';
 import { DEFAULT_APPEARANCE, TEXT_SCALES, type Appearance } from './appearance';
 import { typeScale, type TextVariant } from './metrics';
 import { colorsFor, type Scheme } from './palette';
 
-export function themeFor(scheme: Scheme, { accent, textSize }: Appearance) {
+/** Arabic letters join, so spacing breaks them. They have no capitals, and reach higher and lower. */
+const joinedUp = ({ fontSize, fontWeight, lineHeight }: (typeof typeScale)[TextVariant]) => ({
+  fontSize,
+  fontWeight,
+  lineHeight: lineHeight * 1.15,
+});
+
+export function themeFor(scheme: Scheme, { accent, textSize }: Appearance, direction: Direction) {
   const scale = TEXT_SCALES[textSize];
   return {
     scheme,
     colors: colorsFor(scheme, accent),
     /** The one place where the member's text size is applied. */
     font(variant: TextVariant) {
-      const font = typeScale[variant];
+      const font = direction === 'rtl' ? joinedUp(typeScale[variant]) : typeScale[variant];
       return {
         ...font,
         fontSize: font.fontSize * scale,
@@ -23,7 +31,7 @@ export function themeFor(scheme: Scheme, { accent, textSize }: Appearance) {
 
 type Theme = ReturnType<typeof themeFor>;
 
-export const ThemeContext = createContext(themeFor('light', DEFAULT_APPEARANCE));
+export const ThemeContext = createContext(themeFor('light', DEFAULT_APPEARANCE, 'ltr'));
 
 export const useTheme = () => use(ThemeContext);
 

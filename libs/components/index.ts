@@ -18,6 +18,7 @@ export { Icon, type IconName } from './Icon/Icon';
 export { IconBadge, TintedIcon } from './Icon/IconBadge';
 export { PRAYER_BADGES } from './Icon/prayerBadges';
 export { TRADITION_BADGES } from './Icon/traditionBadges';
+export { Directed, useDirection, useInputAlignment } from './Layout/Directed';
 export { Column, Row } from './Layout/Layout';
 export { LegalLinks } from './LegalLinks/LegalLinks';
 export { LiveList } from './LiveList/LiveList';

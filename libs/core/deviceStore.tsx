@@ -5,7 +5,8 @@ import {
   Provider,
   type ReactReduxContextValue,
 } from 'react-redux';
-import { deviceStoreOn, type DeviceState, type DeviceStore } from '../redux/device/store';
+import { openDevice } from '../redux/device/openDevice';
+import type { DeviceState, DeviceStore } from '../redux/device/store';
 import { useServices } from './services';
 
 const DeviceStoreContext = createContext<ReactReduxContextValue | null>(null);
@@ -14,11 +15,11 @@ export const useDeviceSelector = createSelectorHook(DeviceStoreContext).withType
 export const useDeviceDispatch = createDispatchHook(DeviceStoreContext);
 
 export function DeviceStoreProvider({ children }: PropsWithChildren) {
-  const { storage } = useServices();
+  const services = useServices();
   const [store, setStore] = useState<DeviceStore>();
   useEffect(() => {
-    deviceStoreOn(storage).then(setStore);
-  }, [storage]);
+    openDevice(services).then(setStore);
+  }, [services]);
   return store ? (
     <Provider store={store} context={DeviceStoreContext}>
       {children}

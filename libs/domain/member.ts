@@ -35,6 +35,8 @@ export const choicesSchema = v.object({
   coarseLat: orNull(v.number()),
   coarseLon: orNull(v.number()),
   pushToken: orNull(v.string()),
+  /** The app's language on the phone that has the token. */
+  pushLanguage: orNull(v.string()),
 });
 
 export type MemberChoices = v.InferOutput<typeof choicesSchema>;

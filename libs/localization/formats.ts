@@ -3,18 +3,21 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import i18next from 'i18next';
+import { anchored, isolated } from '../domain/direction';
 import { wallClockAt, type LocalDate, type Month } from '../domain/localDate';
 import { hebrewDateOf } from '../domain/times/hebrew';
 import { hijriDateOf, type HijriShift } from '../domain/times/hijri';
-import type { en } from './en';
-import './index';
+import { currentLanguage } from './index';
+import { LANGUAGES, type Catalogue } from './languages';
+import { directionIn, numberIn } from './translator';
 
 dayjs.extend(utc);
 
-type Formats = typeof en.formats;
+type Formats = Catalogue['formats'];
 
+// Only this copy of the moment takes the locale. dayjs's own stays English, for ids and stored dates.
 const applyPattern = (moment: Dayjs, pattern: string) =>
-  moment.locale(i18next.language).format(pattern);
+  moment.locale(LANGUAGES[currentLanguage()].locale).format(pattern);
 
 export function formatDate(date: LocalDate | Month, format: keyof Formats['dates']) {
   return applyPattern(dayjs.utc(date), i18next.t(`formats.dates.${format}`));
@@ -55,13 +58,7 @@ export function formatTimeOfDay(time: string, uses24Hours: boolean) {
   return formatTime(Date.parse(`2000-01-01T${time}:00Z`), 'UTC', uses24Hours);
 }
 
-// Creating an Intl formatter costs far more than using one.
-const numberFormatters: Record<string, Intl.NumberFormat> = {};
-
-function digitsOf(value: number) {
-  const { language } = i18next;
-  return (numberFormatters[language] ??= new Intl.NumberFormat(language)).format(value);
-}
+const digitsOf = (value: number) => numberIn(currentLanguage(), value);
 
 const NUMBER_FORMATS = {
   plain: digitsOf,
@@ -92,7 +89,13 @@ export function formatList(
   items: readonly (string | false | null | undefined)[],
   separator: keyof Formats['separators'],
 ) {
-  return items.filter(Boolean).join(i18next.t(`formats.separators.${separator}`));
+  const texts = items.flatMap(item => item || []);
+  if (texts.length < 2) {
+    return texts[0] ?? '';
+  }
+  const direction = directionIn(currentLanguage());
+  const between = i18next.t(`formats.separators.${separator}`);
+  return anchored(texts.map(text => isolated(text, direction)).join(between), direction);
 }
 
 /** "Longest streak: 12" */

@@ -11,8 +11,18 @@ interface Entry {
   load(): Catalogue;
 }
 
-export const LANGUAGES = {
+const entries = {
   en: { name: 'English', locale: 'en', load: () => require('./en').en },
 } satisfies Record<string, Entry>;
 
-export type Language = keyof typeof LANGUAGES;
+export type Language = keyof typeof entries;
+
+export const LANGUAGES: Record<Language, Entry> = entries;
+
+export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
+
+/** The first of these tags, such as `pt-PT`, whose language the app has, or else English. */
+export function bestLanguage(tags: readonly (string | null)[]): Language {
+  const codes = tags.map(tag => tag?.toLowerCase().split(/[-_]/)[0]);
+  return codes.flatMap(code => LANGUAGE_CODES.filter(known => known === code))[0] ?? 'en';
+}

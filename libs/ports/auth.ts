@@ -25,9 +25,11 @@ export interface AuthService {
   watch(listener: (account: Account | null, revocation?: Revocation) => Promise<void>): Stop;
   /** Asks the server whether the sign-in still stands. `watch` hears if it does not. */
   recheck(): Promise<SignInDetails>;
-  /** Also sends the link that confirms the address, without waiting for it. */
   /** The time on a freshly issued token, to the second. */
   serverTime(): Promise<number>;
+  /** The language of the emails that it sends, as a BCP 47 tag. */
+  setLanguage(locale: string): void;
+  /** Also sends the link that confirms the address, without waiting for it. */
   signUp(credentials: Credentials): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
   signInWithApple(): Promise<void>;

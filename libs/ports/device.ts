@@ -1,3 +1,4 @@
+import type { Direction } from '../domain/direction';
 import type { Stop } from './listening';
 
 export interface Clock {
@@ -7,6 +8,13 @@ export interface Clock {
   uses24Hours(): boolean;
   /** 0 is Sunday. */
   firstWeekday(): number;
+}
+
+export interface PhoneLanguages {
+  /** The BCP 47 tags in the phone's settings, most wanted first. */
+  preferred(): string[];
+  /** Tells the system which language the app is in. */
+  declare(locale: string, direction: Direction): void;
 }
 
 /** A yes-or-no fact about the phone, such as being online, that is taken as yes until heard otherwise. */

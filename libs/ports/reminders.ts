@@ -44,6 +44,9 @@ export interface TimePickerProps {
   value: string;
   onChange(value: string): void;
   scheme: 'light' | 'dark';
+  /** Android's dialog keeps the phone's language, but for the words on these buttons. */
+  locale: string;
+  buttons: { confirm: string; cancel: string };
   /** Draws the button, on a phone whose picker is a dialog with none of its own. */
   renderButton(open: () => void): ReactNode;
 }

@@ -3,7 +3,7 @@ import type { AccountDevice, Operator } from './account';
 import type { AppleSignIn, AuthService } from './auth';
 import type { Backend } from './backend';
 import type { CommunityDevice } from './community';
-import type { Clock, Haptics, KeyValueStorage, ShareSheet, Signal } from './device';
+import type { Clock, Haptics, KeyValueStorage, PhoneLanguages, ShareSheet, Signal } from './device';
 import type { GroupsDevice } from './groups';
 import type { JournalDevice } from './journal';
 import type { LocationService } from './location';
@@ -26,6 +26,7 @@ export interface Device
     GroupsDevice,
     AccountDevice {
   clock: Clock;
+  languages: PhoneLanguages;
   online: Signal;
   foreground: Signal;
   storage: KeyValueStorage;

@@ -1,7 +1,6 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import * as v from 'valibot';
-import { en } from '../../libs/localization/en';
 import { SetupError } from '../support/prerequisites';
 import { main } from '../support/processes';
 import { renderPages } from './pages';
@@ -16,7 +15,7 @@ main(async () => {
       'Set EXPO_PUBLIC_CONTACT_EMAIL in .env to the address that members write to.',
     );
   }
-  for (const [name, html] of renderPages({ en }, email)) {
+  for (const [name, html] of renderPages(email)) {
     const path = join('build/pages', name);
     mkdirSync(dirname(path), { recursive: true });
     writeFileSync(path, html);

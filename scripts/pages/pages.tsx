@@ -1,6 +1,6 @@
-import { createInstance, type i18n } from 'i18next';
 import { renderToStaticMarkup } from 'react-dom/server';
-import type { en } from '../../libs/localization/en';
+import { LANGUAGE_CODES, LANGUAGES, type Language } from '../../libs/localization/languages';
+import { directionIn, wordsIn } from '../../libs/localization/translator';
 
 const PAGES = { privacy: 'privacy.html', terms: 'terms.html', deletion: 'delete-account.html' };
 
@@ -20,11 +20,11 @@ h2 { margin-block: 2rem 0; font-size: 1.15rem }
 p { margin-block: 0.25rem }
 `;
 
-function Page({ name, words, email }: { name: PageName; words: i18n; email: string }) {
-  const { t } = words;
+function Page({ name, language, email }: { name: PageName; language: Language; email: string }) {
+  const t = wordsIn(language);
   const title = t('legal.pageTitle', { page: t(`legal.${name}.title`) });
   return (
-    <html lang={words.language} dir={words.dir()}>
+    <html lang={LANGUAGES[language].locale} dir={directionIn(language)}>
       <head>
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -56,19 +56,11 @@ function Page({ name, words, email }: { name: PageName; words: i18n; email: stri
 }
 
 /** The pages that the stores ask for, as HTML by path, with a folder for each language. */
-export function renderPages(catalogues: Record<string, typeof en>, email: string) {
+export function renderPages(email: string) {
   const files = new Map<string, string>();
-  for (const [language, translation] of Object.entries(catalogues)) {
-    const words = createInstance();
-    words.init({
-      lng: language,
-      resources: { [language]: { translation } },
-      initAsync: false,
-      // React escapes the text.
-      interpolation: { escapeValue: false },
-    });
+  for (const language of LANGUAGE_CODES) {
     for (const name of NAMES) {
-      const html = renderToStaticMarkup(<Page name={name} words={words} email={email} />);
+      const html = renderToStaticMarkup(<Page name={name} language={language} email={email} />);
       files.set(`${language}/${PAGES[name]}`, `<!doctype html>\n${html}\n`);
     }
   }

@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTheme } from '../../libs/common/theme';
+import { useDirection } from '../../libs/components';
 import type { Routes } from '../../libs/core/route';
 import { navigationRef } from './navigationRef';
 import { RouteStack } from './RouteStack';
 
 export function Navigator({ routes }: { routes: Routes }) {
   const { colors, scheme } = useTheme();
+  const direction = useDirection();
   const theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -19,7 +21,12 @@ export function Navigator({ routes }: { routes: Routes }) {
     },
   };
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      direction={direction}
+      documentTitle={{ enabled: false }}
+    >
       <RouteStack routes={routes} />
     </NavigationContainer>
   );

@@ -58,7 +58,7 @@ const useStyles = themedStyles(({ colors }) => ({
   mark: {
     position: 'absolute',
     top: 0,
-    right: -6,
+    end: -6,
     width: 9,
     height: 9,
     borderRadius: radius.round,

@@ -31,6 +31,7 @@
         content-visibility: hidden;
       }
       #dev-controls {
+        direction: ltr;
         position: fixed;
         z-index: 9;
         top: 0;

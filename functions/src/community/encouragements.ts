@@ -7,10 +7,13 @@ import {
   type Post,
   type PostKey,
 } from '../../../libs/domain/community/post';
+import { bestLanguage } from '../../../libs/localization/languages';
+import { wordsIn } from '../../../libs/localization/translator';
 import { refused } from '../../../libs/ports/errors';
 import { addActivity, loadActivity } from '../core/activity';
 import { docOf, toUpdate } from '../core/collections';
 import type { Caller, ServerContext } from '../core/feature';
+import { readMember } from '../core/members';
 import type { CommunityAdapters } from './adapters';
 import { readPost } from './posts';
 import { maySee } from './profiles';
@@ -65,10 +68,12 @@ async function tellAuthor(
     given &&
     (await addActivity(db, authorId, { id, kind, actorId, actorName, createdAt: now() }))
   ) {
+    const author = await readMember(db, authorId);
+    const t = wordsIn(bestLanguage([author?.pushLanguage ?? null]));
     return push.send(authorId, {
       kind: 'encouragement',
-      title: 'Daywick',
-      body: `${actorName} encouraged you.`,
+      title: t('common.appName'),
+      body: t('system.encouraged', { name: actorName }),
     });
   }
   await db.runTransaction(async transaction => {

@@ -1,16 +1,40 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import type { TextVariant } from '../../common/metrics';
 import type { Tone } from '../../common/palette';
 import { useTheme } from '../../common/theme';
+import { directionOf, type Direction } from '../../domain/direction';
+import { useDirection } from '../Layout/Directed';
 
 interface Props extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
   centered?: boolean;
+  /** For a paragraph made of spans, whose direction cannot be read from one string. */
+  direction?: Direction;
 }
 
-export function AppText({ variant = 'body', tone = 'text', centered, style, ...text }: Props) {
+/** Paragraphs start at their own side. Anything else, such as a name, stays with its neighbours. */
+const PARAGRAPHS: TextVariant[] = ['body', 'passage'];
+
+function startOf(text: Direction, layout: Direction) {
+  // In a right-to-left layout a phone swaps "left" and "right" for text. A browser does not.
+  const startsLeft = Platform.OS === 'web' ? text === 'ltr' : text === layout;
+  return startsLeft ? styles.fromLeft : styles.fromRight;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  centered,
+  direction,
+  style,
+  ...text
+}: Props) {
   const { colors, font } = useTheme();
+  const layout = useDirection();
+  const { children } = text;
+  const isParagraph = typeof children === 'string' && PARAGRAPHS.includes(variant);
+  const own = direction ?? (isParagraph ? directionOf(children, layout) : layout);
   return (
     <Text
       maxFontSizeMultiplier={2}
@@ -18,7 +42,7 @@ export function AppText({ variant = 'body', tone = 'text', centered, style, ...t
         styles.text,
         font(variant),
         { color: colors[tone] },
-        centered && styles.centered,
+        centered ? styles.centered : startOf(own, layout),
         style,
       ]}
       {...text}
@@ -29,4 +53,6 @@ export function AppText({ variant = 'body', tone = 'text', centered, style, ...t
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },
   centered: { textAlign: 'center' },
+  fromLeft: { textAlign: 'left' },
+  fromRight: { textAlign: 'right' },
 });

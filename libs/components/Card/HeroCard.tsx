@@ -54,8 +54,8 @@ const useStyles = themedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   disc: { position: 'absolute', borderRadius: radius.round, backgroundColor: colors.heroDisc },
-  upperDisc: { width: 120, height: 120, top: -36, right: -24 },
-  lowerDisc: { width: 70, height: 70, bottom: -28, left: -20 },
+  upperDisc: { width: 120, height: 120, top: -36, end: -24 },
+  lowerDisc: { width: 70, height: 70, bottom: -28, start: -20 },
   iconTile: {
     width: 56,
     height: 56,

@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '../../common/metrics';
 import { themedStyles, useTheme } from '../../common/theme';
 import { AppText } from '../AppText/AppText';
+import { useInputAlignment } from '../Layout/Directed';
 import { Column, Row } from '../Layout/Layout';
 import { InlineError } from './InlineError';
 
@@ -27,6 +28,7 @@ export function TextField({
 }: TextFieldProps) {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const alignment = useInputAlignment(input.multiline ? input.value : undefined);
   const [focused, setFocused] = useState(false);
   return (
     <Column gap="sm">
@@ -40,7 +42,7 @@ export function TextField({
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
-          style={[styles.input, input.multiline && styles.multiline, style]}
+          style={[styles.input, alignment, input.multiline && styles.multiline, style]}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);

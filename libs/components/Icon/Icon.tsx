@@ -2,10 +2,22 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '../../common/palette';
 import { useTheme } from '../../common/theme';
+import { useDirection } from '../Layout/Directed';
 
 export type IconName = MaterialDesignIconsIconName;
+
+/** These point the way that one reads. */
+const MIRRORED: IconName[] = [
+  'arrow-left',
+  'chevron-left',
+  'chevron-right',
+  'exit-to-app',
+  'logout',
+  'playlist-check',
+];
 
 interface Props {
   name: IconName;
@@ -18,5 +30,16 @@ interface Props {
 /** Always decoration: the text or label beside it carries the meaning. */
 export function Icon({ name, size = 20, tone = 'text', color }: Props) {
   const { colors } = useTheme();
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={color ?? colors[tone]} />;
+  const isMirrored = useDirection() === 'rtl' && MIRRORED.includes(name);
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? colors[tone]}
+      style={isMirrored && styles.mirrored}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

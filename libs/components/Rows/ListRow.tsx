@@ -44,11 +44,11 @@ export function ListRow({
     <Row gap="md" style={styles.row}>
       {icon ? <IconBadge icon={icon} hue={hue} /> : leading}
       <Column fill>
-        <AppText variant="row" tone={tone} style={styles.title}>
+        <AppText variant="row" tone={tone}>
           {title}
         </AppText>
         {description ? (
-          <AppText variant="caption" tone="muted" style={styles.title}>
+          <AppText variant="caption" tone="muted">
             {description}
           </AppText>
         ) : null}
@@ -75,6 +75,4 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md, minHeight: 56 },
-  // Keeps a right-to-left name beside its avatar.
-  title: { alignSelf: 'flex-start' },
 });

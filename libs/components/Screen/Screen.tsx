@@ -86,7 +86,7 @@ export function Screen({ wash, live, fixed, actions, scrollRef, children }: Prop
 
 const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  wash: { position: 'absolute', top: 0, left: 0, right: 0, height: 420 },
+  wash: { position: 'absolute', top: 0, start: 0, end: 0, height: 420 },
   frame: { flex: 1, width: '100%', maxWidth: 600, alignSelf: 'center' },
   actions: { paddingTop: space.sm, gap: space.sm },
   content: { flexGrow: 1, gap: space.lg },

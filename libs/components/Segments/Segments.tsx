@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { radius, space } from '../../common/metrics';
 import { themedStyles } from '../../common/theme';
 import { AppText } from '../AppText/AppText';
+import { useDirection } from '../Layout/Directed';
 import { Touchable } from '../Touchable/Touchable';
 
 interface Props<Value> {
@@ -23,9 +24,10 @@ export function Segments<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   const share = 100 / options.length;
-  const offset = share * options.findIndex(option => option.value === value);
+  const step = useDirection() === 'rtl' ? -100 : 100;
+  const offset = step * options.findIndex(option => option.value === value);
   const sliding = useAnimatedStyle(() => ({
-    left: withTiming(`${offset}%` as const, { duration: 200 }),
+    transform: [{ translateX: withTiming(`${offset}%` as const, { duration: 200 }) }],
   }));
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, inCard && styles.trackInCard]}>
@@ -57,6 +59,7 @@ const useStyles = themedStyles(({ colors }) => ({
   option: { flex: 1 },
   thumb: {
     position: 'absolute',
+    start: 0,
     top: 0,
     bottom: 0,
     borderRadius: radius.card,

@@ -7,6 +7,7 @@ import { radius, space } from '../../common/metrics';
 import { themedStyles } from '../../common/theme';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
+import { Directed, useDirection } from '../Layout/Directed';
 import { Column, Row } from '../Layout/Layout';
 
 export interface SheetProps extends PropsWithChildren {
@@ -21,6 +22,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const direction = useDirection();
   const offsetY = useSharedValue(120);
   useEffect(() => offsetY.set(withTiming(0, { duration: 260 })), [offsetY]);
   const slideIn = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
@@ -32,37 +34,40 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + space.xxl }]}
-      >
-        <Pressable
-          accessible={false}
-          importantForAccessibility="no"
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, tall && styles.tall, slideIn]}
+      {/* A modal is a root of its own. */}
+      <Directed fill direction={direction}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { paddingTop: insets.top + space.xxl }]}
         >
-          <Row style={styles.header}>
-            <Column fill>
-              <AppText variant="prompt" role="heading">
-                {title}
-              </AppText>
-            </Column>
-            <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: space.xl + insets.bottom }]}
+          <Pressable
+            accessible={false}
+            importantForAccessibility="no"
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, tall && styles.tall, slideIn]}
           >
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
+            <Row style={styles.header}>
+              <Column fill>
+                <AppText variant="prompt" role="heading">
+                  {title}
+                </AppText>
+              </Column>
+              <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: space.xl + insets.bottom }]}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Directed>
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 import { readTime } from '../core/clock';
 import type { Feature, StateOf } from '../core/feature';
+import { selectLanguage } from '../core/statusSlice';
 import { retryOnReconnect } from '../core/tasks';
 import type { LiveQuery, Task } from '../core/types';
 import { amendMember } from '../member/updateMember';
@@ -33,12 +34,19 @@ const restoreFeed: Task = ({ dispatch }) => {
 
 const attachPushToken: LiveQuery =
   progress =>
-  (dispatch, _getState, { services: { push } }) => {
+  (dispatch, getState, { services: { push } }) => {
     const stop = push.onToken(pushToken => {
       dispatch(tokenReceived(pushToken));
-      dispatch(amendMember(saved => saved.pushToken !== pushToken && { pushToken })).catch(
-        progress.error,
-      );
+      const pushLanguage = selectLanguage(getState());
+      dispatch(
+        amendMember(
+          saved =>
+            (saved.pushToken !== pushToken || saved.pushLanguage !== pushLanguage) && {
+              pushToken,
+              pushLanguage,
+            },
+        ),
+      ).catch(progress.error);
     });
     push.register().catch(progress.error);
     return stop;
@@ -56,7 +64,9 @@ export const communityFeature: Feature = {
   async beforeSignOut({ dispatch, getState }) {
     const { token } = getState().push;
     if (token) {
-      await dispatch(amendMember(saved => saved.pushToken === token && { pushToken: null }));
+      await dispatch(
+        amendMember(saved => saved.pushToken === token && { pushToken: null, pushLanguage: null }),
+      );
     }
   },
   // Covers a sign-out that could not reach the server.

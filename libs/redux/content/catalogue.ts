@@ -17,7 +17,9 @@ export const loadCatalogue: Thunk<Promise<Catalogue | null>> = async (
   const catalogue =
     (await backend.get(catalogues, idIn(language, CATALOGUE_ID))) ??
     (language === ENGLISH ? null : await backend.get(catalogues, CATALOGUE_ID));
-  dispatch(catalogueReceived({ catalogue, language }));
+  if (language === contentLanguage()) {
+    dispatch(catalogueReceived({ catalogue, language }));
+  }
   return catalogue;
 };
 

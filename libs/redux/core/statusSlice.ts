@@ -13,6 +13,7 @@ export const statusSlice = createSlice({
   initialState: {
     answering: { firestore: true, functions: true },
     foreground: true,
+    language: 'en',
     /** The time by the server's clock, fresh to the minute. */
     now: 0,
     phoneTimeZone: 'UTC',
@@ -20,6 +21,9 @@ export const statusSlice = createSlice({
   reducers: {
     answeringChanged(state, { payload }: PayloadAction<{ part: ServerPart; answering: boolean }>) {
       state.answering[payload.part] = payload.answering;
+    },
+    languageChanged(state, { payload }: PayloadAction<string>) {
+      state.language = payload;
     },
     clockRead: (state, { payload }: PayloadAction<{ now: number; phoneTimeZone: string }>) => ({
       ...state,
@@ -35,14 +39,21 @@ export const statusSlice = createSlice({
     selectOnline: ({ answering }) => answering.firestore && answering.functions,
     selectCutOff: ({ answering }) => !answering.firestore && !answering.functions,
     selectForeground: state => state.foreground,
+    selectLanguage: state => state.language,
     selectNow: state => state.now,
     selectPhoneTimeZone: state => state.phoneTimeZone,
   },
 });
 
-export const { answeringChanged, clockRead } = statusSlice.actions;
-export const { selectOnline, selectCutOff, selectForeground, selectNow, selectPhoneTimeZone } =
-  statusSlice.selectors;
+export const { answeringChanged, clockRead, languageChanged } = statusSlice.actions;
+export const {
+  selectOnline,
+  selectCutOff,
+  selectForeground,
+  selectLanguage,
+  selectNow,
+  selectPhoneTimeZone,
+} = statusSlice.selectors;
 
 /** For a selector that reads `selectNow`. The default kind would remember its answer for every minute. */
 export const createClockSelector = createSelectorCreator(lruMemoize);

@@ -6,6 +6,7 @@ import { persistWhole, restore } from '../core/storage/persist';
 import { appearanceSlice } from './appearanceSlice';
 import { emailsSchema, emailsSlice } from './emailsSlice';
 import { invitationSlice, pendingInvitationSchema } from './invitationSlice';
+import { chosenLanguageSchema, languageSlice } from './languageSlice';
 import { readingSchema, readingSlice } from './readingSlice';
 import { revocationSlice } from './revocationSlice';
 
@@ -17,6 +18,9 @@ export async function openDeviceStore(storage: KeyValueStorage) {
         schema: appearanceSchema,
       }),
       emails: persistWhole(storage, DEVICE_PREFIX, emailsSlice, { schema: emailsSchema }),
+      language: persistWhole(storage, DEVICE_PREFIX, languageSlice, {
+        schema: chosenLanguageSchema,
+      }),
       reading: persistWhole(storage, DEVICE_PREFIX, readingSlice, { schema: readingSchema }),
       invitation: persistWhole(storage, DEVICE_PREFIX, invitationSlice, {
         schema: pendingInvitationSchema,

@@ -1,4 +1,3 @@
-import '../../localization';
 import { t } from 'i18next';
 import { reportOnce } from '../../common/reportOnce';
 import { during } from '../core/tasks';

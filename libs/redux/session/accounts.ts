@@ -1,6 +1,7 @@
 import { weakMapMemoize, type UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '../../ports/services';
 import type { Feature } from '../core/feature';
+import { openDevice } from '../device/openDevice';
 import { signedIn, signInRevoked } from '../device/revocationSlice';
 import { deviceStoreOn } from '../device/store';
 import { watchAccounts, type SessionState } from './watchAccounts';
@@ -36,6 +37,7 @@ export const accountsOf = weakMapMemoize((features: Feature[], services: Service
 
 /** Answers a background wake-up, with or without screens. */
 export async function wakeUp(features: Feature[], services: Services) {
+  await openDevice(services);
   const { read, subscribe } = accountsOf(features, services);
   while (read() === 'opening') {
     await new Promise(resolve => {

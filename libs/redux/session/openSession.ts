@@ -6,7 +6,7 @@ import type { Feature } from '../core/feature';
 import { removeUntrueNotices } from '../core/notices';
 import { markSlowEntries } from '../core/outbox/lane';
 import { selectUnsentCount, sentEntriesDropped } from '../core/outbox/outboxSlice';
-import { selectCutOff, selectForeground } from '../core/statusSlice';
+import { selectCutOff, selectForeground, selectLanguage } from '../core/statusSlice';
 import { during, startAll, waitUntil } from '../core/tasks';
 import type { RootState, SessionContext } from '../core/types';
 import { selectHasRecord, selectMembership, selectOnboardingUnsent } from '../member/selectors';
@@ -37,7 +37,7 @@ export async function openSession(features: Feature[], services: Services, accou
         .flatMap(feature => feature.senders ?? [])
         .map(({ createsMember, task }) => (createsMember ? task : during(selectMaySend, task))),
       during(
-        state => selectHasRecord(state) && selectForeground(state),
+        state => selectHasRecord(state) && selectForeground(state) && selectLanguage(state),
         ...features.flatMap(feature => feature.foregroundTasks ?? []),
       ),
     ],

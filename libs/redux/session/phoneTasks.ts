@@ -1,7 +1,8 @@
+import i18next from 'i18next';
 import { isPremiumAt } from '../../domain/member';
 import { readTime } from '../core/clock';
 import { appBackgrounded, appResumed } from '../core/events';
-import { clockRead, selectForeground } from '../core/statusSlice';
+import { clockRead, languageChanged, selectForeground } from '../core/statusSlice';
 import { during } from '../core/tasks';
 import type { Task, Thunk } from '../core/types';
 import { selectIsPremium, selectMember } from '../member/selectors';
@@ -37,4 +38,11 @@ const watchForeground: Task = ({ services, dispatch, getState, saveNow }) => {
   });
 };
 
-export const phoneTasks = [watchForeground, during(selectForeground, tick)];
+const watchLanguage: Task = ({ dispatch }) => {
+  const tell = () => dispatch(languageChanged(i18next.language));
+  tell();
+  i18next.on('languageChanged', tell);
+  return () => i18next.off('languageChanged', tell);
+};
+
+export const phoneTasks = [watchLanguage, watchForeground, during(selectForeground, tick)];

@@ -13,9 +13,6 @@ import { useGroupMembers } from './useGroupMembers';
 const HUES = Object.keys(BADGE_GRADIENTS) as BadgeHue[];
 const MOST_NAMED = 2;
 
-// Keeps a right-to-left name from reordering the words around it.
-const isolated = (name: string) => `\u2068${name}\u2069`;
-
 /** A group, who in it has prayed today, and what is new. */
 export function GroupRow({ group }: { group: GroupView }) {
   const { t } = useTranslation();
@@ -30,7 +27,7 @@ export function GroupRow({ group }: { group: GroupView }) {
       : t('groups.detail.members', { count: members.length });
   const prayed = members.filter(member => member.status === 'prayedToday');
   const names = formatList(
-    prayed.slice(0, MOST_NAMED).map(member => isolated(member.displayName)),
+    prayed.slice(0, MOST_NAMED).map(member => member.displayName),
     'comma',
   );
   const who =

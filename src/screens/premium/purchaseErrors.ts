@@ -1,6 +1,15 @@
 import type { TextKey } from '../../../libs/localization';
-import { en } from '../../../libs/localization/en';
 
-export const PURCHASE_ERRORS = Object.fromEntries(
-  Object.keys(en.premium.errors).map(reason => [reason, `premium.errors.${reason}` as TextKey]),
+const REASONS = [
+  'purchasesUnavailable',
+  'purchaseFailed',
+  'purchasePending',
+  'receiptInUse',
+  'invalidReceipt',
+  'storeNotConfigured',
+  'nothingToRestore',
+] as const;
+
+export const PURCHASE_ERRORS: Record<string, TextKey> = Object.fromEntries(
+  REASONS.map(reason => [reason, `premium.errors.${reason}` as const]),
 );

@@ -4,7 +4,9 @@ import { useTheme } from '../../../libs/common/theme';
 import { AppText, Button, Column, InlineError, Row, Sheet } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
 import type { DailyTime } from '../../../libs/domain/reminders/settings';
+import { currentLanguage } from '../../../libs/localization';
 import { formatList, formatTimeOfDay } from '../../../libs/localization/formats';
+import { LANGUAGES } from '../../../libs/localization/languages';
 import { WeekdayPicker } from '../shared/WeekdayPicker';
 
 interface Props {
@@ -34,6 +36,8 @@ export function DailyTimeSheet({ initial, onSave, onRemove, ...sheet }: Props) {
           value={at}
           onChange={setAt}
           scheme={scheme}
+          locale={`${LANGUAGES[currentLanguage()].locale}-u-hc-${clock.uses24Hours() ? 'h23' : 'h12'}-nu-latn`}
+          buttons={{ confirm: t('common.continue'), cancel: t('common.cancel') }}
           renderButton={open => (
             <Button
               compact

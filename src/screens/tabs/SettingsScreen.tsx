@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, PageTitle, RowGroup, Screen } from '../../../libs/components';
 import { AboutRow } from '../account/about/AboutRow';
+import { LanguageRow } from '../account/settings/LanguageChoice';
 import { QuoteChoiceRow } from '../content/quotes/QuoteChoice';
 import { RemindersRow } from '../reminders/RemindersRow';
 import { RestDaysRow } from '../shared/RestDaysRow';
@@ -43,6 +44,7 @@ export function SettingsScreen() {
         <PageRow page="Profile" />
         <PageRow page="Privacy" />
         <PageRow page="Appearance" />
+        <LanguageRow />
       </RowGroup>
       <RowGroup>
         <PageRow page="Premium" />

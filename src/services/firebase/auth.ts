@@ -137,6 +137,10 @@ export function firebaseAuth(
       return Date.parse(issuedAtTime);
     },
 
+    setLanguage(locale) {
+      auth.languageCode = locale;
+    },
+
     signIn,
 
     async signUp({ email, password }) {

@@ -3,7 +3,15 @@ import { Platform } from 'react-native';
 import { wallClockAt } from '../../../libs/domain/localDate';
 import type { TimePickerProps } from '../../../libs/ports/reminders';
 
-export function PhoneTimePicker({ label, value, onChange, scheme, renderButton }: TimePickerProps) {
+export function PhoneTimePicker({
+  label,
+  value,
+  onChange,
+  scheme,
+  locale,
+  buttons,
+  renderButton,
+}: TimePickerProps) {
   // In UTC every time of day exists, and Hermes and the picker agree on the zone after travel.
   const picker = {
     mode: 'time',
@@ -13,11 +21,18 @@ export function PhoneTimePicker({ label, value, onChange, scheme, renderButton }
       onChange(wallClockAt(picked.getTime(), 'UTC').format('HH:mm')),
   } as const;
   return Platform.OS === 'android' ? (
-    renderButton(() => DateTimePickerAndroid.open(picker))
+    renderButton(() =>
+      DateTimePickerAndroid.open({
+        ...picker,
+        positiveButton: { label: buttons.confirm },
+        negativeButton: { label: buttons.cancel },
+      }),
+    )
   ) : (
     <DateTimePicker
       {...picker}
       display="compact"
+      locale={locale}
       themeVariant={scheme}
       accessibilityLabel={label}
     />

@@ -8,6 +8,7 @@ import { communityDevice } from './community';
 import { haptics } from './haptics';
 import { groupsDevice } from './groups';
 import { journalDevice } from './journal';
+import { languages } from './languages';
 import { location } from './location';
 import { lock } from './lock';
 import { PhoneGradient } from './PhoneGradient';
@@ -39,6 +40,7 @@ export const phoneDevice: Device = {
       await Share.share({ message });
     },
   },
+  languages,
   location,
   lock,
   apple,

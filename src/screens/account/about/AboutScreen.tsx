@@ -52,6 +52,7 @@ export function AboutScreen() {
         {t('settings.about.credits', { returnObjects: true }).map(credit => (
           <ListRow key={credit.title} {...credit} />
         ))}
+        <ListRow {...t('language.credit', { returnObjects: true })} />
       </RowGroup>
     </Screen>
   );

@@ -17,6 +17,7 @@ import {
 import { useDeviceSelector } from '../../../../libs/core/deviceStore';
 import { useServices } from '../../../../libs/core/services';
 import { useAttempt } from '../../../../libs/core/useAttempt';
+import { LanguageButton } from '../settings/LanguageChoice';
 import { RememberedEmails } from './RememberedEmails';
 import { WelcomeInvitation } from './WelcomeInvitation';
 
@@ -29,6 +30,9 @@ export function WelcomeScreen() {
   const appleSignIn = useAttempt(auth.signInWithApple);
   return (
     <Screen wash>
+      <View style={styles.language}>
+        <LanguageButton />
+      </View>
       <Column gap="sm" centered style={styles.introduction}>
         <View style={styles.halo}>
           <View style={styles.halo}>
@@ -76,6 +80,7 @@ export function WelcomeScreen() {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  language: { alignSelf: 'flex-end', borderRadius: radius.round, backgroundColor: colors.card },
   introduction: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.lg },
   halo: {
     padding: space.xl,

@@ -38,7 +38,7 @@ const useStyles = themedStyles(({ colors }) => ({
   mark: {
     position: 'absolute',
     top: -2,
-    right: -2,
+    end: -2,
     minWidth: 20,
     minHeight: 20,
     paddingHorizontal: space.xs,

@@ -46,7 +46,7 @@ export const PostCard = memo(({ post, onReport }: Props) => {
         >
           <Row gap="md">
             <Avatar name={name} />
-            <Column fill style={styles.byline}>
+            <Column fill>
               <AppText variant="row">{name}</AppText>
               <AppText variant="caption" tone="muted">
                 {meta}
@@ -80,8 +80,6 @@ export const PostCard = memo(({ post, onReport }: Props) => {
 
 const styles = StyleSheet.create({
   author: { flex: 1 },
-  // Keeps a right-to-left name beside its avatar.
-  byline: { alignItems: 'flex-start' },
   foot: { justifyContent: 'flex-end' },
   streak: { flexGrow: 1, flexShrink: 1 },
 });

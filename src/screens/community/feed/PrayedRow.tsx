@@ -71,7 +71,7 @@ export const PrayedRow = memo(({ post, date, isFirst, isLast }: PrayedLine) => {
           >
             <Row gap="md">
               <Avatar name={name} />
-              <Column fill style={styles.words}>
+              <Column fill>
                 <AppText variant="row">{name}</AppText>
                 <AppText variant="caption" tone="muted">
                   {formatList([streak, when], 'dot')}
@@ -99,6 +99,4 @@ const useStyles = themedStyles(({ colors }) => ({
   title: { paddingTop: space.lg, paddingBottom: space.md },
   line: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.divider },
   person: { flex: 1 },
-  // Keeps a right-to-left name beside its avatar.
-  words: { alignItems: 'flex-start' },
 }));

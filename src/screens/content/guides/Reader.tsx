@@ -19,12 +19,12 @@ function GuideText({ guide, children }: Props) {
   // A newer catalogue asks for the text again only if the text has changed.
   const { query } = useMemo(() => ({ revision, query: loadOnce(loadGuide(id)) }), [id, revision]);
   const live = useLive(query);
-  const { bodyMarkdown = '', credits = [] } = useAppSelector(state => selectSavedGuide(state, id)) ?? {};
+  const { bodyMarkdown = '', credits = [], language = guide.language } = useAppSelector(state => selectSavedGuide(state, id)) ?? {};
   return (
     <Loadable state={live} saved={!!bodyMarkdown} skeleton={<SkeletonCard lines={8} />}>
       <AppText variant="caption" tone="muted" centered>{t('content.guide.note')}</AppText>
       <LayerChoice markdown={bodyMarkdown} />
-      <Article markdown={bodyMarkdown} />
+      <Article markdown={bodyMarkdown} language={language} />
       {children}
       {credits.length > 0 && (
         <Column gap="xs">

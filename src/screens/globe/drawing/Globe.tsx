@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { radius as corner, space } from '../../../../libs/common/metrics';
-import { IconButton, Row } from '../../../../libs/components';
+import { Directed, IconButton, Row } from '../../../../libs/components';
 import type { Light } from '../../../../libs/domain/globe/lights';
 import type { Position } from '../../../../libs/domain/times/place';
 import { Backdrop } from './Backdrop';
@@ -32,7 +32,7 @@ export function Globe({ lights, home, ownLight, summary }: Props) {
   const { camera, drag, turnBy, turnHome } = useRotation(home, radius);
   const view = { camera, radius };
   return (
-    <View style={styles.stage}>
+    <Directed direction="ltr" style={styles.stage}>
       <GestureDetector gesture={drag}>
         <View
           accessible
@@ -61,7 +61,7 @@ export function Globe({ lights, home, ownLight, summary }: Props) {
           onPress={() => turnBy(STEP_DEGREES)}
         />
       </Row>
-    </View>
+    </Directed>
   );
 }
 

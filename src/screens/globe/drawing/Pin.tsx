@@ -46,7 +46,7 @@ export function Pin({ camera, radius, vector, goneAt, testID, children }: Props)
 const styles = StyleSheet.create({
   pin: {
     ...MOVING_LAYER,
-    left: '50%',
+    start: '50%',
     top: '50%',
     width: BOX,
     height: BOX,

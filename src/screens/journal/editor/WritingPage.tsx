@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { radius, space } from '../../../../libs/common/metrics';
 import { themedStyles, useTheme } from '../../../../libs/common/theme';
-import { AppText } from '../../../../libs/components';
+import { AppText, useInputAlignment } from '../../../../libs/components';
 import type { LocalDate } from '../../../../libs/domain/localDate';
 import { formatDate } from '../../../../libs/localization/formats';
 
@@ -20,6 +20,7 @@ export function WritingPage({ date, children, ...input }: Props) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const alignment = useInputAlignment(input.value);
   return (
     <View style={styles.page}>
       <AppText variant="label" tone="accent" role="heading">
@@ -34,7 +35,7 @@ export function WritingPage({ date, children, ...input }: Props) {
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         maxLength={MAX_DRAFT_LENGTH}
-        style={styles.words}
+        style={[styles.words, alignment]}
         {...input}
       />
       {children}

@@ -16,7 +16,7 @@ import { PageBody, PageButtons } from '../layout';
 import { useFinish } from '../useFinish';
 import { selectStepIn } from './selectors';
 
-export function Steps({ guide: { id, bodyMarkdown } }: { guide: Guide }) {
+export function Steps({ guide: { id, bodyMarkdown, language } }: { guide: Guide }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -42,7 +42,7 @@ export function Steps({ guide: { id, bodyMarkdown } }: { guide: Guide }) {
         <AppText variant="label" tone="muted" role="heading">
           {place}
         </AppText>
-        <Article large markdown={markdown} />
+        <Article large markdown={markdown} language={language} />
         {index === 0 && <LayerChoice markdown={bodyMarkdown} />}
         {index === last && (
           <AppText variant="caption" tone="muted" centered>

@@ -10,9 +10,11 @@ import Markdown, {
 } from 'react-native-markdown-display';
 import { radius } from '../../../../libs/common/metrics';
 import { ThemeContext, themedStyles, useTheme } from '../../../../libs/common/theme';
-import { AppText, Card, Column, Row } from '../../../../libs/components';
+import { AppText, Card, Column, Directed, Row } from '../../../../libs/components';
 import { markIn, POSTURES } from '../../../../libs/domain/content/marks';
 import { formatNumber } from '../../../../libs/localization/formats';
+import { bestLanguage } from '../../../../libs/localization/languages';
+import { directionIn } from '../../../../libs/localization/translator';
 import { OriginalText } from './OriginalText';
 import { PostureDrawing } from './PostureDrawing';
 import { isAll, RecitedWords } from './RecitedWords';
@@ -140,11 +142,13 @@ const RULES: RenderRules = {
 
 interface Props {
   markdown: string;
+  /** The one that it is written in, which may not be the app's. */
+  language: string;
   /** For reading at arm's length, while praying. */
   large?: boolean;
 }
 
-export const Article = memo(({ markdown, large }: Props) => {
+export const Article = memo(({ markdown, language, large }: Props) => {
   const theme = useTheme();
   const enlarged = useMemo<typeof theme>(
     () => ({
@@ -162,9 +166,11 @@ export const Article = memo(({ markdown, large }: Props) => {
   );
   return (
     <ThemeContext value={large ? enlarged : theme}>
-      <Markdown markdownit={parser} rules={RULES}>
-        {markdown}
-      </Markdown>
+      <Directed direction={directionIn(bestLanguage([language]))}>
+        <Markdown markdownit={parser} rules={RULES}>
+          {markdown}
+        </Markdown>
+      </Directed>
     </ThemeContext>
   );
 });

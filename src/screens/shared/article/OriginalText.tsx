@@ -1,4 +1,3 @@
-import { I18nManager } from 'react-native';
 import { themedStyles } from '../../../../libs/common/theme';
 import { AppText } from '../../../../libs/components';
 
@@ -20,10 +19,7 @@ export function OriginalText({ text }: { text: string }) {
     <AppText
       variant="passage"
       accessibilityLanguage={script?.language}
-      style={[
-        script && styles.roomy,
-        script?.rightToLeft ? styles.rightToLeft : styles.leftToRight,
-      ]}
+      style={[script && styles.roomy, script?.rightToLeft && styles.rightToLeft]}
     >
       {text}
     </AppText>
@@ -32,14 +28,9 @@ export function OriginalText({ text }: { text: string }) {
 
 const useStyles = themedStyles(({ font }) => {
   const { fontSize } = font('passage');
-  // In a right-to-left layout, React Native swaps what "left" and "right" mean.
-  const { isRTL } = I18nManager.getConstants();
   return {
     roomy: { fontSize: fontSize * 1.2, lineHeight: Math.round(fontSize * 2.1) },
-    leftToRight: { writingDirection: 'ltr', textAlign: isRTL ? 'right' : 'left' },
     rightToLeft: {
-      writingDirection: 'rtl',
-      textAlign: isRTL ? 'left' : 'right',
       // Vowel marks stand above and below the letters.
       fontSize: fontSize * 1.35,
       lineHeight: Math.round(fontSize * 2.5),

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { space } from '../../../../libs/common/metrics';
 import { withOpacity } from '../../../../libs/common/palette';
 import { useTheme } from '../../../../libs/common/theme';
-import { AppText, Touchable } from '../../../../libs/components';
+import { AppText, Touchable, useDirection } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/services';
 import { useAppSelector } from '../../../../libs/core/store';
 import { isInRun, monthsOfYear, stretchesOf, weeksOf } from '../../../../libs/domain/calendar';
@@ -31,6 +31,7 @@ interface MonthProps {
 function SmallMonth({ month, isCurrent, statusOn, onOpen }: MonthProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isMirrored = useDirection() === 'rtl';
   const weeks = weeksOf(month, useServices().clock.firstWeekday()).map(week =>
     week.map(date => (date ? statusOn(date) : null)),
   );
@@ -69,7 +70,7 @@ function SmallMonth({ month, isCurrent, statusOn, onOpen }: MonthProps) {
       <AppText variant="label" tone={isCurrent ? 'accent' : 'text'} numberOfLines={1}>
         {formatDate(month, 'shortMonth')}
       </AppText>
-      <View style={styles.days}>
+      <View style={[styles.days, isMirrored && styles.mirrored]}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${7 * CELL} ${6 * CELL}`}>
           <G fill="none" strokeLinecap="round">
             {layers.map(
@@ -112,5 +113,6 @@ export function YearGrid({ month, onOpen }: { month: Month; onOpen(month: Month)
 const styles = StyleSheet.create({
   year: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.xs },
   month: { width: '33.3%', paddingHorizontal: space.sm, paddingVertical: space.xs },
-  days: { aspectRatio: 7 / 6, transform: [{ scaleX: I18nManager.isRTL ? -1 : 1 }] },
+  days: { aspectRatio: 7 / 6 },
+  mirrored: { transform: [{ scaleX: -1 }] },
 });
