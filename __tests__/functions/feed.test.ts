@@ -12,6 +12,7 @@ import {
 } from '../../libs/domain/community/people';
 import { encouragementId, hourOf } from '../../libs/domain/community/post';
 import { sendReport } from '../../libs/domain/community/report';
+import { ar } from '../../libs/localization/ar';
 import { listReports, takeDown } from '../../scripts/moderation/actions';
 import { suspend } from '../../scripts/moderation/members';
 import { activityOf, encourage, feedOf, shareReflection } from '../support/community';
@@ -139,6 +140,14 @@ test('an encouragement counts and notifies once, through doubled calls and secon
   expect(pushesFor(author)).toEqual([
     { kind: 'encouragement', title: 'Daywick', body: 'Ana encouraged you.' },
   ]);
+});
+
+test('an encouragement is pushed in the language of the phone that gets it', async () => {
+  const [author, follower] = await authorAndFollower({ pushLanguage: 'ar' });
+  await encourage(server, follower, await shareReflection(server, author));
+  expect(pushesFor(author)[0].body).toContain(
+    ar.system.encouraged.replace('{{name}}', '\u2068Ana\u2069'),
+  );
 });
 
 test('nobody encourages their own post, or one that they may not see', async () => {

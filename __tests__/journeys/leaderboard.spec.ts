@@ -1,6 +1,7 @@
 import { range } from '../../dev/sample/members';
 import { DAY_MS, HOUR_MS } from '../../libs/domain/localDate';
 import { expect, test } from '../support/journey';
+import { IN_ARABIC } from '../support/languages';
 import { fillBoard } from '../support/leaderboard';
 
 // There is one board, so these take turns, and their scores are above any other journey's.
@@ -148,4 +149,22 @@ test.describe('at 320 wide with the largest text', () => {
     await expect(ownPlace(app)).toHaveAccessibleName(/, 1 day,/);
     await app.inspect('leaderboard-late');
   });
+});
+
+test('acceptance 9 in Arabic: a free member sees 3 rows and their own rank', async ({
+  newApp,
+  server,
+}) => {
+  const app = await newApp(IN_ARABIC);
+  const { t, page } = app;
+  const rank = t('leaderboard.rankSpoken', { rank: 1 });
+  await app.signIn(await server.member({ prayedDaysAgo: [1, 2] }));
+  await app.tab('Community');
+  await app.tap(t('community.actions.Leaderboard'));
+  await show(app, t('leaderboard.allTime.tab'));
+  await expect(app.button(new RegExp(`^${rank}.*Miriam Adler`))).toBeVisible();
+  await expect(app.button(new RegExp(`^${rank.replace('1', '\\d')}`))).toHaveCount(3);
+  await expect(page.getByRole('group', { name: t('leaderboard.own.title') })).toHaveAccessibleName(
+    new RegExp(`${rank}[2-9]\\d`),
+  );
 });

@@ -87,6 +87,14 @@ test('the owner, and only the owner, changes their choices', async () => {
   await assertFails(change({ isPrivate: 'no' }));
 });
 
+test('only the owner sets the language of their pushes, and only to a language code', async () => {
+  await assertSucceeds(change({ pushLanguage: 'ar' }));
+  await assertSucceeds(change({ pushLanguage: null }));
+  await assertFails(change({ pushLanguage: 'es' }, 'ben'));
+  await assertFails(change({ pushLanguage: 'Portuguese' }));
+  await assertFails(change({ pushLanguage: 7 }));
+});
+
 const stamps = count => Object.fromEntries(Array.from({ length: count }, (_, n) => [`s${n}`, n]));
 
 test.each([{ chosenAt: stamps(60) }, { zoneChangedOn: '2027-01-31' }, { zoneChangedOn: null }])(

@@ -1,6 +1,8 @@
 import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import i18next from 'i18next';
 import { addDays } from '../../libs/domain/localDate';
+import { es } from '../../libs/localization/es';
 import {
   switchActivityNotifications,
   switchDailyReminder,
@@ -118,6 +120,17 @@ test('signed in and closed, a wake-up sends the hold, refills reminders and tell
   reminders.activity = null;
   expect(await wake({ cold: 'online' })).toMatchObject({ reads: ['activity'] });
   expect([reminders.activity, phone.reported]).toEqual([null, []]);
+});
+
+test('a wake-up from cold speaks the chosen language, whatever the phone’s', async () => {
+  const mine = await memberWithPhone();
+  const { phone, reminders, wake } = mine;
+  phone.setLanguages('pt-BR');
+  phone.disk.set('device:language', JSON.stringify({ chosen: '"es"' }));
+  await encourage(mine, 1);
+  await wake({ cold: 'online' }).finally(() => i18next.changeLanguage('en'));
+  expect(reminders.planned[0].title).toBe(es.reminders.notifications.daily.title);
+  expect(reminders.activity.title).toBe(es.reminders.notifications.activity.title);
 });
 
 test('beside a sleeping app it uses that app’s session, and opening the app clears the notification', async () => {

@@ -1,4 +1,6 @@
 import i18next from 'i18next';
+import { findInviteCode } from '../domain/groups/inviteCode';
+import { addDays, localDateAt } from '../domain/localDate';
 import {
   formatCountdown,
   formatDate,
@@ -10,6 +12,7 @@ import {
   formatTimeOfDay,
   formatTimeParts,
 } from './formats';
+import { LANGUAGE_CODES } from './languages';
 
 afterEach(() => i18next.changeLanguage('en'));
 
@@ -90,4 +93,36 @@ test('a name in the other direction is fenced off, and does not turn its sentenc
   expect(i18next.t('system.encouraged', { name: 'A & <b> $& {{name}}' })).toBe(
     'A & <b> $& {{name}} encouraged you.',
   );
+});
+
+test.each([
+  ['es', 'Domingo, 5 de septiembre de 2027', '1.234.567'],
+  ['pt', 'Domingo, 5 de setembro de 2027', '1.234.567'],
+  ['ar', 'الأحد، 5 سبتمبر 2027', '1,234,567'],
+])(
+  '%s has its own dates and numbers, and stored dates stay as they are',
+  (language, date, number) => {
+    i18next.changeLanguage(language);
+    expect(formatDate('2027-09-05', 'fullHeading')).toBe(date);
+    expect(formatNumber(1234567)).toBe(number);
+    expect(addDays('2027-09-05', 1)).toBe('2027-09-06');
+    expect(localDateAt(Date.parse('2027-09-05T22:00Z'), 'Asia/Riyadh')).toBe('2027-09-06');
+  },
+);
+
+test('in Arabic a Latin name, a code and a price each keep their own order', () => {
+  i18next.changeLanguage('ar');
+  expect(formatList(['Ana C.', '2345-ACDE', '$2.99', 'نور'], 'space')).toBe(
+    '\u200f\u2068Ana C.\u2069 \u20682345-ACDE\u2069 \u2068$2.99\u2069 نور',
+  );
+});
+
+test.each(LANGUAGE_CODES)('an invitation in %s still gives up its code', language => {
+  i18next.changeLanguage(language);
+  const message = i18next.t('groups.invite.message', {
+    name: 'نور 2',
+    code: 'ACDE-2345',
+    link: '',
+  });
+  expect(findInviteCode(message)).toBe('ACDE2345');
 });

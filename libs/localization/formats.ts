@@ -19,8 +19,20 @@ type Formats = Catalogue['formats'];
 const applyPattern = (moment: Dayjs, pattern: string) =>
   moment.locale(LANGUAGES[currentLanguage()].locale).format(pattern);
 
+/** These open a line, so they take a capital even where months and weekdays have none. */
+const OPENING: (keyof Formats['dates'])[] = [
+  'monthYear',
+  'shortMonth',
+  'shortWeekday',
+  'shortWeekdayDay',
+  'weekdayDayMonthHeading',
+  'full',
+  'fullHeading',
+];
+
 export function formatDate(date: LocalDate | Month, format: keyof Formats['dates']) {
-  return applyPattern(dayjs.utc(date), i18next.t(`formats.dates.${format}`));
+  const text = applyPattern(dayjs.utc(date), i18next.t(`formats.dates.${format}`));
+  return OPENING.includes(format) ? text.charAt(0).toUpperCase() + text.slice(1) : text;
 }
 
 /** "13 Ramadan 1448", or an empty string for a date outside the Hijri tables. */

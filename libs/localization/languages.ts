@@ -13,6 +13,9 @@ interface Entry {
 
 const entries = {
   en: { name: 'English', locale: 'en', load: () => require('./en').en },
+  es: { name: 'Español', locale: 'es', load: () => require('./es').es },
+  pt: { name: 'Português', locale: 'pt-BR', load: () => require('./pt').pt },
+  ar: { name: 'العربية', locale: 'ar', load: () => require('./ar').ar },
 } satisfies Record<string, Entry>;
 
 export type Language = keyof typeof entries;

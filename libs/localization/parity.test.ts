@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { en } from './en';
+import { LANGUAGE_CODES } from './languages';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 
@@ -58,6 +59,17 @@ const folders = readdirSync(__dirname, { withFileTypes: true })
 test.each(folders)('%s has every key, plural form and placeholder', language => {
   expect(faultsOf(language, require(`./${language}`)[language], en)).toEqual([]);
 });
+
+test('every catalogue is registered', () => expect([...LANGUAGE_CODES].sort()).toEqual(folders));
+
+test.each(folders.filter(language => language !== 'en'))(
+  '%s has no sentence left in English',
+  language => {
+    const { cities: _cities, zones: _zones, ...words } = require(`./${language}`)[language];
+    const left = flatten(words).filter(([, text]) => /(^| )(the|your?|and|with|is) /i.test(text));
+    expect(left).toEqual([]);
+  },
+);
 
 test('the check names each kind of fault', () => {
   const original = {

@@ -12,15 +12,13 @@ import { withCurrentNames } from './currentNames';
 import { readSmallTowns, readTowns, type Town } from './geoNames';
 import { otherKeysOf } from './otherNames';
 
-/** Each gets a `countries.json` in its catalogue. */
-const LANGUAGES = ['en'];
 /** Their timetables allow for a town's height. */
 const HEIGHT_COUNTRIES = ['EH', 'ID', 'JO', 'MA'];
 
 const distinct = (values: string[]) => [...new Set(values)].sort();
 
-function write(file: string, data: unknown, indent?: number) {
-  const json = `${JSON.stringify(data, null, indent)}\n`;
+function write(file: string, data: unknown) {
+  const json = `${JSON.stringify(data)}\n`;
   writeFileSync(file, json);
   console.log(`${file}: ${Buffer.byteLength(json)} bytes`);
 }
@@ -100,12 +98,3 @@ write(
     .filter(town => HEIGHT_COUNTRIES.includes(town.country))
     .map(({ lat, lon, metres }) => [+lat.toFixed(2), +lon.toFixed(2), Math.max(0, metres)]),
 );
-
-for (const language of LANGUAGES) {
-  const regions = new Intl.DisplayNames(language, { type: 'region' });
-  write(
-    `libs/localization/${language}/countries.json`,
-    byCountry(code => regions.of(code)),
-    2,
-  );
-}

@@ -1,7 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { nativeFiles } from './native';
+import { placeFiles } from './places';
 
-for (const [path, text] of Object.entries(nativeFiles())) {
-  writeFileSync(path, text);
-  console.log(path);
+// Places come first, since a new catalogue cannot be read without them.
+for (const files of [placeFiles, nativeFiles]) {
+  for (const [path, text] of Object.entries(files())) {
+    writeFileSync(path, text);
+    console.log(path);
+  }
 }

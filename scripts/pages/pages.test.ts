@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { ar } from '../../libs/localization/ar';
 import { en } from '../../libs/localization/en';
 import { renderPages } from './pages';
 
@@ -12,6 +13,11 @@ test.each([
   for (const words of [...sections.map(({ body }) => body), 'href="mailto:us@example.test"']) {
     expect(pages.get(`en/${file}`)).toContain(words);
   }
+});
+
+test('another language gets its own folder, words and direction', () => {
+  expect(pages.get('ar/terms.html')).toContain('<html lang="ar" dir="rtl">');
+  expect(pages.get('ar/terms.html')).toContain(ar.legal.terms.sections[0].body);
 });
 
 test('text stays text', () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { zoneCity, type ZoneOffer } from '../../domain/travel';
+import type { ZoneOffer } from '../../domain/travel';
 import { formatDate } from '../../localization/formats';
+import { zoneName } from '../../localization/places';
 import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import { Row } from '../Layout/Layout';
@@ -13,7 +14,7 @@ interface Props {
 
 export function ZoneQuestion({ offer, onSwitch, onKeep }: Props) {
   const { t } = useTranslation();
-  const cities = { from: zoneCity(offer.from), to: zoneCity(offer.to) };
+  const cities = { from: zoneName(offer.from), to: zoneName(offer.to) };
   return (
     <>
       <AppText tone="muted">

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import arabic from 'dayjs/locale/ar.js';
 import account from './account.json';
 import calendar from './calendar.json';
+import cities from './cities.json';
 import common from './common.json';
 import community from './community.json';
 import content from './content.json';
@@ -26,6 +27,7 @@ import system from './system.json';
 import times from './times.json';
 import today from './today.json';
 import traditions from './traditions.json';
+import zones from './zones.json';
 
 // dayjs's own Arabic counts the hour after noon as morning.
 const locale = { ...arabic, meridiem: (hour: number) => (hour < 12 ? 'ص' : 'م') };
@@ -34,6 +36,7 @@ dayjs.locale(locale, undefined, true);
 export const ar = {
   account,
   calendar,
+  cities,
   common,
   community,
   content,
@@ -58,4 +61,5 @@ export const ar = {
   times,
   today,
   traditions,
+  zones,
 };

@@ -1,5 +1,6 @@
 import account from './account.json';
 import calendar from './calendar.json';
+import cities from './cities.json';
 import common from './common.json';
 import community from './community.json';
 import content from './content.json';
@@ -24,10 +25,12 @@ import system from './system.json';
 import times from './times.json';
 import today from './today.json';
 import traditions from './traditions.json';
+import zones from './zones.json';
 
 export const en = {
   account,
   calendar,
+  cities,
   common,
   community,
   content,
@@ -52,4 +55,5 @@ export const en = {
   times,
   today,
   traditions,
+  zones,
 };

@@ -2,9 +2,11 @@
 import 'dayjs/locale/pt-br.js';
 import account from './account.json';
 import calendar from './calendar.json';
+import cities from './cities.json';
 import common from './common.json';
 import community from './community.json';
 import content from './content.json';
+import countries from './countries.json';
 import errors from './errors.json';
 import formats from './formats.json';
 import globe from './globe.json';
@@ -25,13 +27,16 @@ import system from './system.json';
 import times from './times.json';
 import today from './today.json';
 import traditions from './traditions.json';
+import zones from './zones.json';
 
 export const pt = {
   account,
   calendar,
+  cities,
   common,
   community,
   content,
+  countries,
   errors,
   formats,
   globe,
@@ -52,4 +57,5 @@ export const pt = {
   times,
   today,
   traditions,
+  zones,
 };

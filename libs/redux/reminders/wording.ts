@@ -4,6 +4,7 @@ import type { PlannedReminder } from '../../domain/reminders/plan';
 import { MOMENTS, type MomentId } from '../../domain/schedule/moment';
 import type { Place } from '../../domain/times/place';
 import { formatTime } from '../../localization/formats';
+import { placeName } from '../../localization/places';
 import type { NotificationWords } from '../../ports/reminders';
 
 /** These have a window that opens. Any other moment is simply at its time. */
@@ -15,7 +16,7 @@ function alertWords(alert: PrayerAlert, place: Place, uses24Hours: boolean) {
   const values = {
     prayer: t(`traditions.moments.${moment.name}.name`),
     time: formatTime(moment.at, place.timeZone, uses24Hours),
-    place: place.name,
+    place: placeName(place),
   };
   const hasBegun = count === 0 && BEGINNING.includes(moment.id);
   const onTime = hasBegun ? t('reminders.notifications.prayer.title', values) : values.prayer;

@@ -14,6 +14,7 @@ import { OtherBenefits, WishCard, type Wish } from './Benefits';
 import { Checkout } from './Checkout';
 import { ConfirmingCard } from './ConfirmingCard';
 import { RestoreButton } from './RestoreButton';
+import { StillEnglish } from './StillEnglish';
 import { usePurchase } from './usePurchase';
 
 /** Prices come from the app store and are never cached. An empty list means that purchases are unavailable. */
@@ -55,6 +56,7 @@ export function PaywallScreen({ route }: StaticScreenProps<Wish>) {
   return (
     <Screen>
       <WishCard {...route.params} />
+      <StillEnglish />
       {isConfirming ? (
         <ConfirmingCard />
       ) : plans?.length === 0 ? (

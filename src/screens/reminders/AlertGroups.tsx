@@ -6,6 +6,7 @@ import { useFormatTime } from '../../../libs/core/useFormatTime';
 import { scheduleOf } from '../../../libs/domain/schedule';
 import { isByCustom } from '../../../libs/domain/schedule/customaryHours';
 import { MOMENTS } from '../../../libs/domain/schedule/moment';
+import { placeName } from '../../../libs/localization/places';
 import { selectAlertWishes } from '../../../libs/redux/reminders/selectors';
 import { selectPlace } from '../../../libs/redux/times/place';
 import { selectDateAtPlace } from '../../../libs/redux/times/schedule';
@@ -34,7 +35,7 @@ export function AlertGroups() {
   }
   return schedules.map(schedule => {
     const today = scheduleOf(schedule)(date, circumstances);
-    const names = { place: place.name, tradition: t(`common.traditions.${schedule}`) };
+    const names = { place: placeName(place), tradition: t(`common.traditions.${schedule}`) };
     return (
       <RowGroup
         key={schedule}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, OfferCard } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
-import { zoneCity } from '../../../libs/domain/travel';
+import { placeName, zoneName } from '../../../libs/localization/places';
 import { selectPhoneTimeZone } from '../../../libs/redux/core/statusSlice';
 import { confirmPlace } from '../../../libs/redux/times/place';
 import { selectPlaceLeftBehind } from '../../../libs/redux/times/travel';
@@ -17,7 +17,7 @@ export function PlaceOffer() {
   if (!place) {
     return null;
   }
-  const names = { place: place.name, zone: zoneCity(phoneZone) };
+  const names = { place: placeName(place), zone: zoneName(phoneZone) };
   return (
     <OfferCard
       icon="map-marker-outline"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, Row, TintedIcon, ZoneQuestion } from '../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
-import { zoneCity } from '../../../libs/domain/travel';
+import { zoneName } from '../../../libs/localization/places';
 import { zoneDeclined } from '../../../libs/redux/member/memberSlice';
 import { updateMember } from '../../../libs/redux/member/updateMember';
 import { selectZoneOffer } from '../../../libs/redux/streak/selectors';
@@ -19,7 +19,7 @@ export function ZoneOfferCard() {
       <Row gap="md">
         <TintedIcon icon="airplane" />
         <AppText variant="heading" role="heading">
-          {t('today.zone.title', { to: zoneCity(offer.to) })}
+          {t('today.zone.title', { to: zoneName(offer.to) })}
         </AppText>
       </Row>
       <ZoneQuestion

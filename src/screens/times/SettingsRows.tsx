@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../libs/components';
 import { useAppSelector } from '../../../libs/core/store';
-import { countryName } from '../../../libs/localization/countryName';
+import { countryName, placeName } from '../../../libs/localization/places';
 import { formatList } from '../../../libs/localization/formats';
 import { selectPlace } from '../../../libs/redux/times/place';
 
@@ -17,7 +17,7 @@ export function LocationRow() {
       title={t('times.place.title')}
       description={
         place
-          ? formatList([place.name, countryName(place.country)], 'comma')
+          ? formatList([placeName(place), countryName(place.country)], 'comma')
           : t('times.place.none')
       }
       onPress={() => navigate('Location')}

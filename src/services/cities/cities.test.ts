@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import fc from 'fast-check';
 import { LONGEST_CITY_QUERY, placeAt } from '../../../libs/domain/times/place';
-import { countryName } from '../../../libs/localization/countryName';
+import { countryName } from '../../../libs/localization/places';
 import { cities, searchCities } from '.';
 import { openAtlas } from './atlas';
 import { searchKey } from './format';

@@ -4,10 +4,10 @@ import { AppText, ChoiceSheet, ListRow, TextField } from '../../../../libs/compo
 import { useServices } from '../../../../libs/core/services';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useFormatTime } from '../../../../libs/core/useFormatTime';
-import { zoneCity } from '../../../../libs/domain/travel';
 import { formatList } from '../../../../libs/localization/formats';
+import { zoneName } from '../../../../libs/localization/places';
 import { selectNow } from '../../../../libs/redux/core/statusSlice';
-import { searchZones } from './searchZones';
+import { countryOfZone, searchZones } from './searchZones';
 
 interface Props {
   value: string;
@@ -26,8 +26,8 @@ function TimeZoneSheet({ value, onChange, onClose }: Props & { onClose(): void }
     : [...new Set([value, clock.timeZone()])];
   const options = zones.map(zone => ({
     value: zone,
-    label: zoneCity(zone),
-    description: formatList([formatTime(now, zone), zone], 'dot'),
+    label: zoneName(zone),
+    description: formatList([formatTime(now, zone), countryOfZone(zone)], 'dot'),
   }));
   return (
     <ChoiceSheet
@@ -59,7 +59,7 @@ export function TimeZoneRow(props: Props) {
         icon="clock-outline"
         hue="blue"
         title={t('account.timeZone.title')}
-        description={zoneCity(props.value)}
+        description={zoneName(props.value)}
         pending={props.pending}
         onPress={() => setChoosing(true)}
       />

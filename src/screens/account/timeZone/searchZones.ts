@@ -3,6 +3,8 @@ import { isTimeZone } from '../../../../libs/domain/localDate';
 import { foldText } from '../../../../libs/domain/text';
 import type { City } from '../../../../libs/domain/times/place';
 import { zoneCity } from '../../../../libs/domain/travel';
+import { currentLanguage } from '../../../../libs/localization';
+import { countryName, zoneName } from '../../../../libs/localization/places';
 
 const MOST_RESULTS = 20;
 
@@ -65,11 +67,18 @@ const wordsOf = (text: string) =>
 
 const keyOf = (text: string) => wordsOf(text).join('_');
 
-function entryOf(name: string, country: string, places: string[], others: string[]) {
-  const names = [name, zoneCity(name), country, ...places, ...(WELL_KNOWN[name] ?? [])];
+function entryOf(name: string, countries: string[], places: string[], others: string[]) {
+  const names = [
+    name,
+    zoneCity(name),
+    zoneName(name),
+    ...countries,
+    ...places,
+    ...(WELL_KNOWN[name] ?? []),
+  ];
   return {
     name,
-    country: keyOf(country),
+    countries: countries.map(keyOf),
     keys: names.map(keyOf),
     words: [...names, ...others].flatMap(wordsOf),
   };
@@ -81,24 +90,27 @@ function buildIndex() {
     .map(zone =>
       entryOf(
         zone.name,
-        zone.countryName,
+        [zone.countryName, countryName(zone.countryCode)],
         [zone.countryCode, zone.abbreviation, ...zone.mainCities],
         [zone.alternativeName, ...zone.group],
       ),
     )
-    .concat(entryOf('UTC', '', [], []))
+    .concat(entryOf('UTC', [], [], []))
     .sort((a, b) => known.indexOf(b.name) - known.indexOf(a.name));
 }
 
-let index: ReturnType<typeof buildIndex> | undefined;
+const indexes: Record<string, ReturnType<typeof buildIndex>> = {};
+
+export const countryOfZone = (name: string) =>
+  countryName(rawTimeZones.find(zone => zone.name === name)?.countryCode ?? null);
 
 /** Countries come first, then other whole names, their beginnings, and any word. Failing those, a town's zone. */
 export function searchZones(query: string, searchCities: (query: string) => City[]) {
-  const zones = (index ??= buildIndex());
+  const zones = (indexes[currentLanguage()] ??= buildIndex());
   const key = keyOf(query);
   const typed = wordsOf(query);
   const named = [
-    ...zones.filter(zone => zone.country === key),
+    ...zones.filter(zone => zone.countries.includes(key)),
     ...zones.filter(zone => zone.keys.includes(key)),
     ...zones.filter(zone => zone.keys.some(name => name.startsWith(key))),
     ...zones.filter(zone => typed.every(start => zone.words.some(word => word.startsWith(start)))),

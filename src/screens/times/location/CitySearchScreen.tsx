@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
 import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
 import { LONGEST_CITY_QUERY, type City } from '../../../../libs/domain/times/place';
 import { zoneCity } from '../../../../libs/domain/travel';
-import { countryName } from '../../../../libs/localization/countryName';
+import { countryName, placeName } from '../../../../libs/localization/places';
 import { formatList } from '../../../../libs/localization/formats';
 import { selectPhoneTimeZone } from '../../../../libs/redux/core/statusSlice';
 import { chooseCity } from '../../../../libs/redux/times/place';
@@ -75,7 +75,7 @@ export function CitySearchScreen() {
             <ListRow
               key={city.id}
               leading={<TintedIcon icon="map-marker-outline" />}
-              title={city.name}
+              title={placeName(city)}
               description={formatList(
                 [city.county || city.region, countryName(city.country)],
                 'comma',

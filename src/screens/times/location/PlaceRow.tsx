@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, ListRow } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import type { Place } from '../../../../libs/domain/times/place';
-import { countryName } from '../../../../libs/localization/countryName';
+import { countryName, placeName } from '../../../../libs/localization/places';
 import { formatList } from '../../../../libs/localization/formats';
 import { selectPlaceSource } from '../../../../libs/redux/times/place';
 
@@ -19,7 +19,11 @@ export function PlaceRow({ place, fixed }: { place: Place; fixed?: boolean }) {
   const { navigate } = useNavigation();
   const source = useAppSelector(selectPlaceSource);
   const details = [t(`times.place.${source}`), countryName(place.country)];
-  const row = { icon: ICONS[source], title: place.name, description: formatList(details, 'dot') };
+  const row = {
+    icon: ICONS[source],
+    title: placeName(place),
+    description: formatList(details, 'dot'),
+  };
   return fixed ? (
     <ListRow {...row} hue="blue" />
   ) : (

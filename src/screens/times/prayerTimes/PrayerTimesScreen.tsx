@@ -6,6 +6,7 @@ import { utcOffsetMinutesAt } from '../../../../libs/domain/localDate';
 import type { Tradition } from '../../../../libs/domain/member';
 import { isByCustom } from '../../../../libs/domain/schedule/customaryHours';
 import type { Place } from '../../../../libs/domain/times/place';
+import { placeName } from '../../../../libs/localization/places';
 import { selectNow, selectPhoneTimeZone } from '../../../../libs/redux/core/statusSlice';
 import { selectMomentsToday } from '../../../../libs/redux/times/day';
 import { selectSchedule } from '../../../../libs/redux/times/observance';
@@ -22,7 +23,8 @@ import { PlaceCard } from './PlaceCard';
 import { TimeTiles } from './TimeTiles';
 import { ZmanimList } from './ZmanimList';
 
-function OtherClockNote({ place: { name, timeZone } }: { place: Place }) {
+function OtherClockNote({ place }: { place: Place }) {
+  const { timeZone } = place;
   const { t } = useTranslation();
   const formatTime = useFormatTime();
   const now = useAppSelector(selectNow);
@@ -30,7 +32,10 @@ function OtherClockNote({ place: { name, timeZone } }: { place: Place }) {
   return utcOffsetMinutesAt(now, timeZone) === utcOffsetMinutesAt(now, phoneZone) ? null : (
     <Banner
       icon="web-clock"
-      title={t('times.otherClock.title', { time: formatTime(now, timeZone), place: name })}
+      title={t('times.otherClock.title', {
+        time: formatTime(now, timeZone),
+        place: placeName(place),
+      })}
       body={t('times.otherClock.body')}
     />
   );

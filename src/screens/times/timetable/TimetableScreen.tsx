@@ -12,6 +12,7 @@ import { isByCustom } from '../../../../libs/domain/schedule/customaryHours';
 import type { Circumstances } from '../../../../libs/domain/schedule/moment';
 import { timetableRow } from '../../../../libs/domain/schedule/timetable';
 import { formatList } from '../../../../libs/localization/formats';
+import { placeName } from '../../../../libs/localization/places';
 import { selectPlace } from '../../../../libs/redux/times/place';
 import { selectCircumstances, selectDateAtPlace } from '../../../../libs/redux/times/schedule';
 import { PlacePrompt } from '../../shared/PlacePrompt';
@@ -27,7 +28,7 @@ function Timetable({ tradition, circumstances }: Props) {
   const { t } = useTranslation();
   const padding = usePagePadding();
   const today = useAppSelector(selectDateAtPlace);
-  const placeName = useAppSelector(selectPlace)?.name;
+  const place = useAppSelector(selectPlace);
   const formatOwnDate = useOwnDate(tradition);
   const [month, setMonth] = useState(monthOf(today));
   const days = useMemo(
@@ -35,7 +36,7 @@ function Timetable({ tradition, circumstances }: Props) {
     [month, tradition, circumstances],
   );
   const caption = [
-    placeName,
+    place && placeName(place),
     tradition === 'islam' &&
       t(`times.calculation.methods.${circumstances.calculation.method}.name`),
     isByCustom(tradition) && t('traditions.kinds.custom'),
