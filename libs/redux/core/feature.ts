@@ -13,7 +13,7 @@ export interface Feature {
   senders?: Sender[];
   /** These run from sign-in to sign-out. */
   tasks?: Task[];
-  /** These run for an onboarded member. They stop in the background, and start afresh on resume or in a new language. */
+  /** These run once the server has the member's record. They stop in the background, and start afresh on resume or in a new language. */
   foregroundTasks?: Task[];
   /** When the system wakes the app in the background. No listener is running then. */
   onWakeUp?: WakeUp;

@@ -1,4 +1,6 @@
 import type { Feature, StateOf } from '../core/feature';
+import { during } from '../core/tasks';
+import { selectMemberInApp } from '../member/selectors';
 import { endOnTime } from './endOnTime';
 import { praySlice, selectSitting } from './praySlice';
 
@@ -10,7 +12,7 @@ declare module '../core/types' {
 
 export const prayFeature: Feature = {
   slices,
-  foregroundTasks: [endOnTime],
+  tasks: [during(selectMemberInApp, endOnTime)],
   exportData: async ({ getState }) => ({ prayNow: selectSitting(getState()) }),
   afterSignOut: ({ services }) => services.timerAlarm.clear(),
 };

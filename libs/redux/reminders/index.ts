@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { reminderSettingsSchema } from '../../domain/reminders/settings';
 import type { Feature, StateOf } from '../core/feature';
+import { during } from '../core/tasks';
+import { selectMemberInApp } from '../member/selectors';
 import { selectChosenSettings } from '../times/settings';
 import { askOnNewPhone, readAccess } from './access';
 import { leaveActivityToTheApp } from './activity';
@@ -16,7 +18,8 @@ declare module '../core/types' {
 
 export const remindersFeature: Feature = {
   slices,
-  foregroundTasks: [readAccess, keepRemindersPlanned, askOnNewPhone, leaveActivityToTheApp],
+  tasks: [during(selectMemberInApp, readAccess, keepRemindersPlanned)],
+  foregroundTasks: [askOnNewPhone, leaveActivityToTheApp],
   onWakeUp: refillAndTell,
   exportData: async ({ getState }) => ({
     reminders: v.parse(v.partial(reminderSettingsSchema), selectChosenSettings(getState())),
