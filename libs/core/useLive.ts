@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { LoadState, LoadStatus } from '../components';
-import { retryRequested } from '../redux/core/events';
+import { reconnected, retryRequested } from '../redux/core/events';
 import { loadOnce } from '../redux/core/liveQuery';
 import { selectOnline } from '../redux/core/statusSlice';
 import { retryOnReconnect, stopAll } from '../redux/core/tasks';
@@ -30,7 +30,8 @@ export function useLive(query: LiveQuery): LoadState {
           }
         }
         const progress = { next: () => report('ready'), error: () => report('failed') };
-        return stopAll(retryOnReconnect(query, progress)({ ...store, on }), () => (stopped = true));
+        const task = retryOnReconnect(query, progress, [reconnected]);
+        return stopAll(task({ ...store, on }), () => (stopped = true));
       }
       let stop = start();
       const stopRefreshing = on([retryRequested], () => {

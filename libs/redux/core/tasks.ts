@@ -1,7 +1,7 @@
 import pTimeout from 'p-timeout';
 import { unreachable } from '../../ports/errors';
 import type { Observer, Stop } from '../../ports/listening';
-import { reconnected } from './events';
+import { reconnected, retryRequested, type AppEvent } from './events';
 import type { LiveQuery, Selector, SessionContext, Task, Thunk } from './types';
 
 const WAIT_LIMIT_MS = 15_000;
@@ -33,9 +33,13 @@ export function during(
   };
 }
 
-/** A query as a task. If it fails, it starts again at the next reconnect. */
+/** A query as a task. If it fails, it starts again at the next reconnect or pull to refresh. */
 export const retryOnReconnect =
-  (query: LiveQuery, progress: Observer<void> = { next() {} }) =>
+  (
+    query: LiveQuery,
+    progress: Observer<void> = { next() {} },
+    events: AppEvent[] = [reconnected, retryRequested],
+  ) =>
   ({ dispatch, on }: Pick<SessionContext, 'dispatch' | 'on'>) => {
     let hasFailed = false;
     function error(cause: unknown) {
@@ -44,7 +48,7 @@ export const retryOnReconnect =
     }
     const start = () => dispatch(query({ next: progress.next, error }));
     let stop = start();
-    const stopRetrying = on([reconnected], () => {
+    const stopRetrying = on(events, () => {
       if (hasFailed) {
         hasFailed = false;
         stop();
