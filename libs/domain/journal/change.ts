@@ -20,14 +20,22 @@ export const leavesFeed = ({ kind, reflection, wasShared }: Change) =>
   wasShared && (kind === 'delete' || !reflection.shared);
 
 /** A new reflection as it would be had it been written `shift` milliseconds later. */
-export function redated(change: Change, shift: number, timeZone: string): Change {
+export function redated(
+  change: Change,
+  shift: number,
+  timeZone: string,
+  checkedAt: number,
+): Change {
   const { reflection } = change;
   const createdAt = reflection.createdAt + shift;
   const trueDate = localDateAt(createdAt, timeZone);
   const wasForToday = reflection.localDate === localDateAt(reflection.createdAt, timeZone);
   const localDate =
     wasForToday || reflection.localDate > trueDate ? trueDate : reflection.localDate;
-  return change.wasSaved
+  // Only its edit was misdated if the shift would move its first save back past the clock's last check.
+  const wasDatedRight =
+    createdAt < checkedAt && reflection.createdAt <= reflection.updatedAt + shift;
+  return change.wasSaved || wasDatedRight
     ? change
     : { ...change, reflection: { ...reflection, createdAt, localDate } };
 }

@@ -9,7 +9,7 @@ import { selectDrafts, selectJournal } from '../journal/selectors';
 import { selectMember } from '../member/selectors';
 import { holdsLane } from '../streak/selectors';
 
-// Small enough that a page of long reflections arrives within a request's time limit.
+// Small enough that a page arrives within a request's time limit.
 const PAGE_SIZE = 200;
 
 /** Every one of the member's documents in a collection. */

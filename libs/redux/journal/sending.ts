@@ -33,7 +33,8 @@ export const sendChanges = sender(changesLane, {
   // Sent first, it would reach the strangers whom the member has just shut out.
   isHeldBack: ({ kind, reflection }, state) =>
     kind === 'save' && reflection.shared && selectIsTurningPrivate(state),
-  redate: (change, shift, state) => redated(change, shift, selectTimeZone(state)),
+  redate: (change, shift, state, checkedAt) =>
+    redated(change, shift, selectTimeZone(state), checkedAt),
 
   async send({ payload: { kind, reflection } }, { backend, dispatch, getState }) {
     const { id, revisions } = reflection;

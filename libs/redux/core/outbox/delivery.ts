@@ -24,8 +24,11 @@ export interface Delivery<Payload, Answer> {
   isUrgent?(payload: Payload): boolean;
   /** Such work waits, and the rest of its lane passes it. */
   isHeldBack?(payload: Payload, state: RootState): boolean;
-  /** The work as it would be had the phone's clock been right, which is `shift` milliseconds later. */
-  redate?(payload: Payload, shift: number, state: RootState): Payload;
+  /**
+   * The work as it would be had the phone's clock been right, which is `shift` milliseconds later.
+   * `checkedAt` is the last check of the clock before the work.
+   */
+  redate?(payload: Payload, shift: number, state: RootState, checkedAt: number): Payload;
   /** The earliest instant to move work to when the clock's error has to be guessed. */
   earliestGuess?(state: RootState): number;
   /** Other lanes wait until the server has the member's record. */
@@ -58,10 +61,12 @@ export async function redateLane<Payload>(
       entry.uncheckedClock ? { entry, at: entry.madeAt, ...entry.uncheckedClock } : [],
     );
   const times = correctTimes(unchecked, { ...state.clock, checkedAt: now }, earliestGuess?.(state));
-  const corrected = unchecked.map(({ entry, at }, index) => {
+  const corrected = unchecked.map(({ entry, at, checkedAt }, index) => {
     const madeAt = times[index] ?? at;
     const payload =
-      redate && madeAt !== at ? redate(entry.payload, madeAt - at, state) : entry.payload;
+      redate && madeAt !== at
+        ? redate(entry.payload, madeAt - at, state, checkedAt)
+        : entry.payload;
     return { ...entry, payload, madeAt, uncheckedClock: null };
   });
   dispatch(entriesRedated(corrected));
