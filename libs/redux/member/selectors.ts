@@ -10,12 +10,7 @@ import {
 } from '../../domain/member';
 import { memberDateAt } from '../../domain/travel';
 import type { OutboxEntry } from '../core/outbox/outboxSlice';
-import {
-  createClockSelector,
-  selectForeground,
-  selectNow,
-  selectPhoneTimeZone,
-} from '../core/statusSlice';
+import { createClockSelector, selectNow, selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { choicesLane } from './choicesLane';
 
@@ -33,10 +28,6 @@ export function selectMembership(state: RootState) {
   }
   return state.member.record === null ? 'newcomer' : 'unknown';
 }
-
-/** For foreground work that needs no server, and so must not wait for it to have the member's record. */
-export const selectMemberInApp = (state: RootState) =>
-  selectForeground(state) && selectMembership(state) === 'member';
 
 /** The server's record with the member's unconfirmed choices laid over it. */
 export const selectMember = createSelector(

@@ -1,6 +1,5 @@
 import type { Feature, StateOf } from '../core/feature';
-import { during } from '../core/tasks';
-import { selectMemberInApp } from '../member/selectors';
+import { whileInApp } from '../member/whileInApp';
 import { endOnTime } from './endOnTime';
 import { praySlice, selectSitting } from './praySlice';
 
@@ -12,7 +11,7 @@ declare module '../core/types' {
 
 export const prayFeature: Feature = {
   slices,
-  tasks: [during(selectMemberInApp, endOnTime)],
+  tasks: [whileInApp(endOnTime)],
   exportData: async ({ getState }) => ({ prayNow: selectSitting(getState()) }),
   afterSignOut: ({ services }) => services.timerAlarm.clear(),
 };

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
 import { reminderSettingsSchema } from '../../domain/reminders/settings';
 import type { Feature, StateOf } from '../core/feature';
-import { during } from '../core/tasks';
-import { selectMemberInApp } from '../member/selectors';
+import { whileInApp } from '../member/whileInApp';
 import { selectChosenSettings } from '../times/settings';
 import { askOnNewPhone, readAccess } from './access';
 import { leaveActivityToTheApp } from './activity';
@@ -18,7 +17,7 @@ declare module '../core/types' {
 
 export const remindersFeature: Feature = {
   slices,
-  tasks: [during(selectMemberInApp, readAccess, keepRemindersPlanned)],
+  tasks: [whileInApp(readAccess, keepRemindersPlanned)],
   foregroundTasks: [askOnNewPhone, leaveActivityToTheApp],
   onWakeUp: refillAndTell,
   exportData: async ({ getState }) => ({

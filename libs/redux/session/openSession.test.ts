@@ -5,6 +5,7 @@ import { MEMBER_DEFAULTS } from '../../domain/member';
 import { unreachable } from '../../ports/errors';
 import { completeOnboarding } from '../account/onboarding';
 import { retryRequested } from '../core/events';
+import { languageChanged } from '../core/statusSlice';
 import { journalFeature } from '../journal';
 import { summaryReceived } from '../journal/journalSlices';
 import { selectJournal, selectJournalKnown } from '../journal/selectors';
@@ -66,7 +67,7 @@ describe('before the server has the member’s record', () => {
     expect([set.mock.calls.length, phone.select(selectTimer).phase]).toEqual([1, 'ended']);
   });
 
-  test('a reminder that is switched on is scheduled', async () => {
+  test('a reminder that is switched on is scheduled, and again in a new language', async () => {
     let planned = [];
     const allowed = async () => ({ daily: true, prayer: true, activity: true, exact: true });
     const reminders = {
@@ -79,6 +80,11 @@ describe('before the server has the member’s record', () => {
     await phone.dispatch(switchDailyReminder(true));
     await after(1000);
     expect(planned[0]).toMatchObject({ kind: 'daily', at: Date.parse('2027-03-10T20:00Z') });
+
+    const first = planned;
+    phone.dispatch(languageChanged('es'));
+    await after(1000);
+    expect(planned).not.toBe(first);
   });
 });
 
