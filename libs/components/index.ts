@@ -35,6 +35,7 @@ export { Segments } from './Segments/Segments';
 export { ChoiceSheet } from './Sheet/ChoiceSheet';
 export { ConfirmSheet } from './Sheet/ConfirmSheet';
 export { Sheet } from './Sheet/Sheet';
+export { PrivateScreenContext } from './Sheet/useHiddenInSwitcher';
 export { SkeletonCard } from './Skeleton/SkeletonCard';
 export { Touchable } from './Touchable/Touchable';
 export { ZoneQuestion } from './ZoneQuestion/ZoneQuestion';

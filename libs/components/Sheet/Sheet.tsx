@@ -9,6 +9,7 @@ import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
 import { Directed, useDirection } from '../Layout/Directed';
 import { Column, Row } from '../Layout/Layout';
+import { useHiddenInSwitcher } from './useHiddenInSwitcher';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -23,6 +24,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const direction = useDirection();
+  const hidden = useHiddenInSwitcher();
   const offsetY = useSharedValue(120);
   useEffect(() => offsetY.set(withTiming(0, { duration: 260 })), [offsetY]);
   const slideIn = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
@@ -49,7 +51,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
           />
           <Animated.View
             onAccessibilityEscape={onClose}
-            style={[styles.sheet, tall && styles.tall, slideIn]}
+            style={[styles.sheet, tall && styles.tall, hidden && styles.hidden, slideIn]}
           >
             <Row style={styles.header}>
               <Column fill>
@@ -89,6 +91,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopRightRadius: radius.tile,
   },
   tall: { flex: 1 },
+  hidden: { opacity: 0 },
   header: { paddingStart: space.xl, paddingEnd: space.sm, paddingVertical: space.md },
   content: { paddingHorizontal: space.xl, gap: space.md },
 }));

@@ -93,13 +93,16 @@ export const sendRequestChange = sender(lane, {
     dispatch(requestsReceived([await backend.call(saveRequest, payload)]));
   },
   isUrgent: ({ edits }) => !!edits.deleted || Object.values(edits.sharing ?? {}).includes(false),
-  redate: (change, shift) => ({
-    ...change,
-    createdAt: change.createdAt + shift,
-    chosenAt: Object.fromEntries(
-      Object.entries(change.chosenAt).map(([path, at]) => [path, at + shift]),
-    ),
-  }),
+  redate(change, shift, _state, checkedAt) {
+    // A merged change may hold times from before the clock went wrong, which must stay.
+    const corrected = (at: number) => (at + shift < checkedAt ? at : at + shift);
+    const stamps = Object.entries(change.chosenAt).map(([path, at]) => [path, corrected(at)]);
+    return {
+      ...change,
+      createdAt: corrected(change.createdAt),
+      chosenAt: Object.fromEntries(stamps),
+    };
+  },
   onRefused({ edits }, reason) {
     if (reason === 'listFull' && edits.text) {
       // Another phone filled the list first. The words wait here until there is room.

@@ -4,6 +4,7 @@ import { reporting } from '../core/liveQuery';
 import { selectPhoneTimeZone } from '../core/statusSlice';
 import { retryOnReconnect } from '../core/tasks';
 import type { LiveQuery, RootState, Task } from '../core/types';
+import { whileInApp } from '../member/whileInApp';
 import { accessSlice } from './accessSlice';
 import { noticeMoves } from './offsets';
 import { locate, selectSeeksPosition } from './place';
@@ -36,8 +37,8 @@ const locatePhone: Task = ({ dispatch, observe }) =>
 export const timesFeature: Feature = {
   slices,
   senders: [prayerSettingsLane.sender],
-  tasks: [noticeMoves, confirmLikelyPlace],
-  foregroundTasks: [retryOnReconnect(watchSettings), locatePhone],
+  tasks: [noticeMoves, confirmLikelyPlace, whileInApp(locatePhone)],
+  foregroundTasks: [retryOnReconnect(watchSettings)],
   async exportData({ getState }) {
     const { schedule, branches, hijriShift, showHolyDays } = selectPrayerSettings(getState());
     return { observance: { schedule, branches, hijriShift, showHolyDays } };

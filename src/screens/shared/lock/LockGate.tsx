@@ -1,13 +1,14 @@
 import { useState, type ComponentType, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Screen } from '../../../../libs/components';
+import { Column, PrivateScreenContext, Screen } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
-import { selectLocked } from '../../../../libs/redux/lock/lockSlice';
+import { selectLocked, selectLockSetting } from '../../../../libs/redux/lock/lockSlice';
 import { LockedCard } from './LockedCard';
 
 /** Stands in place of a whole screen while the lock is closed. Its children are not mounted then. */
 export function LockGate({ children }: PropsWithChildren) {
   const locked = useAppSelector(selectLocked);
+  const lockIsOn = useAppSelector(selectLockSetting) !== 'off';
   // Only arriving asks unprompted. On Android the prompt itself leaves and resumes the app, which would loop.
   const [hasOpened, setHasOpened] = useState(!locked);
   if (!locked && !hasOpened) {
@@ -20,7 +21,7 @@ export function LockGate({ children }: PropsWithChildren) {
       </Column>
     </Screen>
   ) : (
-    children
+    <PrivateScreenContext value={lockIsOn}>{children}</PrivateScreenContext>
   );
 }
 
