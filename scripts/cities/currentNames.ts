@@ -2,13 +2,13 @@ import { readFileSync } from 'node:fs';
 import { kilometresBetween } from '../../libs/domain/times/place';
 import type { Town } from './geoNames';
 
-const SAME_TOWN_KM = 15;
+export const SAME_TOWN_KM = 15;
 /** A larger city keeps the name that it has in English, such as Mecca. */
 const RENAMED_UNDER = 100_000;
 
 type Entry = Record<'name' | 'lat' | 'lng' | 'country' | 'admin1' | 'admin2', string>;
 
-function indexBy<Item>(items: Item[], keyOf: (item: Item) => unknown[]) {
+export function indexBy<Item>(items: Item[], keyOf: (item: Item) => unknown[]) {
   const index = new Map<string, Item[]>();
   for (const item of items) {
     const key = keyOf(item).join();

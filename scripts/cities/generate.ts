@@ -7,6 +7,7 @@ import {
   type Run,
 } from '../../src/services/cities/format';
 import { countryNamesOf, regionNamesOf } from './areas';
+import { withoutCopies } from './copies';
 import { countyNamesOf } from './counties';
 import { withCurrentNames } from './currentNames';
 import { readSmallTowns, readTowns, type Town } from './geoNames';
@@ -42,10 +43,9 @@ function arrange<Entry extends { name: string; isSmall: boolean }>(unsorted: Ent
   return { entries, runs };
 }
 
-const largeTowns = readTowns();
-const { entries: towns, runs: names } = arrange(
-  withCurrentNames([...largeTowns, ...readSmallTowns()]),
-);
+const allTowns = withoutCopies(withCurrentNames([...readTowns(), ...readSmallTowns()]));
+const largeTowns = allTowns.filter(town => !town.isSmall);
+const { entries: towns, runs: names } = arrange(allTowns);
 const otherNames = arrange(
   towns.flatMap((town, id) =>
     // Composed again, a Korean syllable is one character instead of three.
@@ -64,6 +64,8 @@ const areas = distinct(towns.map(areaOf));
 const countries = distinct(towns.map(town => town.country));
 const byCountry = <Value>(valueOf: (code: string) => Value) =>
   Object.fromEntries(countries.map(code => [code, valueOf(code)]));
+const peopleIn = (zone: string) =>
+  towns.reduce((sum, town) => (town.timeZone === zone ? sum + town.population : sum), 0);
 const aliasOf = (timeZone: string) =>
   new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
 
@@ -85,6 +87,7 @@ write('src/services/cities/cities.generated.json', {
     ),
   ).join('\n'),
   zones,
+  zoneMillions: zones.map(zone => Math.ceil(peopleIn(zone) / 1e6)),
   zoneAliases: Object.fromEntries(
     zones.filter(zone => aliasOf(zone) !== zone).map(zone => [aliasOf(zone), zone]),
   ),

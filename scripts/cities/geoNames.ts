@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { PILGRIMAGE_IDS } from './pilgrimages';
 
 const SMALLEST_POPULATION = 10_000;
 /** A district this large, such as Brooklyn, is what its people call their city. */
@@ -33,10 +34,12 @@ function parseRow(row: string) {
     kind: column(7),
     isCapital: column(7) === CAPITAL,
     isRegionalCapital: column(7) === REGIONAL_CAPITAL,
+    isPilgrimage: PILGRIMAGE_IDS.has(Number(column(0))),
     country: column(8),
     regionCode: column(10),
     countyCode: column(11),
     population: Number(column(14)),
+    isCounted: Number(column(14)) > 0,
     metres: Number(column(16)),
     timeZone: column(17),
     isSmall: false,
@@ -83,6 +86,6 @@ export function readSmallTowns() {
   const isStrayCopy = (town: Town) => town.population === 0 && listed.has(labelOf(town));
   return readDump()
     .filter(town => !isWorthListing(town) && !HISTORICAL_OR_ABANDONED.includes(town.kind))
-    .filter(town => isWorthFinding(town) && !isStrayCopy(town))
+    .filter(town => town.isPilgrimage || (isWorthFinding(town) && !isStrayCopy(town)))
     .map(town => ({ ...town, isSmall: true, population: town.population || UNCOUNTED.population }));
 }

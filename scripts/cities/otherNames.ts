@@ -7,6 +7,8 @@ const POPULATION = { regionalCapital: 30_000, town: 70_000, forForeignScripts: 4
 const LATIN = /^[a-z]+$/;
 const WIDESPREAD_SCRIPT = /^[\p{scx=Arab}\p{scx=Cyrl}\p{scx=Hani}]+$/u;
 const LEADING_ARTICLE = /^(the|a[dlnrstz]|ash|el|l[ae]s?|los)[ -]/i;
+/** Pilgrims go to Walsingham and Montserrat, not to Little Walsingham or Monistrol de Montserrat. */
+const BEFORE_SHRINE = /^(Little|\S+ de) /;
 const LONGEST_KEY = 20;
 
 /** CLDR gives a country one script code. These stand for other Unicode scripts, or for several. */
@@ -63,6 +65,7 @@ export function otherKeysOf(town: Town) {
     town.name.replace(/đ/gi, town.country === 'VN' ? 'd' : 'dj'),
     town.asciiName.replace(LEADING_ARTICLE, ''),
     town.name.replace(/^(Sankt|Sint)\b/, 'Saint'),
+    town.isPilgrimage ? town.name.replace(BEFORE_SHRINE, '') : '',
     ...town.alternates.filter(alternate => isWorthKeeping(alternate, town)),
   ];
   const ownKey = searchKey(town.name);

@@ -28,6 +28,7 @@ function unpack(packed: PackedCities) {
   const lonOf = (id: number) => (numberAt(packed.lons, id) - 18000) / 100;
   const populationOf = (id: number) => numberAt(packed.populationRoots, id) ** 2;
   const areaIdOf = (id: number) => numberAt(packed.areaIds, id);
+  const zoneIdOf = (zone: string) => packed.zones.indexOf(packed.zoneAliases[zone] ?? zone);
 
   function area(areaId: number) {
     const [country = '', zone, regions = '', counties = ''] = areas[areaId]?.split('|') ?? [];
@@ -44,7 +45,7 @@ function unpack(packed: PackedCities) {
 
   /** Whether each area, by its id, keeps the zone's time. */
   function areasIn(timeZone: string) {
-    const field = `|${packed.zones.indexOf(packed.zoneAliases[timeZone] ?? timeZone)}|`;
+    const field = `|${zoneIdOf(timeZone)}|`;
     return (areasByZone[timeZone] ??= areas.map(line => line.includes(field)));
   }
 
@@ -76,6 +77,7 @@ function unpack(packed: PackedCities) {
     populationOf,
     areaIdOf,
     areasIn,
+    millionsIn: (zone: string) => packed.zoneMillions[zoneIdOf(zone)] ?? 1,
     area,
     city,
   };

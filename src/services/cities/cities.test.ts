@@ -52,6 +52,9 @@ test.each([
   ['München, Bayern', 'Munich, DE'],
   ['Bodh Gaya', 'Bodh Gaya, IN'],
   ['Medjugorje', 'Međugorje, BA'],
+  ['Knock', 'Knock, IE'],
+  ['Walsingham', 'Little Walsingham, GB'],
+  ['Kedarnath', 'Kedārnāth, IN'],
   ['Assisi', 'Assisi, IT'],
   ['شفشاون', 'Chefchaouen, MA'],
   ['צפת', 'Safed, IL'],
@@ -65,6 +68,10 @@ test.each([
   ['Newcastle, South Africa', 'Europe/London', 'Newcastle, ZA'],
   ['London', 'America/Toronto', 'London, CA'],
   ['Hyderabad', 'Asia/Karachi', 'Hyderabad, PK'],
+  ['Roma', 'America/Chicago', 'Rome, IT'],
+  ['Roma', 'Australia/Brisbane', 'Rome, IT'],
+  ['St. Petersburg', 'America/New_York', 'Saint Petersburg, RU'],
+  ['Birmingham', 'America/Chicago', 'Birmingham, US'],
   ['Mecca', 'America/Los_Angeles', 'Mecca, SA'],
 ])('"%s" on a phone in %s finds %s first', (query, phoneZone, expected) => {
   expect(label(searchCities(query, phoneZone)[0])).toBe(expected);
@@ -83,6 +90,14 @@ test.each([
 ])('%s is in its own region', (query, region) => {
   expect(searchCities(query)[0].region).toMatch(region);
 });
+
+test.each(['Hanoi', 'Ümraniye, Istanbul', 'Kofu, Yamanashi', 'Ezhou'])(
+  '%s is listed once',
+  query => {
+    const names = searchCities(query).map(city => searchKey(city.name));
+    expect(names.filter(name => name === names[0])).toHaveLength(1);
+  },
+);
 
 test('a result carries its region, country, position and zone', () => {
   expect(searchCities('Paris, TX')[0]).toMatchObject({

@@ -39,6 +39,8 @@ export interface PackedCities {
   /** The key of every region and country, each after a line break. */
   areaKeys: string;
   zones: string[];
+  /** The millions of people in each zone's places. */
+  zoneMillions: number[];
   /** The older names that phones give some zones, such as Asia/Calcutta. */
   zoneAliases: Record<string, string>;
   /** By ISO code: the English name, then what else people call it. */

@@ -16,7 +16,14 @@ const COMMA = /[,،，、(]/;
 /** A match is worth its city's population, times each of these that applies. */
 const WEIGHTS = { wholeName: 40, otherName: 1 / 8, guessedArea: 1 / 50 };
 /** And by one of these in the phone's zone. A whole name elsewhere still beats half of one there. */
-const HOME_WEIGHTS = { wholeName: 50, stem: 8 };
+const HOME_WEIGHTS = { wholeName: 35, wholeNameInCrowd: 10, stem: 8 };
+const CROWDED_ZONE_MILLIONS = 45;
+
+/** The more people share a zone, the less it says about which town the phone is in. */
+function wholeNameWeightIn(zoneMillions: number) {
+  const share = Math.min(1, CROWDED_ZONE_MILLIONS / zoneMillions);
+  return Math.max(HOME_WEIGHTS.wholeNameInCrowd, HOME_WEIGHTS.wholeName * share);
+}
 
 /** One way to read a query: a name, then perhaps the words of a county, region or country. */
 interface Reading {
@@ -71,8 +78,9 @@ function shortlist() {
 function findCities(query: string, phoneZone: string) {
   const matches = shortlist();
   for (const { name, areaWords, weight } of readingsOf(query)) {
-    const { lists, populationOf, areaIdOf, areasIn } = openAtlas();
+    const { lists, populationOf, areaIdOf, areasIn, millionsIn } = openAtlas();
     const isHome = areasIn(phoneZone);
+    const wholeNameAtHome = wholeNameWeightIn(millionsIn(phoneZone));
     const hasArea = areaWords.length > 0;
     let isInArea: ReturnType<typeof areaTest> | undefined;
 
@@ -94,7 +102,7 @@ function findCities(query: string, phoneZone: string) {
         const id = cityAt(line);
         const isWhole = line < wholeEnd;
         const away = populationOf(id) * listWeight * (isWhole ? WEIGHTS.wholeName : 1);
-        const home = away * (isWhole ? HOME_WEIGHTS.wholeName : HOME_WEIGHTS.stem);
+        const home = away * (isWhole ? wholeNameAtHome : HOME_WEIGHTS.stem);
         const score = home > toBeat && isHome[areaIdOf(id)] ? home : away;
         if (score > toBeat && (!hasArea || (isInArea ??= areaTest(areaWords))(areaIdOf(id)))) {
           matches.add(id, score);
