@@ -169,7 +169,7 @@ service cloud.firestore {
         return setting('method') in [null, 'MWL', 'ISNA', 'Egypt', 'Makkah', 'Karachi', 'Dubai',
             'Kuwait', 'Moonsighting', 'Qatar', 'Singapore', 'Tehran', 'Turkey', 'Jafari', 'Twelve',
             'Algeria', 'Azerbaijan', 'Bahrain', 'Indonesia', 'Jordan', 'Kazakhstan', 'Malaysia',
-            'Morocco', 'Oman', 'Russia', 'Tunisia']
+            'Morocco', 'Oman', 'Russia', 'Tunisia', 'Albania', 'Bosnia', 'Portugal']
           && setting('asr') in [null, 'Shafi', 'Hanafi']
           && incoming().get('highLatitudeRule', 'TwilightAngle')
             in ['TwilightAngle', 'SeventhOfTheNight', 'MiddleOfTheNight'];

@@ -96,7 +96,7 @@ test.each([
   ['US', 'ISNA', 'Shafi'],
   [null, 'MWL', 'Shafi'],
 ])('the custom in %s is %s and %s', (country, method, asr) => {
-  expect(customaryIn(country)).toEqual({ method, asr });
+  expect(customaryIn(country)).toEqual({ method, asr, maghribMargin: 0 });
 });
 
 test('times are whole minutes in order, on their own date, for any latitude, date and calculation', () => {

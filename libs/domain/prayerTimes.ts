@@ -19,10 +19,18 @@ interface DayTimes extends Instants {
 const LAST_RELIABLE_LATITUDE = 64.5;
 
 function parametersOn(date: LocalDate, place: Position, calculation: Calculation) {
-  const { method, asr = 'Shafi', highLatitudeRule = 'TwilightAngle' } = calculation;
+  const {
+    method,
+    asr = 'Shafi',
+    highLatitudeRule = 'TwilightAngle',
+    maghribMargin = 0,
+  } = calculation;
   const parameters = METHOD_PARAMETERS[method](place, date);
   parameters.madhab = Madhab[asr];
   parameters.highLatitudeRule = HighLatitudeRule[highLatitudeRule];
+  parameters.adjustments.maghrib = maghribMargin;
+  // An Isha that is a fixed time after Maghrib moves with it.
+  parameters.adjustments.isha = parameters.ishaInterval > 0 ? maghribMargin : 0;
   return parameters;
 }
 

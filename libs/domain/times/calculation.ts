@@ -10,9 +10,11 @@ export const METHODS = [
   'Moonsighting',
   'Jafari',
   'Twelve',
+  'Albania',
   'Algeria',
   'Azerbaijan',
   'Bahrain',
+  'Bosnia',
   'Dubai',
   'Indonesia',
   'Jordan',
@@ -21,6 +23,7 @@ export const METHODS = [
   'Malaysia',
   'Morocco',
   'Oman',
+  'Portugal',
   'Qatar',
   'Russia',
   'Singapore',
@@ -53,6 +56,8 @@ export interface Calculation {
   method: Method;
   asr?: AsrSchool;
   highLatitudeRule?: HighLatitudeRule;
+  /** Minutes that the country's timetables add to the method's Maghrib. */
+  maghribMargin?: number;
   offsets?: Offsets;
 }
 
@@ -67,18 +72,57 @@ const METHOD_COUNTRIES: Partial<Record<Method, string[]>> = {
   Qatar: ['QA'],
   Singapore: ['SG', 'BN'],
   Tehran: ['IR'],
-  Turkey: ['TR'],
+  Turkey: ['TR', 'BG', 'CY', 'GE'],
+  Albania: ['AL'],
   Algeria: ['DZ'],
   Azerbaijan: ['AZ'],
   Bahrain: ['BH'],
+  Bosnia: ['BA', 'HR'],
   Indonesia: ['ID'],
   Jordan: ['JO'],
   Kazakhstan: ['KZ'],
   Malaysia: ['MY'],
   Morocco: ['MA', 'EH'],
   Oman: ['OM'],
+  Portugal: ['PT'],
   Russia: ['RU'],
   Tunisia: ['TN'],
+};
+
+/** Where a published table breaks the fast later than the country's method does. */
+const MAGHRIB_MARGINS: Record<string, number> = {
+  AF: 3,
+  AR: 5,
+  AU: 2,
+  BB: 3,
+  BD: 3,
+  BG: 2,
+  BW: 4,
+  BY: 2,
+  CH: 2,
+  CY: 2,
+  CZ: 2,
+  DE: 8,
+  DK: 4,
+  FJ: 3,
+  FR: 3,
+  GG: 5,
+  GR: 6,
+  GY: 3,
+  HN: 3,
+  HR: 2,
+  IL: 5,
+  IQ: 5,
+  KH: 2,
+  LB: 4,
+  LY: 3,
+  NL: 6,
+  NO: 5,
+  PS: 5,
+  QA: 3,
+  SY: 2,
+  YE: 10,
+  ZA: 2,
 };
 
 // Turkey is largely Hanafi, but its official timetable gives the earlier Asr. Azerbaijan is the reverse.
@@ -91,10 +135,26 @@ export const mosquesDisagreeIn = (country: string | null) =>
   DIVIDED_COUNTRIES.includes(country ?? '');
 
 /** What most timetables in a country follow. */
-export function customaryIn(country: string | null): { method: Method; asr: AsrSchool } {
+export function customaryIn(
+  country: string | null,
+): Required<Pick<Calculation, 'method' | 'asr' | 'maghribMargin'>> {
   const among = (countries: string[] = []) => countries.some(code => code === country);
   return {
     method: METHODS.find(method => among(METHOD_COUNTRIES[method])) ?? 'MWL',
     asr: among(HANAFI_COUNTRIES) ? 'Hanafi' : 'Shafi',
+    maghribMargin: MAGHRIB_MARGINS[country ?? ''] ?? 0,
+  };
+}
+
+/** The member's choices over a country's custom. A chosen method is used as it is, with no margin. */
+export function withChoices(
+  custom: Calculation,
+  chosen: { method: Method | null; asr: AsrSchool | null; highLatitudeRule: HighLatitudeRule },
+) {
+  return {
+    method: chosen.method ?? custom.method,
+    asr: chosen.asr ?? custom.asr ?? 'Shafi',
+    maghribMargin: chosen.method ? 0 : (custom.maghribMargin ?? 0),
+    highLatitudeRule: chosen.highLatitudeRule,
   };
 }

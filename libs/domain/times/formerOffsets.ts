@@ -4,24 +4,33 @@ import {
   customaryIn,
   LARGEST_OFFSET_MINUTES,
   PRAYERS,
+  withChoices,
   type Calculation,
+  type Method,
   type Offsets,
 } from './calculation';
 import type { Place } from './place';
 import type { PrayerSettings } from './settings';
 
-/** The first release's defaults, in the countries where they have been corrected since. */
+/** The first release's defaults, in the countries whose method has been corrected since. It had no margins. */
 const FORMER_DEFAULTS: Record<string, Calculation> = {
+  AL: { method: 'MWL' },
   AZ: { method: 'MWL' },
+  BA: { method: 'MWL' },
+  BG: { method: 'MWL' },
   BH: { method: 'MWL' },
+  CY: { method: 'MWL' },
   DZ: { method: 'MWL' },
   EH: { method: 'MWL' },
+  GE: { method: 'MWL' },
+  HR: { method: 'MWL' },
   ID: { method: 'Singapore' },
   JO: { method: 'MWL' },
   KZ: { method: 'MWL', asr: 'Hanafi' },
   MA: { method: 'MWL' },
   MY: { method: 'Singapore' },
   OM: { method: 'MWL' },
+  PT: { method: 'MWL' },
   RU: { method: 'MWL' },
   TN: { method: 'MWL' },
 };
@@ -43,23 +52,21 @@ function remainderOf(offset: number, correction: number) {
  * and an unsent change all come out alike.
  */
 export function offsetsInUse(settings: PrayerSettings, place: Place | null): Offsets {
-  const { offsets, confirmedOffsets, highLatitudeRule } = settings;
-  const former = FORMER_DEFAULTS[place?.country ?? ''];
+  const { offsets, confirmedOffsets } = settings;
   const unconfirmed = PRAYERS.filter(
     prayer => offsets[prayer] && offsets[prayer] !== confirmedOffsets[prayer],
   );
-  if (!place || !former || unconfirmed.length === 0) {
+  if (!place || unconfirmed.length === 0) {
     return offsets;
   }
   const corrected = customaryIn(place.country);
-  const ownMethod = settings.method === corrected.method ? null : settings.method;
-  const timesBy = ({ method, asr }: Calculation) =>
-    prayerTimesOn(FIRST_RELEASE_DATE, place, {
-      method: ownMethod ?? method,
-      asr: settings.asr ?? asr,
-      highLatitudeRule,
-    });
-  const [before, after] = [timesBy(former), timesBy(corrected)];
+  const former = FORMER_DEFAULTS[place.country ?? ''] ?? { ...corrected, maghribMargin: 0 };
+  // Of the methods that replaced a default, that release offered only Turkey's. Any other was chosen after the offset.
+  const isNewMethod = corrected.method !== former.method && corrected.method !== 'Turkey';
+  const chosenThen = isNewMethod && settings.method === corrected.method ? null : settings.method;
+  const timesBy = (custom: Calculation, method: Method | null) =>
+    prayerTimesOn(FIRST_RELEASE_DATE, place, withChoices(custom, { ...settings, method }));
+  const [before, after] = [timesBy(former, chosenThen), timesBy(corrected, settings.method)];
   const remainders = unconfirmed.map(prayer => [
     prayer,
     remainderOf(offsets[prayer], (after[prayer] - before[prayer]) / MINUTE_MS),

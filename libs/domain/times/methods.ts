@@ -36,6 +36,10 @@ function russianSummerIsha(date: LocalDate) {
   return Math.max(15, 18 - daysFromJune / 10);
 }
 
+/** A box that holds the state's towns. */
+const isInKelantan = ({ lat, lon }: Position) =>
+  lat > 4.65 && lat < 6.3 && lon > 101.4 && lon < 102.47;
+
 /** docs/prayer-times.md says where each national method's figures come from. */
 export const METHOD_PARAMETERS: Record<
   Method,
@@ -50,9 +54,15 @@ export const METHOD_PARAMETERS: Record<
   Moonsighting: CalculationMethod.MoonsightingCommittee,
   Jafari: () => byAngles({ fajr: 16, maghrib: 4, isha: 14 }),
   Twelve: () => byAngles({ fajr: 12, isha: 12 }),
+  Albania: () =>
+    byAngles(
+      { fajr: 18, isha: 17 },
+      { fajr: -4.5, sunrise: -4, dhuhr: 7, asr: 3, maghrib: 6, isha: 0.5 },
+    ),
   Algeria: () => byAngles({ fajr: 18, isha: 17 }, { dhuhr: 1, asr: 1, maghrib: 3 }),
   Azerbaijan: () => byAngles({ fajr: 16, maghrib: 3.6, isha: 15 }),
   Bahrain: () => byAngles({ fajr: 18, isha: 18 }, { fajr: -1, dhuhr: 1, ...longerDay(1) }),
+  Bosnia: () => byAngles({ fajr: 18, isha: 16 }, { dhuhr: 1, ...longerDay(5.5) }),
   Dubai: CalculationMethod.Dubai,
   Indonesia(place) {
     const metres = heightNear(place);
@@ -67,9 +77,9 @@ export const METHOD_PARAMETERS: Record<
     return byAngles({ fajr: 15, isha: 15 }, { dhuhr: margin, asr: margin, ...longerDay(margin) });
   },
   Kuwait: CalculationMethod.Kuwait,
-  Malaysia: () =>
+  Malaysia: place =>
     byAngles(
-      { fajr: 18, isha: 18 },
+      { fajr: 18, isha: isInKelantan(place) ? 17 : 18 },
       { fajr: 1, sunrise: -0.5, dhuhr: 2.5, asr: 1.5, maghrib: 2, isha: 1.5 },
     ),
   Morocco(place) {
@@ -78,6 +88,7 @@ export const METHOD_PARAMETERS: Record<
     return byAngles({ fajr: 19, isha: 17 }, margins);
   },
   Oman: () => byAngles({ fajr: 18, isha: 18 }, { dhuhr: 5.5, asr: 5.5, maghrib: 5.5, isha: 0.5 }),
+  Portugal: () => byAngles({ fajr: 18, isha: 17 }, { dhuhr: 5.5, maghrib: 3.5, isha: -3.5 }),
   Qatar: CalculationMethod.Qatar,
   Russia({ lat }, date) {
     // South of 49° every summer night gets dark, and needs no rule of its own.

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { localDateAt } from '../../domain/localDate';
 import { prayerTimesOn } from '../../domain/prayerTimes';
 import type { Circumstances } from '../../domain/schedule/moment';
-import { customaryIn, type Calculation } from '../../domain/times/calculation';
+import { customaryIn, withChoices, type Calculation } from '../../domain/times/calculation';
 import { offsetsInUse } from '../../domain/times/formerOffsets';
 import { createClockSelector, selectNow } from '../core/statusSlice';
 import type { RootState } from '../core/types';
@@ -18,9 +18,7 @@ export const selectCustomary = createSelector(
 export const selectCalculation = createSelector(
   [selectPrayerSettings, selectCustomary, selectPlace],
   (settings, customary, place): Required<Calculation> => ({
-    method: settings.method ?? customary.method,
-    asr: settings.asr ?? customary.asr,
-    highLatitudeRule: settings.highLatitudeRule,
+    ...withChoices(customary, settings),
     offsets: offsetsInUse(settings, place),
   }),
 );
