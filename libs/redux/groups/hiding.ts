@@ -1,13 +1,8 @@
-import * as v from 'valibot';
 import { setProgressHidden } from '../../domain/groups/endpoints';
-import { outboxLane } from '../core/outbox/lane';
 import { sender } from '../core/outbox/sender';
 import type { RootState } from '../core/types';
+import { hidingLane as lane } from '../member/audience';
 import { selectMember } from '../member/selectors';
-
-const lane = outboxLane('hiddenProgress', {
-  schema: v.object({ groupId: v.string(), hidden: v.boolean() }),
-});
 
 export const hideProgress = (groupId: string, hidden: boolean) =>
   lane.queue(groupId, { groupId, hidden });

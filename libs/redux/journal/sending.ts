@@ -4,8 +4,7 @@ import { deleteReflection, putPhoto, saveReflection } from '../../domain/journal
 import { formatDate } from '../../localization/formats';
 import { refused, unreachable } from '../../ports/errors';
 import { sender } from '../core/outbox/sender';
-import type { RootState } from '../core/types';
-import { choicesLane } from '../member/choicesLane';
+import { selectUnsentPrivacy } from '../member/audience';
 import { selectTimeZone } from '../member/selectors';
 import { draftReturned } from './draftsSlice';
 import { changesLane, photosLane } from './lanes';
@@ -25,14 +24,10 @@ function returnedDraft({ reflection, newPhoto }: Change, refusal: string): Draft
   return { ...asNew, awaitsRoom: returned === 'limit' };
 }
 
-const selectIsTurningPrivate = (state: RootState) =>
-  choicesLane.selectUnsent(state).some(({ payload }) => payload.isPrivate);
-
 export const sendChanges = sender(changesLane, {
   isUrgent: leavesFeed,
-  // Sent first, it would reach the strangers whom the member has just shut out.
   isHeldBack: ({ kind, reflection }, state) =>
-    kind === 'save' && reflection.shared && selectIsTurningPrivate(state),
+    kind === 'save' && reflection.shared && selectUnsentPrivacy(state).length > 0,
   redate: (change, shift, state, checkedAt) =>
     redated(change, shift, selectTimeZone(state), checkedAt),
 

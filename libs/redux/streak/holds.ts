@@ -9,6 +9,7 @@ import { readTime } from '../core/clock';
 import { sender } from '../core/outbox/sender';
 import { selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState, Thunk } from '../core/types';
+import { selectUnsentPrivacy } from '../member/audience';
 import { selectMember } from '../member/selectors';
 import { holdsLane, selectHistory, selectSavedHistory } from './selectors';
 
@@ -33,6 +34,9 @@ export const markToday =
   };
 
 export const sendHolds = sender(holdsLane, {
+  // A hold makes a post and shows in groups. It does not wait out a server error, which may last.
+  isHeldBack: (_hold, state) =>
+    selectUnsentPrivacy(state).some(({ id }) => state.outbox.progress[id] !== 'failed'),
   async send({ payload: hold }, { backend, account: { uid } }) {
     const id = prayerLogId(uid, hold.localDate);
     try {
