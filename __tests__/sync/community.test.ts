@@ -83,6 +83,23 @@ test.each([
   await eventually(() => expect(everythingOn(phone)).not.toContain('Between us.'));
 });
 
+test('being removed from a group closes a mate’s profile that is open', async () => {
+  const [author, viewer] = await Promise.all([
+    world.member({ groupIds: ['choir'] }),
+    world.member({ groupIds: ['choir'] }),
+  ]);
+  const post = await shareReflection(world, author, 'Between us.');
+  const phone = await world.phoneOf(viewer);
+  await phone.dispatch(endpoints.profile.initiate(author.uid));
+  openProfile(phone, author);
+  await arrives(phone, post);
+  await world.db.doc(`users/${viewer.uid}`).update({ groupIds: [] });
+  await eventually(() => {
+    expect(everythingOn(phone)).not.toContain('Between us.');
+    expect(phone.select(state => selectProfile(state, author.uid)).practice).toBeNull();
+  });
+});
+
 test('an edit reaches a post that is on screen', async () => {
   const { phone, post } = await followedPost();
   openFeed(phone);

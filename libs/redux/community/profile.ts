@@ -1,5 +1,6 @@
 import { feedPosts, visiblePosts } from '../../domain/community/post';
 import { isRefusal } from '../../ports/errors';
+import type { Stop } from '../../ports/listening';
 import { reporting } from '../core/liveQuery';
 import { stopAll } from '../core/tasks';
 import type { LiveQuery, RootState } from '../core/types';
@@ -24,12 +25,11 @@ export const selectBlocked = (state: RootState, uid: string) =>
 export const selectProfilePosts = (state: RootState, uid: string) =>
   selectBlocked(state, uid) ? undefined : state.profilePosts[uid];
 
-export const watchProfilePosts =
+const watchPosts =
   (uid: string): LiveQuery =>
   progress =>
-  (dispatch, getState, { backend, account }) => {
-    dispatch(catchUpOnEncouragements());
-    const stopWatching = backend.watchList(feedPosts, pageOfPosts(['userId', '==', uid]), {
+  (dispatch, _getState, { backend }) =>
+    backend.watchList(feedPosts, pageOfPosts(['userId', '==', uid]), {
       ...reporting(progress, records => {
         const posts = visiblePosts(records);
         dispatch(recheckEncouragements(posts));
@@ -40,7 +40,22 @@ export const watchProfilePosts =
         return isRefusal(error) ? dispatch(profileOutdated(uid)) : progress.error?.(error);
       },
     });
-    return stopAll(stopWatching, () => {
+
+const selectGroupsKey = (state: RootState) => selectMember(state).groupIds.join();
+
+export const watchProfilePosts =
+  (uid: string): LiveQuery =>
+  progress =>
+  (dispatch, getState, { account, observe }) => {
+    dispatch(catchUpOnEncouragements());
+    let stopWatching: Stop | undefined;
+    // Losing a group changes no post, so only a new listener has the rules asked again.
+    const stopObserving = observe(selectGroupsKey, () => {
+      stopWatching?.();
+      stopWatching = dispatch(watchPosts(uid)(progress));
+    });
+    return stopAll(stopObserving, () => {
+      stopWatching?.();
       // Only a follower would still hear that their access had ended.
       if (uid !== account.uid && !selectIsInFeed(getState(), uid)) {
         dispatch(profilePostsDropped(uid));
