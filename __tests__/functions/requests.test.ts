@@ -69,6 +69,13 @@ test('only the author edits and answers, in 500 characters at most', async () =>
   expect(await seenBy(mate)).toMatchObject([longest]);
 });
 
+test('an id that the operator could not name, or that every object has, is refused', async () => {
+  for (const id of ['x'.repeat(200), 'constructor']) {
+    const edits = { text: 'Here to stay', sharing: { [groupId]: true } };
+    await expectRefusal(changeRequest(server, { ...request, id }, edits), 'invalidInput');
+  }
+});
+
 test('a deleted request leaves its words nowhere, and a late edit does not revive it', async () => {
   const secret = await askPrayer(server, author, 'A secret worry', group);
   await seenBy(mate);

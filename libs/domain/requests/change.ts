@@ -16,7 +16,8 @@ export type RequestEdits = v.InferOutput<typeof editsSchema>;
 
 /** What one phone changed in a request, and when it changed each part. */
 export const requestChangeSchema = v.object({
-  id: idSchema,
+  // It becomes an object's key, and a part of other ids.
+  id: v.pipe(v.string(), v.uuid()),
   createdAt: v.pipe(v.number(), v.minValue(0)),
   edits: editsSchema,
   chosenAt: v.record(v.string(), v.number()),
