@@ -80,7 +80,7 @@ test('signing out with a draft says where it stays, and can discard it', async (
 test('a reply meant for one account does not reach the next', async ({ app, server }) => {
   const [subscriber, next] = [await server.member({ premium: true }), await server.member()];
   const held = [];
-  await app.page.route('**/api', async route => {
+  await app.page.route('**/billing', async route => {
     if (route.request().postData()?.includes('verifySubscription')) {
       const response = await route.fetch();
       held.push(() => route.fulfill({ response }));

@@ -20,9 +20,10 @@ export function requirePrograms() {
 
 /** How Playwright should start the installed Chromium, kept to loopback. */
 export function chromiumOptions() {
+  // The headless shell draws no browser windows, so it opens pages far more cheaply.
   const names = process.env.CHROMIUM
     ? [process.env.CHROMIUM]
-    : ['chromium', 'chromium-browser', 'google-chrome'];
+    : ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
   const found = names.map(name => which.sync(name, { nothrow: true })).find(Boolean);
   if (!found) {
     throw new SetupError(
