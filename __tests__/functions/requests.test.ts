@@ -112,6 +112,12 @@ test('“I prayed” counts once a day, reaches Activity and marks no day', asyn
   await expectRefusal(tapPrayed(server, author, request), 'requestNotFound');
 });
 
+test('the author cannot read what date it was for the member who prayed', async () => {
+  await tapPrayed(server, mate, request);
+  const { entries } = await server.read(`activity/${author.uid}`);
+  expect(entries).toMatchObject([{ id: expect.not.stringContaining('2026-06-20') }]);
+});
+
 test('a congregation of 200 taps at once, and each is counted', async () => {
   const uids = [owner.uid, mate.uid, ...(await fillGroup(server, groupId, 197))];
   await Promise.all([seenBy(mate), ...uids.map(uid => tapPrayed(server, { uid }, request))]);

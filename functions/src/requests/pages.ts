@@ -56,13 +56,13 @@ async function readNewest(db: Firestore, groupId: string) {
 
 /** Gives what turns a stored page into the one that this member may see. */
 async function pageMakerFor(db: Firestore, uid: string, blocked: Set<string>) {
-  const { prayedOn = {} } = (await readDoc(docOf(db, requestPrayers, uid))) ?? {};
+  const { taps = {} } = (await readDoc(docOf(db, requestPrayers, uid))) ?? {};
   return ({ roster }: Group, requests: SharedRequest[], version = 0): RequestPage => {
     const last = requests[REQUESTS_PAGE_SIZE - 1];
     return {
       requests: requests
         .filter(({ authorId }) => Object.hasOwn(roster, authorId) && !blocked.has(authorId))
-        .map(request => ({ ...request, prayedOn: prayedOn[request.id] ?? null })),
+        .map(request => ({ ...request, prayedOn: taps[request.id]?.date ?? null })),
       next: last ? { postedAt: last.postedAt, id: last.id } : null,
       version,
     };

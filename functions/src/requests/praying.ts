@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { addDays, type LocalDate } from '../../../libs/domain/localDate';
 import { prayerRequests } from '../../../libs/domain/requests/request';
@@ -25,14 +26,16 @@ export async function countPrayer(
   const isLate = tappedOn < today && dateFor(member, request.createdAt) < today;
   const date = isLate ? yesterday : today;
 
-  const isCounted = await db.runTransaction(async transaction => {
+  const { isCounted, entryId } = await db.runTransaction(async transaction => {
     const ref = docOf(db, requestPrayers, uid);
-    const { prayedOn = {} } = (await readDoc(ref, transaction)) ?? {};
-    if ((prayedOn[requestId] ?? '') >= date) {
-      return false;
+    const { taps = {} } = (await readDoc(ref, transaction)) ?? {};
+    const last = taps[requestId];
+    if (last && last.date >= date) {
+      return { ...last, isCounted: false };
     }
-    const recent = Object.entries(prayedOn).filter(([, prayed]) => prayed >= addDays(today, -2));
-    transaction.set(ref, { prayedOn: { ...Object.fromEntries(recent), [requestId]: date } });
+    const tap = { date, entryId: randomUUID() };
+    const recent = Object.entries(taps).filter(([, earlier]) => earlier.date >= addDays(today, -2));
+    transaction.set(ref, { taps: { ...Object.fromEntries(recent), [requestId]: tap } });
     const one = FieldValue.increment(1);
     transaction.update(
       requestRef(db, requestId),
@@ -42,12 +45,12 @@ export async function countPrayer(
       const prayersSince = { [requestId]: one };
       transaction.set(docOf(db, requestPages, groupId), { prayersSince }, { merge: true });
     }
-    return true;
+    return { ...tap, isCounted: true };
   });
 
   // Also on a repeat, in case the first try was cut off here.
   await addActivity(db, request.authorId, {
-    id: `${requestId}~${uid}~${date}`,
+    id: entryId,
     kind: 'prayedForRequest',
     actorId: uid,
     actorName: member.displayName,

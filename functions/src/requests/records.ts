@@ -27,7 +27,10 @@ export const requestPages = collection(
 /** By uid: the requests that a member has prayed for lately, each with their own date. */
 export const requestPrayers = collection(
   'requestPrayers',
-  v.object({ prayedOn: v.record(v.string(), v.string()) }),
+  v.object({
+    // `entryId` names the entry in the author's Activity. It is random, because a date hints at a zone.
+    taps: v.record(v.string(), v.object({ date: v.string(), entryId: v.string() })),
+  }),
 );
 
 export const requestRef = (db: Firestore, id: string) => docOf(db, prayerRequests, id);
