@@ -8,11 +8,14 @@ import { getPhotoUrls, saveReflection } from '../../libs/domain/journal/endpoint
 import { refused } from '../../libs/ports/errors';
 import { deleteOwnAccount } from '../../libs/redux/account/deletion';
 import { writeExport } from '../../libs/redux/account/writeExport';
+import { hideProgress } from '../../libs/redux/groups/hiding';
+import { selectGroupIds } from '../../libs/redux/groups/selectors';
 import { attachPhoto } from '../../libs/redux/journal/photos';
 import { draftFor } from '../../libs/redux/journal/writing';
 import { LOOPBACK } from '../../scripts/support/project';
 import { mentionsOf } from '../support/everyFeature';
 import { openExport } from '../support/export';
+import { groupOf } from '../support/groups';
 import { daily, writeOn, written } from '../support/journal';
 import { allSent, eventually, testPhones } from '../support/phone';
 import { isolatedProject } from '../support/project';
@@ -97,6 +100,15 @@ test('a photo goes through upload, export and account deletion', async () => {
   await purge(server, server.features, member.uid);
   expect(await mentionsOf(server, member.uid)).toEqual([`deletions/${member.uid}`]);
   await eventually(() => expect(pieces).toHaveLength(0));
+});
+
+test('the member’s groups are listed, with an unsent choice to hide', async () => {
+  const { member, phone, run } = await exporter();
+  const group = await groupOf(server, [await server.member(), member]);
+  await eventually(() => expect(phone.select(selectGroupIds)).toEqual([group.id]));
+  phone.dispatch(hideProgress(group.id, true));
+  expect((await run()).json.groups).toEqual([{ name: group.name, progressHidden: true }]);
+  await allSent(phone);
 });
 
 test('unsent and draft photos are included, and one that never arrived is named', async () => {

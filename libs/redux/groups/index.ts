@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Feature, StateOf } from '../core/feature';
 import type { RootState, Task } from '../core/types';
 import { selectMember } from '../member/selectors';
+import { exportGroups } from './exportGroups';
 import {
   groupDropped,
   groupsSeenSlice,
@@ -47,4 +48,5 @@ export const groupsFeature: Feature = {
   slices,
   senders: [sendHiding],
   tasks: [forgetFormerGroups, forgetBlockedMates],
+  exportData: exportGroups,
 };
