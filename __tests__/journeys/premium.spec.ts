@@ -32,6 +32,16 @@ test('opened offline after one miss, the streak never shows 0', async ({ app, se
   expect(await app.everShown()).not.toContain('0 days');
 });
 
+test('Premium that was a gift has no subscription to manage', async ({ app, server }) => {
+  const member = await server.member();
+  const until = new Date(Date.now() + 30 * DAY_MS);
+  await server.db.doc(`users/${member.uid}`).update({ premiumUntil: until, grantedUntil: until });
+  await app.signIn(member);
+  await app.openSettings('Premium');
+  await expect(app.text('Grace day')).toBeVisible();
+  await expect(app.text('Manage subscription')).toHaveCount(0);
+});
+
 test('a purchase returns to where the member was, with Premium on', async ({ app, server }) => {
   const member = await server.member();
   await openPaywall(app, member);

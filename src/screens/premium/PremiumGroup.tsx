@@ -73,7 +73,8 @@ export function PremiumGroup() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { billing } = useServices();
-  const { premiumUntil } = useAppSelector(selectMember);
+  const { premiumUntil, grantedUntil } = useAppSelector(selectMember);
+  const hasBought = Boolean(useAppSelector(selectSubscription)) || premiumUntil !== grantedUntil;
   const isPremium = useAppSelector(selectIsPremium);
   if (useAppSelector(selectIsConfirming) && !isPremium) {
     return <ConfirmingCard />;
@@ -93,7 +94,7 @@ export function PremiumGroup() {
             onPress={() => navigation.navigate('Paywall', { benefit: 'grace' })}
           />
         )}
-        {premiumUntil !== null && (
+        {hasBought && (
           <ListRow
             icon="storefront-outline"
             hue="blue"
