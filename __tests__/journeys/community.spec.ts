@@ -234,9 +234,9 @@ test('a member declines a request, removes a follower and unfollows', async ({ a
 
   await app.tap('Your profile');
   await app.tap('Requests');
-  await expect(app.button(`Decline ${noa.displayName}`)).toBeVisible();
+  await expect(app.button(`Decline \u2068${noa.displayName}\u2069`)).toBeVisible();
   await app.inspect('requests');
-  await app.tap(`Decline ${noa.displayName}`);
+  await app.tap(`Decline \u2068${noa.displayName}\u2069`);
   await expect(app.text('No requests waiting')).toBeVisible();
 
   await show('Followers');

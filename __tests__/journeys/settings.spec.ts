@@ -22,7 +22,7 @@ test('name, tradition, zone and privacy apply at once, offline too, and reach th
   await choose(app, 'Taoism');
   await app.tap(/^Time zone/);
   await app.field('Search by city or country').fill('sao paulo');
-  await choose(app, 'Sao Paulo');
+  await choose(app, 'São Paulo');
   await expect(app.button(/^Name, Élodie Marchand(, Waiting to be sent)?$/)).toBeVisible();
   await app.openSettings('Privacy');
   await app.toggle('Private profile');

@@ -40,6 +40,14 @@ describe.each(PLATFORMS)('the %s release bundle, launched', platform => {
     expect(nativeCalls).toContainEqual(expect.stringMatching(/^RNHapticFeedback\./));
   });
 
+  test('in Arabic, counts days with its plurals and turns its views and native headers round', () => {
+    expect(tours[platform].arabic).toEqual({
+      text: expect.stringMatching(/\d\d يومًا/),
+      rightToLeft: expect.arrayContaining(['RCTView', 'RNSScreenStackHeaderConfig']),
+      forced: [true],
+    });
+  });
+
   test('gives native dialogs the chosen dark mode on a light phone', () => {
     expect(tours[platform].nativeCalls).toContain('Appearance.setColorScheme(dark)');
   });

@@ -5,6 +5,9 @@ export const radius = { hero: 28, card: 24, tile: 20, field: 16, badge: 12, roun
 /** The least that a thumb can be asked to hit. */
 export const TOUCH_TARGET = 44;
 
+/** Below this width, tab labels and page titles have no room to grow with the text size setting. */
+export const NARROW_PHONE = 360;
+
 export const shadow = {
   card: '0 3px 8px rgba(0, 0, 0, 0.06)',
   raised: '0 10px 24px rgba(0, 0, 0, 0.12)',

@@ -10,6 +10,7 @@ const RUNS = {
 const OPPOSITE = { ltr: 'rtl', rtl: 'ltr' } as const;
 const MARKS = { ltr: '\u200e', rtl: '\u200f' };
 const CURRENCY_SIGN = /\p{Sc}/u;
+const LINK = /^[a-z]+:\/\/[!-~]+$/;
 const ISOLATE = '\u2068';
 const END_ISOLATE = '\u2069';
 
@@ -26,7 +27,8 @@ export function directionOf(text: string, otherwise: Direction): Direction {
 export function isolated(text: string, around: Direction) {
   const clashes =
     RUNS[OPPOSITE[around]].test(text) || (around === 'rtl' && CURRENCY_SIGN.test(text));
-  return clashes ? ISOLATE + text + END_ISOLATE : text;
+  // A messaging app could take the closing mark for part of a link.
+  return clashes && !LINK.test(text) ? ISOLATE + text + END_ISOLATE : text;
 }
 
 /** Keeps a sentence in its direction when it opens with a word, such as a name, in the other. */

@@ -117,12 +117,16 @@ test('in Arabic a Latin name, a code and a price each keep their own order', () 
   );
 });
 
-test.each(LANGUAGE_CODES)('an invitation in %s still gives up its code', language => {
-  i18next.changeLanguage(language);
-  const message = i18next.t('groups.invite.message', {
-    name: 'نور 2',
-    code: 'ACDE-2345',
-    link: '',
-  });
-  expect(findInviteCode(message)).toBe('ACDE2345');
-});
+test.each(LANGUAGE_CODES)(
+  'an invitation in %s keeps its link whole, and gives up its code',
+  language => {
+    i18next.changeLanguage(language);
+    const message = i18next.t('groups.invite.message', {
+      name: 'نور 2',
+      code: 'ACDE-2345',
+      link: 'https://example.test/join/ACDE2345',
+    });
+    expect(message.split('\n')).toContain('https://example.test/join/ACDE2345');
+    expect(findInviteCode(message)).toBe('ACDE2345');
+  },
+);

@@ -65,7 +65,7 @@ test('every catalogue is registered', () => expect([...LANGUAGE_CODES].sort()).t
 test.each(folders.filter(language => language !== 'en'))(
   '%s has no sentence left in English',
   language => {
-    const { cities: _cities, zones: _zones, ...words } = require(`./${language}`)[language];
+    const words = require(`./${language}`)[language];
     const left = flatten(words).filter(([, text]) => /(^| )(the|your?|and|with|is) /i.test(text));
     expect(left).toEqual([]);
   },

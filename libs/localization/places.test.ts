@@ -11,6 +11,7 @@ test.each([
   ['pt', 'sao paulo', 'São Paulo', 'Brasil'],
   ['ar', 'القاهرة، مصر', 'القاهرة', 'مصر'],
   ['ar', 'باريس، فرنسا', 'باريس', 'فرنسا'],
+  ['ar', 'طرابلس، لبنان', 'طرابلس', 'لبنان'],
   ['ar', 'مكة', 'مكة المكرمة', 'المملكة العربية السعودية'],
 ])('in %s, the city "%s" is %s, %s', (language, query, name, country) => {
   i18next.changeLanguage(language);

@@ -6,9 +6,9 @@ import type { Words } from './markdown';
 import { readCourse } from './readCourse';
 import { readGuide } from './readGuide';
 import { readQuotes, readTranslatedQuotes } from './readQuotes';
-import { readWords } from './readWords';
+import { readWords, withCreditsFrom } from './readWords';
 
-const PARTS = ['quotes.csv', 'words', 'guides', 'courses'];
+const PARTS = ['quotes.csv', 'words', 'guides', 'courses', 'credits.md'];
 
 export const isMarkdown = (file: string) => extname(file).toLowerCase() === '.md';
 export const isLanguage = (name: string) => /^[a-z]{2}$/.test(name) && name !== ENGLISH;
@@ -61,7 +61,9 @@ function readTranslation(folder: string, english: ReturnType<typeof readEnglish>
   if (stray) {
     refuse(`${join(folder, stray)}: only ${PARTS.join(', ')} belong here.`);
   }
-  const wording = { language, words: wordsIn(folder, english.words) };
+  const creditsFile = join(folder, 'credits.md');
+  const originals = existsSync(creditsFile) ? withCreditsFrom(creditsFile, english.words) : english.words;
+  const wording = { language, words: wordsIn(folder, originals) };
   const quotesFile = join(folder, 'quotes.csv');
   const [quotes, guides, courses] = readAll([
     () => (existsSync(quotesFile) ? readTranslatedQuotes(quotesFile, english.passages) : []),

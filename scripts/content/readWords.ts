@@ -49,3 +49,15 @@ export function readWords(file: string, words: Words, english?: Words) {
   }
   return unlessFaulty(faults, words);
 }
+
+/** The English words, with each edition credited as `file` translates it under its English `# heading`. */
+export function withCreditsFrom(file: string, english: Words): Words {
+  const sections = sectionsOf(readLines(file), /^# /);
+  const credits = new Set([...english.values()].map(({ credit }) => credit));
+  const faults = sections
+    .filter(({ title }) => !credits.has(title))
+    .map(({ heading }) => `${heading.at}: no English words have this credit.`);
+  const translated = new Map(sections.map(({ title, lines }) => [title, textOf(lines)]));
+  const words = [...english].map(([name, { markdown, credit }]) => [name, { markdown, credit: translated.get(credit) || credit }] as const);
+  return unlessFaulty(faults, new Map(words));
+}

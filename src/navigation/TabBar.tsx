@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
-import { radius, space } from '../../libs/common/metrics';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { NARROW_PHONE, radius, space, typeScale } from '../../libs/common/metrics';
 import { themedStyles } from '../../libs/common/theme';
 import { AppText, Icon, Touchable } from '../../libs/components';
 import { useAppSelector } from '../../libs/core/store';
@@ -11,6 +11,7 @@ import { TABS } from './tabs';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
   const unread = useAppSelector(selectUnreadActivity);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -42,7 +43,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <Icon name={icon} size={26} tone={tone} />
               {marked && <View style={styles.mark} />}
             </View>
-            <AppText variant="tiny" tone={tone} numberOfLines={1} allowFontScaling={false}>
+            <AppText
+              variant="tiny"
+              tone={tone}
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={isNarrow && styles.narrowLabel}
+            >
               {label}
             </AppText>
           </Touchable>
@@ -55,6 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = themedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', backgroundColor: colors.card },
   tab: { flexGrow: 1, minWidth: '18%', alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  narrowLabel: { fontSize: typeScale.tiny.fontSize },
   mark: {
     position: 'absolute',
     top: 0,

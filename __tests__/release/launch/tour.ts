@@ -109,6 +109,21 @@ async function tour() {
   const lapsed = storage[recordKey].replace(/(?<=premiumUntil\\":)\d+/, '0');
   await withApp({ ...storage, ...SIGNED_IN, [recordKey]: lapsed }, app => tourStack(app, 'Tabs'));
 
+  const inArabic = { 'device:language': JSON.stringify({ chosen: '"ar"' }) };
+  await withApp({ ...storage, ...SIGNED_IN, ...inArabic }, async app => {
+    place = 'Arabic';
+    (await app.screen('TodayHome')).navigation.push('HolyDays', PARAMS);
+    await app.screen('HolyDays');
+    await sleep(SETTLE_MS);
+    seen.arabic = {
+      text: app.views.textIn((await app.screen('HolyDays')).view),
+      rightToLeft: app.views
+        .all()
+        .flatMap(({ name, props }) => (props.direction === 'rtl' ? name : [])),
+      forced: app.calls.find(({ method }) => method === 'I18nManager.forceRTL')?.args,
+    };
+  });
+
   await withApp({ ...storage, ...SIGNED_IN }, async (app, disk) => {
     const tabs = (await look(app, 'TodayHome')).getParent();
     await markTheDay(app, disk);

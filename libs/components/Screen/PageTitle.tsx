@@ -1,4 +1,6 @@
 import type { PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { NARROW_PHONE, typeScale } from '../../common/metrics';
 import { AppText } from '../AppText/AppText';
 import { Column, Row } from '../Layout/Layout';
 
@@ -9,10 +11,17 @@ interface Props extends PropsWithChildren {
 
 /** The large title of a tab's first screen. Its children are actions beside it. */
 export function PageTitle({ title, subtitle, children }: Props) {
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
   return (
     <Row>
       <Column fill>
-        <AppText variant="title" role="heading">
+        <AppText
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={isNarrow && styles.narrow}
+        >
           {title}
         </AppText>
         {subtitle ? (
@@ -25,3 +34,5 @@ export function PageTitle({ title, subtitle, children }: Props) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ narrow: { fontSize: typeScale.title.fontSize } });

@@ -64,7 +64,7 @@ export function GlobeScreen() {
       <Loadable state={live} saved={known}>
         <Card>
           <Column accessible centered>
-            <AppText variant={count > 0 ? 'hero' : 'prompt'} testID="globe-total">
+            <AppText variant={count > 0 ? 'hero' : 'prompt'} centered testID="globe-total">
               {figure}
             </AppText>
             <AppText tone="muted" centered>

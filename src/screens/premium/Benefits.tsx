@@ -6,6 +6,7 @@ import {
   HeroCard,
   Icon,
   ListRow,
+  Row,
   RowGroup,
   type IconName,
 } from '../../../libs/components';
@@ -31,7 +32,9 @@ export function WishCard({ benefit, reading }: Wish) {
   return (
     <HeroCard>
       <Column gap="xs">
-        <Icon name={BADGES[benefit].icon} size={30} tone="onAccent" />
+        <Row>
+          <Icon name={BADGES[benefit].icon} size={30} tone="onAccent" />
+        </Row>
         <AppText variant="prompt" tone="onAccent" role="heading">
           {reading
             ? t('premium.readOn', { title: reading })

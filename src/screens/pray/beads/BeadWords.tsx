@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { themedStyles } from '../../../../libs/common/theme';
 import { AppText, Column } from '../../../../libs/components';
 import type { BeadPrayer } from '../../../../libs/domain/pray/strands';
+import { foldText } from '../../../../libs/domain/text';
 
 /** These are recited in Arabic, whatever the app's language. */
 const ARABIC: Partial<Record<BeadPrayer, string>> = {
@@ -15,6 +16,8 @@ const ARABIC: Partial<Record<BeadPrayer, string>> = {
 export function BeadWords({ prayer, mystery }: { prayer: BeadPrayer; mystery?: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const name = t(`pray.prayers.${prayer}.name`);
+  const nameRepeatsWords = foldText(name) === foldText(ARABIC[prayer] ?? '');
   return (
     <Column gap="xs" centered>
       {mystery ? (
@@ -27,9 +30,11 @@ export function BeadWords({ prayer, mystery }: { prayer: BeadPrayer; mystery?: s
           {ARABIC[prayer]}
         </AppText>
       ) : null}
-      <AppText variant="prompt" centered>
-        {t(`pray.prayers.${prayer}.name`)}
-      </AppText>
+      {!nameRepeatsWords && (
+        <AppText variant="prompt" centered>
+          {name}
+        </AppText>
+      )}
       <AppText tone="muted" centered>
         {t(`pray.prayers.${prayer}.words`)}
       </AppText>

@@ -12,6 +12,7 @@ import { radius } from '../../../../libs/common/metrics';
 import { ThemeContext, themedStyles, useTheme } from '../../../../libs/common/theme';
 import { AppText, Card, Column, Directed, Row } from '../../../../libs/components';
 import { markIn, POSTURES } from '../../../../libs/domain/content/marks';
+import { directionOf } from '../../../../libs/domain/direction';
 import { formatNumber } from '../../../../libs/localization/formats';
 import { bestLanguage } from '../../../../libs/localization/languages';
 import { directionIn } from '../../../../libs/localization/translator';
@@ -83,16 +84,16 @@ function sections({ key, children: nodes }: ASTNode, blocks: ReactNode[]) {
   );
 }
 
-function textPropsOf({ children: spans }: ASTNode, parents: ASTNode[]) {
+function textPropsOf(node: ASTNode, parents: ASTNode[]) {
   if (hasParents(parents, 'heading2')) {
     return { variant: 'prompt', role: 'heading' } as const;
   }
   if (hasParents(parents, 'heading3')) {
     return { variant: 'heading', role: 'heading' } as const;
   }
-  return hasParents(parents, 'blockquote') && isAll('strong', spans)
+  return hasParents(parents, 'blockquote') && isAll('strong', node.children)
     ? ({ variant: 'label', tone: 'accent' } as const)
-    : ({ variant: 'passage' } as const);
+    : ({ variant: 'passage', direction: directionOf(textOf(node), 'ltr') } as const);
 }
 
 const list: RenderFunction = (node, items) => (
