@@ -75,7 +75,6 @@ for (const language of LANGUAGE_CODES.filter(code => code !== 'en')) {
     await page.getByRole('button', { name: guide.title }).click();
     const [heading] = guide.bodyMarkdown.match(/(?<=^## ).*/m);
     await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
-    await app.inspect(`guide-${language}`);
     expect(await strayWords(language, [email, 'Nur Ana Ágape Amén', group.inviteCode])).toEqual([]);
   });
 }
@@ -91,6 +90,7 @@ test('a chosen language applies at once, to reminders and guides too, and loses 
   const member = await server.member({ displayName: 'Nur', tradition: 'christianity' });
   await app.open();
   await app.tap('Language, English');
+  await app.inspect('language');
   await choose(app, 'Español');
   await spanish.tap('Idioma, Español');
   await choose(app, 'English');
@@ -227,4 +227,5 @@ test('acceptance 6 and 12 in Arabic: a reflection shows only once its author acc
   const post = app.page.getByRole('article');
   await expect(post).toContainText(text);
   await expect(post.locator('img')).toHaveCount(0);
+  await app.inspect('feed-arabic');
 });

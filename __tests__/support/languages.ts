@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import dayjs from 'dayjs';
 import { LANGUAGES } from '../../libs/localization/languages';
 
 export const IN_ARABIC = { locale: 'ar-EG' };
@@ -8,15 +9,22 @@ const textsIn = value =>
   typeof value === 'string' ? value : Object.values(value).flatMap(textsIn);
 const latinWords = text => text.toLowerCase().match(/\p{sc=Latin}{2,}/gu) ?? [];
 
-/** Every word that a language's own catalogue and content use. */
+/** The same in every language. */
+const ABBREVIATIONS = ['UTC', 'AM', 'PM'];
+
+/** Every word that a language's own catalogue, dates and content use. */
 function vocabularyOf(language) {
+  const catalogue = LANGUAGES[language].load();
   const content = readdirSync(`content/${language}`, { recursive: true, withFileTypes: true })
     .filter(entry => entry.isFile())
     .map(entry => readFileSync(join(entry.parentPath, entry.name), 'utf8'));
-  // Placeholders, marks, fields and ids are English in every language.
-  const prose = [...textsIn(LANGUAGES[language].load()), ...content]
+  const { months, monthsShort, weekdays, weekdaysShort } =
+    dayjs.Ls[LANGUAGES[language].locale.toLowerCase()];
+  const dates = [months, monthsShort, weekdays, weekdaysShort];
+  // Placeholders, marks, fields, ids and the headings of credits are English in every language.
+  const prose = textsIn([catalogue, dates, content, ABBREVIATIONS])
     .join('\n')
-    .replace(/{{.*?}}|\[(?!question)\w+.*?\]|^[a-z\d-]+[:,]|^## [a-z\d-]+$/gm, '');
+    .replace(/{{.*?}}|\[(?!question)\w+.*?\]|^[a-z\d-]+[:,]|^## [a-z\d-]+$|^# .*/gm, '');
   return new Set(latinWords(prose));
 }
 

@@ -156,6 +156,11 @@ describe('recited words, courses and translations', () => {
     });
   });
 
+  test('an edition is credited in the reader’s language', () => {
+    const [guide] = read({ 'es/credits.md': '# An edition\n\nUna edición' }).translations[0].guides;
+    expect(guide.credits).toEqual(['Una edición']);
+  });
+
   test('words in the reader’s own language need no meaning or transliteration', () => {
     const [guide] = read({ 'es/words/tao.md': '## water\n\n> **8**' }).translations[0].guides;
     expect(guide.bodyMarkdown).toBe('> > 水\n>\n> **8**');
@@ -171,6 +176,7 @@ describe('recited words, courses and translations', () => {
     ['es/guides/lost.md', guideFile(), /lost.md: no English file has this name/],
     ['es/words/tao.md', '## water\n\n> > 冰\n>\n> Agua', /line 1: leave the original out/],
     ['es/words/tao.md', '', /tao.md: there are no words/],
+    ['es/credits.md', '# Another\n\nOtra', /line 1: no English words have this credit/],
     ['es/citas.csv', '', /citas.csv: only quotes.csv/],
     ['spanish/quotes.csv', '', /spanish: name a translation's folder/],
     ['courses/week.md', courseFile().replace('# Part 7', ''), /a course is 7 days/],
