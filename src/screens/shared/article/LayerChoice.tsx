@@ -3,14 +3,20 @@ import { AppText, Card, Chip, Row } from '../../../../libs/components';
 import { useDeviceDispatch, useDeviceSelector } from '../../../../libs/core/deviceStore';
 import { LAYERS, layerToggled } from '../../../../libs/redux/device/readingSlice';
 
-const ORIGINAL_OR_TRANSLITERATION = /^ *> ?(>|\*[^*])/m;
+const ORIGINAL = /^ *> ?>/m;
+const TRANSLITERATION = /^ *> ?\*[^*]/m;
+const MEANING = /^ *> ?[^>*\s]/m;
+
+// Arabic words in an Arabic guide come alone.
+const hasLayers = (markdown: string) =>
+  TRANSLITERATION.test(markdown) || (ORIGINAL.test(markdown) && MEANING.test(markdown));
 
 /** Shows or hides each layer of recited words. A text that has no such layers gets no choice. */
 export function LayerChoice({ markdown }: { markdown: string }) {
   const { t } = useTranslation();
   const dispatch = useDeviceDispatch();
   const hidden = useDeviceSelector(state => state.reading.hidden);
-  return ORIGINAL_OR_TRANSLITERATION.test(markdown) ? (
+  return hasLayers(markdown) ? (
     <Card tile>
       <AppText variant="label" tone="muted">
         {t('content.layers.title')}
