@@ -17,14 +17,17 @@ function vocabularyOf(language) {
   const catalogue = LANGUAGES[language].load();
   const content = readdirSync(`content/${language}`, { recursive: true, withFileTypes: true })
     .filter(entry => entry.isFile())
-    .map(entry => readFileSync(join(entry.parentPath, entry.name), 'utf8'));
+    .map(({ parentPath, name }) => {
+      const text = readFileSync(join(parentPath, name), 'utf8');
+      return name === 'credits.md' ? text.replace(/^# .*/gm, '') : text;
+    });
   const { months, monthsShort, weekdays, weekdaysShort } =
     dayjs.Ls[LANGUAGES[language].locale.toLowerCase()];
   const dates = [months, monthsShort, weekdays, weekdaysShort];
-  // Placeholders, marks, fields, ids and the headings of credits are English in every language.
+  // Placeholders, marks, fields and ids are English in every language.
   const prose = textsIn([catalogue, dates, content, ABBREVIATIONS])
     .join('\n')
-    .replace(/{{.*?}}|\[(?!question)\w+.*?\]|^[a-z\d-]+[:,]|^## [a-z\d-]+$|^# .*/gm, '');
+    .replace(/{{.*?}}|\[(?!question)\w+.*?\]|^[a-z\d-]+[:,]|^## [a-z\d-]+$/gm, '');
   return new Set(latinWords(prose));
 }
 
