@@ -11,12 +11,10 @@ import { updateMember } from '../../libs/redux/member/updateMember';
 import { markToday } from '../../libs/redux/streak/holds';
 import { selectPrayedToday, selectStreak } from '../../libs/redux/streak/selectors';
 import { dateIn, memberModel } from './model';
-import { simulatedPhone } from './phone';
-import { simulatedServer } from './server';
+import { andSave, simulatedPhone } from './phone';
+import { simulatedServer, START } from './server';
 
-const START = Date.parse('2027-01-20T00:00Z');
 const DAYS_BETWEEN_AUDITS = 20;
-const FAULTS = ['hangs', 'errors', ...Array(12).fill(null)];
 const CLOCK_ERRORS = [365 * DAY_MS, 3 * HOUR_MS, -61 * MINUTE_MS, -DAY_MS, -START];
 const ZONES = [
   'UTC',
@@ -37,13 +35,6 @@ function remove(store, model, reflection) {
   const accept = model.tryDelete(reflection, selectDrafts(store.getState()));
   return [store.dispatch(removeReflection(reflection)), accept];
 }
-
-const andSave =
-  action =>
-  (dispatch, _getState, { saveNow }) => {
-    dispatch(action);
-    return saveNow();
-  };
 
 /** What a member may do on a visit, and how likely it is. Each gives its promise and the model's receipt. */
 const ACTS = [
@@ -69,7 +60,6 @@ const ACTS = [
 export async function liveThrough(days, random) {
   const pick = choices => choices[Math.floor(random() * choices.length)];
   const server = simulatedServer();
-  server.setTime(START);
   const models = [
     memberModel((await server.member()).uid),
     memberModel((await server.member()).uid),
@@ -87,34 +77,21 @@ export async function liveThrough(days, random) {
   }
 
   async function visit(phone, model) {
-    if (random() < 0.2) {
-      phone.setOnline(!phone.isOnline());
-    }
-    phone.replyLoss = 0.15;
-    phone.faults = { firestore: pick(FAULTS), functions: pick(FAULTS) };
-    phone.openAs(model.uid, random() < 0.3 ? Math.floor(random() * 40) : Infinity);
-    await phone.settle();
+    await phone.openWithBadLuck(model.uid);
     await actOn(phone, model, ZONES);
     await phone.settle();
     phone.setForeground(false);
   }
 
-  async function connect(phone, model) {
-    Object.assign(phone, { replyLoss: 0, faults: {} });
-    phone.openAs(model.uid);
-    phone.setOnline(true);
-    await phone.settle();
-  }
-
   /** The clock goes wrong while the phone is offline, and is put right after it has reconnected. */
   async function visitWithWrongClock(phone, model) {
-    await connect(phone, model);
+    await phone.connect(model.uid);
     phone.setOnline(false);
     phone.setClock(server.now() + pick(CLOCK_ERRORS));
     await actOn(phone, model, []);
-    await connect(phone, model);
+    await phone.connect(model.uid);
     phone.setClock(server.now());
-    await connect(phone, model);
+    await phone.connect(model.uid);
     phone.setForeground(false);
   }
 
@@ -168,7 +145,7 @@ export async function liveThrough(days, random) {
       for (const phone of phones) {
         phone.kill();
         phone.setTimeZone((await server.everythingOf(model.uid)).member.timeZone);
-        await connect(phone, model);
+        await phone.connect(model.uid);
       }
     };
     await onEachPhone();

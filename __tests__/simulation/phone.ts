@@ -5,6 +5,15 @@ import { features } from '../../src/features';
 import { testDevice } from '../support/device';
 import { unreliableBackend } from './backend';
 
+const FAULTS = ['hangs', 'errors', ...Array(12).fill(null)];
+
+export const andSave =
+  action =>
+  (dispatch, _getState, { saveNow }) => {
+    dispatch(action);
+    return saveNow();
+  };
+
 /** The real store, outbox and session, on a phone with a bad connection that can die between any two steps. */
 export function simulatedPhone(server, random) {
   const hardware = testDevice(server.now);
@@ -76,6 +85,24 @@ export function simulatedPhone(server, random) {
         phone.setForeground(true);
         phone.launch(stepsLeft);
       }
+    },
+
+    async openWithBadLuck(uid) {
+      const fault = () => FAULTS[Math.floor(random() * FAULTS.length)];
+      if (random() < 0.2) {
+        phone.setOnline(!phone.isOnline());
+      }
+      phone.replyLoss = 0.15;
+      phone.faults = { firestore: fault(), functions: fault() };
+      phone.openAs(uid, random() < 0.3 ? Math.floor(random() * 40) : Infinity);
+      await phone.settle();
+    },
+
+    async connect(uid) {
+      Object.assign(phone, { replyLoss: 0, faults: {} });
+      phone.openAs(uid);
+      phone.setOnline(true);
+      await phone.settle();
     },
 
     /** Waits until the app has done all that it is going to, and has heard what the server now holds. */

@@ -1,5 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { createApi } from '../../functions/src/core/api';
+import { readMember } from '../../functions/src/core/members';
 import { parseRecord, toDocument } from '../../libs/domain/collection';
 import { reflections } from '../../libs/domain/journal/reflection';
 import { users } from '../../libs/domain/member';
@@ -7,7 +8,9 @@ import { prayerLogs } from '../../libs/domain/prayerLog';
 import { refused } from '../../libs/ports/errors';
 import { isolatedProject } from '../support/project';
 
-const SIMULATED = ['users', 'prayerLogs', 'streaks', 'journals'];
+export const START = Date.parse('2027-01-20T00:00Z');
+
+const SIMULATED = ['users', 'prayerLogs', 'streaks', 'journals', 'groupSignals'];
 
 /**
  * The real handlers on a clock of our own. Security rules use the real clock, so the few direct
@@ -28,7 +31,10 @@ export function simulatedServer() {
 
   async function list(from, { where, orderBy = [], limit = 10_000 }) {
     let query = db.collection(from.name).limit(limit);
-    where.forEach(filter => (query = query.where(...filter)));
+    for (const [field, test, value] of where) {
+      const stored = toDocument(from, { [field]: value }, Timestamp.fromMillis);
+      query = query.where(field, test, stored[field]);
+    }
     orderBy.forEach(
       ([field, way]) => (query = query.orderBy(field === 'id' ? '__name__' : field, way)),
     );
@@ -53,7 +59,8 @@ export function simulatedServer() {
         throw refused('denied');
       }
       await write(logs, id, log);
-      triggers.push([uid, log.localDate]);
+      // A few never run.
+      triggers.push(random => random() > 0.1 && project.deliverLog(uid, log.localDate));
     },
     async transact(work) {
       const writes = [];
@@ -63,7 +70,7 @@ export function simulatedServer() {
     },
   });
 
-  return {
+  const server = {
     ...project,
     setTime(time) {
       project.setTime(time);
@@ -74,6 +81,15 @@ export function simulatedServer() {
       );
     },
     backendFor,
+    /** A call that changes the member's record. Its trigger is retried, so it does run in the end. */
+    async callChangingMember(uid, endpoint, input) {
+      const before = await readMember(db, uid);
+      await backendFor(uid).call(endpoint, input);
+      const change = { uid, before, after: await readMember(db, uid) };
+      triggers.push(() =>
+        Promise.all(project.features.map(feature => feature.onMemberChange?.(change))),
+      );
+    },
     landLater: request => lateRequests.push(request),
 
     /** Lands some of the requests that hung, out of order. Nobody hears their answers. */
@@ -84,13 +100,11 @@ export function simulatedServer() {
       }
     },
 
-    /** Delivers some of the waiting triggers, out of order. A few never run, and some come again. */
+    /** Delivers some of the waiting triggers, out of order. Some come again. */
     async deliverTriggers(random, share) {
       for (let count = Math.round(triggers.length * share); count > 0; count--) {
         const [trigger] = triggers.splice(Math.floor(random() * count), 1);
-        if (random() > 0.1) {
-          await project.deliverLog(...trigger);
-        }
+        await trigger(random);
         if (share < 1 && random() < 0.3) {
           triggers.push(trigger);
         }
@@ -104,4 +118,6 @@ export function simulatedServer() {
       streak: await project.read(`streaks/${uid}`),
     }),
   };
+  server.setTime(START);
+  return server;
 }

@@ -1,0 +1,78 @@
+// Who may see what in some groups, worked out with none of the app's own code.
+
+/** A yes or no that is uncertain while a kill may or may not have lost a change to it. */
+function choice(first) {
+  let possible = new Set([first]);
+  return {
+    maybe: value => possible.has(value),
+    surely: value => !possible.has(!value),
+    /** Gives the receipt to call if the app lived to say that it was saved. */
+    try(value) {
+      possible.add(value);
+      return () => (possible = new Set([value]));
+    },
+  };
+}
+
+export function circleModel(uids, groupIds) {
+  const byGroup = make => Object.fromEntries(groupIds.map(id => [id, make()]));
+  const members = byGroup(() => new Set(uids));
+  /** A choice of theirs may have arrived while they were out of the group. */
+  const lately = byGroup(() => new Set());
+  const hidden = Object.fromEntries(uids.map(uid => [uid, byGroup(() => choice(false))]));
+  const blocks = new Set();
+  const requests = [];
+
+  const isBlocked = (one, other) => blocks.has(`${one} ${other}`) || blocks.has(`${other} ${one}`);
+  const groupsOf = (...people) => groupIds.filter(id => people.every(uid => members[id].has(uid)));
+
+  return {
+    requests,
+    hidden,
+    groupsOf,
+    isBlocked,
+
+    addRequest(id, author) {
+      const shared = byGroup(() => choice(false));
+      requests.push({ id, author, shared, written: choice(false), deleted: choice(false) });
+      return requests.at(-1);
+    },
+
+    /** Gives whether they are in the group afterwards. */
+    toggleMembership(uid, groupId) {
+      lately[groupId].add(uid);
+      hidden[uid][groupId].try(false);
+      return !members[groupId].delete(uid) && members[groupId].add(uid).has(uid);
+    },
+
+    /** Gives whether the block stands afterwards. */
+    toggleBlock: (from, to) =>
+      !blocks.delete(`${from} ${to}`) && blocks.add(`${from} ${to}`).size > 0,
+
+    /** Call it once nothing is unsent. Leaving ends what was shared or hidden there. */
+    allSent() {
+      for (const groupId of groupIds) {
+        for (const uid of lately[groupId]) {
+          hidden[uid][groupId].try(false);
+          requests
+            .filter(({ author }) => author === uid)
+            .forEach(({ shared }) => shared[groupId].try(false));
+          if (members[groupId].has(uid)) {
+            lately[groupId].delete(uid);
+          }
+        }
+      }
+    },
+
+    /** Whether the viewer may, and must, have a request's words. */
+    sightOf({ author, shared, written, deleted }, viewer) {
+      const reaches = sure =>
+        written[sure](true) &&
+        deleted[sure](false) &&
+        (viewer === author ||
+          (!isBlocked(author, viewer) &&
+            groupsOf(author, viewer).some(id => shared[id][sure](true))));
+      return { may: reaches('maybe'), must: reaches('surely') };
+    },
+  };
+}
