@@ -29,7 +29,8 @@ export function LiveList<Row>({
   return (
     <FlashList
       data={rows}
-      renderItem={row => <View style={guard}>{renderItem?.(row)}</View>}
+      // While the deferred rows are being drawn, FlashList can ask for one that `rows` does not have yet.
+      renderItem={row => <View style={guard}>{row.item !== undefined && renderItem?.(row)}</View>}
       // Keeps the scroll offset when the top row changes position.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={usePagePadding()}
