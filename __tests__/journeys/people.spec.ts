@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { givePrayedPost, makeFollower } from '../../dev/sample/social';
-import { answerRequest, listPeople, setBlocked, setFollowing } from '../../libs/domain/community/people';
+import {
+  answerRequest,
+  listPeople,
+  setBlocked,
+  setFollowing,
+} from '../../libs/domain/community/people';
 import { HOUR_MS } from '../../libs/domain/localDate';
 import { shareReflection } from '../support/community';
 import { expect, test } from '../support/journey';
@@ -26,7 +31,10 @@ test('a second tap on Accept does not let in the next person', async ({ app, ser
   expect(waiting.people).toHaveLength(1);
 });
 
-test('Find People shows an acceptance as it happens, and asks before the follow ends', async ({ app, server }) => {
+test('Find People shows an acceptance as it happens, and asks before the follow ends', async ({
+  app,
+  server,
+}) => {
   const ana = await server.member();
   const bea = await server.member({ displayName: `Bea ${randomUUID().slice(0, 6)}` });
   await app.signIn(ana);
@@ -48,7 +56,10 @@ test('Find People shows an acceptance as it happens, and asks before the follow 
 
 test('an open profile closes when its member blocks the viewer', async ({ app, server }) => {
   const ana = await server.member();
-  const max = await server.member({ displayName: `Max ${randomUUID().slice(0, 6)}`, isPrivate: false });
+  const max = await server.member({
+    displayName: `Max ${randomUUID().slice(0, 6)}`,
+    isPrivate: false,
+  });
   await shareReflection(server, max, 'Between us.');
   await app.signIn(ana);
   await app.tab('Community');
