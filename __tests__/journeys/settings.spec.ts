@@ -100,7 +100,7 @@ test('the globe and leaderboard switches work from Settings', async ({ app, serv
   await server.db.doc(`prayerSettings/${member.uid}`).set({ userId: member.uid, ...place });
   await app.signIn(member);
   await app.openSettings('Times and place');
-  await expect(app.button('Location, Suva')).toBeVisible();
+  await expect(app.button('Location, Suva, Fiji')).toBeVisible();
   await app.openSettings('Privacy');
   for (const saved of [
     { publicOnLeaderboard: true, coarseLat: -18.1 },
