@@ -1,9 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { withLazyModules } = require('./scripts/support/lazyModules');
 
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 
 module.exports = {
-  ...getDefaultConfig(__dirname),
+  ...withLazyModules(getDefaultConfig(__dirname)),
   // Settings are written into the cached code, so one build must not reuse another's.
   cacheVersion: JSON.stringify(settings.sort()),
 };

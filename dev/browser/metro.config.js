@@ -1,7 +1,8 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { withLazyModules } = require('../../scripts/support/lazyModules');
 
 module.exports = {
-  ...getDefaultConfig(__dirname),
+  ...withLazyModules(getDefaultConfig(__dirname)),
   watchFolders: [path.resolve(__dirname, '../..')],
 };
