@@ -12,6 +12,9 @@ setUp(i18next.use(initReactI18next));
 
 export const currentLanguage = () => i18next.language as Language;
 
+/** Going through this module sets i18next up first, also in a wake-up that loads no screens. */
+export const setLanguage = (language: Language) => i18next.changeLanguage(language);
+
 /** The words for a failure. `known` gives a screen's own wording for the reasons that it expects. */
 export function errorText(error: unknown, known: Record<string, TextKey> = {}): TextKey {
   const reason = reasonOf(error);

@@ -1,6 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import i18next from 'i18next';
-import { currentLanguage } from '../../localization';
+import { currentLanguage, setLanguage } from '../../localization';
 import { bestLanguage, LANGUAGES } from '../../localization/languages';
 import { directionIn } from '../../localization/translator';
 import type { Services } from '../../ports/services';
@@ -14,7 +13,7 @@ export const openDevice = weakMapMemoize(
 
     function apply() {
       const language = wanted();
-      i18next.changeLanguage(language);
+      setLanguage(language);
       auth.setLanguage(LANGUAGES[language].locale);
       languages.declare(LANGUAGES[language].locale, directionIn(language));
     }

@@ -11,6 +11,8 @@ import { journalDevice } from './journal';
 import { languages } from './languages';
 import { location } from './location';
 import { lock } from './lock';
+// Notifee needs its handlers from launch.
+import './notificationEvents';
 import { PhoneGradient } from './PhoneGradient';
 import { prayDevice } from './pray';
 import { premiumDevice } from './premium';
