@@ -40,6 +40,10 @@ describe.each(PLATFORMS)('the %s release bundle, launched', platform => {
     expect(nativeCalls).toContainEqual(expect.stringMatching(/^RNHapticFeedback\./));
   });
 
+  test('woken with no screen, plans reminders in words', () => {
+    expect(tours[platform].reminder).toMatchObject({ title: expect.stringMatching(/^[A-Z]/) });
+  });
+
   test('in Arabic, counts days with its plurals and turns its views and native headers round', () => {
     expect(tours[platform].arabic).toEqual({
       text: expect.stringMatching(/\d\d يومًا/),

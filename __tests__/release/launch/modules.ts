@@ -146,6 +146,10 @@ export function expoCore(platform, calls, onRequest) {
         ExponentConstants: { manifest: null, executionEnvironment: 'bare' },
         ExpoFetchModule: { NativeRequest },
         ExpoCrypto: { randomUUID },
+        ExpoTaskManager: {
+          __expo_module_name__: 'ExpoTaskManager',
+          addListener: (...args) => calls.push({ method: 'ExpoTaskManager.addListener', args }),
+        },
         ExpoLocalization: {
           getLocales: () => [
             { languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB', textDirection: 'ltr' },

@@ -56,7 +56,6 @@ export function launch(platform, disk, onError) {
   new Script(readFileSync(filename, 'utf8'), { filename }).runInContext(realm, {
     displayErrors: false,
   });
-  realm.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
 
   /** Each screen on a native stack, with the route and `navigation` that React Navigation gave it. */
   const screens = () =>
@@ -86,6 +85,8 @@ export function launch(platform, disk, onError) {
     calls,
     until,
     screen: name => until(name, () => screens().findLast(({ route }) => route.name === name)),
+    open: () =>
+      realm.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true }),
     close: () => realm.RN$stopSurface(1),
   };
 }

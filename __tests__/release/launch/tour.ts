@@ -93,8 +93,19 @@ const isHold = key => key.includes(':outbox:hold:');
 async function withApp(saved, explore) {
   const disk = new Map(Object.entries(saved).filter(([key]) => !isHold(key)));
   const app = launch(platform, disk, onError);
+  app.open();
   await explore(app, disk);
   app.close();
+}
+
+/** The system starts the app for its background task alone, with no screen. */
+async function wakeUp() {
+  place = 'a wake-up';
+  const app = launch(platform, new Map(Object.entries({ ...storage, ...SIGNED_IN })), onError);
+  const argsOf = name => app.calls.find(({ method }) => method.endsWith(name))?.args;
+  const [, runTask] = argsOf('ExpoTaskManager.addListener');
+  runTask({ executionInfo: { taskName: 'wakeUp' } });
+  [seen.reminder] = await app.until('a reminder', () => argsOf('createTriggerNotification'));
 }
 
 async function tour() {
@@ -139,6 +150,8 @@ async function tour() {
       ),
     ];
   });
+
+  await wakeUp();
 }
 
 process.on('uncaughtException', onError).on('unhandledRejection', onError);
