@@ -96,6 +96,14 @@ test('a list holds 100 open requests, and answering one makes room', async () =>
   );
 });
 
+test('a withdrawal stands though the reopening sent with it finds the list full', async () => {
+  await changeRequest(server, request, { answer: '' });
+  await fillRequests(server, [author.uid], [], 100);
+  const edits = { answer: null, sharing: { [groupId]: false } };
+  await expectRefusal(changeRequest(server, request, edits, server.now() + 2), 'listFull');
+  expect(await saved()).toMatchObject({ answer: '', groupIds: [] });
+});
+
 test('“I prayed” counts once a day, reaches Activity and marks no day', async () => {
   await seenBy(owner);
   await Promise.all([tapPrayed(server, mate, request), tapPrayed(server, mate, request)]);

@@ -1,3 +1,4 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { withChange, type RequestChange } from '../../../libs/domain/requests/change';
 import { blankRequest, isOpen, MAX_OPEN_REQUESTS } from '../../../libs/domain/requests/request';
 import { refused } from '../../../libs/ports/errors';
@@ -6,9 +7,14 @@ import type { ServerContext } from '../core/feature';
 import { readMember } from '../core/members';
 import { requestRef, requestsBy, writeRequest } from './records';
 
-export function save(context: ServerContext, uid: string, change: RequestChange) {
+async function hasRoom(db: Firestore, transaction: Transaction, uid: string) {
+  const open = requestsBy(db, uid).where('answer', '==', null).where('deleted', '==', false);
+  return (await transaction.get(open.count())).data().count < MAX_OPEN_REQUESTS;
+}
+
+export async function save(context: ServerContext, uid: string, change: RequestChange) {
   const { db, now } = context;
-  return db.runTransaction(async transaction => {
+  const request = await db.runTransaction(async transaction => {
     // The lock on the member orders this with leaving a group and deleting the account.
     const [member, saved] = await Promise.all([
       readMember(db, uid, transaction),
@@ -22,12 +28,20 @@ export function save(context: ServerContext, uid: string, change: RequestChange)
     if (before.authorId !== uid || (!after.text && !after.deleted)) {
       throw refused('requestNotFound');
     }
-    if (isOpen(after) && !(saved && isOpen(saved))) {
-      const open = requestsBy(db, uid).where('answer', '==', null).where('deleted', '==', false);
-      if ((await transaction.get(open.count())).data().count >= MAX_OPEN_REQUESTS) {
-        throw refused('listFull');
-      }
+    const needsRoom = isOpen(after) && !(saved && isOpen(saved));
+    if (!needsRoom || (await hasRoom(db, transaction, uid))) {
+      return writeRequest(context, transaction, before, after);
     }
-    return writeRequest(context, transaction, before, after);
+    if (saved) {
+      // It cannot be reopened, but a withdrawal that came with that must stand.
+      const edits = { ...change.edits, answer: saved.answer };
+      const rest = withChange(saved, { ...change, edits }, member.groupIds, now());
+      writeRequest(context, transaction, saved, rest);
+    }
+    return null;
   });
+  if (!request) {
+    throw refused('listFull');
+  }
+  return request;
 }
