@@ -116,6 +116,7 @@ describe('the script', () => {
 
   test('prints one checked file as JSON', () => {
     const { stdout } = runScript(['--check', 'content/quotes.csv']);
-    expect(JSON.parse(stdout)).toEqual(readContent().passages);
+    const inEnglish = readContent().passages.map(passage => ({ ...passage, translations: {} }));
+    expect(JSON.parse(stdout)).toEqual(inEnglish);
   });
 });
