@@ -9,7 +9,7 @@ test('the functions folder deploys alone, with no stand-in in it', async () => {
   const { inputs, outputs } = (await buildReleaseFunctions()).metafile;
   expect(
     Object.keys(inputs).filter(
-      input => !/^(node_modules|functions\/src|libs\/(domain|ports))\//.test(input),
+      input => !/^(node_modules|functions\/src|libs\/(domain|ports|localization))\//.test(input),
     ),
   ).toEqual([]);
 
