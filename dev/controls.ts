@@ -15,6 +15,14 @@ export interface Control<Value extends string = string> {
 
 export const controls = new Map<string, Control>();
 
+const visitors: ((made: Control) => void)[] = [];
+
+/** Also visits those that are made later, since a module is evaluated only at its first use. */
+export function forEveryControl(visit: (made: Control) => void) {
+  visitors.push(visit);
+  controls.forEach(made => visit(made));
+}
+
 export function control<const Value extends string>(
   id: string,
   label: string,
@@ -39,6 +47,7 @@ export function control<const Value extends string>(
     },
   };
   controls.set(id, made);
+  visitors.forEach(visit => visit(made));
   return made;
 }
 

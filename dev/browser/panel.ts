@@ -1,4 +1,4 @@
-import { controls, happenings, type Control } from '../controls';
+import { controls, forEveryControl, happenings, type Control } from '../controls';
 
 const storageKey = (id: string) => `devControl:${id}`;
 
@@ -23,13 +23,13 @@ function fieldFor({ id, label, options, open, get, set, watch }: Control) {
 
 /** Restores the controls after a reload, and shows them to a person or hands them to a journey. */
 export function installControls() {
-  for (const { id, set, watch } of controls.values()) {
+  forEveryControl(({ id, set, watch }) => {
     const saved = sessionStorage.getItem(storageKey(id));
     if (saved !== null) {
       set(saved);
     }
     watch(value => sessionStorage.setItem(storageKey(id), value));
-  }
+  });
   Object.assign(window, { daywickDev: { controls, happenings } });
 
   if (!new URLSearchParams(location.search).has('bare')) {
@@ -40,7 +40,8 @@ export function installControls() {
     const summary = Object.assign(document.createElement('summary'), {
       textContent: 'Dev controls',
     });
-    panel.append(summary, ...Array.from(controls.values(), fieldFor));
+    panel.append(summary);
+    forEveryControl(made => panel.append(fieldFor(made)));
     document.body.append(panel);
   }
 }

@@ -1,4 +1,6 @@
 import type { Ports } from '../../scripts/support/project';
+// Its controls must exist before the first request.
+import './connection';
 import { faultyFetch } from './fetch';
 import { faultyXhr } from './xhr';
 
