@@ -10,6 +10,7 @@ import { watchAccounts } from '../../libs/redux/session/watchAccounts';
 import { features } from '../../src/features';
 import { firebaseCloud } from '../../src/services/firebase';
 import { testDevice } from './device';
+import { createEmptyRecords } from './emptyRecords';
 import { testNetwork } from './network';
 import { liveProject } from './project';
 import { retryOnEmulatorFault } from './retries';
@@ -134,8 +135,9 @@ async function createPhone(deviceParts) {
 export function testPhones() {
   const server = liveProject();
   const phones = [];
-  retryOnEmulatorFault();
-  afterEach(() => Promise.all(phones.splice(0).map(phone => phone.discard())));
+  retryOnEmulatorFault(() => phones.flatMap(phone => phone.reported));
+  beforeEach(() => void phones.splice(0));
+  afterEach(() => Promise.all(phones.map(phone => phone.discard())));
   afterAll(() => server.db.terminate());
   return {
     ...server,
@@ -145,6 +147,7 @@ export function testPhones() {
       phones.push(phone);
       await phone.launch();
       if (member) {
+        await createEmptyRecords(server, member);
         await phone.signIn(member);
       }
       return phone;

@@ -3,12 +3,14 @@ import { RETRIES, watchFailedCommits } from './emulatorFault';
 
 /** The emulator mixed two messages up, so the SDK read some of their bytes as a length. */
 const GARBLED_STREAM = 'RESOURCE_EXHAUSTED: Received message larger than max';
+/** Only the emulator makes a phone's plain read wait for a lock, and lose it. */
+const LOCKED_READ = ' aborted';
 
 /**
  * Gives a failed test another run if the emulator's own fault occurred during it, and silences
  * Firestore's log. Call it once, at the top of a file. `environment.ts` refuses every other retry.
  */
-export function retryOnEmulatorFault() {
+export function retryOnEmulatorFault(crashReports = () => []) {
   const printError = console.error;
   let isGarbled = false;
   console.error = (...parts) => {
@@ -24,6 +26,7 @@ export function retryOnEmulatorFault() {
     setLogLevel('error');
     isGarbled = false;
     const hasFailedCommit = watchFailedCommits();
-    globalThis.sawEmulatorFault = () => isGarbled || hasFailedCommit();
+    globalThis.sawEmulatorFault = () =>
+      isGarbled || hasFailedCommit() || crashReports().some(report => report.endsWith(LOCKED_READ));
   });
 }

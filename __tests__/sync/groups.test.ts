@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { setBlocked } from '../../libs/domain/community/people';
 import { removeGroupMember } from '../../libs/domain/groups/endpoints';
 import { selectGroupMembers, selectGroups } from '../../libs/redux/groups/selectors';
@@ -19,6 +20,8 @@ beforeEach(async () => {
   const stop = watch();
   await eventually(() => expect(onDisk()).toContain('Olive Owner'));
   stop();
+  // A commit that meets the closing listener would garble the emulator's stream.
+  await sleep(500);
 });
 
 test('a saved group outlasts an offline restart, and shows the member’s unsent hold', async () => {
