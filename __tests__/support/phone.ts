@@ -136,7 +136,9 @@ export function testPhones() {
   const server = liveProject();
   const phones = [];
   retryOnEmulatorFault(() => phones.flatMap(phone => phone.reported));
-  beforeEach(() => void phones.splice(0));
+  beforeEach(() => {
+    phones.length = 0;
+  });
   afterEach(() => Promise.all(phones.map(phone => phone.discard())));
   afterAll(() => server.db.terminate());
   return {
