@@ -29,8 +29,8 @@ export async function openDeviceStore(storage: KeyValueStorage) {
     }),
     middleware: defaults => defaults({ serializableCheck: false, immutableCheck: false }),
   });
-  await restore(store);
-  return store;
+  const { flush } = await restore(store);
+  return { ...store, saveNow: flush };
 }
 
 /** Screens and wake-ups share one. */

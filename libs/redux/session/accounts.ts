@@ -13,8 +13,11 @@ import { watchAccounts, type SessionState } from './watchAccounts';
 export const accountsOf = weakMapMemoize((features: Feature[], services: Services) => {
   let current: SessionState = 'opening';
   const listeners = new Set<() => void>();
-  const tellDevice = async (action: UnknownAction) =>
-    (await deviceStoreOn(services.storage)).dispatch(action);
+  async function tellDevice(action: UnknownAction) {
+    const device = await deviceStoreOn(services.storage);
+    device.dispatch(action);
+    await device.saveNow();
+  }
   const stop = watchAccounts(features, services, {
     onChange(state) {
       current = state;

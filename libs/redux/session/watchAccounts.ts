@@ -16,8 +16,8 @@ export type SessionState = Session | 'opening' | 'signedOut';
 
 interface Listeners {
   onChange(state: SessionState): void;
-  /** A sign-in has ended other than by signing out. */
-  onRevoked?(revocation: Revocation): void;
+  /** A sign-in has ended other than by signing out. If the app ends before this resolves, it is told again. */
+  onRevoked?(revocation: Revocation): Promise<void>;
 }
 
 /** Keeps one session open for whoever is signed in, and no cache for anyone else. */
@@ -58,7 +58,7 @@ export function watchAccounts(
       await eraseFromPhone(revocation.account);
     }
     if (revocation) {
-      onRevoked?.(revocation);
+      await onRevoked?.(revocation);
     }
     const isOwn = (key: string) => account !== null && key.startsWith(cachePrefix(account.uid));
     // If storage fails now, the next launch clears these.
