@@ -39,7 +39,6 @@ loadFont(
   require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 );
 
-installControls();
 installFaults(ports);
 
 const device = {
@@ -50,6 +49,8 @@ const device = {
   languages,
   Gradient: CssGradient,
 };
+// After the stand-ins, which watch their controls for the restored values.
+installControls();
 const cloud = firebaseCloud(emulatedClients(ports, browserLocalPersistence), device);
 const services: Services = { ...device, ...devOperator(), ...cloud };
 
