@@ -120,7 +120,9 @@ export async function prayTogether(days, random) {
   /** These need a connection, so they are never queued. The first member owns both groups, and stays. */
   function changeCompany() {
     const uid = pick(uids.slice(1));
-    if (random() < 0.4) {
+    // Nobody can join a group while they block its owner.
+    const isShutOut = model.isBlocked(uid, uids[0]);
+    if (isShutOut || random() < 0.4) {
       const other = pick(uids.filter(one => one !== uid));
       const blocked = model.toggleBlock(uid, other);
       return server.callChangingMember(uid, setBlocked, { uid: other, blocked });
