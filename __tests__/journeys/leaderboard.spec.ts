@@ -92,9 +92,10 @@ test('a premium member pages through a live board with their row pinned, until P
   await app.goOffline();
   await expect(app.page.getByRole('status').getByText('Offline')).toBeInViewport();
   await app.inspect('leaderboard-paged');
-  await app.goOnline();
 
+  // Reconnecting checks the clock, and a jump during that check would count as the phone's error.
   await app.setClock(premiumUntil);
+  await app.goOnline();
   await expect(rows(app)).toHaveCount(3);
   await expect(app.button('See the full leaderboard')).toBeVisible();
 });
