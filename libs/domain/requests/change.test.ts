@@ -26,6 +26,7 @@ const anyEdits = fc.constantFrom(
   { answer: null },
   { sharing: { family: true, choir: true } },
   { sharing: { family: false } },
+  { withdrawn: true },
   { deleted: true },
 );
 
@@ -52,6 +53,32 @@ test('a later edit of the words does not undo a withdrawal from another phone', 
   expect(
     after([shared, change({ sharing: { family: false } }, 2), change(reworded, 3)]),
   ).toMatchObject({ text: 'Mama’s operation', groupIds: [] });
+});
+
+test.each([{ sharing: { family: false } }, { withdrawn: true }])(
+  '%j, sent from outside the group, still beats an older share after rejoining',
+  withdrawal => {
+    const written = after([change({ text: 'Mama' }, 1)]);
+    const outside = withChange(written, change(withdrawal, 3), [], 1000);
+    const sharedAt = at =>
+      withChange(outside, change({ sharing: { family: true } }, at), GROUPS, 1000).groupIds;
+    expect([sharedAt(2), sharedAt(4)]).toEqual([[], ['family']]);
+  },
+);
+
+test('“Stop sharing” reaches a group that its phone never heard of', () => {
+  const shared = change({ text: 'Mama', sharing: { family: true, choir: true } }, 1);
+  expect(after([shared, change({ withdrawn: true }, 2)]).groupIds).toEqual([]);
+});
+
+test('made-up groups cannot swell a request', () => {
+  const withdrawals = Array.from({ length: 50 }, (_, at) =>
+    change({ sharing: { [`g${at}`]: false } }, at + 2),
+  );
+  const shared = change({ text: 'Mama', sharing: { family: true } }, 1);
+  const paths = Object.keys(after([shared, ...withdrawals]).chosenAt);
+  expect(paths).toHaveLength(22);
+  expect(paths).toEqual(expect.arrayContaining(['text', 'sharing.family', 'sharing.g49']));
 });
 
 test('words that cannot be shared are still kept in private', () => {

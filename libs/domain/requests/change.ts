@@ -9,6 +9,8 @@ const editsSchema = v.object({
   answer: v.exactOptional(v.nullable(noteSchema)),
   /** By group: whether it is shared there. */
   sharing: v.exactOptional(v.record(idSchema, v.boolean())),
+  /** Ends its sharing with every group, also one that the phone has not heard of. */
+  withdrawn: v.exactOptional(v.literal(true)),
   deleted: v.exactOptional(v.literal(true)),
 });
 
@@ -25,6 +27,21 @@ export const requestChangeSchema = v.object({
 
 export type RequestChange = v.InferOutput<typeof requestChangeSchema>;
 
+const MOST_FORMER_GROUPS = 20;
+
+const sharingPath = (groupId: string) => `sharing.${groupId}`;
+
+/** A phone can name any group, so only the latest stamps of those that the author is not in stay. */
+function withoutOldestGroups(chosenAt: PrayerRequest['chosenAt'], memberOf: string[]) {
+  const own = memberOf.map(sharingPath);
+  const stamps = Object.entries(chosenAt);
+  const oldest = stamps
+    .filter(([path]) => path.startsWith(sharingPath('')) && !own.includes(path))
+    .sort(([, a], [, b]) => b - a)
+    .slice(MOST_FORMER_GROUPS);
+  return Object.fromEntries(stamps.filter(stamp => !oldest.includes(stamp)));
+}
+
 /**
  * The later choice wins part by part, so words edited on one phone cannot share again what
  * another withdrew. `memberOf` is the author's groups.
@@ -36,30 +53,31 @@ export function withChange(
   now: number,
 ): PrayerRequest {
   const madeAt = (path: string) => change.chosenAt[path] ?? 0;
-  const edits = pickPaths(
-    change.edits,
-    path => madeAt(path) > lastChosenAt(saved.chosenAt, [path], now),
-  );
+  const savedAt = (path: string) => lastChosenAt(saved.chosenAt, [path], now);
+  const edits = pickPaths(change.edits, path => madeAt(path) > savedAt(path));
   if (saved.deleted || edits.deleted) {
     return { ...saved, text: '', answer: null, groupIds: [], chosenAt: {}, deleted: true };
   }
 
-  const { text = saved.text, answer = saved.answer } = edits;
-  const sharing = pickPaths(edits.sharing ?? {}, groupId => memberOf.includes(groupId));
-  const wanted = memberOf.filter(
-    id => (sharing[id] ?? saved.groupIds.includes(id)) && !saved.removedFrom.includes(id),
-  );
+  const { text = saved.text, answer = saved.answer, sharing = {} } = edits;
+  const stamps = Object.fromEntries(pathsOf(edits).map(path => [path, madeAt(path)]));
+  const chosenAt = (path: string) => stamps[path] ?? savedAt(path);
+  const isWanted = (id: string) =>
+    sharing[id] === undefined && !edits.withdrawn
+      ? saved.groupIds.includes(id)
+      : (sharing[id] ?? saved.groupIds.includes(id)) &&
+        chosenAt(sharingPath(id)) > chosenAt('withdrawn');
+  const wanted = memberOf.filter(id => isWanted(id) && !saved.removedFrom.includes(id));
   const isShared = wanted.length > 0 && !saved.takenDown && isFitToShare({ text, answer });
   const groupIds = isShared ? wanted : [];
   const isNews =
     groupIds.some(id => !saved.groupIds.includes(id)) || (answer !== null && saved.answer === null);
-  const stamps = pathsOf({ ...edits, sharing }).map(path => [path, madeAt(path)]);
   return {
     ...saved,
     text,
     answer,
     groupIds,
     postedAt: isNews ? now : saved.postedAt,
-    chosenAt: { ...saved.chosenAt, ...Object.fromEntries(stamps) },
+    chosenAt: withoutOldestGroups({ ...saved.chosenAt, ...stamps }, memberOf),
   };
 }

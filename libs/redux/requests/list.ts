@@ -53,12 +53,13 @@ export const editRequest =
     const waiting = lane.selectWaiting(getState()).find(change => change.id === id);
     const paths = pathsOf(edits);
     const seen = { ...getState().prayerList.byId[id]?.chosenAt, ...waiting?.chosenAt };
-    const madeAt = Math.max(now, lastChosenAt(seen, paths, now) + 1);
+    const madeAt = Math.max(now, lastChosenAt(seen, Object.keys(seen), now) + 1);
+    const earlier = { ...waiting?.edits, ...(edits.withdrawn && { sharing: {} }) };
     dispatch(
       lane.queue(id, {
         id,
         createdAt: waiting?.createdAt ?? now,
-        edits: edits.deleted ? edits : withChanges(waiting?.edits ?? {}, edits),
+        edits: edits.deleted ? edits : withChanges(earlier, edits),
         chosenAt: {
           ...waiting?.chosenAt,
           ...Object.fromEntries(paths.map(path => [path, madeAt])),
@@ -68,6 +69,8 @@ export const editRequest =
   };
 
 export const deleteRequest = (id: string) => editRequest(id, { deleted: true });
+
+export const withdrawRequest = (id: string) => editRequest(id, { withdrawn: true });
 
 export const reopenRequest =
   (id: string): Thunk =>
@@ -80,19 +83,12 @@ export const reopenRequest =
     }
   };
 
-/** Stops sharing a request with any group, also one that this phone has not heard of. */
-export const withdrawRequest =
-  (id: string): Thunk =>
-  (dispatch, getState) => {
-    const nowhere = selectMember(getState()).groupIds.map(groupId => [groupId, false]);
-    dispatch(editRequest(id, { sharing: Object.fromEntries(nowhere) }));
-  };
-
 export const sendRequestChange = sender(lane, {
   async send({ payload }, { backend, dispatch }) {
     dispatch(requestsReceived([await backend.call(saveRequest, payload)]));
   },
-  isUrgent: ({ edits }) => !!edits.deleted || Object.values(edits.sharing ?? {}).includes(false),
+  isUrgent: ({ edits: { deleted, withdrawn, sharing = {} } }) =>
+    deleted ?? withdrawn ?? Object.values(sharing).includes(false),
   redate(change, shift, _state, checkedAt) {
     // A merged change may hold times from before the clock went wrong, which must stay.
     const corrected = (at: number) => (at + shift < checkedAt ? at : at + shift);
