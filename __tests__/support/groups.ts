@@ -40,10 +40,12 @@ export async function fillGroup({ db, now }, groupId, count) {
   return Object.keys(roster);
 }
 
-/** Runs the roster trigger, as Firestore would if the member's streak left a signal. */
-export async function deliverRosterSignal(server, uid) {
-  if (await server.read(`rosterSignals/${uid}`)) {
-    const { functions } = server.features.find(feature => feature.functions?.onRosterSignal);
-    await functions.onRosterSignal.run({ params: { id: uid } });
-  }
+/** Gives what runs the roster trigger, as Firestore would if the member's streak left a signal. */
+export async function rosterTriggerOf(server, uid) {
+  const after = await server.db.doc(`rosterSignals/${uid}`).get();
+  const { functions } = server.features.find(feature => feature.functions?.onRosterSignal);
+  return () =>
+    after.exists && functions.onRosterSignal.run({ params: { id: uid }, data: { after } });
 }
+
+export const deliverRosterSignal = async (server, uid) => (await rosterTriggerOf(server, uid))();

@@ -194,6 +194,7 @@ test('totals that a lost trigger left short heal at the next open', async () => 
   await eventually(async () => expect(await world.read(`streaks/${uid}`)).not.toBeNull());
   await world.db.doc(`streaks/${member.uid}`).update({ days: 'p', total: 1, longest: 1 });
   await eventually(() => expect(phone.select(selectStreak).total).toBe(1));
+  await phone.dispatch((_dispatch, _getState, { saveNow }) => saveNow());
 
   await phone.restart();
   await eventually(() =>

@@ -15,7 +15,7 @@ import {
   renewInviteCode,
   setProgressHidden,
 } from '../../../libs/domain/groups/endpoints';
-import { docOf, triggerPath } from '../core/collections';
+import { docOf, parseSnapshot, triggerPath } from '../core/collections';
 import { handle, type Feature, type ServerContext } from '../core/feature';
 import { hideProgress } from './hiding';
 import { create, join, preview } from './joining';
@@ -26,7 +26,10 @@ import { refreshRosters } from './refreshRosters';
 import { readViews } from './views';
 
 /** By uid. Writing one triggers a refresh of that member's roster entries. */
-const rosterSignals = collection('rosterSignals', v.object({ changedAt: instant }));
+const rosterSignals = collection(
+  'rosterSignals',
+  v.object({ changedAt: instant, groupIds: v.optional(v.array(v.string())) }),
+);
 
 export function groupsFeature(context: ServerContext, features: Feature[]): Feature {
   const { db } = context;
@@ -53,14 +56,15 @@ export function groupsFeature(context: ServerContext, features: Feature[]): Feat
     functions: {
       onRosterSignal: onDocumentWritten(
         { document: triggerPath(rosterSignals), retry: true },
-        event => refreshRosters(db, event.params.id),
+        ({ params, data }) =>
+          refreshRosters(db, params.id, parseSnapshot(rosterSignals, data?.after)?.groupIds),
       ),
     },
 
     // Up to 200 people write a group's document, so the streak's transaction must not wait for its lock.
-    onStreakChange(transaction, { uid, member }) {
-      if (member.groupIds.length > 0) {
-        transaction.set(signalRef(uid), { changedAt: FieldValue.serverTimestamp() });
+    onStreakChange(transaction, { uid, member: { groupIds } }) {
+      if (groupIds.length > 0) {
+        transaction.set(signalRef(uid), { changedAt: FieldValue.serverTimestamp(), groupIds });
       }
     },
 

@@ -28,7 +28,7 @@ export function refreshRoster(db: Firestore, groupId: string, uid: string) {
 }
 
 /** Updates a member's roster entry in each of their groups. Safe to run late, twice or out of order. */
-export async function refreshRosters(db: Firestore, uid: string) {
-  const groupIds = await groupIdsOf(db, uid);
+export async function refreshRosters(db: Firestore, uid: string, known?: string[]) {
+  const groupIds = known ?? (await groupIdsOf(db, uid));
   await Promise.all(groupIds.map(groupId => refreshRoster(db, groupId, uid)));
 }

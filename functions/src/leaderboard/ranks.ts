@@ -38,7 +38,7 @@ export async function readOwnRank(
     transaction =>
       Promise.all([
         countAhead(db, transaction, board, score),
-        readDoc(docOf(db, leaderboard, uid), transaction),
+        member.publicOnLeaderboard ? readDoc(docOf(db, leaderboard, uid), transaction) : null,
       ]),
     { readOnly: true },
   );

@@ -14,8 +14,8 @@ export function streakFeature(context: ServerContext, features: Feature[]): Feat
   const { db, now } = context;
   return {
     handlers: [
-      handle(openDay, async (_input, { uid, member }) => {
-        await applyMissedLogs(context, features, uid);
+      handle(openDay, async ({ prayedDays }, { uid, member }) => {
+        await applyMissedLogs(context, features, uid, prayedDays);
         const openedAt = now();
         if (isPremiumAt(member, openedAt)) {
           await updateStreak(context, features, uid, dateFor(member, openedAt), openedAt);

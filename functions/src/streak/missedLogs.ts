@@ -11,14 +11,17 @@ import { updateStreak } from './updateStreak';
 const FIRST_PAGE_SIZE = 2;
 const PAGE_GROWTH = 4;
 
-/** The dates of prayed logs that the history lacks, oldest first. With none, this reads no log. */
-async function findMissedDates(db: Firestore, uid: string) {
-  const prayed = collectionOf(db, prayerLogs)
+const prayedLogsOf = (db: Firestore, uid: string) =>
+  collectionOf(db, prayerLogs)
     .where('userId', '==', uid)
     .where('kind', '==', 'prayed')
     .orderBy('localDate', 'desc');
-  const [history, total] = await Promise.all([readHistory(db, uid), prayed.count().get()]);
-  const shortfall = total.data().count - (history.days.split(MARKS.prayed).length - 1);
+
+/** The dates of prayed logs that the history lacks, oldest first. With none, this reads no log. */
+async function findMissedDates(db: Firestore, uid: string, logCount: number) {
+  const prayed = prayedLogsOf(db, uid);
+  const history = await readHistory(db, uid);
+  const shortfall = logCount - (history.days.split(MARKS.prayed).length - 1);
 
   const dates: LocalDate[] = [];
   let older = prayed;
@@ -33,9 +36,18 @@ async function findMissedDates(db: Firestore, uid: string) {
   return { history, dates: dates.reverse() };
 }
 
-/** Does the work of each `onPrayerLog` trigger that has not run. */
-export async function applyMissedLogs(context: ServerContext, features: Feature[], uid: string) {
-  const { history, dates } = await findMissedDates(context.db, uid);
+/** Does the work of each `onPrayerLog` trigger that has not run. A phone that has seen every log counted shows that all have. */
+export async function applyMissedLogs(
+  context: ServerContext,
+  features: Feature[],
+  uid: string,
+  seenOnPhone?: number,
+) {
+  const { count } = (await prayedLogsOf(context.db, uid).count().get()).data();
+  if (count === seenOnPhone) {
+    return;
+  }
+  const { history, dates } = await findMissedDates(context.db, uid, count);
   const blank = new Set(dates.filter(date => !logOn(history, date)));
   // Of several missed days in a row, only the first and last need an update: the last adds the rest.
   const isInsideRun = (date: LocalDate) => [-1, 0, 1].every(n => blank.has(addDays(date, n)));

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { EMPTY_HISTORY, historySchema } from '../../domain/history';
 import { openDay } from '../../domain/openDay';
-import { streaks } from '../../domain/streak';
+import { streakOf, streaks } from '../../domain/streak';
 import { appResumed, dayChanged, reconnected } from '../core/events';
 import type { Feature, StateOf, WakeUp } from '../core/feature';
 import { reporting } from '../core/liveQuery';
@@ -12,7 +12,13 @@ import { selectHasRecord, selectIsPremium, selectToday } from '../member/selecto
 import { historyReceived, historySlice } from './historySlice';
 import { sendHolds } from './holds';
 import { rewardSlice } from './rewardSlice';
-import { holdsLane, selectUnsentHolds } from './selectors';
+import {
+  holdsLane,
+  selectHistory,
+  selectPrayedToday,
+  selectSavedHistory,
+  selectUnsentHolds,
+} from './selectors';
 
 const slices = [historySlice, rewardSlice];
 
@@ -32,6 +38,10 @@ const watchHistory: LiveQuery =
       }),
     );
 
+/** The server has counted today's prayer, and no hold or grace is laid over its record. */
+const selectDayIsSettled = (state: RootState) =>
+  selectPrayedToday(state) && selectHistory(state) === selectSavedHistory(state);
+
 /** Has the server give any grace day, and count any log that its trigger missed. */
 const openEachDay: Task = context => {
   const { backend, getState, on } = context;
@@ -46,10 +56,12 @@ const openEachDay: Task = context => {
       selectHasRecord(state) &&
       selectForeground(state) &&
       !selectUnsentHolds(state) &&
+      !selectDayIsSettled(state) &&
       day !== opened
     ) {
       opened = day;
-      backend.call(openDay, {}).catch(() => (opened = null));
+      const prayedDays = streakOf(selectSavedHistory(state), selectToday(state)).total;
+      backend.call(openDay, { prayedDays }).catch(() => (opened = null));
     }
   }
 
