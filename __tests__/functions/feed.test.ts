@@ -1,9 +1,10 @@
+import { serverCost } from '../../bench/support/serverCost';
 import { range } from '../../dev/sample/members';
-import { makeFollower } from '../../dev/sample/social';
+import { givePrayedPost, makeFollower } from '../../dev/sample/social';
 import { communityFeature } from '../../functions/src/community';
 import { syncFeeds } from '../../functions/src/community/feeds';
 import { CHUNK_SIZE } from '../../functions/src/community/followRecords';
-import { completeFeed } from '../../libs/domain/community/feed';
+import { AUTHORS_PER_QUERY, completeFeed } from '../../libs/domain/community/feed';
 import {
   answerRequest,
   searchPeople,
@@ -15,7 +16,7 @@ import { sendReport } from '../../libs/domain/community/report';
 import { ar } from '../../libs/localization/ar';
 import { listReports, takeDown } from '../../scripts/moderation/actions';
 import { suspend } from '../../scripts/moderation/members';
-import { activityOf, encourage, feedOf, shareReflection } from '../support/community';
+import { activityOf, encourage, feedOf, fillFeed, shareReflection } from '../support/community';
 import { mentionsOf } from '../support/everyFeature';
 import { ownedIn } from '../support/journal';
 import { testServer } from '../support/server';
@@ -57,12 +58,39 @@ test('only today’s prayer makes a post, once, with no minute, date or zone on 
   ]);
 });
 
+test('a post is fanned out only to those who had filled a query before they followed', async () => {
+  const [author, light, heavy] = await Promise.all(range(1, 3).map(() => server.member()));
+  await fillFeed(server, light, AUTHORS_PER_QUERY - 1);
+  await fillFeed(server, heavy, AUTHORS_PER_QUERY);
+  for (const { uid } of [light, heavy]) {
+    await makeFollower(server, uid, author.uid);
+  }
+  const post = await server.read(`feedPosts/${(await givePrayedPost(server, author)).postId}`);
+  expect((await serverCost(() => syncFeeds(server, null, post))).writes).toBe(1);
+
+  for (const follower of [light, heavy]) {
+    expect(await feedOf(server, follower)).toContain(author.uid);
+    await server.call(follower.uid, setFollowing, { uid: author.uid, following: false });
+    expect(await feedOf(server, follower)).not.toContain(author.uid);
+  }
+});
+
+test('an encouragement of a prayer expires, and not before its post', async () => {
+  const [author, follower] = await authorAndFollower();
+  const key = await givePrayedPost(server, author);
+  await encourage(server, follower, key);
+  const given = await server.read(`encouragements/${encouragementId(key.shareId, follower.uid)}`);
+  const post = await server.read(`feedPosts/${key.postId}`);
+  expect(given.expiresAt).toBeGreaterThanOrEqual(post.expiresAt);
+});
+
 test('fan-out crosses chunks of followers, and is safe to run twice', async () => {
   const [author, latecomer] = await Promise.all([server.member(), server.member()]);
   const followerIds = range(1, CHUNK_SIZE).map(index => `follower${index}`);
   await server.db
     .collection('followerChunks')
     .add({ ownerId: author.uid, followerIds, size: CHUNK_SIZE });
+  await fillFeed(server, latecomer, AUTHORS_PER_QUERY);
   await makeFollower(server, latecomer.uid, author.uid);
   const post = await shareReflection(server, author);
   await syncFeeds(server, null, await post.read());
@@ -122,7 +150,7 @@ test('an edit keeps a post’s encouragements, and sharing it again does not', a
 test('an encouragement counts and notifies once, through doubled calls and second thoughts', async () => {
   const [author, follower] = await authorAndFollower();
   const post = await shareReflection(server, author);
-  await encourage(server, follower, post);
+  await Promise.all([encourage(server, follower, post), encourage(server, follower, post)]);
   await encourage(server, follower, post);
   expect(await post.read()).toMatchObject({ encourageCount: 1 });
 

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { range } from '../../dev/sample/members';
 import { syncFeeds } from '../../functions/src/community/feeds';
 import { readPost } from '../../functions/src/community/posts';
 import { reflectionPostId } from '../../functions/src/community/reflectionPost';
+import { ALWAYS_ASKED } from '../../libs/domain/community/feed';
 import { setEncouraged } from '../../libs/domain/community/post';
 import { deleteReflection, saveReflection } from '../../libs/domain/journal/endpoints';
 
@@ -43,6 +45,14 @@ export async function shareReflection(server, author, text = 'Grateful for the q
 
 export const encourage = (server, { uid }, { postId, shareId }, given = true) =>
   server.call(uid, setEncouraged, { postId, shareId, given });
+
+/** A feed as it is after its member's first `count` follows, of people who never post. */
+export function fillFeed(server, { uid }, count) {
+  const authors = range(1, count).map(number => [`quiet${number}`, new Date(ALWAYS_ASKED)]);
+  return server.db
+    .doc(`feeds/${uid}`)
+    .set({ authors: Object.fromEntries(authors), complete: true });
+}
 
 /** Those whose posts are in a member's feed. */
 export const feedOf = async (server, { uid }) =>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { range } from '../../dev/sample/members';
 import { givePrayedPost, makeFollower } from '../../dev/sample/social';
+import { AUTHORS_PER_QUERY } from '../../libs/domain/community/feed';
 import { removeFollower, setBlocked, setFollowing } from '../../libs/domain/community/people';
 import { HOUR_MS } from '../../libs/domain/localDate';
 import {
@@ -19,7 +20,7 @@ import { peopleApi } from '../../libs/redux/community/peopleApi';
 import { selectPost } from '../../libs/redux/community/posts';
 import { selectProfile, watchProfilePosts } from '../../libs/redux/community/profile';
 import { selectUnsentCount } from '../../libs/redux/core/outbox/outboxSlice';
-import { shareReflection } from '../support/community';
+import { fillFeed, shareReflection } from '../support/community';
 import { allSent, diskOf, eventually, lastNoticeOn, testPhones } from '../support/phone';
 
 const world = testPhones();
@@ -99,6 +100,18 @@ test('being removed from a group closes a mate’s profile that is open', async 
     expect(phone.select(state => selectProfile(state, author.uid)).practice).toBeNull();
   });
 });
+
+test.each([0, AUTHORS_PER_QUERY])(
+  'an empty feed hears of a first post, after %i other follows',
+  async others => {
+    const [author, reader] = await Promise.all([world.member(), world.member()]);
+    await fillFeed(world, reader, others);
+    await makeFollower(world, reader.uid, author.uid);
+    const phone = await world.phoneOf(reader);
+    await new Promise(next => phone.dispatch(watchFeed({ next })));
+    await arrives(phone, await givePrayedPost(world, author));
+  },
+);
 
 test('an edit reaches a post that is on screen', async () => {
   const { phone, post } = await followedPost();

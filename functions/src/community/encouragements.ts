@@ -1,7 +1,8 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import {
   encouragementId,
   encouragements,
+  FEED_LIFETIME_MS,
   feedPosts,
   hourOf,
   type Post,
@@ -32,14 +33,14 @@ async function readSharing({ db }: ServerContext, { postId, shareId }: PostKey) 
 function saveTap({ db, now }: ServerContext, userId: string, tap: Tap, post: Post | null) {
   const { postId, shareId, given } = tap;
   const ref = docOf(db, encouragements, encouragementId(shareId, userId));
-  return db.runTransaction(async transaction => {
-    if ((await transaction.get(ref)).exists === given) {
-      return false;
-    }
+  const expiry = post?.type === 'prayed' && { expiresAt: now() + FEED_LIFETIME_MS };
+  const saving = db.runTransaction(async transaction => {
     if (given) {
-      transaction.create(ref, { postId, shareId, userId, createdAt: now() });
-    } else {
+      transaction.create(ref, { postId, shareId, userId, createdAt: now(), ...expiry });
+    } else if ((await transaction.get(ref)).exists) {
       transaction.delete(ref);
+    } else {
+      return false;
     }
     if (post) {
       transaction.update(
@@ -53,6 +54,10 @@ function saveTap({ db, now }: ServerContext, userId: string, tap: Tap, post: Pos
     }
     return true;
   });
+  // `create` refuses a repeat, which saves every first tap a read.
+  return saving.catch((error: { code: GrpcStatus }) =>
+    error.code === GrpcStatus.ALREADY_EXISTS ? false : Promise.reject(error),
+  );
 }
 
 /** Only the tap that first adds the entry to Activity sends a notification. */
@@ -64,22 +69,22 @@ async function tellAuthor(
 ) {
   const id = encouragementId(shareId, actorId);
   const kind = type === 'prayed' ? 'encouragedPrayer' : 'encouragedReflection';
-  if (
-    given &&
-    (await addActivity(db, authorId, { id, kind, actorId, actorName, createdAt: now() }))
-  ) {
+  const isNew =
+    given && (await addActivity(db, authorId, { id, kind, actorId, actorName, createdAt: now() }));
+  if (!isNew) {
+    await db.runTransaction(async transaction => {
+      const { entries, save } = await loadActivity(db, transaction, authorId);
+      save(entries.map(entry => (entry.id === id ? { ...entry, withdrawn: !given } : entry)));
+    });
+  } else if (push) {
     const author = await readMember(db, authorId);
     const t = wordsIn(bestLanguage([author?.pushLanguage ?? null]));
-    return push.send(authorId, {
+    await push.send(authorId, {
       kind: 'encouragement',
       title: t('common.appName'),
       body: t('system.encouraged', { name: actorName }),
     });
   }
-  await db.runTransaction(async transaction => {
-    const { entries, save } = await loadActivity(db, transaction, authorId);
-    save(entries.map(entry => (entry.id === id ? { ...entry, withdrawn: !given } : entry)));
-  });
 }
 
 export async function encourage(

@@ -1,7 +1,7 @@
 import { FieldPath, FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { collection } from '../../../libs/domain/collection';
-import { feeds } from '../../../libs/domain/community/feed';
+import { ALWAYS_ASKED, AUTHORS_PER_QUERY, feeds } from '../../../libs/domain/community/feed';
 import { follows } from '../../../libs/domain/community/people';
 import { encouragements, feedPosts, hourOf, type Post } from '../../../libs/domain/community/post';
 import { refused } from '../../../libs/ports/errors';
@@ -11,7 +11,7 @@ import type { ServerContext } from '../core/feature';
 import { readMember } from '../core/members';
 import { latestPostBy, takenDownFields } from './posts';
 
-/** A member's followers, several hundred to a document, so that fan-out needs few reads. */
+/** The followers whose feeds need fan-out, several hundred to a document, so that it takes few reads. */
 export const followerChunks = collection(
   'followerChunks',
   v.object({ ownerId: v.string(), followerIds: v.array(v.string()), size: v.number() }),
@@ -32,12 +32,18 @@ export function setFeedAuthor(
   transaction.set(docOf(db, feeds, ownerId), { authors }, { merge: true });
 }
 
+/** Read without a lock: follows that land at once may overfill the query, which only costs the phone another. */
+export async function hasRoomToAlwaysAsk(db: Firestore, ownerId: string) {
+  const { authors = {} } = (await readDoc(docOf(db, feeds, ownerId))) ?? {};
+  return Object.values(authors).filter(hour => hour === ALWAYS_ASKED).length < AUTHORS_PER_QUERY;
+}
+
 export async function readLatestHour(db: Firestore, transaction: Transaction, authorId: string) {
   const [latest] = (await transaction.get(latestPostBy(db, authorId))).docs;
   return hourOf(latest?.data().createdAt ?? 0);
 }
 
-/** Tells each follower's feed of a post. Each chunk is a transaction, so it cannot undo an unfollow. */
+/** Tells of a post in each feed that needs it. Each chunk is a transaction, so it cannot undo an unfollow. */
 async function fanOut(db: Firestore, { userId: authorId, createdAt }: Post) {
   const hour = hourOf(createdAt);
   const chunks = followerChunksOf(db, authorId).orderBy(FieldPath.documentId()).limit(2);
@@ -65,7 +71,8 @@ export async function syncFeeds({ db }: ServerContext, before: Post | null, afte
   if (before?.shareId === after?.shareId) {
     return;
   }
-  if (before) {
+  // A prayed post's encouragements expire by themselves.
+  if (before?.type === 'reflection') {
     await deleteAll(collectionOf(db, encouragements).where('shareId', '==', before.shareId));
   }
   if (after) {
@@ -94,7 +101,8 @@ export async function buildFeed({ db, now }: ServerContext, uid: string) {
         .map(snapshot => snapshot.data())
         .filter(follow => follow.status === 'accepted')
         .map(
-          async ({ followeeId: id }) => [id, await readLatestHour(db, transaction, id)] as const,
+          async ({ followeeId: id, chunkId }) =>
+            [id, chunkId ? await readLatestHour(db, transaction, id) : ALWAYS_ASKED] as const,
         ),
     );
     transaction.set(ref, { authors: Object.fromEntries(authors), complete: true });

@@ -1,10 +1,17 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { collection, instant } from '../../../libs/domain/collection';
+import { ALWAYS_ASKED } from '../../../libs/domain/community/feed';
 import { followId, follows, type FollowStatus } from '../../../libs/domain/community/people';
 import { collectionOf, docOf, toUpdate } from '../core/collections';
 import type { ServerContext } from '../core/feature';
-import { followerChunks, followerChunksOf, readLatestHour, setFeedAuthor } from './feeds';
+import {
+  followerChunks,
+  followerChunksOf,
+  hasRoomToAlwaysAsk,
+  readLatestHour,
+  setFeedAuthor,
+} from './feeds';
 
 /** Fan-out reads one `followerChunks` document for this many followers. */
 export const CHUNK_SIZE = 400;
@@ -47,6 +54,25 @@ export async function loadFollow(
     }
   }
 
+  async function acceptWithFanOut() {
+    const [latestHour, chunksWithRoom] = await Promise.all([
+      readLatestHour(db, transaction, followeeId),
+      transaction.get(followerChunksOf(db, followeeId).where('size', '<', CHUNK_SIZE).limit(1)),
+    ]);
+    const chunk = chunksWithRoom.docs[0]?.ref ?? collectionOf(db, followerChunks).doc();
+    transaction.set(
+      chunk,
+      {
+        ownerId: followeeId,
+        followerIds: FieldValue.arrayUnion(followerId),
+        size: FieldValue.increment(1),
+      },
+      { merge: true },
+    );
+    transaction.set(follow.ref, { ...record, status: 'accepted', chunkId: chunk.id });
+    setFeedAuthor(db, transaction, followerId, followeeId, latestHour);
+  }
+
   return {
     id,
     status,
@@ -63,28 +89,20 @@ export async function loadFollow(
 
     /** Reads before it writes, so it must be the transaction's first write. */
     async accept() {
-      const [latestHour, chunksWithRoom] = await Promise.all([
-        readLatestHour(db, transaction, followeeId),
-        transaction.get(followerChunksOf(db, followeeId).where('size', '<', CHUNK_SIZE).limit(1)),
-      ]);
-      const chunk = chunksWithRoom.docs[0]?.ref ?? collectionOf(db, followerChunks).doc();
-      transaction.set(
-        chunk,
-        {
-          ownerId: followeeId,
-          followerIds: FieldValue.arrayUnion(followerId),
-          size: FieldValue.increment(1),
-        },
-        { merge: true },
-      );
-      transaction.set(follow.ref, { ...record, status: 'accepted', chunkId: chunk.id });
+      if (await hasRoomToAlwaysAsk(db, followerId)) {
+        transaction.set(follow.ref, { ...record, status: 'accepted' });
+        setFeedAuthor(db, transaction, followerId, followeeId, ALWAYS_ASKED);
+      } else {
+        await acceptWithFanOut();
+      }
       dropRequest();
-      setFeedAuthor(db, transaction, followerId, followeeId, latestHour);
     },
 
     end() {
-      if (saved?.chunkId) {
+      if (status === 'accepted') {
         setFeedAuthor(db, transaction, followerId, followeeId, null);
+      }
+      if (saved?.chunkId) {
         transaction.update(
           docOf(db, followerChunks, saved.chunkId),
           toUpdate(followerChunks, {

@@ -29,6 +29,9 @@ export async function addActivity(db: Firestore, uid: string, entry: ActivityEnt
       ? ref.update(toUpdate(activities, activityWith(after)), { lastUpdateTime })
       : ref.create(activityWith(after)));
   } catch {
+    if ((await readDoc(ref))?.entries.some(({ id }) => id === entry.id)) {
+      return false;
+    }
     // Someone else wrote first. Appending cannot conflict, and the next rewrite tidies the list.
     const stored = (entries: ActivityEntry[]): unknown[] =>
       toUpdate(activities, { entries }).entries;

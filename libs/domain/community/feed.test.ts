@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { HOUR_MS } from '../localDate';
-import { newestFirst, pageOf, planPage } from './feed';
+import { ALWAYS_ASKED, newestFirst, pageOf, planPage } from './feed';
 import { feedRows } from './feedRows';
 import { FEED_LIFETIME_MS, hourOf, POSTS_PER_PAGE } from './post';
 
@@ -13,38 +13,45 @@ test('paging gives every post of the last 30 days once and in order, however man
     withdrawn: fc.boolean(),
   });
   fc.assert(
-    fc.property(fc.array(sketch, { maxLength: 300, size: 'max' }), sketches => {
-      const authors = {};
-      const stored = sketches
-        .flatMap(({ author, minutesAgo, withdrawn }, index) => {
-          const post = {
-            postId: `p${index}`,
-            userId: `u${author}`,
-            createdAt: NOW - minutesAgo * 60_000,
-          };
-          authors[post.userId] = Math.max(authors[post.userId] ?? 0, hourOf(post.createdAt));
-          return withdrawn ? [] : post;
-        })
-        .sort(newestFirst);
+    fc.property(
+      fc.array(sketch, { maxLength: 300, size: 'max' }),
+      fc.nat(35),
+      (sketches, alwaysAsked) => {
+        const authors = {};
+        const stored = sketches
+          .flatMap(({ author, minutesAgo, withdrawn }, index) => {
+            const post = {
+              postId: `p${index}`,
+              userId: `u${author}`,
+              createdAt: NOW - minutesAgo * 60_000,
+            };
+            authors[post.userId] =
+              author < alwaysAsked
+                ? ALWAYS_ASKED
+                : Math.max(authors[post.userId] ?? 0, hourOf(post.createdAt));
+            return withdrawn ? [] : post;
+          })
+          .sort(newestFirst);
 
-      const read = [];
-      let after = null;
-      do {
-        const plan = planPage(authors, after, NOW);
-        const inRange = stored.filter(
-          post => post.createdAt >= plan.since && (!after || newestFirst(post, after) > 0),
-        );
-        const page = pageOf(
-          plan.batches.flatMap(uids =>
-            inRange.filter(post => uids.includes(post.userId)).slice(0, POSTS_PER_PAGE),
-          ),
-          plan,
-        );
-        read.push(...page.posts);
-        after = page.next;
-      } while (after);
-      expect(read).toEqual(stored.filter(post => post.createdAt >= NOW - FEED_LIFETIME_MS));
-    }),
+        const read = [];
+        let after = null;
+        do {
+          const plan = planPage(authors, after, NOW);
+          const inRange = stored.filter(
+            post => post.createdAt >= plan.since && (!after || newestFirst(post, after) > 0),
+          );
+          const page = pageOf(
+            plan.batches.flatMap(uids =>
+              inRange.filter(post => uids.includes(post.userId)).slice(0, POSTS_PER_PAGE),
+            ),
+            plan,
+          );
+          read.push(...page.posts);
+          after = page.next;
+        } while (after);
+        expect(read).toEqual(stored.filter(post => post.createdAt >= NOW - FEED_LIFETIME_MS));
+      },
+    ),
   );
 });
 

@@ -2,12 +2,18 @@ import * as v from 'valibot';
 import { collection, instant } from '../collection';
 import { endpoint } from '../endpoint';
 import { HOUR_MS } from '../localDate';
-import { FEED_LIFETIME_MS, POSTS_PER_PAGE, type Post } from './post';
+import { FEED_LIFETIME_MS, hourOf, POSTS_PER_PAGE, type Post } from './post';
 
 /** Firestore's limit for an `in` filter. */
 export const AUTHORS_PER_QUERY = 30;
 
-/** Everyone whom a member follows, each with the hour of their latest post. */
+/**
+ * In place of an hour. One query has room for a member's first 30 authors, so the feed always asks
+ * for those, and their posts need no fan-out.
+ */
+export const ALWAYS_ASKED = -HOUR_MS;
+
+/** Everyone whom a member follows, each with the hour of their latest post or `ALWAYS_ASKED`. */
 export const authorsSchema = v.record(v.string(), instant);
 
 export type Authors = v.InferOutput<typeof authorsSchema>;
@@ -35,7 +41,9 @@ export const newestFirst = (a: FeedCursor, b: FeedCursor) =>
  * the last batch, and nobody who is left out has posted since `wholeSince`.
  */
 export function authorsSince(authors: Authors, time: number) {
-  const waiting = Object.entries(authors).sort(([, a], [, b]) => b - a);
+  const waiting = Object.entries(authors)
+    .map(([uid, hour]) => [uid, hour === ALWAYS_ASKED ? Number.MAX_VALUE : hour] as const)
+    .sort(([, a], [, b]) => b - a);
   const wholeSince = () => (waiting[0] ? waiting[0][1] + HOUR_MS : 0);
   const batches: string[][] = [];
   while (waiting.length > 0 && (batches.length === 0 || wholeSince() > time)) {
@@ -64,3 +72,7 @@ export function pageOf(found: Post[], { since, isLast }: ReturnType<typeof planP
 }
 
 export type FeedPage = ReturnType<typeof pageOf>;
+
+/** An hour that had begun when a first page was read, by the server's own stamps, since a phone's clock may be fast. */
+export const hourOfPage = (authors: Authors, { posts }: FeedPage, now: number) =>
+  hourOf(Math.max(posts[0]?.createdAt ?? now - FEED_LIFETIME_MS, ...Object.values(authors)));

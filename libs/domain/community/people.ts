@@ -22,7 +22,7 @@ export const follows = collection(
     followeeId: v.string(),
     status: v.picklist(['pending', 'accepted']),
     createdAt: instant,
-    /** The `followerChunks` document that lists an accepted follower. */
+    /** The `followerChunks` document that lists the follower, if their feed needs fan-out. */
     chunkId: v.optional(v.string()),
   }),
 );

@@ -61,7 +61,13 @@ export const REMEMBERED_ENCOURAGEMENTS = 300;
 
 export const encouragements = collection(
   'encouragements',
-  v.object({ ...postKeySchema.entries, userId: v.string(), createdAt: instant }),
+  v.object({
+    ...postKeySchema.entries,
+    userId: v.string(),
+    createdAt: instant,
+    /** Only for a prayed post, which has expired by then. */
+    expiresAt: v.optional(instant),
+  }),
 );
 
 export type Encouragement = RecordOf<typeof encouragements>;

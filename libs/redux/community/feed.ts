@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   authorsSince,
   completeFeed,
+  hourOfPage,
   pageOf,
   planPage,
   type FeedCursor,
@@ -46,8 +47,9 @@ const readPage =
   };
 
 const loadFirstPage: LiveQuery = progress => (dispatch, getState) => {
-  const syncedTo = Math.max(0, ...Object.values(getState().feed.authors ?? {}));
+  const authors = getState().feed.authors ?? {};
   const load = loadOnce(readPage(null), page => () => {
+    const syncedTo = hourOfPage(authors, page, dispatch(readTime()));
     dispatch(firstPageReceived({ ...page, syncedTo }));
   });
   return dispatch(load(progress));
@@ -64,7 +66,7 @@ export const loadOlderPosts = (after: FeedCursor) =>
 const selectWatchedBatches = createSelector(
   [
     (state: RootState) => state.feed.authors,
-    (state: RootState) => state.feed.posts?.at(-1)?.createdAt,
+    (state: RootState) => state.feed.posts?.at(-1)?.createdAt ?? state.feed.syncedTo,
   ],
   (authors, oldest) => authorsSince(authors ?? {}, oldest ?? Infinity).batches,
 );
