@@ -7,8 +7,7 @@ import { expect, test } from '../support/journey';
 /** Runs any timer that a press left behind, and waits for the ring to empty. It needs `page.clock`. */
 async function expectHoldAbandoned(app) {
   await app.page.clock.runFor(HOLD_DURATION_MS);
-  const arc = app.button('Mark today’s prayer').locator('circle[stroke-dasharray]');
-  await expect(arc).toHaveCSS('stroke-opacity', '0');
+  await expect(app.button('Mark today’s prayer').getByTestId('ring-arc')).toHaveCSS('opacity', '0');
 }
 
 test('acceptance 1: the first hold gives a streak of 1 and a prayed day', async ({

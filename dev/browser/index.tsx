@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { loadAsync as loadFont } from 'expo-font';
 import { browserLocalPersistence } from 'firebase/auth';
 import { useSyncExternalStore } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
 import type { Signal } from '../../libs/ports/device';
 import type { Services } from '../../libs/ports/services';
@@ -38,6 +39,9 @@ loadFont(
   'MaterialDesignIcons',
   require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 );
+
+// As on a phone, tabs that are out of view are not drawn.
+enableScreens();
 
 installFaults(ports);
 

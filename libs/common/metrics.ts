@@ -14,7 +14,7 @@ export const shadow = {
 } as const;
 
 /** A browser repaints what lies beneath a moving view, unless it is asked for a layer. */
-export const MOVING_LAYER = { position: 'absolute', willChange: 'transform' } as const;
+export const MOVING_LAYER = { position: 'absolute', willChange: 'transform, opacity' } as const;
 
 export const typeScale = {
   figure: { fontSize: 52, lineHeight: 60, fontWeight: '700' },

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Direction } from '../domain/direction';
 import { DEFAULT_APPEARANCE, TEXT_SCALES, type Appearance } from './appearance';
 import { typeScale, type TextVariant } from './metrics';
@@ -42,7 +42,7 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const sheets = new WeakMap<Theme, Styles>();
   return function useStyles() {
     const theme = useTheme();
-    const sheet = sheets.get(theme) ?? build(theme);
+    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
     sheets.set(theme, sheet);
     return sheet;
   };

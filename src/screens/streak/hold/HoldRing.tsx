@@ -12,7 +12,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { radius, shadow } from '../../../../libs/common/metrics';
+import { MOVING_LAYER, radius, shadow } from '../../../../libs/common/metrics';
 import { useTheme } from '../../../../libs/common/theme';
 import { useAppDispatch } from '../../../../libs/core/store';
 import { useDeferredSelector } from '../../../../libs/core/useDeferredSelector';
@@ -72,7 +72,7 @@ export function HoldRing({ size }: { size: number }) {
 
   return (
     <GestureDetector gesture={hold}>
-      <Animated.View style={pressing}>
+      <Animated.View style={[styles.layer, pressing]}>
         <Pressable
           role="button"
           aria-label={t(done ? 'today.hold.doneLabel' : 'today.hold.label')}
@@ -90,6 +90,7 @@ export function HoldRing({ size }: { size: number }) {
 }
 
 const styles = StyleSheet.create({
+  layer: { ...MOVING_LAYER, position: 'relative' },
   disc: {
     borderRadius: radius.round,
     boxShadow: shadow.raised,
