@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { range } from '../../dev/sample/members';
+import { backdateJoining } from '../../libs/domain/account/joining';
 import { addDays, DAY_MS, localDateAt, MINUTE_MS, startOfDate } from '../../libs/domain/localDate';
 import { deleteOwnAccount } from '../../libs/redux/account/deletion';
+import { completeOnboarding } from '../../libs/redux/account/onboarding';
 import { zoneDeclined } from '../../libs/redux/member/memberSlice';
-import { selectMember } from '../../libs/redux/member/selectors';
+import { selectMember, selectMembership } from '../../libs/redux/member/selectors';
 import { updateMember } from '../../libs/redux/member/updateMember';
 import { markToday } from '../../libs/redux/streak/holds';
 import {
@@ -12,10 +15,12 @@ import {
   selectStreak,
   selectZoneOffer,
 } from '../../libs/redux/streak/selectors';
+import { createEmptyRecords } from '../support/emptyRecords';
 import {
   allSent,
   eventually,
   lastNoticeOn,
+  newLogin,
   noticesOn,
   offlineSince,
   testPhones,
@@ -80,6 +85,39 @@ test('a second device sending the same day ends done, with one log and no error'
   expect(second.select(selectPrayedToday)).toBe(true);
   expect(lastNoticeOn(second)).toBeUndefined();
   expect(await loggedDates(member)).toEqual([member.today]);
+});
+
+test('holds count when onboarding waited days for a new sign-in, but none from before the sign-up', async () => {
+  const login = { ...newLogin(), uid: randomUUID(), today: localDateAt(Date.now(), 'UTC') };
+  const { uid, email, password, today } = login;
+  const signedUpAt = startOfDate(addDays(today, -3), 'UTC');
+  const metadata = { creationTime: new Date(signedUpAt).toUTCString() };
+  await world.auth.importUsers([{ uid, email, metadata }]);
+  await world.auth.updateUser(uid, { password });
+  await createEmptyRecords(world, login);
+  const phone = await world.phoneOf();
+  await phone.services.auth.signIn(login);
+  await eventually(() => {
+    expect(phone.select(selectMembership)).toBe('newcomer');
+    expect(phone.select(state => state.clock.uptimeGap)).toEqual(expect.any(Number));
+  });
+
+  offlineSince(phone, signedUpAt + MINUTE_MS);
+  const answers = { displayName: 'Wren', tradition: null, timeZone: 'UTC' };
+  await phone.dispatch(completeOnboarding(answers, false));
+  await phone.dispatch(markToday());
+  offlineSince(phone, signedUpAt + DAY_MS);
+  await phone.dispatch(markToday());
+  await phone.signOut();
+
+  phone.setClock(Date.now());
+  phone.setOnline(true);
+  await phone.services.auth.signIn(login);
+  await eventually(async () =>
+    expect(await loggedDates(login)).toEqual([addDays(today, -3), addDays(today, -2)]),
+  );
+  await world.call(uid, backdateJoining, { heldAt: 0 });
+  expect(await world.read(`users/${uid}`)).toMatchObject({ createdAt: signedUpAt });
 });
 
 test('a hold that the rules refuse is rolled back, and the one behind it still goes', async () => {

@@ -2,6 +2,7 @@ import { error } from 'firebase-functions/logger';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import * as v from 'valibot';
 import { deleteAccount, DELETED_ACCOUNTS_FUNCTION } from '../../../libs/domain/account/deletion';
+import { backdateJoining } from '../../../libs/domain/account/joining';
 import { collection, instant } from '../../../libs/domain/collection';
 import { profiles } from '../../../libs/domain/community/nameSearch';
 import { HOUR_MS, MINUTE_MS } from '../../../libs/domain/localDate';
@@ -10,6 +11,7 @@ import { getServerTime } from '../../../libs/domain/serverTime';
 import { refused } from '../../../libs/ports/errors';
 import { docOf, triggerPath, whereInstant } from '../core/collections';
 import { handle, handleWithoutMember, type Feature, type ServerContext } from '../core/feature';
+import { backdate } from './backdating';
 import { deletedAccounts } from './deletedAccounts';
 
 const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
@@ -46,6 +48,7 @@ export function accountFeature(context: ServerContext, features: Feature[]): Fea
   return {
     handlers: [
       handleWithoutMember(getServerTime, async () => now()),
+      handle(backdateJoining, ({ heldAt }, { uid }) => backdate(context, uid, heldAt)),
       handle(deleteAccount, async (_input, { uid, signedInAt }) => {
         if (now() - signedInAt > RECENT_SIGN_IN_MS) {
           throw refused('signInAgain');

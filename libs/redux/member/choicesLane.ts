@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { HOUR_MS } from '../../domain/localDate';
 import { choicesSchema, users, type Member, type MemberChoices } from '../../domain/member';
 import { SERVER_TIME } from '../../ports/backend';
 import { settingsLane } from '../core/outbox/settingsLane';
@@ -13,9 +12,5 @@ export const choicesLane = settingsLane<Member, Partial<MemberChoices>>({
   collection: users,
   selectSaved: state => state.member.record,
   createsMember: true,
-  alsoWrite({ saved, madeAt, now }) {
-    // The rules refuse holds from over a day before `createdAt`, so a record that is sent late is dated back.
-    const isLate = now - madeAt > HOUR_MS;
-    return saved ? {} : { isPrivate: true, createdAt: isLate ? madeAt : SERVER_TIME };
-  },
+  alsoWrite: ({ saved }) => (saved ? {} : { isPrivate: true, createdAt: SERVER_TIME }),
 });

@@ -1,5 +1,6 @@
+import { backdateJoining } from '../../domain/account/joining';
 import { lastDateOf, logOn } from '../../domain/history';
-import { endOfDate } from '../../domain/localDate';
+import { endOfDate, HOUR_MS } from '../../domain/localDate';
 import { prayerLogId, prayerLogs } from '../../domain/prayerLog';
 import { memberHoldAt } from '../../domain/travel';
 import { formatDate } from '../../localization/formats';
@@ -7,7 +8,7 @@ import { SERVER_TIME } from '../../ports/backend';
 import { isRefusal } from '../../ports/errors';
 import { readTime } from '../core/clock';
 import { sender } from '../core/outbox/sender';
-import { selectPhoneTimeZone } from '../core/statusSlice';
+import { selectNow, selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState, Thunk } from '../core/types';
 import { selectUnsentPrivacy } from '../member/audience';
 import { selectMember } from '../member/selectors';
@@ -37,7 +38,12 @@ export const sendHolds = sender(holdsLane, {
   // A hold makes a post and shows in groups. It does not wait out a server error, which may last.
   isHeldBack: (_hold, state) =>
     selectUnsentPrivacy(state).some(({ id }) => state.outbox.progress[id] !== 'failed'),
-  async send({ payload: hold }, { backend, account: { uid } }) {
+  async send({ payload: hold }, { backend, account: { uid }, getState }) {
+    // The rules refuse a hold from over a day before `createdAt`, which is when onboarding arrived.
+    const createdAt = getState().member.record?.createdAt ?? selectNow(getState());
+    if (hold.heldAt < createdAt - HOUR_MS) {
+      await backend.call(backdateJoining, { heldAt: hold.heldAt });
+    }
     const id = prayerLogId(uid, hold.localDate);
     try {
       await backend.set(prayerLogs, id, {
