@@ -79,6 +79,18 @@ test.each(['open', 'closed'])('a purchase approved while the app is %s goes thro
   await settled(phone, store);
 });
 
+test('an approved purchase is being confirmed even before the member’s record shows its id', async () => {
+  const { phone, store } = await iPhone();
+  phone.network.firestore.hang();
+  store.outcome = 'pending';
+  await expect(phone.dispatch(subscribe('monthly'))).rejects.toThrow('purchasePending');
+  await store.approve();
+  await eventually(() => expect(isConfirming(phone)).toBe(true));
+
+  phone.network.firestore.restore();
+  await settled(phone, store);
+});
+
 test('a renewal with the app closed is recorded, and a refund reaches an open app', async () => {
   const { member, phone, store } = await iPhone();
   await phone.dispatch(subscribe('monthly'));

@@ -13,10 +13,9 @@ import { checkSubscription } from './purchases';
 const confirmUnfinished: Thunk<Promise<void>> = async (dispatch, getState, { services }) => {
   const { unfinished } = await services.billing.status();
   const wasConfirming = selectIsConfirming(getState());
+  const ownId = getState().premium.billingId ?? selectMember(getState()).billingId;
   // The phone's store account may also have paid for another Daywick account.
-  const isOwn = unfinished.some(
-    ({ billingId }) => billingId === selectMember(getState()).billingId,
-  );
+  const isOwn = unfinished.some(({ billingId }) => billingId === ownId);
   dispatch(confirmingChanged(isOwn || (wasConfirming && unfinished.length > 0)));
 
   let wasRefused = false;

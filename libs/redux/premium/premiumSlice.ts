@@ -9,6 +9,8 @@ const schema = v.object({
   checkedFor: v.nullable(v.string()),
   /** The store has charged for a purchase, and the server has yet to confirm it. */
   confirming: v.optional(v.boolean(), false),
+  /** The id of this phone's last checkout, which the member's record may not show yet. */
+  billingId: v.optional(v.string()),
 });
 
 type PremiumState = v.InferOutput<typeof schema>;
@@ -19,8 +21,14 @@ const slice = createSlice({
   name: 'premium',
   initialState,
   reducers: {
-    subscriptionChecked(state, { payload }: PayloadAction<Omit<PremiumState, 'confirming'>>) {
+    subscriptionChecked(
+      state,
+      { payload }: PayloadAction<Pick<PremiumState, 'subscription' | 'checkedFor'>>,
+    ) {
       Object.assign(state, payload);
+    },
+    checkoutOpened(state, { payload }: PayloadAction<string>) {
+      state.billingId = payload;
     },
     confirmingChanged(state, { payload }: PayloadAction<boolean>) {
       state.confirming = payload;
@@ -37,5 +45,6 @@ const slice = createSlice({
 
 export const premiumSlice = cached(slice, { schema });
 
-export const { subscriptionChecked, confirmingChanged, checkOutdated } = slice.actions;
+export const { subscriptionChecked, checkoutOpened, confirmingChanged, checkOutdated } =
+  slice.actions;
 export const { selectSubscription, selectIsConfirming } = slice.selectors;

@@ -12,7 +12,7 @@ import { selectNow } from '../core/statusSlice';
 import { waitUntil } from '../core/tasks';
 import type { RootState, Thunk } from '../core/types';
 import { selectIsPremium, selectMember, selectToday } from '../member/selectors';
-import { confirmingChanged, subscriptionChecked } from './premiumSlice';
+import { checkoutOpened, confirmingChanged, subscriptionChecked } from './premiumSlice';
 
 /** Changes whenever the store is worth asking again: each new day, and when Premium changes or runs out. */
 export function selectCheckOccasion(
@@ -40,6 +40,7 @@ export const subscribe =
   (plan: PlanId): Thunk<Promise<void>> =>
   async (dispatch, getState, { backend, services }) => {
     const billingId = selectMember(getState()).billingId ?? (await backend.call(getBillingId, {}));
+    dispatch(checkoutOpened(billingId));
     const receipt = await services.billing.purchase(plan, billingId);
     dispatch(confirmingChanged(true));
     try {
