@@ -131,6 +131,20 @@ test('unsent and draft photos are included, and one that never arrived is named'
   expect(journal.match(/couldn’t be added/g)).toHaveLength(1);
 });
 
+test('a replacement that is still on another device is missing, and the earlier photo is kept as such', async () => {
+  const { member, run } = await exporter();
+  const [saved] = await giveReflections(server, member.uid, [{ photo: true }]);
+  const { revisions } = saved;
+  const replaced = { ...saved, photoKey: 'on-the-tablet', revisions: [...revisions, 'second'] };
+  await server.call(member.uid, saveReflection, written(member, replaced));
+
+  const { count, json, photos } = await run();
+  const earlierPhoto = `photos/${saved.localDate}-earlier.jpg`;
+  expect(count).toEqual({ saved: 0, total: 1 });
+  expect(json.reflections).toMatchObject([{ hasPhoto: true, photo: null, earlierPhoto }]);
+  expect(Object.keys(photos)).toEqual([earlierPhoto]);
+});
+
 describe('with 25 photos', () => {
   const withPhotos = () => exporter(daily(25).map(sketch => ({ ...sketch, photo: true })));
 

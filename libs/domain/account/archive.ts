@@ -47,11 +47,13 @@ export function archiveOf(
       })),
     reflections: [...reflections]
       .sort((a, b) => byDate(a, b) || a.createdAt - b.createdAt)
-      .map(({ localDate, text, shared, photoKey, createdAt, updatedAt }) => ({
+      .map(({ localDate, text, shared, photoKey, storedPhotoKey, createdAt, updatedAt }) => ({
         date: localDate,
         text,
         shared,
         ...photoFields(photoKey),
+        ...(storedPhotoKey &&
+          storedPhotoKey !== photoKey && { earlierPhoto: photoPaths.get(storedPhotoKey) }),
         createdAt: iso(createdAt),
         updatedAt: iso(updatedAt),
       })),

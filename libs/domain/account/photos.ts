@@ -8,6 +8,14 @@ export interface PhotoToExport extends PhotoRef {
   path: string;
 }
 
+/** The photo that the server holds for this one. An earlier photo must not pass for its replacement. */
+export function asStored(photo: PhotoToExport): PhotoToExport {
+  const { photoKey, storedKey, path } = photo;
+  return storedKey && storedKey !== photoKey
+    ? { ...photo, photoKey: storedKey, path: path.replace('.jpg', '-earlier.jpg') }
+    : photo;
+}
+
 /** Every photo, named after its date: `photos/2027-01-08.jpg`, then `photos/2027-01-08-2.jpg`. */
 export function photosToExport(newestFirst: Reflection[], drafts: Draft[]): PhotoToExport[] {
   const holders = [

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
-import type { PhotoToExport } from '../../domain/account/photos';
+import { asStored, type PhotoToExport } from '../../domain/account/photos';
 import { getPhotoUrls, MAX_PHOTO_URLS } from '../../domain/journal/endpoints';
 import { MINUTE_MS } from '../../domain/localDate';
 import type { Thunk } from '../core/types';
@@ -34,10 +34,7 @@ export const fetchPhotos =
     async function attempt(batch: PhotoToExport[]) {
       await gap;
       gap = new Promise(resolve => setTimeout(resolve, CALL_GAP_MS, null));
-      const refs = batch.map(({ reflectionId, photoKey, storedKey }) => ({
-        reflectionId,
-        photoKey: storedKey ?? photoKey,
-      }));
+      const refs = batch.map(({ reflectionId, photoKey }) => ({ reflectionId, photoKey }));
       const urls = await backend.call(getPhotoUrls, refs).catch(() => []);
       const left = new Set(batch);
       let answered = false;
@@ -63,7 +60,7 @@ export const fetchPhotos =
       if (unsent) {
         receive(photo, strToU8(atob(unsent), true));
       } else {
-        onServer.push(photo);
+        onServer.push(asStored(photo));
       }
     }
 

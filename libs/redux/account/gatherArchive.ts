@@ -51,8 +51,9 @@ export const gatherArchive =
     const [others, logs] = await Promise.all([
       exportFeatures(),
       dispatch(readAllOwn(prayerLogs, log => prayerLogId(log.userId, log.localDate))),
-      dispatch(refreshJournal()),
     ]);
+    // Firestore answers this from the summary's listener, which the reads above bring up to date.
+    await dispatch(refreshJournal());
     await dispatch(readUpTo(Infinity, signal));
     const state = getState();
     const reflections = selectJournal(state);

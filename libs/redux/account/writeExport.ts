@@ -31,16 +31,22 @@ export const writeExport =
       file.append(bytes);
     });
     const paths = new Map<string, string>();
-    let total = 0;
+    let count: PhotoCount = { saved: 0, total: 0 };
 
     async function savePhotos(photos: PhotoToExport[]) {
-      total = photos.length;
-      onPhotos({ saved: 0, total });
+      const missing = new Set(photos.map(({ photoKey }) => photoKey));
+      function recount() {
+        count = { saved: photos.length - missing.size, total: photos.length };
+        onPhotos(count);
+      }
       function receive({ photoKey, path }: PhotoToExport, jpeg: Uint8Array) {
         if (zip.addPhoto(path, jpeg)) {
-          onPhotos({ saved: paths.set(photoKey, path).size, total });
+          paths.set(photoKey, path);
+          missing.delete(photoKey);
+          recount();
         }
       }
+      recount();
       await dispatch(fetchPhotos(photos, { signal, receive }));
       return paths;
     }
@@ -52,7 +58,7 @@ export const writeExport =
       zip.addText('journal.txt', readableJournal(archive));
       zip.addText('daywick.json', JSON.stringify(archive, null, 2));
       zip.end();
-      return { file, photos: { saved: paths.size, total } };
+      return { file, photos: count };
     } catch (error) {
       if (!signal.aborted) {
         await files.clear();
