@@ -12,6 +12,9 @@ const pascha = (days: number) => moved(year => [String(orthodoxEaster(year))], d
 /** The fourth Sunday before Christmas. */
 const adventSunday: Dates = year => [addDays(`${year}-12-03`, -weekdayOf(`${year}-12-03`))];
 
+export const LENT = { on: easter(-46), until: easter(-1) };
+export const ADVENT = { on: adventSunday, until: yearly('12-24') };
+
 const keptBy = <Id extends string>(branches: Branch[], rules: Rule<Id>[]): Rule<Id>[] =>
   rules.map(rule => ({ ...rule, branches }));
 
@@ -21,7 +24,7 @@ const WESTERN = keptBy(
     { id: 'epiphany', on: yearly('01-06'), varies: 'sunday' },
     { id: 'presentation', on: yearly('02-02') },
     { id: 'ashWednesday', on: easter(-46) },
-    { id: 'lent', on: easter(-46), until: easter(-1), season: true },
+    { id: 'lent', ...LENT, season: true },
     { id: 'palmSunday', on: easter(-7) },
     { id: 'holyWeek', on: easter(-7), days: 7, season: true },
     { id: 'holyThursday', on: easter(-3) },
@@ -37,7 +40,7 @@ const WESTERN = keptBy(
     { id: 'reformation', on: yearly('10-31'), varies: 'sunday' },
     { id: 'allSaints', on: yearly('11-01') },
     { id: 'allSouls', on: yearly('11-02') },
-    { id: 'advent', on: adventSunday, until: yearly('12-24'), season: true },
+    { id: 'advent', ...ADVENT, season: true },
     { id: 'christmas', on: yearly('12-25') },
     { id: 'christmastide', on: yearly('12-25'), days: 12, season: true, counted: true },
   ],

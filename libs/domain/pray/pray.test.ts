@@ -44,6 +44,20 @@ test('the mysteries from Monday to Sunday', () => {
   );
 });
 
+test.each([
+  ['the Sunday before Lent', '2027-02-07', 'glorious'],
+  ['Ash Wednesday', '2027-02-10', 'glorious'],
+  ['the first Sunday of Lent', '2027-02-14', 'sorrowful'],
+  ['Palm Sunday', '2027-03-21', 'sorrowful'],
+  ['Easter', '2027-03-28', 'glorious'],
+  ['the Sunday before Advent', '2027-11-21', 'glorious'],
+  ['the first Sunday of Advent', '2027-11-28', 'joyful'],
+  ['a Sunday that is Christmas Eve', '2028-12-24', 'joyful'],
+  ['the Sunday after Christmas', '2027-12-26', 'glorious'],
+])('on %s, %s, they are %s', (_day, date, mysteries) => {
+  expect(mysteriesOn(date)).toBe(mysteries);
+});
+
 test('a bead feels different exactly when it ends a prayer or a round', () => {
   fc.assert(
     fc.property(
