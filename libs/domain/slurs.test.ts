@@ -16,6 +16,12 @@ test.each([
   'Christ-killers',
   '¡Maricón!',
   'seu viado',
+  'those f a g g o t s',
+  'n.i.g.g.3.r',
+  'u r a r-a-g-h-e-a-d i think',
+  'dirty k_i_k_e',
+  'p o r c h  m o n k e y',
+  'م ن ي و ك',
   'يَا لُوطِي',
 ])('%s is refused', text => expect(hasSlur(text)).toBe(true));
 
@@ -24,6 +30,7 @@ test.each([
   'Be not niggardly, nor snigger. Light through a chink in the dyke, spic and span.',
   'Kike Fagundes, Dick Van Dyke, Abeed Abo Bakr, Nigar, Paki, Jung Gook, Ng Ching Chong, Coon',
   'Ana Viado and Tom Beaner do not see a waggon-load of faggots; and of firewood, ten faggots.',
+  'J. R. R. Tolkien, O.F.M., of the U.S.A., spells s-p-i-c-e-s, N-i-g-e-r and a b c d e f g.',
   'Niger, Nigeria, Scunthorpe, Montenegro, Río Negro, Pakistan',
   'El gato negro va a retardar al enviado. Sou uma mulher negra, de vestido preto.',
   'وَتَرَكْتُم مَّا خَوَّلْنَاكُمْ، يَا لُوطُ إِنَّا رُسُلُ رَبِّكَ، يا خولة، عبد الله',

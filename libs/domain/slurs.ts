@@ -28,7 +28,7 @@ function spacedWords(text: string) {
   return ` ${foldText(text).replace(/(?:[^\p{L}\p{M}\p{N}@$!]|!(?!\p{L}))+/gu, ' ')} `;
 }
 
-function createMatchers() {
+function createMatchers(patternOf: (words: string) => string) {
   // Required here, so that a launch does not build its tables.
   const library: typeof Obscenity = require('obscenity');
   const insults = INSULTS.split(' ').flatMap(insult =>
@@ -36,7 +36,7 @@ function createMatchers() {
   );
   const blacklistedTerms = [...SLURS, ...insults].map((words, id) => ({
     id,
-    pattern: library.parseRawPattern(` ${words}[s] `),
+    pattern: library.parseRawPattern(patternOf(words)),
   }));
   const terms = { blacklistedTerms, whitelistedTerms: INNOCENT };
   const blacklistMatcherTransformers = [
@@ -55,13 +55,28 @@ function createMatchers() {
   ];
 }
 
-let matchers: Obscenity.RegExpMatcher[] | undefined;
+function finderOf(patternOf: (words: string) => string) {
+  let matchers: Obscenity.RegExpMatcher[] | undefined;
+  return (text: string) =>
+    (matchers ??= createMatchers(patternOf)).some(matcher => matcher.hasMatch(text));
+}
+
+const hasAsWord = finderOf(words => ` ${words}[s] `);
+const hasInside = finderOf(words => words.replace(/ /g, ''));
+
+/** Three or more letters that each stand alone. */
+const SPELT_OUT = /(?: \S(?= )){3,}/gu;
+
+const closedUp = (letters: string) => ` ${letters.replace(/ /g, '')}`;
 
 /** For names and for words that others will read. Private words must never meet it. */
 export function hasSlur(text: string) {
-  matchers ??= createMatchers();
   const words = spacedWords(text);
-  return matchers.some(matcher => matcher.hasMatch(words));
+  // Spelt-out letters do not show where one word ends and the next begins.
+  return (
+    hasAsWord(words.replace(SPELT_OUT, closedUp)) ||
+    (words.match(SPELT_OUT) ?? []).map(closedUp).some(hasInside)
+  );
 }
 
 /** For a member's or a group's name, which others always see. */
