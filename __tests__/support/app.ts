@@ -3,9 +3,23 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { wordsIn } from '../../libs/localization/translator';
 
+/**
+ * A script clicks sooner than a person would, and a busy machine stretches a double click. So each
+ * click is dated a second after the last, and both halves of a `dblclick` alike.
+ */
+function paceClicks() {
+  let time = 0;
+  function date(click) {
+    time += click.detail > 1 ? 0 : 1000;
+    Object.defineProperty(click, 'timeStamp', { value: time, configurable: true });
+  }
+  window.document.addEventListener('click', date, { capture: true });
+}
+
 /** One member's phone: a page, and the things that people do with it. */
 export function appOn(page, language = 'en') {
   const t = wordsIn(language);
+  const paced = page.addInitScript(paceClicks);
   // Other tabs stay in the page, hidden only from screen readers and behind the current one.
   const inView = found =>
     found
@@ -60,6 +74,7 @@ export function appOn(page, language = 'en') {
       ),
 
     async open(controls = {}) {
+      await paced;
       await page.goto('/?bare');
       for (const [id, value] of Object.entries(controls)) {
         await app.control(id, value);

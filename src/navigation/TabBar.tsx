@@ -36,6 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={selected}
             label={marked ? t('community.activity.unreadTab', { label }) : label}
+            repeats
             onPress={open}
             style={styles.tab}
           >

@@ -26,6 +26,7 @@ interface Props {
   compact?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
 export function Button({
@@ -37,6 +38,7 @@ export function Button({
   compact,
   busy,
   disabled,
+  repeats,
 }: Props) {
   const { colors } = useTheme();
   const { fill, tone } = KINDS[kind];
@@ -45,6 +47,7 @@ export function Button({
       label={accessibilityLabel ?? label}
       onPress={() => onPress()}
       disabled={disabled || busy}
+      repeats={repeats}
       aria-busy={busy}
       style={[
         styles.button,

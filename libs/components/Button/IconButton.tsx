@@ -12,15 +12,25 @@ interface Props {
   tone?: Tone;
   tinted?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone = 'accent', tinted, disabled }: Props) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone = 'accent',
+  tinted,
+  disabled,
+  repeats,
+}: Props) {
   const { colors } = useTheme();
   return (
     <Touchable
       label={label}
       onPress={() => onPress()}
       disabled={disabled}
+      repeats={repeats}
       style={[
         styles.button,
         tinted && { backgroundColor: colors.accentTint },

@@ -42,6 +42,7 @@ export function MonthPicker({ month, first, last, step = 'month', onChange }: Pr
     <Row gap="xs" style={styles.picker}>
       <IconButton
         tinted
+        repeats
         icon="chevron-left"
         label={t(`calendar.${previous}`)}
         disabled={earlier < first}
@@ -59,6 +60,7 @@ export function MonthPicker({ month, first, last, step = 'month', onChange }: Pr
       </Touchable>
       <IconButton
         tinted
+        repeats
         icon="chevron-right"
         label={t(`calendar.${next}`)}
         disabled={later > last}

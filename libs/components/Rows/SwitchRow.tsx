@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
-import { WHITE } from '../../common/palette';
+import { WHITE, withOpacity } from '../../common/palette';
 import { useTheme } from '../../common/theme';
+import { isSecondTap } from '../Touchable/secondTap';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface Props extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'hue' | 'pending'> {
@@ -35,10 +36,10 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
         importantForAccessibility="no"
         tabIndex={-1}
         testID={`switch:${row.title}`}
-        onPress={() => onChange(!value)}
+        onPress={event => isSecondTap(event) || onChange(!value)}
         style={({ pressed }) => [
           StyleSheet.absoluteFill,
-          pressed && { backgroundColor: colors.accentTint },
+          pressed && { backgroundColor: withOpacity(colors.accent, 0.12) },
         ]}
       />
     </View>

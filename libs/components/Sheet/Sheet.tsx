@@ -9,6 +9,7 @@ import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
 import { Directed, useDirection } from '../Layout/Directed';
 import { Column, Row } from '../Layout/Layout';
+import { isSecondTap } from '../Touchable/secondTap';
 import { useHiddenInSwitcher } from './useHiddenInSwitcher';
 
 export interface SheetProps extends PropsWithChildren {
@@ -46,7 +47,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
             accessible={false}
             importantForAccessibility="no"
             tabIndex={-1}
-            onPress={onClose}
+            onPress={event => isSecondTap(event) || onClose()}
             style={StyleSheet.absoluteFill}
           />
           <Animated.View

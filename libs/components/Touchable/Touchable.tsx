@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,19 +7,31 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '../../common/metrics';
+import { isSecondTap } from './secondTap';
 
 interface Props extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
   label: string;
+  /** Every quick tap counts, as on a stepper. Otherwise a double tap acts once. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything tappable: labelled, big enough for a thumb, and visibly pressed. */
-export function Touchable({ label, role = 'button', style, ...pressable }: Props) {
+export function Touchable({
+  label,
+  role = 'button',
+  repeats,
+  onPress,
+  style,
+  ...pressable
+}: Props) {
+  const id = useId();
   return (
     <Pressable
       role={role}
       aria-label={label}
+      onPress={event => isSecondTap(event, repeats ? id : undefined) || onPress?.(event)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressable}
     />

@@ -4,8 +4,6 @@ import { timeLeft } from '../../domain/pray/timer';
 import type { RootState, Thunk } from '../core/types';
 import { selectSitting, sittingChanged } from './praySlice';
 
-const DOUBLE_TAP_MS = 500;
-
 /** One that ended over an hour ago is forgotten, so the next sitting starts fresh. */
 export function selectTimer(state: RootState) {
   const { timer } = selectSitting(state);
@@ -35,10 +33,7 @@ export const pauseTimer: Thunk = (dispatch, getState, { services }) => {
   const timer = selectTimer(getState());
   if (timer?.phase === 'running') {
     const leftMs = timeLeft(timer, services.clock.now());
-    // Pause takes Begin's place, so a double tap would stop the timer of someone whose eyes are shut.
-    if (Math.abs(selectMinutes(getState()) * MINUTE_MS - leftMs) > DOUBLE_TAP_MS) {
-      dispatch(sittingChanged({ timer: { phase: 'paused', leftMs } }));
-    }
+    dispatch(sittingChanged({ timer: { phase: 'paused', leftMs } }));
   }
 };
 

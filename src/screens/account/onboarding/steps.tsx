@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,24 +20,12 @@ import { TimeZoneRow } from '../timeZone/TimeZoneRow';
 import { useTraditionOptions } from '../useTraditionOptions';
 import { TraditionTile } from './TraditionTile';
 
-const DOUBLE_TAP_MS = 300;
-
 interface StepProps {
   header: ReactNode;
   control: Control<OnboardingAnswers>;
   onDone(): Promise<void>;
   /** Location stays off unless the member opts in, even if an earlier account granted the permission. */
   onFinish(usesLocation: boolean): Promise<void>;
-}
-
-/** Each step's main button lies where the last one did, and a double tap must not answer both. */
-function useJustArrived() {
-  const [justArrived, setJustArrived] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setJustArrived(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return justArrived;
 }
 
 export function NameStep({ header, control, onDone }: StepProps) {
@@ -65,12 +53,8 @@ export function TraditionStep({ header, control, onDone }: StepProps) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'tradition' });
   const options = useTraditionOptions();
-  const justArrived = useJustArrived();
   return (
-    <Screen
-      wash
-      actions={<Button label={t('common.continue')} onPress={onDone} disabled={justArrived} />}
-    >
+    <Screen wash actions={<Button label={t('common.continue')} onPress={onDone} />}>
       {header}
       <AppText>{t('account.traditionHint')}</AppText>
       <Row wrap role="radiogroup" aria-label={t('account.tradition')} style={styles.tiles}>
@@ -100,7 +84,6 @@ export function LocationStep({ header, control, onFinish }: StepProps) {
   const { location } = useServices();
   const { field } = useController({ control, name: 'timeZone' });
   const reason = locationReasonOf(useWatch({ control, name: 'tradition' }));
-  const justArrived = useJustArrived();
   const skip = useAttempt(() => onFinish(false));
   // Onboarding finishes whether or not the permission is granted.
   const allow = useAttempt(() =>
@@ -120,7 +103,7 @@ export function LocationStep({ header, control, onFinish }: StepProps) {
         label={t('account.onboarding.allowLocation')}
         onPress={allow.run}
         busy={allow.busy}
-        disabled={skip.busy || justArrived}
+        disabled={skip.busy}
       />
     </>
   );

@@ -50,12 +50,14 @@ export function Globe({ lights, home, ownLight, summary }: Props) {
       </GestureDetector>
       <Row gap="lg" centered>
         <IconButton
+          repeats
           icon="chevron-left"
           label={t('globe.turnWest')}
           onPress={() => turnBy(-STEP_DEGREES)}
         />
         <IconButton tinted icon="crosshairs-gps" label={t('globe.turnHome')} onPress={turnHome} />
         <IconButton
+          repeats
           icon="chevron-right"
           label={t('globe.turnEast')}
           onPress={() => turnBy(STEP_DEGREES)}

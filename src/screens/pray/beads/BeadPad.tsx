@@ -20,6 +20,7 @@ function CountButton({ children }: PropsWithChildren) {
       label={t('pray.beads.button', { counted: inRun, total: run.beads, about: run.about })}
       accessibilityHint={run.words}
       android_disableSound
+      repeats
       onPress={() => dispatch(countBead)}
       // A press ends only when the last finger lifts, and quick taps with two fingers overlap.
       onTouchEnd={({ nativeEvent }) => nativeEvent.touches.length > 0 && dispatch(countBead)}

@@ -56,6 +56,7 @@ export function BeadsPage() {
         />
         <IconButton
           tinted
+          repeats
           icon="numeric-negative-1"
           label={t('pray.beads.undo')}
           disabled={atStart}

@@ -55,10 +55,12 @@ export function Steps({ guide: { id, bodyMarkdown, language } }: { guide: Guide 
           kind="secondary"
           label={t('pray.guide.previous')}
           disabled={index <= 0}
+          repeats
           onPress={() => turnTo(index - 1)}
         />
         <Button
           label={t(index < last ? 'pray.guide.next' : 'pray.toRing')}
+          repeats={index < last}
           onPress={index < last ? () => turnTo(index + 1) : finish}
         />
       </PageButtons>

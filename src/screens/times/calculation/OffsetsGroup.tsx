@@ -41,6 +41,7 @@ function OffsetRow({ prayer }: { prayer: Prayer }) {
         <Row>
           <IconButton
             tinted
+            repeats
             icon="minus"
             label={t('times.calculation.offsets.earlier', { prayer: name })}
             disabled={offset <= -LARGEST_OFFSET_MINUTES}
@@ -48,6 +49,7 @@ function OffsetRow({ prayer }: { prayer: Prayer }) {
           />
           <IconButton
             tinted
+            repeats
             icon="plus"
             label={t('times.calculation.offsets.later', { prayer: name })}
             disabled={offset >= LARGEST_OFFSET_MINUTES}
