@@ -39,9 +39,16 @@ test('a newcomer goes from a link to praying for a group mate’s request', asyn
   await ben.field('Display name').waitFor();
   await ben.restart();
   await ben.field('Display name').fill('Ben');
-  for (const step of ['Continue', 'Continue', 'Not now']) {
+  await ben.goOffline();
+  for (const step of ['Continue', 'Continue', 'Not now', 'Close']) {
     await ben.tap(step);
   }
+  // An invitation that could not be shown opens again by its link, and at the next launch.
+  await ben.control('link', link);
+  await ben.tap('Close');
+  await ben.control('link', '');
+  await ben.goOnline();
+  await ben.restart();
   await expect(ben.text('Led by Ana Okafor · 1 member')).toBeVisible();
   await ben.inspect('groups-invitation');
   await ben.tap('Join group');

@@ -24,10 +24,10 @@ export function useInvitationLinks() {
 /** Puts a waiting invitation to the member, over whatever they were doing. */
 export function useOpenInvitation() {
   const { navigate } = useNavigation();
-  const code = useDeviceSelector(state => state.invitation.code);
+  const invitation = useDeviceSelector(state => state.invitation);
   useEffect(() => {
-    if (code) {
-      navigate('Invitation', { code });
+    if (invitation.code) {
+      navigate('Invitation', { code: invitation.code });
     }
-  }, [code, navigate]);
+  }, [invitation, navigate]);
 }

@@ -8,9 +8,8 @@ export const invitationSlice = createSlice({
   name: 'invitation',
   initialState: { code: null as string | null },
   reducers: {
-    invitationReceived(state, { payload: code }: PayloadAction<string>) {
-      state.code = code;
-    },
+    // A new object even for the same code, so that opening its link again shows it again.
+    invitationReceived: (_state, { payload: code }: PayloadAction<string>) => ({ code }),
     invitationAnswered(state) {
       state.code = null;
     },

@@ -81,11 +81,14 @@ export function InvitationScreen({ route }: StaticScreenProps<{ code: string }>)
   const invitation = groupsApi.useInvitationQuery(code);
   const live = useLiveResult(invitation, code);
   const { currentData: preview, error } = invitation;
+  const wasShown = !!preview || isRefusal(error);
 
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => dispatch(invitationAnswered())),
-    [navigation, dispatch],
-  );
+  // Closing an invitation that never loaded is no answer to it.
+  useEffect(() => {
+    if (wasShown) {
+      return navigation.addListener('beforeRemove', () => dispatch(invitationAnswered()));
+    }
+  }, [wasShown, navigation, dispatch]);
 
   return (
     <Screen>
