@@ -33,6 +33,7 @@ test('200 quick taps offline lose no bead, outlast a kill, and end at the ring',
 
   await tapQuickly(app, 200);
   await expect(padOf(app)).toHaveAccessibleName(/^0 of 33, Subḥānallāh, 2 rounds complete/);
+  await expect(app.text('of 33')).toHaveCount(0);
   const phrase = [...Array(32).fill('bead'), 'run'];
   const round = [...phrase, ...phrase, ...phrase, 'round'];
   expect(await app.happenings('haptic')).toEqual([...round, ...round]);
@@ -96,7 +97,7 @@ test('the timer says when a locked phone would stay silent, and rings at its end
   await app.tap('Pray now');
   await pick(app, '10 min');
   await app.inspect('pray-timer');
-  await app.tap('Begin');
+  await app.button('Begin').dblclick({ delay: 30 });
   await expect(app.text('Notifications are off')).toBeVisible();
   await app.setClock(Date.now() + 200_000);
   await app.inspect('pray-timer-blocked');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Card } from '../../../../libs/components';
+import { AppText, Card, Icon } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { beadsIn } from '../../../../libs/domain/pray/beads';
 import { formatNumber } from '../../../../libs/localization/formats';
@@ -32,25 +32,34 @@ function Count() {
   return <RingFigure>{formatNumber(inRun)}</RingFigure>;
 }
 
+function RingCenter() {
+  const { t } = useTranslation();
+  const { prayer, beads, betweenRounds } = useRun();
+  if (betweenRounds) {
+    return <Icon name="check" size={64} tone="accent" />;
+  }
+  return prayer && beads === 1 ? (
+    <RingFigure long>{t('pray.beads.once')}</RingFigure>
+  ) : (
+    <>
+      <Count />
+      <AppText tone="muted" maxFontSizeMultiplier={1.3}>
+        {t('pray.beads.outOf', { total: beads })}
+      </AppText>
+    </>
+  );
+}
+
 export function BeadCard() {
   const { t } = useTranslation();
-  const { prayer, beads, mystery, roundsComplete, betweenRounds } = useRun();
+  const { prayer, mystery, roundsComplete, betweenRounds } = useRun();
   return (
     <Card style={[styles.card, !prayer && styles.wordless]}>
       <AppText variant="label" tone={roundsComplete ? 'accent' : 'muted'} centered>
         {roundsComplete || t('pray.beads.hint')}
       </AppText>
       <Ring radius={RADIUS} drawing={<CountedBeads />}>
-        {prayer && beads === 1 ? (
-          <RingFigure long>{t('pray.beads.once')}</RingFigure>
-        ) : (
-          <>
-            <Count />
-            <AppText tone="muted" maxFontSizeMultiplier={1.3}>
-              {t('pray.beads.outOf', { total: beads })}
-            </AppText>
-          </>
-        )}
+        <RingCenter />
       </Ring>
       {betweenRounds && (
         <AppText variant="label" centered>
