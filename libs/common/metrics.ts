@@ -8,6 +8,9 @@ export const TOUCH_TARGET = 44;
 /** Below this width, tab labels and page titles have no room to grow with the text size setting. */
 export const NARROW_PHONE = 360;
 
+/** Below this height, a screen's picture shrinks to leave room for its buttons. */
+export const SHORT_PHONE = 700;
+
 export const shadow = {
   card: '0 3px 8px rgba(0, 0, 0, 0.06)',
   raised: '0 10px 24px rgba(0, 0, 0, 0.12)',

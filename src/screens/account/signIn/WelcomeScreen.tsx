@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { radius, space } from '../../../../libs/common/metrics';
+import { useWindowDimensions, View } from 'react-native';
+import { radius, SHORT_PHONE, space } from '../../../../libs/common/metrics';
 import { withOpacity } from '../../../../libs/common/palette';
 import { themedStyles } from '../../../../libs/common/theme';
 import {
@@ -28,15 +28,17 @@ export function WelcomeScreen() {
   const { auth, apple, contactEmail } = useServices();
   const revocation = useDeviceSelector(state => state.revocation);
   const appleSignIn = useAttempt(auth.signInWithApple);
+  const isShort = useWindowDimensions().height < SHORT_PHONE;
+  const halo = [styles.halo, { padding: isShort ? space.sm : space.xl }];
   return (
     <Screen wash>
       <View style={styles.language}>
         <LanguageButton />
       </View>
       <Column gap="sm" centered style={styles.introduction}>
-        <View style={styles.halo}>
-          <View style={styles.halo}>
-            <Flame size={88} />
+        <View style={halo}>
+          <View style={halo}>
+            <Flame size={isShort ? 48 : 88} />
           </View>
         </View>
         <AppText variant="hero" role="heading">
@@ -83,7 +85,6 @@ const useStyles = themedStyles(({ colors }) => ({
   language: { alignSelf: 'flex-end', borderRadius: radius.round, backgroundColor: colors.card },
   introduction: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.lg },
   halo: {
-    padding: space.xl,
     borderRadius: radius.round,
     backgroundColor: withOpacity(colors.card, 0.5),
   },

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { SHORT_PHONE } from '../../../../libs/common/metrics';
 import { AppText, Column } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useAnnouncement } from '../../../../libs/core/useAnnouncement';
@@ -26,7 +27,7 @@ export function HoldPanel() {
   const { height } = useWindowDimensions();
   return (
     <Column gap="lg" centered>
-      <HoldRing size={height < 700 ? 168 : 216} />
+      <HoldRing size={height < SHORT_PHONE ? 168 : 216} />
       <Column gap="xs" centered>
         <StreakFigure />
         <HoldTitle />
