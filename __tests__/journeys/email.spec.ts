@@ -14,7 +14,11 @@ test('an address shows on Today until it is confirmed, and then email and passwo
   const member = await unconfirmedMember(server);
   const reminder = app.button(`Confirm your email, ${member.email}`);
   await app.signIn(member);
+  await expect(reminder).toBeVisible();
   await app.hold();
+  await expect(app.text('Same time tomorrow?')).toBeVisible();
+  await expect(reminder).toHaveCount(0);
+  await app.tap('No thanks');
   await reminder.click();
   await app.tap('I’ve opened the link');
   await expect(app.text('It isn’t confirmed yet')).toBeVisible();

@@ -72,12 +72,22 @@ test('Ramadan counts down to iftar, turns at Maghrib and moves with the Hijri da
   await app.inspect('hijri-adjustment');
   await choose(app, '1 day behind Mecca, That makes it 5 Ramadan 1448');
   await app.tap('Back');
-  await expect(app.button(/^Ramadan, night 5, Suhoor ends at 5:\d\d AM/)).toBeVisible();
+  await expect(app.button(/ at 5:\d\d AM/)).toHaveText([
+    /Suhoor ends at 5:\d\d.AMFajr · 5 Ramadan 1448 · in 9 hr/,
+  ]);
 });
 
-test('a Jew gets candle lighting, the zmanim and the way to Jerusalem', async ({ app, server }) => {
+test('a Jew is offered rest, and gets candle lighting, the zmanim and the way to Jerusalem', async ({
+  app,
+  server,
+}) => {
   await app.signIn(await server.member({ tradition: 'judaism' }), { ...IN_LONDON, heading: '112' });
+  await app.hold();
+  await inspectAt(app, app.text('Do you rest on Shabbat?'), 'today-sabbath-offer');
+  await app.tap('Yes, I rest');
+  await expect(app.text('Do you rest on Shabbat?')).toHaveCount(0);
   await app.setClock('2027-05-07T09:00+01:00');
+  await expect(app.page.getByRole('img', { name: /^Saturday 1 May 2027, Rest/ })).toBeVisible();
   const shabbat = app.button(/^Shabbat, Candles at 8:1\d PM · Ends Saturday at 9:3\d PM/);
   await expect(app.button(/^The Omer, day 15/)).toBeVisible();
   await inspectAt(app, shabbat, 'today-shabbat');

@@ -1,6 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { signInDetailsSchema, type SignInDetails } from '../../domain/account/signIn';
+import {
+  mayHaveLostPassword,
+  signInDetailsSchema,
+  type SignInDetails,
+} from '../../domain/account/signIn';
 import { cached } from '../core/storage/persist';
 import type { RootState } from '../core/types';
 
@@ -37,3 +41,10 @@ export const signInSlice = cached(slice, { schema });
 export const { signInChanged, appleOnlyNoted } = slice.actions;
 
 export const selectSignIn = (state: RootState) => state.signIn;
+
+export function selectSignInNote({ signIn }: RootState) {
+  if (signIn.hasPassword && !signIn.emailVerified) {
+    return 'unconfirmed';
+  }
+  return !signIn.knowsAppleOnly && mayHaveLostPassword(signIn) ? 'appleOnly' : null;
+}

@@ -10,8 +10,9 @@ import {
 import { outboxLane } from '../core/outbox/lane';
 import type { RootState } from '../core/types';
 import { selectMember, selectToday } from '../member/selectors';
-import { selectHistory } from '../streak/selectors';
+import { selectHistory, selectPrayedToday } from '../streak/selectors';
 import { selectSchedule } from '../times/observance';
+import { selectSettingsKnown } from '../times/settings';
 
 export const restLane = outboxLane('rest', { schema: restChangeSchema });
 
@@ -32,6 +33,13 @@ export const selectKeepsSabbath = (state: RootState) =>
   selectMember(state).tradition === 'judaism' ||
   selectSchedule(state) === 'judaism' ||
   selectRestChoices(state).sabbath !== null;
+
+/** After a hold, until any choice of rest is made. A Sabbath that has passed cannot be made rest. */
+export const selectSabbathOfferDue = (state: RootState) =>
+  selectSettingsKnown(state) &&
+  selectPrayedToday(state) &&
+  selectKeepsSabbath(state) &&
+  selectRestChanges(state).length === 0;
 
 /** A test of any date, past or future. It keeps its identity until the settings change. */
 export const selectIsRestDay = createSelector(

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { FLAME_COLORS, withOpacity } from '../../../libs/common/palette';
 import { AppText, Button, Card, Column, Icon, InlineError, Row } from '../../../libs/components';
 import { useServices } from '../../../libs/core/services';
-import { useAppDispatch, useAppSelector } from '../../../libs/core/store';
+import { useAppDispatch } from '../../../libs/core/store';
 import { useAttempt } from '../../../libs/core/useAttempt';
+import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
 import { formatList } from '../../../libs/localization/formats';
 import { milestonesClosed, selectMilestones } from '../../../libs/redux/streak/rewardSlice';
 
@@ -15,7 +16,7 @@ export function MilestoneCard() {
   const { t } = useTranslation();
   const { share } = useServices();
   const dispatch = useAppDispatch();
-  const milestones = useAppSelector(selectMilestones);
+  const milestones = useDeferredSelector(selectMilestones);
   const wordsOf = (part: 'body' | 'shared') =>
     formatList(
       milestones.map(({ kind, days }) => t(`today.milestone.${kind}.${part}`, { count: days })),

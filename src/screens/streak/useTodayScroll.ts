@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -18,6 +19,7 @@ export function useTodayScroll() {
   const scrollRef = useRef<ScrollView>(null);
   const heroBottom = useRef(0);
   const revealedOn = useRef(selectHeldOn(store.getState()));
+  useScrollToTop(scrollRef);
 
   useWhileOnScreen(
     useCallback(() => {

@@ -2,20 +2,23 @@ import type { ComponentType } from 'react';
 import { View } from 'react-native';
 import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
 import { useTapGuard } from '../../../libs/core/useTapGuard';
+import { selectSignInNote } from '../../../libs/redux/account/signInSlice';
 import type { RootState } from '../../../libs/redux/core/types';
 import { selectDrafts } from '../../../libs/redux/journal/selectors';
 import { selectActivityOfferDue } from '../../../libs/redux/reminders/activity';
 import { selectReminderOfferDue } from '../../../libs/redux/reminders/selectors';
+import { selectSabbathOfferDue } from '../../../libs/redux/rest/selectors';
 import { selectHasMilestone } from '../../../libs/redux/streak/rewardSlice';
 import { selectZoneOffer } from '../../../libs/redux/streak/selectors';
-import { InterruptedDraft } from '../journal/InterruptedDraft';
 import { selectResetOfferDue } from '../../../libs/redux/times/offsets';
 import { selectNoPlaceOfferDue } from '../../../libs/redux/times/place';
 import { selectPlaceLeftBehind } from '../../../libs/redux/times/travel';
+import { SignInNote } from '../account/settings/SignInNote';
+import { InterruptedDraft } from '../journal/InterruptedDraft';
 import { ActivityOffer } from '../reminders/ActivityOffer';
 import { ReminderOffer } from '../reminders/ReminderOffer';
+import { SabbathOffer } from '../rest/SabbathOffer';
 import { PlaceOffer } from '../shared/PlaceOffer';
-import { MilestoneCard } from '../streak/MilestoneCard';
 import { ZoneOfferCard } from '../streak/ZoneOfferCard';
 import { ResetOffer } from '../times/calculation/ResetOffer';
 import { NoPlaceOffer } from '../times/location/NoPlaceOffer';
@@ -28,20 +31,23 @@ interface Offer {
 
 /** The most pressing first. */
 const OFFERS: Offer[] = [
-  { isDue: selectHasMilestone, Card: MilestoneCard },
   // The day's date depends on it.
   { isDue: selectZoneOffer, Card: ZoneOfferCard },
   { isDue: selectPlaceLeftBehind, Card: PlaceOffer },
   { isDue: selectNoPlaceOfferDue, Card: NoPlaceOffer },
   { isDue: selectResetOfferDue, Card: ResetOffer },
   { isDue: state => selectDrafts(state).length, Card: InterruptedDraft },
+  { isDue: selectSabbathOfferDue, Card: SabbathOffer },
   { isDue: selectReminderOfferDue, Card: ReminderOffer },
   { isDue: selectActivityOfferDue, Card: ActivityOffer },
+  // Last, because an address may stay unconfirmed for good.
+  { isDue: selectSignInNote, Card: SignInNote },
 ];
 
-const selectOffer = (state: RootState) => OFFERS.find(offer => offer.isDue(state));
+const selectOffer = (state: RootState) =>
+  selectHasMilestone(state) ? undefined : OFFERS.find(offer => offer.isDue(state));
 
-/** Today asks one thing at a time. The others wait until it is answered. */
+/** Today asks one thing at a time, and nothing beside a milestone. */
 export function TodayOffer() {
   const offer = useDeferredSelector(selectOffer);
   // The next card takes this one's place, and a double tap must not answer both.

@@ -1,11 +1,11 @@
 import { Column, Screen } from '../../../libs/components';
-import { SignInNote } from '../account/settings/SignInNote';
 import { QuoteCard } from '../content/QuoteCard';
 import { PrayNowButton } from '../pray/entries';
 import { GraceBanner } from '../premium/GraceBanner';
 import { PauseBanner } from '../shared/PauseBanner';
 import { PrayerListButton } from '../requests/PrayerListButton';
 import { HoldPanel } from '../streak/hold/HoldPanel';
+import { MilestoneCard } from '../streak/MilestoneCard';
 import { OfflineHoldBanner } from '../streak/OfflineHoldBanner';
 import { useTodayScroll } from '../streak/useTodayScroll';
 import { WeekStrip } from '../streak/WeekStrip';
@@ -28,12 +28,12 @@ export function TodayScreen() {
         <PrayNowButton />
         <PrayerListButton />
       </TodayActions>
+      <MilestoneCard />
+      <NextPrayerTile />
       <PauseBanner />
       <GraceBanner />
       <OfflineHoldBanner />
       <TodayOffer />
-      <SignInNote />
-      <NextPrayerTile />
       <QuoteCard />
     </Screen>
   );

@@ -19,7 +19,7 @@ export function NextPrayerTile() {
   return (
     <RowGroup>
       {next && <NextPrayerRow moment={next} schedule={schedule} />}
-      {meal && <RamadanRow moment={meal} />}
+      {meal && !next?.meal && <RamadanRow moment={meal} />}
       {sabbath && <SabbathRow span={sabbath} />}
       {tradition &&
         highlights

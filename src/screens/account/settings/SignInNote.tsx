@@ -2,8 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, PromptCard, RowGroup } from '../../../../libs/components';
 import { useAppDispatch, useAppSelector } from '../../../../libs/core/store';
-import { mayHaveLostPassword } from '../../../../libs/domain/account/signIn';
-import { appleOnlyNoted, selectSignIn } from '../../../../libs/redux/account/signInSlice';
+import {
+  appleOnlyNoted,
+  selectSignIn,
+  selectSignInNote,
+} from '../../../../libs/redux/account/signInSlice';
 import { EmailRow } from './SignInGroup';
 
 /** On Today: an address that is not confirmed yet, or a password that Apple may have replaced. */
@@ -11,22 +14,23 @@ export function SignInNote() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
-  const signIn = useAppSelector(selectSignIn);
-  if (signIn.hasPassword && !signIn.emailVerified) {
+  const { email } = useAppSelector(selectSignIn);
+  const note = useAppSelector(selectSignInNote);
+  if (note === 'unconfirmed') {
     return (
       <RowGroup>
         <EmailRow />
       </RowGroup>
     );
   }
-  if (signIn.knowsAppleOnly || !mayHaveLostPassword(signIn)) {
+  if (!note) {
     return null;
   }
   return (
     <PromptCard
       icon="apple"
       title={t('account.appleOnly.title')}
-      body={t('account.appleOnly.body', { email: signIn.email })}
+      body={t('account.appleOnly.body', { email })}
     >
       <Button label={t('account.passwordPage.set')} onPress={() => navigate('AccountPassword')} />
       <Button

@@ -23,6 +23,7 @@ export function useMomentWords(moment: Moment) {
   const prayer = t(`traditions.moments.${moment.name}.name`);
   return {
     due,
+    prayer,
     /** "Fajr tomorrow at 5:12", or "Mincha until 16:10". */
     label: t(isOpen ? 'traditions.until' : start, { prayer, time }),
     mealLabel: moment.meal && t(`traditions.ramadan.${moment.meal}`, { time }),

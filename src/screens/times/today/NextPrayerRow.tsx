@@ -19,7 +19,7 @@ export function NextPrayerRow({ moment, schedule }: { moment: Moment; schedule: 
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
-  const { label, wait, estimate } = useMomentWords(moment);
+  const { prayer, label, mealLabel, wait, estimate } = useMomentWords(moment);
   const isOwn = useAppSelector(selectMember).tradition === schedule;
   const ownDate = useOwnDate(schedule)(useAppSelector(state => selectTurnedDate(state, schedule)));
   // Nobody needs telling whose prayer their own is, so the Hijri or Hebrew date takes that room.
@@ -36,8 +36,8 @@ export function NextPrayerRow({ moment, schedule }: { moment: Moment; schedule: 
       <Column fill>
         <ListRow
           {...PRAYER_BADGES[moment.id]}
-          title={label}
-          description={formatList([kind, wait, estimate], 'dot')}
+          title={mealLabel ?? label}
+          description={formatList([mealLabel && prayer, kind, wait, estimate], 'dot')}
           trailing={false}
           onPress={() => navigate(schedule === 'islam' ? 'PrayerTimes' : 'Hours')}
         />
