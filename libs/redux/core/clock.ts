@@ -60,12 +60,14 @@ export const readTime =
 export const checkClock =
   (askServer: () => Promise<number>): Thunk<Promise<void>> =>
   async (dispatch, getState, { services }) => {
-    const started = performance.now();
+    const sentAt = services.clock.now();
     const checkedAt = await askServer();
     const receivedAt = services.clock.now();
-    const uptimeGap = receivedAt - performance.now();
-    const trip = { sentAt: started + uptimeGap, receivedAt };
-    const offset = measureOffset(trip, checkedAt, getState().clock.offset);
-    dispatch(clockChecked({ offset, checkedAt, uptimeGap }));
+    // The phone slept meanwhile, or its clock was changed, so the answer may be hours old.
+    if (Math.abs(receivedAt - sentAt) > JUMP_MS) {
+      return dispatch(checkClock(askServer));
+    }
+    const offset = measureOffset({ sentAt, receivedAt }, checkedAt, getState().clock.offset);
+    dispatch(clockChecked({ offset, checkedAt, uptimeGap: receivedAt - performance.now() }));
     dispatch(readTime());
   };
