@@ -30,6 +30,8 @@ export interface UnsentPhotos {
   write(uid: string, key: string, base64: string): Promise<void>;
   /** Null when the file is gone. */
   read(uid: string, key: string): Promise<string | null>;
+  /** The keys of the files that are there. */
+  list(uid: string): Promise<string[]>;
   uriOf(uid: string, key: string): Promise<string>;
   remove(uid: string, key: string): Promise<void>;
   removeAll(uid: string): Promise<void>;

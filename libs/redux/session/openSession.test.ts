@@ -4,11 +4,15 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/localDate';
 import { MEMBER_DEFAULTS } from '../../domain/member';
 import { unreachable } from '../../ports/errors';
 import { completeOnboarding } from '../account/onboarding';
+import { checkClock } from '../core/clock';
 import { retryRequested } from '../core/events';
 import { languageChanged } from '../core/statusSlice';
 import { journalFeature } from '../journal';
-import { summaryReceived } from '../journal/journalSlices';
-import { selectJournal, selectJournalKnown } from '../journal/selectors';
+import { draftSaved } from '../journal/draftsSlice';
+import { pagesReceived, summaryReceived } from '../journal/journalSlices';
+import { photosLane } from '../journal/lanes';
+import { attachPhoto } from '../journal/photos';
+import { selectDraft, selectJournal, selectJournalKnown } from '../journal/selectors';
 import { draftFor, editOf, saveDraft } from '../journal/writing';
 import { memberFeature } from '../member';
 import { memberReceived } from '../member/memberSlice';
@@ -30,8 +34,9 @@ beforeEach(() => jest.setSystemTime(Date.parse('2027-03-10T12:00Z')));
 afterEach(jest.clearAllTimers);
 
 /** A session whose server tells the time while the phone is online, and answers only what `backend` adds. */
-async function phoneWith(features, { backend, ...parts } = {}) {
+async function phoneWith(features, { backend, disk, ...parts } = {}) {
   const { boot, controls, withQuietRest } = testDevice();
+  disk?.forEach((value, key) => controls.disk.set(key, value));
   const silence = () => new Promise(() => {});
   const answer = async () => (controls.isOnline() ? Date.now() : Promise.reject(unreachable()));
   const services = withQuietRest({
@@ -124,5 +129,77 @@ describe('the journal', () => {
     phone.setOnline(true);
     await after(10);
     expect(phone.select(selectJournal)).toMatchObject([{ text: 'B', localDate: '2027-03-10' }]);
+  });
+});
+
+test('the server’s time is asked for again when its reply is heard after a night’s sleep', async () => {
+  const phone = await phoneWith([]);
+  const askServer = jest.fn(async () => Date.now());
+  const checked = phone.dispatch(checkClock(askServer));
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await checked;
+  expect(phone.select(selectToday)).toBe('2027-03-11');
+});
+
+describe('the launch after a kill', () => {
+  async function phoneWithDraftedPhoto() {
+    const files = new Set();
+    const parts = {
+      unsentPhotos: {
+        list: async () => [...files],
+        write: async (_uid, key) => files.add(key),
+        remove: async (_uid, key) => files.delete(key),
+      },
+    };
+    const phone = await phoneWith([journalFeature], parts);
+    const { id } = phone.dispatch(draftFor('2027-03-10'));
+    await phone.dispatch(attachPhoto(id, 'picked'));
+    async function filesAfterLaunch() {
+      await after(100);
+      await phoneWith([journalFeature], { ...parts, disk: phone.disk });
+      return [...files];
+    }
+    return {
+      ...phone,
+      files,
+      filesAfterLaunch,
+      draft: phone.select(state => selectDraft(state, id)),
+    };
+  }
+
+  test('removes a photo that nothing names, and keeps that of a draft which it cannot read', async () => {
+    const { disk, files, draft, filesAfterLaunch } = await phoneWithDraftedPhoto();
+    const key = `kept:sam:drafts:${draft.id}`;
+    disk.set(key, disk.get(key).slice(0, -1));
+    files.add('stray');
+    expect(await filesAfterLaunch()).toEqual([draft.photoKey]);
+  });
+
+  function reflectionOf(draft, storedPhotoKey) {
+    const times = { createdAt: Date.now(), updatedAt: Date.now() };
+    return {
+      ...draft,
+      ...times,
+      id: draft.reflectionId,
+      userId: 'sam',
+      revisions: ['1'],
+      storedPhotoKey,
+    };
+  }
+
+  test('removes the uploaded photo of a draft that outlived its save', async () => {
+    const { dispatch, draft, filesAfterLaunch } = await phoneWithDraftedPhoto();
+    const saved = reflectionOf(draft, draft.photoKey);
+    dispatch(draftSaved({ draft, as: saved }));
+    dispatch(pagesReceived({ reflections: [saved], complete: true }));
+    expect(await filesAfterLaunch()).toEqual([]);
+  });
+
+  test('sends the photo of a save that reached the server but not the disk', async () => {
+    const { dispatch, select, draft, filesAfterLaunch } = await phoneWithDraftedPhoto();
+    const { reflectionId, photoKey } = draft;
+    dispatch(pagesReceived({ reflections: [reflectionOf(draft, null)], complete: true }));
+    expect(await filesAfterLaunch()).toEqual([photoKey]);
+    expect(select(photosLane.selectWaiting)).toEqual([{ reflectionId, photoKey }]);
   });
 });

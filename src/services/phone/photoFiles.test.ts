@@ -42,6 +42,7 @@ test('an unsent photo outlasts an emptied cache, a moved container and another a
 
   expect(await unsentPhotos.read('ana', 'key')).toBe('AAAA');
   expect(await unsentPhotos.read('ben', 'key')).toBeNull();
+  expect([await unsentPhotos.list('ana'), await unsentPhotos.list('ben')]).toEqual([['key'], []]);
 });
 
 test('copies of the original are removed, but never the member’s own file', () => {

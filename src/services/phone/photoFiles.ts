@@ -4,10 +4,11 @@ import type { UnsentPhotos } from '../../../libs/ports/journal';
 
 // On Android the picker leaves a second copy of the original, which it does not report.
 const PICKER_COPY_PREFIX = 'rn_image_picker_lib_temp_';
+const EXTENSION = '.jpg';
 
 // Documents, because the system may empty the cache. Found anew each time, because iOS moves it on an update.
 const folderOf = (uid: string) => new Directory(Paths.document, 'unsent-photos', uid);
-const fileOf = (uid: string, key: string) => new File(folderOf(uid), `${key}.jpg`);
+const fileOf = (uid: string, key: string) => new File(folderOf(uid), key + EXTENSION);
 
 function removeIfThere(entry: File | Directory) {
   if (entry.exists) {
@@ -23,6 +24,10 @@ export const unsentPhotos: UnsentPhotos = {
   async read(uid, key) {
     const file = fileOf(uid, key);
     return file.exists ? file.base64() : null;
+  },
+  async list(uid) {
+    const folder = folderOf(uid);
+    return folder.exists ? folder.list().map(({ name }) => name.replace(EXTENSION, '')) : [];
   },
   uriOf: async (uid, key) => fileOf(uid, key).uri,
   remove: async (uid, key) => removeIfThere(fileOf(uid, key)),
