@@ -1,18 +1,5 @@
 // Who may see what in some groups, worked out with none of the app's own code.
-
-/** A yes or no that is uncertain while a kill may or may not have lost a change to it. */
-function choice(first) {
-  let possible = new Set([first]);
-  return {
-    maybe: value => possible.has(value),
-    surely: value => !possible.has(!value),
-    /** Gives the receipt to call if the app lived to say that it was saved. */
-    try(value) {
-      possible.add(value);
-      return () => (possible = new Set([value]));
-    },
-  };
-}
+import { choice } from './choice';
 
 export function circleModel(uids, groupIds) {
   const byGroup = make => Object.fromEntries(groupIds.map(id => [id, make()]));
@@ -31,6 +18,7 @@ export function circleModel(uids, groupIds) {
     hidden,
     groupsOf,
     isBlocked,
+    blocks: (from, to) => blocks.has(`${from} ${to}`),
 
     addRequest(id, author) {
       const shared = byGroup(() => choice(false));
@@ -38,11 +26,12 @@ export function circleModel(uids, groupIds) {
       return requests.at(-1);
     },
 
-    /** Gives whether they are in the group afterwards. */
     toggleMembership(uid, groupId) {
       lately[groupId].add(uid);
       hidden[uid][groupId].try(false);
-      return !members[groupId].delete(uid) && members[groupId].add(uid).has(uid);
+      if (!members[groupId].delete(uid)) {
+        members[groupId].add(uid);
+      }
     },
 
     /** Gives whether the block stands afterwards. */

@@ -1,21 +1,17 @@
+import assert from 'node:assert';
 import { fakeReceipt } from '../../dev/fakeReceipt';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../libs/domain/localDate';
+import { getPhotoUrl } from '../../libs/domain/journal/endpoints';
 import { verifySubscription } from '../../libs/domain/premium/subscription';
-import { selectUnsentCount } from '../../libs/redux/core/outbox/outboxSlice';
 import { clockRead, selectNow } from '../../libs/redux/core/statusSlice';
-import { draftChanged } from '../../libs/redux/journal/draftsSlice';
-import { selectDraft, selectDrafts, selectJournal } from '../../libs/redux/journal/selectors';
-import { draftFor, editOf, removeReflection, saveDraft } from '../../libs/redux/journal/writing';
+import { selectDrafts, selectJournal } from '../../libs/redux/journal/selectors';
+import { draftFor, editOf } from '../../libs/redux/journal/writing';
 import { selectTimeZone } from '../../libs/redux/member/selectors';
 import { updateMember } from '../../libs/redux/member/updateMember';
-import { markToday } from '../../libs/redux/streak/holds';
 import { selectPrayedToday, selectStreak } from '../../libs/redux/streak/selectors';
-import { dateIn, memberModel } from './model';
-import { andSave, simulatedPhone } from './phone';
-import { simulatedServer, START } from './server';
+import { choosePrivacy, hold, remove, write } from './acts';
+import { dateIn, memberModel, none } from './memberModel';
+import { startFromVersion1 } from './upgrade';
 
-const DAYS_BETWEEN_AUDITS = 20;
-const CLOCK_ERRORS = [365 * DAY_MS, 3 * HOUR_MS, -61 * MINUTE_MS, -DAY_MS, -START];
 const ZONES = [
   'UTC',
   'America/New_York',
@@ -25,190 +21,143 @@ const ZONES = [
   'Pacific/Auckland',
 ];
 
-function addWord(store, model, draft) {
-  const [word, accept] = model.tryWord();
-  store.dispatch(draftChanged({ id: draft.id, text: `${draft.text} ${word}`.trim() }));
-  return [store.dispatch(saveDraft(selectDraft(store.getState(), draft.id))), accept];
+function travel({ dispatch, luck }) {
+  dispatch(updateMember({ timeZone: luck.pick(ZONES) }));
+  return [];
 }
 
-function remove(store, model, reflection) {
-  const accept = model.tryDelete(reflection, selectDrafts(store.getState()));
-  return [store.dispatch(removeReflection(reflection)), accept];
-}
+const ACTS = {
+  holds: [0.75, hold],
+  reflections: [0.3, tools => write(tools, tools.dispatch(draftFor(tools.today)))],
+  edits: [0.2, tools => tools.reflection && write(tools, tools.dispatch(editOf(tools.reflection)))],
+  deletions: [0.15, tools => tools.reflection && remove(tools)],
+  privacyChanges: [0.15, choosePrivacy],
+  zoneChanges: [0.03, tools => !tools.isClockWrong && travel(tools)],
+};
 
-/** What a member may do on a visit, and how likely it is. Each gives its promise and the model's receipt. */
-const ACTS = [
-  [0.75, ({ store, model, today }) => [store.dispatch(markToday()), model.tryHold(today)]],
-  [0.3, ({ store, model, today }) => addWord(store, model, store.dispatch(draftFor(today)))],
-  [
-    0.2,
-    ({ store, model, reflection }) =>
-      reflection && addWord(store, model, store.dispatch(editOf(reflection))),
-  ],
-  [0.15, ({ store, model, reflection }) => reflection && remove(store, model, reflection)],
-  [
-    0.15,
-    ({ store, model, coin }) => [
-      store.dispatch(andSave(updateMember({ isPrivate: coin }))),
-      model.tryPrivacy(coin),
-    ],
-  ],
-  [0.03, ({ store, zone }) => zone && [store.dispatch(updateMember({ timeZone: zone }))]],
-];
+/** Two members who share two phones. */
+export async function household(world) {
+  const { server, luck, count } = world;
+  const { mirror } = server;
+  const phones = [world.newPhone(), world.newPhone()];
+  const newcomer = async () => ({ model: memberModel(await server.newMember()) });
+  const first = await (world.isUpgrade ? startFromVersion1(world, phones[0]) : newcomer());
+  const models = [first.model, (await newcomer()).model];
+  const otherThan = model => models.find(one => one !== model).uid;
 
-/** Two members who share two phones, through `days` of bad luck. Gives what happened, in figures. */
-export async function liveThrough(days, random) {
-  const pick = choices => choices[Math.floor(random() * choices.length)];
-  const server = simulatedServer();
-  const models = [
-    memberModel((await server.member()).uid),
-    memberModel((await server.member()).uid),
-  ];
-  const phones = [simulatedPhone(server, random), simulatedPhone(server, random)];
-  const seen = { graces: new Set(), returnedDrafts: new Set() };
-
-  function checkPrivacy(phone, model) {
-    const { uid: other } = models.find(one => one !== model);
-    expect(JSON.stringify(phone.session().store.getState())).not.toContain(other);
-    const strays = [...phone.disk].filter(
-      entry => entry.join().includes(other) && !entry[0].startsWith(`kept:${other}:`),
+  function checkApart(phone, model) {
+    const other = otherThan(model);
+    const strays = [['store', JSON.stringify(phone.state())], ...phone.disk].filter(
+      ([key, value]) => (key + value).includes(other) && !key.startsWith(`kept:${other}:`),
     );
-    expect(strays).toEqual([]);
+    none(strays, 'One account’s data is open to another');
   }
 
-  async function visit(phone, model) {
-    await phone.openWithBadLuck(model.uid);
-    await actOn(phone, model, ZONES);
-    await phone.settle();
-    phone.setForeground(false);
-  }
-
-  /** The clock goes wrong while the phone is offline, and is put right after it has reconnected. */
-  async function visitWithWrongClock(phone, model) {
-    await phone.connect(model.uid);
-    phone.setOnline(false);
-    phone.setClock(server.now() + pick(CLOCK_ERRORS));
-    await actOn(phone, model, []);
-    await phone.connect(model.uid);
-    phone.setClock(server.now());
-    await phone.connect(model.uid);
-    phone.setForeground(false);
-  }
-
-  async function actOn(phone, model, zones) {
-    for (const [chance, act] of ACTS) {
-      const session = phone.session();
-      const state = session?.store.getState();
-      if (!state?.member.record || random() > chance) {
-        continue;
+  const visit = (phone, model) =>
+    phone.visit(model.uid, async ({ isClockWrong }) => {
+      await phone.act(ACTS, ({ dispatch, getState }) => {
+        // The phone travels with its member.
+        const zone = selectTimeZone(getState());
+        phone.setTimeZone(zone);
+        dispatch(clockRead({ now: selectNow(getState()), phoneTimeZone: zone }));
+        const reflection = luck.pick(selectJournal(getState()).slice(0, 3));
+        return { model, reflection, isClockWrong, today: dateIn(zone, server.now()) };
+      });
+      if (phone.state()) {
+        checkApart(phone, model);
       }
-      // The phone travels with its member.
-      phone.setTimeZone(selectTimeZone(state));
-      session.store.dispatch(
-        clockRead({ now: selectNow(state), phoneTimeZone: selectTimeZone(state) }),
-      );
-      const today = dateIn(selectTimeZone(state), server.now());
-      const reflection = pick(selectJournal(state).slice(0, 3));
-      const [saved, accept] =
-        act({
-          store: session.store,
-          model,
-          today,
-          reflection,
-          zone: pick(zones),
-          coin: random() < 0.5,
-        }) ?? [];
-      await saved;
-      if (phone.session() === session) {
-        accept?.();
-        checkPrivacy(phone, model);
-      }
-    }
-  }
+    });
 
   async function changePremium(model) {
-    const status = pick(['active', 'active', 'expired']);
     const receipt = fakeReceipt({
       id: `plan-${models.indexOf(model)}`,
       plan: 'monthly',
       boughtAt: server.now(),
-      status,
+      status: luck.pick(['active', 'active', 'expired']),
     });
     model.premiumUntil(
       (await server.call(model.uid, verifySubscription, { receipt })).premiumUntil,
     );
   }
 
-  /** With luck restored, everything must come to rest as the model says. */
-  async function audit(model) {
-    const onEachPhone = async () => {
-      for (const phone of phones) {
-        phone.kill();
-        phone.setTimeZone((await server.everythingOf(model.uid)).member.timeZone);
-        await phone.connect(model.uid);
-      }
-    };
-    await onEachPhone();
-    await server.landLateRequests(random, 1);
-    await server.deliverTriggers(random, 1);
-    await onEachPhone();
+  async function checkPhotos(model, reflections, drafts) {
+    const stored = mirror
+      .list('photoChunks')
+      .filter(({ id }) => id.startsWith(model.uid))
+      .map(({ id, bytes }) => [id.split('.')[2], bytes.toString('base64')]);
+    const files = phones
+      .flatMap(phone => [...phone.photoFiles])
+      .filter(([path]) => path.startsWith(model.uid))
+      .map(([path, jpeg]) => [path.split('/')[1], jpeg]);
+    model.checkPhotos(reflections, drafts, new Map(stored), new Map(files));
 
-    const { member, logs, reflections, streak } = await server.everythingOf(model.uid);
-    const states = phones.map(phone => phone.session().store.getState());
-    const drafts = states.flatMap(state => selectDrafts(state));
-    model.checkLogs(logs);
-    model.checkPrivacy(member);
-    model.checkWords(reflections, drafts);
-    const today = dateIn(member.timeZone, server.now());
-    const { current, ...totals } = model.streakFrom(logs, today);
-    expect(streak ?? { longest: 0, total: 0 }).toMatchObject(totals);
+    const { id: reflectionId, photoKey } = luck.pick(reflections.filter(one => one.photoKey)) ?? {};
+    if (photoKey) {
+      const linkFor = uid => server.call(uid, getPhotoUrl, { reflectionId, photoKey });
+      await linkFor(model.uid);
+      await assert.rejects(linkFor(otherThan(model)), /noPhoto/, 'A photo is open to another');
+    }
+  }
+
+  function checkStreak(model, logs, states) {
+    const today = dateIn(mirror.get('users', model.uid).timeZone, server.now());
+    const isPrayed = logs.some(log => log.localDate === today && log.kind === 'prayed');
+    const counted = model.streakFrom(logs, today);
+    const { longest = 0, total = 0 } = mirror.get('streaks', model.uid) ?? {};
+    assert.deepEqual({ ...counted, longest, total }, counted);
     for (const state of states) {
-      expect(selectUnsentCount(state)).toBe(0);
-      expect(selectStreak(state)).toMatchObject({ current, ...totals });
-      expect(selectPrayedToday(state)).toBe(
-        logs.some(log => log.localDate === today && log.kind === 'prayed'),
-      );
+      const shown = { ...selectStreak(state), isPrayed: selectPrayedToday(state) };
+      assert.deepEqual(shown, { ...shown, ...counted, isPrayed });
     }
-    logs
-      .filter(log => log.kind === 'grace')
-      .forEach(log => seen.graces.add(model.uid + log.localDate));
-    drafts.filter(draft => draft.returned).forEach(draft => seen.returnedDrafts.add(draft.id));
-    phones.forEach(phone => phone.setForeground(false));
   }
 
-  try {
-    for (let day = 1; day <= days; day++) {
-      for (const moment of [random(), random(), random(), random()].sort()) {
-        server.setTime(Math.floor(START + (day + moment) * DAY_MS));
-        const index = Math.floor(random() * 2);
-        if (random() < 0.03) {
-          await changePremium(models[index]);
-        }
-        // Mostly their own phone; sometimes the other's, which is an account switch.
-        await (random() < 0.05 ? visitWithWrongClock : visit)(
-          phones[random() < 0.85 ? index : 1 - index],
-          models[index],
-        );
-        await server.landLateRequests(random, random());
-        await server.deliverTriggers(random, random());
-      }
-      if (day % DAYS_BETWEEN_AUDITS === 0 || day === days) {
-        await audit(models[0]);
-        await audit(models[1]);
+  async function audit(model) {
+    const { uid } = model;
+    const states = [];
+    async function relaunchEachPhone(use) {
+      for (const phone of phones) {
+        await phone.switchOff();
+        phone.setTimeZone(mirror.get('users', uid).timeZone);
+        await phone.visitInPeace(uid, () => use?.(phone));
       }
     }
-    const sum = figure => models.reduce((total, model) => total + model.counts()[figure], 0);
+    await relaunchEachPhone();
+    await server.catchUp();
+    await relaunchEachPhone(phone => states.push(phone.state()));
+
+    const [logs, reflections] = ['prayerLogs', 'reflections'].map(name =>
+      mirror.list(name, { where: [['userId', '==', uid]] }),
+    );
+    const drafts = states.flatMap(state => selectDrafts(state));
+    assert(model.isPrivate.maybe(mirror.get('users', uid).isPrivate), 'An older privacy stands');
+    model.checkLogs(logs);
+    model.checkWords(reflections, drafts);
+    await checkPhotos(model, reflections, drafts);
+    checkStreak(model, logs, states);
     return {
-      memberDays: days * models.length,
-      holds: sum('holds'),
-      words: sum('words'),
-      kills: phones[0].kills + phones[1].kills,
-      graces: seen.graces.size,
-      returnedDrafts: seen.returnedDrafts.size,
+      graces: logs.filter(log => log.kind === 'grace').length,
+      returnedDrafts: drafts.filter(draft => draft.returned).length,
     };
-  } finally {
-    phones.forEach(phone => phone.kill());
-    await Promise.all(phones.map(phone => phone.settle()));
-    await server.db.terminate();
   }
+
+  return {
+    members: models.length,
+    momentsADay: 4,
+
+    async happen() {
+      const index = luck.below(2);
+      if (luck.chance(0.03)) {
+        await changePremium(models[index]);
+      }
+      // Mostly their own phone; sometimes the other's, which is an account switch.
+      await visit(phones[luck.chance(0.85) ? index : 1 - index], models[index]);
+    },
+
+    async audit(isLast) {
+      for (const model of models) {
+        const found = Object.entries(await audit(model));
+        found.forEach(([figure, total]) => count(figure, isLast ? total : 0));
+      }
+    },
+  };
 }

@@ -1,123 +1,191 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { DocumentReference, Timestamp } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
 import { createApi } from '../../functions/src/core/api';
-import { readMember } from '../../functions/src/core/members';
+import { parseSnapshot } from '../../functions/src/core/collections';
+import { firestorePhotos } from '../../functions/src/journal/firestorePhotos';
 import { parseRecord, toDocument } from '../../libs/domain/collection';
-import { reflections } from '../../libs/domain/journal/reflection';
 import { users } from '../../libs/domain/member';
-import { prayerLogs } from '../../libs/domain/prayerLog';
-import { refused } from '../../libs/ports/errors';
+import { SERVER_TIME } from '../../libs/ports/backend';
+import { isRefusal, refused } from '../../libs/ports/errors';
+import { LOOPBACK } from '../../scripts/support/project';
 import { isolatedProject } from '../support/project';
+import { mirrorOf } from './mirror';
 
 export const START = Date.parse('2027-01-20T00:00Z');
 
-const SIMULATED = ['users', 'prayerLogs', 'streaks', 'journals', 'groupSignals'];
+/** By collection. */
+const TRIGGERS = {
+  prayerLogs: 'onPrayerLog',
+  feedPosts: 'onFeedPost',
+  rosterSignals: 'onRosterSignal',
+};
+
+/** One run in ten of these is dropped for good. The rest are retried until they have run. */
+const DROPPED = ['onPrayerLog', 'onRosterSignal'];
+
+/** The emulator's cost is by the request, so what a transaction reads at once goes in one. */
+function readingTogether(transaction) {
+  const get = transaction.get.bind(transaction);
+  let batch = null;
+  transaction.get = async ref => {
+    if (!(ref instanceof DocumentReference)) {
+      return get(ref);
+    }
+    const { refs, found } = (batch ??= {
+      refs: [],
+      found: Promise.resolve().then(() => {
+        batch = null;
+        return transaction.getAll(...refs);
+      }),
+    });
+    const index = refs.push(ref) - 1;
+    return (await found)[index];
+  };
+  return transaction;
+}
+
+const overWire = value => JSON.parse(JSON.stringify(value ?? null));
 
 /**
- * The real handlers on a clock of our own. Security rules use the real clock, so the few direct
- * writes that they guard are made here instead, and their triggers wait in a queue.
+ * The real handlers and triggers on a clock of our own, one at a time. Security rules use the real
+ * clock, so the few direct writes that they guard are made here instead.
  */
-export function simulatedServer() {
-  const project = isolatedProject();
-  const { db } = project;
-  const triggers = [];
-  let api;
+export function simulatedServer({ luck, count, trace }) {
+  const project = isolatedProject(deps => firestorePhotos(deps, `http://${LOOPBACK}`));
+  const { db, features } = project;
+  const runTransaction = db.runTransaction.bind(db);
+  db.runTransaction = (update, options) =>
+    runTransaction(transaction => update(readingTogether(transaction)), options);
+  project.setTime(START);
 
+  const mirror = mirrorOf(db);
+  const handlers = features.flatMap(feature => feature.handlers ?? []);
+  const functions = Object.assign({}, ...features.map(feature => feature.functions));
+  const oneAtATime = pLimit(1);
+  const triggers = [];
   const lateRequests = [];
 
-  async function get(from, id) {
-    const data = SIMULATED.includes(from.name) && (await db.doc(`${from.name}/${id}`).get()).data();
-    return data ? parseRecord(from, id, data) : null;
-  }
-
-  async function list(from, { where, orderBy = [], limit = 10_000 }) {
-    let query = db.collection(from.name).limit(limit);
-    for (const [field, test, value] of where) {
-      const stored = toDocument(from, { [field]: value }, Timestamp.fromMillis);
-      query = query.where(field, test, stored[field]);
+  function queueTrigger({ collection, id, before, after }) {
+    const queue = (name, run) => triggers.push(() => turn(`${name} ${id}`, run));
+    const name = TRIGGERS[collection];
+    if (collection === users.name && before) {
+      const [was, is] = [before, after].map(snapshot => parseSnapshot(users, snapshot));
+      queue('onMemberChange', async () => {
+        for (const feature of features) {
+          await feature.onMemberChange?.({ uid: id, before: was, after: is });
+        }
+      });
+    } else if (DROPPED.includes(name) && luck.chance(0.1)) {
+      count('droppedTriggers');
+    } else if (name) {
+      queue(name, () => functions[name].run({ params: { id }, data: { before, after } }));
     }
-    orderBy.forEach(
-      ([field, way]) => (query = query.orderBy(field === 'id' ? '__name__' : field, way)),
-    );
-    return (await query.get()).docs.map(found => parseRecord(from, found.id, found.data()));
   }
 
-  function write(into, id, fields) {
-    const dated = fields.createdAt ? { ...fields, createdAt: project.now() } : fields;
-    return db
-      .doc(`${into.name}/${id}`)
-      .set(toDocument(into, dated, Timestamp.fromMillis), { merge: true });
-  }
-
-  const backendFor = uid => ({
-    get,
-    list,
-    ping: async () => {},
-    call: (endpoint, input) =>
-      api(JSON.parse(JSON.stringify({ endpoint: endpoint.name, uid, input })), { uid, token: {} }),
-    async set(logs, id, log) {
-      if ((await get(logs, id))?.kind === 'prayed') {
-        throw refused('denied');
+  const turn = (label, work) =>
+    oneAtATime(async () => {
+      trace('  server:', label);
+      try {
+        return await work();
+      } finally {
+        (await mirror.catchUp()).forEach(queueTrigger);
       }
-      await write(logs, id, log);
-      // A few never run.
-      triggers.push(random => random() > 0.1 && project.deliverLog(uid, log.localDate));
-    },
-    async transact(work) {
-      const writes = [];
-      const result = await work({ get, merge: (...change) => writes.push(change) });
-      await Promise.all(writes.map(change => write(...change)));
-      return result;
-    },
-  });
+    });
+
+  function commit(writes) {
+    const batch = db.batch();
+    for (const [into, id, fields] of writes) {
+      const dated = Object.entries(fields).map(([field, value]) => [
+        field,
+        value === SERVER_TIME ? project.now() : value,
+      ]);
+      const document = toDocument(into, Object.fromEntries(dated), Timestamp.fromMillis);
+      batch.set(db.doc(`${into.name}/${id}`), document, { merge: true });
+    }
+    return batch.commit();
+  }
 
   const server = {
-    ...project,
-    setTime(time) {
-      project.setTime(time);
-      // Rate limits run on the real clock, so each new moment gets fresh ones.
-      api = createApi(
-        project,
-        project.features.flatMap(feature => feature.handlers ?? []),
-      );
+    mirror,
+    now: project.now,
+    setTime: project.setTime,
+    /** A model that follows what has reached the server sets this. */
+    onCall(_call) {},
+
+    /** Makes what was there before the story began, whose triggers ran long ago. */
+    async prepare(make) {
+      const made = await make(project);
+      await mirror.catchUp();
+      return made;
     },
-    backendFor,
-    /** A call that changes the member's record. Its trigger is retried, so it does run in the end. */
-    async callChangingMember(uid, endpoint, input) {
-      const before = await readMember(db, uid);
-      await backendFor(uid).call(endpoint, input);
-      const change = { uid, before, after: await readMember(db, uid) };
-      triggers.push(() =>
-        Promise.all(project.features.map(feature => feature.onMemberChange?.(change))),
-      );
+    newMember: async () => (await server.prepare(() => project.member({ uid: luck.hex(28) }))).uid,
+    runJob: name => turn(name, () => project.runJob(name)),
+
+    call: (uid, { name }, input) =>
+      turn(`${name} by ${uid} ${JSON.stringify(input)}`, async () => {
+        // Rate limits run on the real clock, so each call gets fresh ones.
+        const api = createApi(project, [handlers.find(({ endpoint }) => endpoint.name === name)]);
+        server.onCall({ name, uid, input });
+        return overWire(await api(overWire({ endpoint: name, uid, input }), { uid, token: {} }));
+      }),
+
+    setLog: (logs, id, log) =>
+      turn(`log ${id}`, async () => {
+        if (mirror.get(logs.name, id)?.kind === 'prayed') {
+          throw refused('denied');
+        }
+        await commit([[logs, id, log]]);
+      }),
+
+    /** Runs a phone's transaction up to its commit, which gives null if what it read has since changed. */
+    async beginTransaction(work) {
+      const reads = [];
+      const writes = [];
+      const result = await work({
+        async get(from, id) {
+          const found = mirror.get(from.name, id);
+          reads.push(() => mirror.get(from.name, id) === found);
+          return found && parseRecord(from, id, found);
+        },
+        merge: (...write) => writes.push(write),
+      });
+      return () =>
+        turn(`commit ${JSON.stringify(writes.map(write => write.slice(1)))}`, async () => {
+          const isCurrent = reads.every(isUnchanged => isUnchanged());
+          await (isCurrent && writes.length > 0 && commit(writes));
+          return isCurrent ? { result } : null;
+        });
     },
+
     landLater: request => lateRequests.push(request),
 
-    /** Lands some of the requests that hung, out of order. Nobody hears their answers. */
-    async landLateRequests(random, share) {
-      for (let count = Math.round(lateRequests.length * share); count > 0; count--) {
-        const [request] = lateRequests.splice(Math.floor(random() * count), 1);
-        await request().catch(error => expect(error.failure).toBe('refused'));
+    /** Lands this share of the requests that hung and of the waiting triggers, out of order. Some triggers come again. */
+    async catchUp(share = 1) {
+      const kept = queue => Math.round(queue.length * (1 - share));
+      for (const left = kept(lateRequests); lateRequests.length > left;) {
+        await luck
+          .draw(lateRequests)()
+          .catch(error => isRefusal(error) || Promise.reject(error));
       }
-    },
-
-    /** Delivers some of the waiting triggers, out of order. Some come again. */
-    async deliverTriggers(random, share) {
-      for (let count = Math.round(triggers.length * share); count > 0; count--) {
-        const [trigger] = triggers.splice(Math.floor(random() * count), 1);
-        await trigger(random);
-        if (share < 1 && random() < 0.3) {
-          triggers.push(trigger);
+      const again = [];
+      for (const left = kept(triggers); triggers.length > left;) {
+        const trigger = luck.draw(triggers);
+        await trigger();
+        if (share < 1 && luck.chance(0.3)) {
+          again.push(trigger);
         }
       }
+      triggers.push(...again);
     },
 
-    everythingOf: async uid => ({
-      member: await get(users, uid),
-      logs: await list(prayerLogs, { where: [['userId', '==', uid]] }),
-      reflections: await list(reflections, { where: [['userId', '==', uid]] }),
-      streak: await project.read(`streaks/${uid}`),
-    }),
+    /** The emulator slows as its data piles up. */
+    async close() {
+      await db.terminate();
+      const documents = `projects/${project.projectId}/databases/(default)/documents`;
+      await fetch(`http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/${documents}`, {
+        method: 'DELETE',
+      });
+    },
   };
-  server.setTime(START);
   return server;
 }

@@ -1,49 +1,59 @@
-import fc from 'fast-check';
+import { DAY_MS } from '../../libs/domain/localDate';
+import { circle } from './circle';
+import { friends } from './friends';
+import { household } from './household';
+import { seededLuck } from './luck';
+import { simulatedPhone } from './phone';
+import { simulatedServer, START } from './server';
 
-// `npm run simulate` asks for many more of both.
-const HOUSEHOLDS = Number(process.env.HOUSEHOLDS ?? 3);
-const DAYS = Number(process.env.DAYS ?? 30);
+const STORIES = [household, friends, circle];
+const DAYS_BETWEEN_AUDITS = 20;
 
-export const TIMEOUT_MS = HOUSEHOLDS * DAYS * 3000;
+/** Seeds come in rounds, whose first telling of each story starts from version 1 if it can. */
+export const SEEDS_A_ROUND = 4 * STORIES.length;
 
-/** A run in which less happened would prove little. */
-export const EVENTFUL = (HOUSEHOLDS * DAYS) / 5;
+export const storyOf = seed => STORIES[seed % STORIES.length];
 
-function seededRandom(seed) {
-  let batch = [];
-  let round = 0;
-  return () => {
-    if (batch.length === 0) {
-      batch = fc.sample(fc.noBias(fc.nat(2 ** 30 - 1)), {
-        seed: seed * 100_003 + round++,
-        numRuns: 1000,
-      });
-    }
-    return batch.pop() / 2 ** 30;
+/** Lives through a seed's story, and gives what happened in figures. A shorter run is the start of a longer one. */
+export async function liveThrough(seed, days, trace = () => {}) {
+  const figures = {};
+  const phones = [];
+  const world = {
+    trace,
+    luck: seededLuck(seed),
+    isUpgrade: seed % SEEDS_A_ROUND < STORIES.length,
+    count: (figure, more = 1) => (figures[figure] = (figures[figure] ?? 0) + more),
+    newPhone: () => phones[phones.push(simulatedPhone(world)) - 1],
   };
-}
-
-/** Runs a story once for each seed, side by side. Prints and gives the sum of their figures. */
-export async function tellStories(story) {
-  const seeds = Array.from(
-    { length: HOUSEHOLDS },
-    (_, index) => fc.readConfigureGlobal().seed + index,
-  );
-  const stories = await Promise.all(
-    seeds.map(seed =>
-      story(DAYS, seededRandom(seed)).catch(error => {
-        throw Object.assign(error, {
-          message: `With SEED=${seed} HOUSEHOLDS=1: ${error.message}`,
-        });
-      }),
-    ),
-  );
-  const totals = Object.fromEntries(
-    Object.keys(stories[0]).map(figure => [
-      figure,
-      stories.reduce((sum, figures) => sum + figures[figure], 0),
-    ]),
-  );
-  process.stdout.write(`Simulated ${JSON.stringify(totals)}\n`);
-  return totals;
+  const { luck, count } = world;
+  const server = (world.server = simulatedServer(world));
+  let day = 0;
+  try {
+    const story = await storyOf(seed)(world);
+    while (++day <= days) {
+      for (const moment of Array.from({ length: story.momentsADay }, luck.random).sort(
+        (a, b) => a - b,
+      )) {
+        server.setTime(Math.floor(START + (day + moment) * DAY_MS));
+        trace(`Day ${day},`, new Date(server.now()), server.now());
+        await story.happen();
+        await server.catchUp(luck.random());
+      }
+      // With luck restored, everything must come to rest as the model says.
+      if (day % DAYS_BETWEEN_AUDITS === 0 || day === days) {
+        trace('Audit');
+        await story.audit(day === days);
+      }
+    }
+    await server.mirror.checkWhole();
+    count('memberDays', days * story.members);
+    return figures;
+  } catch (cause) {
+    throw new Error(`Seed ${seed} (${storyOf(seed).name}), day ${day}: ${cause.message}`, {
+      cause,
+    });
+  } finally {
+    await Promise.all(phones.map(phone => phone.switchOff()));
+    await server.close();
+  }
 }
