@@ -9,11 +9,14 @@ import { wordsIn } from '../../libs/localization/translator';
  */
 function paceClicks() {
   let time = 0;
-  function date(click) {
-    time += click.detail > 1 ? 0 : 1000;
-    Object.defineProperty(click, 'timeStamp', { value: time, configurable: true });
-  }
-  window.document.addEventListener('click', date, { capture: true });
+  window.document.addEventListener(
+    'click',
+    click => {
+      time += click.detail > 1 ? 0 : 1000;
+      Object.defineProperty(click, 'timeStamp', { value: time, configurable: true });
+    },
+    { capture: true },
+  );
 }
 
 /** One member's phone: a page, and the things that people do with it. */
