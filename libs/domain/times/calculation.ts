@@ -1,3 +1,5 @@
+import { kilometresBetween, type Position } from './place';
+
 export const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 
 /** Those used in many countries, then the national ones. */
@@ -56,7 +58,7 @@ export interface Calculation {
   method: Method;
   asr?: AsrSchool;
   highLatitudeRule?: HighLatitudeRule;
-  /** Minutes that the country's timetables add to the method's Maghrib. */
+  /** Minutes that the local timetables add to the method's Maghrib. */
   maghribMargin?: number;
   offsets?: Offsets;
 }
@@ -90,7 +92,7 @@ const METHOD_COUNTRIES: Partial<Record<Method, string[]>> = {
 };
 
 /** Where a published table breaks the fast later than the country's method does. */
-const MAGHRIB_MARGINS: Record<string, number> = {
+export const FIRST_MARGINS: Record<string, number> = {
   AF: 3,
   AR: 5,
   AU: 2,
@@ -125,6 +127,37 @@ const MAGHRIB_MARGINS: Record<string, number> = {
   ZA: 2,
 };
 
+/** These and the towns' came a release later, which matters to offsets from before. */
+const LATER_MARGINS: Record<string, number> = {
+  AO: 3,
+  BE: 3,
+  CL: 7,
+  CN: 2,
+  EE: 3,
+  HK: 9,
+  HU: 5,
+  IQ: 6,
+};
+
+const TOWN_KM = 30;
+
+/** Where a town's table is later than the rest of its country's. */
+const TOWN_MARGINS = [
+  { name: 'Barcelona', lat: 41.39, lon: 2.16, minutes: 2 },
+  { name: 'Bradford', lat: 53.79, lon: -1.75, minutes: 3 },
+  { name: 'Edmonton', lat: 53.55, lon: -113.47, minutes: 8 },
+  { name: 'Glasgow', lat: 55.87, lon: -4.26, minutes: 4 },
+  { name: 'Laval', lat: 45.57, lon: -73.69, minutes: 2 },
+  { name: 'Toronto', lat: 43.7, lon: -79.42, minutes: 2 },
+  { name: 'Toulouse', lat: 43.6, lon: 1.44, minutes: 5 },
+  { name: 'Utrecht', lat: 52.09, lon: 5.12, minutes: 8 },
+];
+
+function maghribMarginIn(country: string, position?: Position) {
+  const town = position && TOWN_MARGINS.find(one => kilometresBetween(one, position) <= TOWN_KM);
+  return town?.minutes ?? LATER_MARGINS[country] ?? FIRST_MARGINS[country] ?? 0;
+}
+
 // Turkey is largely Hanafi, but its official timetable gives the earlier Asr. Azerbaijan is the reverse.
 const HANAFI_COUNTRIES = ['PK', 'IN', 'BD', 'AF', 'NP', 'KZ', 'KG', 'TJ', 'TM', 'UZ', 'AZ'];
 
@@ -134,15 +167,16 @@ const DIVIDED_COUNTRIES = 'AT BE CA CH DE DK ES FI FR GB IE IQ IT LB NL NO RU SE
 export const mosquesDisagreeIn = (country: string | null) =>
   DIVIDED_COUNTRIES.includes(country ?? '');
 
-/** What most timetables in a country follow. */
+/** What most timetables in a country follow, or those around a position in it. */
 export function customaryIn(
   country: string | null,
+  position?: Position,
 ): Required<Pick<Calculation, 'method' | 'asr' | 'maghribMargin'>> {
   const among = (countries: string[] = []) => countries.some(code => code === country);
   return {
     method: METHODS.find(method => among(METHOD_COUNTRIES[method])) ?? 'MWL',
     asr: among(HANAFI_COUNTRIES) ? 'Hanafi' : 'Shafi',
-    maghribMargin: MAGHRIB_MARGINS[country ?? ''] ?? 0,
+    maghribMargin: maghribMarginIn(country ?? '', position),
   };
 }
 

@@ -65,18 +65,25 @@ test.each([
   expect(misses).toEqual([]);
 });
 
-// Published tables, as copied in Kalimat-Ltd/open-prayer-times (Apache-2.0).
+// Published tables, as copied in Kalimat-Ltd/open-prayer-times (Apache-2.0) and tawfeeqmartin/fajr (MIT).
 test.each([
+  ['Antwerp', 'BE', 51.22, 4.4, 'Europe/Brussels', '2025-01-01', '16:49'],
+  ['Barcelona', 'ES', 41.37, 2.13, 'Europe/Madrid', '2026-04-15', '20:34'],
   ['Berlin', 'DE', 52.52, 13.41, 'Europe/Berlin', '2025-01-11', '16:22'],
   ['Dhaka', 'BD', 23.71, 90.41, 'Asia/Dhaka', '2025-01-11', '17:33'],
+  ['Edmonton', 'CA', 53.55, -113.59, 'America/Edmonton', '2026-04-15', '20:41'],
+  ['Glasgow', 'GB', 55.86, -4.25, 'Europe/London', '2025-04-15', '20:30'],
+  ['Hong Kong', 'HK', 22.29, 114.16, 'Asia/Hong_Kong', '2025-04-15', '18:50'],
   ['Jerusalem', 'IL', 31.77, 35.22, 'Asia/Jerusalem', '2025-04-11', '19:10'],
   ['Kabul', 'AF', 34.53, 69.17, 'Asia/Kabul', '2025-03-31', '18:17'],
   ['Nicosia', 'CY', 35.18, 33.36, 'Asia/Nicosia', '2025-01-11', '17:00'],
   ['Paris', 'FR', 48.85, 2.35, 'Europe/Paris', '2025-01-11', '17:19'],
   ['Sanaa', 'YE', 15.35, 44.21, 'Asia/Aden', '2025-03-11', '18:23'],
+  ['Santiago', 'CL', -33.44, -70.65, 'America/Santiago', '2025-04-15', '18:26'],
   ['Sofia', 'BG', 42.7, 23.32, 'Europe/Sofia', '2025-01-11', '17:19'],
 ])('the default Maghrib in %s is not early', (_name, country, lat, lon, timeZone, date, time) => {
-  const { maghrib } = prayerTimesOn(date, { lat, lon, timeZone }, customaryIn(country));
+  const place = { lat, lon, timeZone };
+  const { maghrib } = prayerTimesOn(date, place, customaryIn(country, place));
   const late = wallClockAt(maghrib, timeZone).diff(`${date}T${time}Z`, 'minute');
   expect(late).toBeGreaterThanOrEqual(-1);
   // One margin covers the whole year, and Sofia’s table swings by 5 minutes over it.

@@ -18,7 +18,8 @@ export const keepOffsets = () => movedSinceAdjusting(false);
 export const setOffsets =
   (offsets: Partial<Offsets>): Thunk =>
   dispatch => {
-    dispatch(changePrayerSettings({ offsets, confirmedOffsets: offsets }));
+    const seen = 'maghrib' in offsets && { laterMarginsSeen: true };
+    dispatch(changePrayerSettings({ offsets, confirmedOffsets: offsets, ...seen }));
     dispatch(keepOffsets());
   };
 

@@ -5,14 +5,12 @@ import type { Circumstances } from '../../domain/schedule/moment';
 import { customaryIn, withChoices, type Calculation } from '../../domain/times/calculation';
 import { offsetsInUse } from '../../domain/times/formerOffsets';
 import { createClockSelector, selectNow } from '../core/statusSlice';
-import type { RootState } from '../core/types';
 import { selectHijriShift, selectInIsrael } from './observance';
 import { selectPlace } from './place';
 import { selectPrayerSettings } from './settings';
 
-export const selectCustomary = createSelector(
-  [(state: RootState) => selectPlace(state)?.country ?? null],
-  customaryIn,
+export const selectCustomary = createSelector([selectPlace], place =>
+  place ? customaryIn(place.country, place) : customaryIn(null),
 );
 
 export const selectCalculation = createSelector(
