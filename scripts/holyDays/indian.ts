@@ -21,17 +21,20 @@ const MONTHS = [
   'phalguna',
 ] as const;
 
+type Month = (typeof MONTHS)[number];
+
 /** The part of the day in which a festival's lunar day must hold. 0 is sunrise, 12 sunset and 24 the next sunrise. */
 const PARTS = {
   sunrise: [0, 0.01],
   thirdMuhurta: [2.39, 2.4],
-  forenoon: [0, 6],
   midday: [4.8, 7.2],
   afternoon: [7.2, 9.6],
   lastWatch: [9, 9.01],
   dusk: [12, 14.4],
   midnight: [17.6, 18.4],
 } as const;
+
+const [SUNRISE, NOON] = [0, 6];
 
 /** How far the zodiac of the stars has drifted from that of the equinox, in degrees. */
 const ayanamshaAt = (instant: number) =>
@@ -61,14 +64,20 @@ export function indianDates(year: number) {
   const chaitra = months.findIndex(({ end }) => signAt(end) === 0);
 
   /** A lunar day, or tithi, is 12° of the moon's lead. The 15th ends at full moon and the 30th at new moon. */
-  function lunar(
-    month: (typeof MONTHS)[number],
-    tithi: number,
-    part: keyof typeof PARTS = 'sunrise',
-  ) {
+  function spanOf(month: Month, tithi: number) {
     const newMoon = months[chaitra + MONTHS.indexOf(month)]!.start;
     const start = tithi === 1 ? newMoon : moonReaches(12 * (tithi - 1), newMoon);
-    const end = moonReaches(12 * tithi, start);
+    return { start, end: moonReaches(12 * tithi, start) };
+  }
+
+  /** The first day by whose given hour the lunar day has begun, even if it has also ended. */
+  function begunBy(hour: number, month: Month, tithi: number) {
+    const { start } = spanOf(month, tithi);
+    return addDays(dayAt(start), Number(start > instantAt(hour, dayAt(start))));
+  }
+
+  function lunar(month: Month, tithi: number, part: keyof typeof PARTS = 'sunrise') {
+    const { start, end } = spanOf(month, tithi);
     const shareOn = (date: LocalDate) => {
       const [from, to] = [instantAt(PARTS[part][0], date), instantAt(PARTS[part][1], date)];
       return Math.max(0, Math.min(to, end) - Math.max(from, start)) / (to - from);
@@ -83,20 +92,22 @@ export function indianDates(year: number) {
     sunReaches(degrees + ayanamshaAt(sunReaches(degrees, year)), year);
   const capricorn = sunEnters(-90);
   const maghi = dayAt(capricorn);
+  const navami = lunar('chaitra', 9, 'midday');
+  const holdsNextNoon = spanOf('chaitra', 9).end > instantAt(NOON, addDays(navami, 1));
 
   return {
     maghi,
     makarSankranti: capricorn > instantAt(12, maghi) ? addDays(maghi, 1) : maghi,
     vaisakhi: localDateAt(sunEnters(0), DELHI.timeZone),
     ugadi: lunar('chaitra', 1),
-    ramNavami: lunar('chaitra', 9, 'midday'),
+    ramNavami: addDays(navami, Number(holdsNextNoon)),
     hanumanJayanti: lunar('chaitra', 15),
     buddhaPurnima: lunar('vaishakha', 15),
     guruArjan: lunar('jyeshtha', 4),
     rathYatra: lunar('ashadha', 2),
     guruPurnima: lunar('ashadha', 15),
     rakshaBandhan: lunar('shravana', 15, 'thirdMuhurta'),
-    janmashtami: lunar('shravana', 23),
+    janmashtami: begunBy(SUNRISE, 'shravana', 23),
     firstPrakash: lunar('bhadrapada', 1),
     ganeshChaturthi: lunar('bhadrapada', 4, 'midday'),
     pitruPaksha: lunar('bhadrapada', 16, 'afternoon'),
@@ -110,7 +121,7 @@ export function indianDates(year: number) {
     guruNanak: lunar('kartika', 15),
     gitaJayanti: lunar('margashirsha', 11),
     guruGobindSingh: lunar('pausha', 7),
-    vasantPanchami: lunar('magha', 5, 'forenoon'),
+    vasantPanchami: begunBy(NOON, 'magha', 5),
     mahaShivaratri: lunar('magha', 29, 'midnight'),
     // The bonfire is lit on the day whose full moon lasts into its last watch, and the colours follow.
     holi: addDays(lunar('phalguna', 15, 'lastWatch'), 1),

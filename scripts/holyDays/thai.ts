@@ -1,33 +1,18 @@
-// Thailand's lunar calendar is arithmetic, by the Suriyayatra's mean sun and moon.
+// Thailand's lunar calendar counts days, but its almanac chooses the leap years. The Suriyayatra's
+// arithmetic does not always give them: it puts a leap day in 2014, which had none.
 import { addDays, type LocalDate } from '../../libs/domain/localDate';
 
-const ERA_BEGAN = 638;
 /** Every later year is counted on from this one. */
 const KNOWN_ASALHA = { year: 2021, date: '2021-07-24' };
 
-/** The moon's age at the solar new year, in lunar days, and whether the calendar has slipped a day behind it. */
-function newYearOf(year: number) {
-  const eightHundredths = (year - ERA_BEGAN) * 292_207 + 373;
-  const days = Math.floor(eightHundredths / 800) + 1;
-  const isLongSolarYear = 800 - (eightHundredths % 800) <= 207;
-  const excess = days * 11 + 650;
-  return {
-    moonAge: (Math.floor(excess / 692) + days) % 30,
-    needsDay: excess % 692 <= (isLongSolarYear ? 126 : 137),
-  };
-}
+// Up to 2050, as listed in vacanza/holidays (MIT).
+const LEAP_MONTH_YEARS = [2023, 2026, 2029, 2031, 2034, 2037, 2040, 2043, 2045, 2048, 2050];
+const LEAP_DAY_YEARS = [2025, 2032, 2035, 2041, 2046];
 
-function hasLeapMonth(year: number) {
-  const [age, nextAge] = [newYearOf(year).moonAge, newYearOf(year + 1).moonAge];
-  return age <= 5 || (age >= 24 && nextAge > 5);
-}
+const hasLeapMonth = (year: number) => LEAP_MONTH_YEARS.includes(year);
 
-function daysIn(year: number) {
-  // A year never takes both, so the leap day waits for the next.
-  const hasLeapDay =
-    newYearOf(year).needsDay || (hasLeapMonth(year - 1) && newYearOf(year - 1).needsDay);
-  return hasLeapMonth(year) ? 384 : 354 + Number(hasLeapDay);
-}
+const daysIn = (year: number) =>
+  hasLeapMonth(year) ? 384 : 354 + Number(LEAP_DAY_YEARS.includes(year));
 
 // Both the leap month and the leap day come just before Asalha.
 const asalhaIn = (year: number): LocalDate =>
