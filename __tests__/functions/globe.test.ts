@@ -134,7 +134,8 @@ test('whatever a member does, late, doubled and reordered triggers leave the cou
       for (const trigger of triggers.reverse()) {
         await trigger();
       }
-      const lit = truth.position && prayedOn.has(localDateAt(server.now(), truth.timeZone));
+      const today = localDateAt(server.now(), truth.timeZone);
+      const lit = truth.position && [...prayedOn].some(date => date >= today);
       expect(await lights()).toEqual(lit ? [{ ...truth.position, count: 1 }] : []);
     }),
     { numRuns: 12 },
@@ -153,4 +154,13 @@ test('one run clears more than a page, and a quiet minute writes nothing', async
   await server.db.doc('globe/today').delete();
   await server.runJob('publishGlobe');
   expect(await server.read('globe/today')).toBeNull();
+});
+
+test('a date that was prayed before moving west still has its light when it comes round again', async () => {
+  const uid = await prayingIn(LAGOS, 'Pacific/Kiritimati');
+  await server.changeMember(uid, { timeZone: 'Pacific/Honolulu' });
+  server.setTime(NOON + 24 * HOUR_MS);
+  expect(await lights()).toMatchObject([LAGOS]);
+  server.setTime(NOON + 48 * HOUR_MS);
+  expect(await lights()).toEqual([]);
 });

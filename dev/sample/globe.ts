@@ -1,8 +1,8 @@
 import type { ServerContext } from '../../functions/src/core/feature';
-import { dotFor, queueDot } from '../../functions/src/globe/dots';
+import { queueDot } from '../../functions/src/globe/dots';
 import { publishGlobe } from '../../functions/src/globe/publish';
 import { coarsen } from '../../libs/domain/globe/lights';
-import { localDateAt } from '../../libs/domain/localDate';
+import { endOfDate, localDateAt } from '../../libs/domain/localDate';
 import { readTowns } from '../../scripts/cities/geoNames';
 
 const SAMPLE_SIZE = 640;
@@ -27,7 +27,7 @@ export function gatherCrowd({ db, now }: ServerContext, size: number) {
   const crowd = crowdOf(size);
   return db.runTransaction(async transaction =>
     crowd.forEach(({ position, timeZone }, index) => {
-      const dot = dotFor(position, localDateAt(now(), timeZone), { timeZone });
+      const dot = { ...position, until: endOfDate(localDateAt(now(), timeZone), timeZone) };
       queueDot(db, transaction, `sample${index}`, dot);
     }),
   );

@@ -1,16 +1,21 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { globeDots, type Dot } from '../../../libs/domain/globe/lights';
 import { sharedPositionOf } from '../../../libs/domain/globe/sharing';
-import { logOn } from '../../../libs/domain/history';
-import type { LocalDate } from '../../../libs/domain/localDate';
-import type { Position } from '../../../libs/domain/times/place';
-import { dateFor, midnightFor, type MemberZone } from '../../../libs/domain/zoneDrift';
+import { logOn, type History } from '../../../libs/domain/history';
+import { addDays } from '../../../libs/domain/localDate';
+import type { Member } from '../../../libs/domain/member';
+import { dateFor, midnightFor } from '../../../libs/domain/zoneDrift';
 import { collectionOf, docOf, readDoc } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 import { readHistory, readMember } from '../core/members';
 
-export function dotFor(position: Position, today: LocalDate, member: MemberZone): Dot {
-  return { ...position, until: midnightFor(member, today) };
+/** It lasts until the latest prayed date ends. After a move west, that can be a date still to come. */
+export function dotFor(member: Member, history: History, now: number): Dot | null {
+  const position = sharedPositionOf(member);
+  const prayedOn = [2, 1, 0]
+    .map(days => addDays(dateFor(member, now), days))
+    .find(date => logOn(history, date) === 'prayed');
+  return position && prayedOn ? { ...position, until: midnightFor(member, prayedOn) } : null;
 }
 
 /** Queues a dot for the next `publishGlobe`. Null takes the member off the globe. */
@@ -25,13 +30,9 @@ export function refreshDot({ db, now }: ServerContext, uid: string) {
       readMember(db, uid, transaction),
       readHistory(db, uid, transaction),
     ]);
-    if (!member) {
-      return;
+    if (member) {
+      queueDot(db, transaction, uid, dotFor(member, history, now()));
     }
-    const position = sharedPositionOf(member);
-    const today = dateFor(member, now());
-    const isShown = position && logOn(history, today) === 'prayed';
-    queueDot(db, transaction, uid, isShown ? dotFor(position, today, member) : null);
   });
 }
 

@@ -13,10 +13,10 @@ export function globeFeature(context: ServerContext): Feature {
   return {
     jobs: { publishGlobe: { everyMinutes: 1, run: () => publishGlobe(context) } },
 
-    onStreakChange(transaction, { uid, member, prayedOn }) {
-      const position = sharedPositionOf(member);
-      if (prayedOn && position) {
-        queueDot(db, transaction, uid, dotFor(position, prayedOn, member));
+    onStreakChange(transaction, { uid, member, streak, prayedOn }) {
+      const dot = prayedOn && dotFor(member, streak, context.now());
+      if (dot) {
+        queueDot(db, transaction, uid, dot);
       }
     },
 
