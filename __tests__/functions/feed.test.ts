@@ -120,12 +120,17 @@ test('a feed is built from version 1 follows, and loses the words of its takedow
     uid: (await server.member()).uid,
     following: true,
   });
-  const { postId } = await shareReflection(server, author);
+  const { postId, edit } = await shareReflection(server, author);
   await server.db.doc(`feedPosts/${postId}`).update({ takenDown: true });
   await server.db.doc(`feeds/${follower.uid}`).delete();
   await server.call(follower.uid, completeFeed);
   expect(await feedOf(server, follower)).toEqual([author.uid]);
-  expect(await server.read(`feedPosts/${postId}`)).not.toHaveProperty('text');
+  expect(await edit({ text: 'Back again' })).toBeNull();
+  expect(Object.keys(await server.read(`feedPosts/${postId}`)).sort()).toEqual([
+    'changedAt',
+    'expiresAt',
+    'userId',
+  ]);
 });
 
 test('an edit keeps a post’s encouragements, and sharing it again does not', async () => {
@@ -220,9 +225,10 @@ test('a reported post is listed, taken down, and stays down through edits and sh
     expect(await post.edit(change)).toBeNull();
   }
   const stored = () => server.read(`feedPosts/${post.postId}`);
+  // Whoever may read the author's posts can read this, so it looks like any withdrawal.
   expect(await stored()).toEqual({
     userId: author.uid,
-    takenDown: true,
+    expiresAt: expect.any(Number),
     changedAt: expect.any(Number),
   });
 

@@ -58,6 +58,7 @@ export const memberSchema = v.object({
   /** The groups that see only the member's name. */
   hiddenGroupIds: v.optional(v.array(v.string()), []),
   blockedIds: v.optional(v.array(v.string()), []),
+  takenDownPostIds: v.optional(v.array(v.string())),
 });
 
 export const users = collection('users', memberSchema);

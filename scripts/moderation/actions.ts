@@ -1,9 +1,10 @@
-import { takenDownFields } from '../../functions/src/community/posts';
+import { writeTakedown } from '../../functions/src/community/takedowns';
 import { loadActivity } from '../../functions/src/core/activity';
 import { reports } from '../../functions/src/core/reports';
 import { deleteAll } from '../../functions/src/core/bulkWrites';
 import { collectionOf, docOf, readDoc } from '../../functions/src/core/collections';
 import type { ServerContext } from '../../functions/src/core/feature';
+import { readMember } from '../../functions/src/core/members';
 import { withEntry } from '../../libs/domain/community/activity';
 import { feedPosts } from '../../libs/domain/community/post';
 import { quoted } from './quoted';
@@ -37,16 +38,16 @@ export async function listReports({ db }: ServerContext) {
 }
 
 /** Hides a post for good, tells its author, and closes every report of it. */
-export async function takeDown({ db, now }: ServerContext, postId: string) {
+export async function takeDown(context: ServerContext, postId: string) {
+  const { db, now } = context;
   await db.runTransaction(async transaction => {
-    const ref = docOf(db, feedPosts, postId);
-    const post = await readDoc(ref, transaction);
-    if (!post?.userId || post.takenDown) {
+    const authorId = (await readDoc(docOf(db, feedPosts, postId), transaction))?.userId;
+    const author = authorId && (await readMember(db, authorId, transaction));
+    if (!author || author.takenDownPostIds?.includes(postId)) {
       return;
     }
-    const authorId = post.userId;
     const { entries, save } = await loadActivity(db, transaction, authorId);
-    transaction.update(ref, takenDownFields(now()));
+    writeTakedown(context, transaction, postId, authorId);
     save(
       withEntry(entries, {
         id: postId,

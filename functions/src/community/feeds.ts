@@ -3,13 +3,14 @@ import * as v from 'valibot';
 import { collection } from '../../../libs/domain/collection';
 import { ALWAYS_ASKED, AUTHORS_PER_QUERY, feeds } from '../../../libs/domain/community/feed';
 import { follows } from '../../../libs/domain/community/people';
-import { encouragements, feedPosts, hourOf, type Post } from '../../../libs/domain/community/post';
+import { encouragements, hourOf, type Post } from '../../../libs/domain/community/post';
 import { refused } from '../../../libs/ports/errors';
-import { deleteAll, updateAll } from '../core/bulkWrites';
+import { deleteAll } from '../core/bulkWrites';
 import { collectionOf, docOf, readDoc } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 import { readMember } from '../core/members';
-import { latestPostBy, takenDownFields } from './posts';
+import { latestPostBy } from './posts';
+import { upgradeTakedowns } from './takedowns';
 
 /** The followers whose feeds need fan-out, several hundred to a document, so that it takes few reads. */
 export const followerChunks = collection(
@@ -81,12 +82,9 @@ export async function syncFeeds({ db }: ServerContext, before: Post | null, afte
 }
 
 /** Makes a member's feed from their follows, once. Those made in version 1 are in no feed until then. */
-export async function buildFeed({ db, now }: ServerContext, uid: string) {
-  // Version 1 left the words on a post that was taken down, and a query cannot leave it out.
-  await updateAll(
-    collectionOf(db, feedPosts).where('takenDown', '==', true).where('type', '==', 'reflection'),
-    takenDownFields(now()),
-  );
+export async function buildFeed(context: ServerContext, uid: string) {
+  const { db } = context;
+  await upgradeTakedowns(context);
   await db.runTransaction(async transaction => {
     const ref = docOf(db, feeds, uid);
     if ((await readDoc(ref, transaction))?.complete) {

@@ -7,7 +7,7 @@ import {
   visiblePost,
   type Post,
 } from '../../../libs/domain/community/post';
-import { collectionOf, docOf, readDoc, toUpdate } from '../core/collections';
+import { collectionOf, docOf, readDoc } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 
 /** Null for a post that is missing, unshared or taken down. */
@@ -30,10 +30,6 @@ export function withdrawnFields(now: number) {
     expiresAt: hourOf(now) + FEED_LIFETIME_MS,
   };
 }
-
-/** The update for a takedown, whose mark never expires. */
-export const takenDownFields = (now: number) =>
-  toUpdate(feedPosts, { ...withdrawnFields(now), takenDown: true, expiresAt: FieldValue.delete() });
 
 export function addPrayedPost(
   { db, now }: ServerContext,

@@ -18,8 +18,12 @@ export async function syncReflectionPost(
 ) {
   const postId = reflectionPostId(uid, reflectionId);
   const ref = docOf(db, feedPosts, postId);
+  const mayHavePost = before && (before.shared || after?.shared);
   // A takedown stands through every edit, unsharing and sharing again.
-  if (before && (before.shared || after?.shared) && (await readDoc(ref, transaction))?.takenDown) {
+  if (
+    member.takenDownPostIds?.includes(postId) ||
+    (mayHavePost && (await readDoc(ref, transaction))?.takenDown)
+  ) {
     return;
   }
   const merge = (changes: object) =>
