@@ -39,6 +39,21 @@ test('a block, even one that no trigger has seen, leaves each only the other’s
   expect((await viewOf(server, ana, group)).roster[ben.uid]).toMatchObject({ streak: 2 });
 });
 
+test('the shared signal does not tell a blocked member when their blocker prays', async () => {
+  const signal = () => server.read(`groupSignals/${groupId}`);
+  const pray = ({ uid }) => server.pray(uid).then(() => deliverRosterSignal(server, uid));
+  await server.db.doc(`users/${ben.uid}`).update({ blockedIds: [cleo.uid] });
+  await server.db.doc(`users/${ana.uid}`).update({ blockedIds: ['stranger'] });
+  const { version } = await signal();
+  await pray(ben);
+  expect(await signal()).toEqual({ version });
+  expect((await viewOf(server, ana, group)).roster[ben.uid]).toMatchObject({ streak: 3 });
+
+  await pray(ana);
+  await server.call(ben.uid, setProgressHidden, { groupId, hidden: true, chosenAt: server.now() });
+  expect(await signal()).toEqual({ version: version + 2 });
+});
+
 test('joining again gives no roster', async () => {
   expect(await server.call(cleo.uid, joinGroup, { code: group.inviteCode })).not.toHaveProperty(
     'roster',

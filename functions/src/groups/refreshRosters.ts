@@ -1,9 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Firestore } from 'firebase-admin/firestore';
+import { groups } from '../../../libs/domain/groups/group';
 import { rosterEntryOf } from '../../../libs/domain/groups/roster';
 import { readDoc, toUpdate } from '../core/collections';
+import { signalGroup } from '../core/groupSignals';
 import { readHistory, readMember } from '../core/members';
-import { groupIdsOf, groupMembers, membershipRef, updateGroup } from './records';
+import { groupIdsOf, groupMembers, groupRef, membershipRef } from './records';
+
+async function holdsAnyOf(db: Firestore, groupId: string, uids: string[]) {
+  const group = uids.length > 0 && (await readDoc(groupRef(db, groupId)));
+  return !!group && uids.some(uid => Object.hasOwn(group.roster, uid));
+}
 
 /**
  * Locks only the membership, which is enough to order this with a removal or another refresh. The
@@ -20,9 +27,15 @@ export function refreshRoster(db: Firestore, groupId: string, uid: string) {
     const entry = member.hiddenGroupIds.includes(groupId)
       ? { displayName: member.displayName }
       : rosterEntryOf(member, history);
-    if (!isDeepStrictEqual(entry, membership.entry)) {
-      transaction.update(ref, toUpdate(groupMembers, { entry }));
-      updateGroup(db, transaction, groupId, { [`roster.${uid}`]: entry });
+    if (isDeepStrictEqual(entry, membership.entry)) {
+      return;
+    }
+    transaction.update(ref, toUpdate(groupMembers, { entry }));
+    transaction.update(groupRef(db, groupId), toUpdate(groups, { [`roster.${uid}`]: entry }));
+    // Everyone hears the signal, so it would tell a blocked group mate the minute of each prayer.
+    const isProgress = 'streak' in entry && entry.displayName === membership.entry.displayName;
+    if (!isProgress || !(await holdsAnyOf(db, groupId, member.blockedIds))) {
+      signalGroup(db, transaction, groupId);
     }
   });
 }
