@@ -1,6 +1,7 @@
 import { takeDownRequest } from '../../functions/src/requests/moderation';
 import {
   deleteGroup,
+  handOverGroup,
   joinGroup,
   leaveGroup,
   removeGroupMember,
@@ -120,6 +121,24 @@ test('“I prayed” counts once a day, reaches Activity and marks no day', asyn
   await expectRefusal(tapPrayed(server, author, request), 'requestNotFound');
 });
 
+test('taps from several offline days each count once, in any order, for the last 30 days', async () => {
+  server.setTime('2026-06-28T12:00Z');
+  const other = await askPrayer(server, author, 'Papa', group);
+  for (const day of [21, 22, 28, 24, 21, 24, 28]) {
+    await tapPrayed(server, mate, request, `2026-06-${day}`);
+    await tapPrayed(server, mate, other, `2026-06-${day}`);
+  }
+  expect(await seenBy(mate)).toMatchObject([
+    { prayerCount: 1 },
+    { prayerCount: 4, prayedOn: '2026-06-28' },
+  ]);
+  expect(await activityKinds()).toHaveLength(5);
+
+  server.setTime('2026-09-01T12:00Z');
+  await tapPrayed(server, mate, request, '2026-07-01');
+  expect(await tapPrayed(server, mate, request, '2026-07-02')).toBe(5);
+});
+
 test('the author cannot read what date it was for the member who prayed', async () => {
   await tapPrayed(server, mate, request);
   const { entries } = await server.read(`activity/${author.uid}`);
@@ -174,6 +193,21 @@ test('someone who leaves and returns has to share again', async () => {
   expect(await seenBy(mate)).toEqual([]);
   await shareAgain();
   expect(await seenBy(mate)).toHaveLength(1);
+});
+
+test('a group holds no request of someone who has blocked its owner', async () => {
+  const other = await groupOf(server, [mate, author]);
+  await changeRequest(server, request, { sharing: { [other.id]: true } });
+  await withTrigger(() => block(author, owner));
+  expect(await seenBy(mate)).toEqual([]);
+  expect(await shareAgain()).toMatchObject({ text: 'Mama’s operation', groupIds: [other.id] });
+});
+
+test('nor after it is handed to someone whom they had blocked', async () => {
+  await withTrigger(() => block(author, mate));
+  expect(await seenBy(owner)).toHaveLength(1);
+  await server.call(owner.uid, handOverGroup, { groupId, memberId: mate.uid });
+  expect(await seenBy(owner)).toEqual([]);
 });
 
 test('a deleted group leaves the request to its author alone', async () => {

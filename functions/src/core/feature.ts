@@ -94,6 +94,8 @@ export interface Feature {
   onPremiumRenewed?(uid: string, from: LocalDate): Promise<void>;
   /** Runs at least once for each change to `users/uid`, in no fixed order. */
   onMemberChange?(change: MemberChange): Promise<void>;
+  /** Runs after a group has a new owner, and again if the call is repeated. */
+  onGroupHandedOver?(groupId: string, ownerId: string): Promise<void>;
   /** Each group's newest requests for one member, so that one call serves a whole screen. */
   readFirstPages?(groups: Group[], uid: string, blocked: Set<string>): Promise<RequestPage[]>;
   /**

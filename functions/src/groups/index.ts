@@ -43,9 +43,10 @@ export function groupsFeature(context: ServerContext, features: Feature[]): Feat
       handle(leaveGroup, ({ groupId }, { uid }) => leave(db, groupId, uid)),
       handle(setProgressHidden, (choice, { uid }) => hideProgress(context, uid, choice)),
       handle(renameGroup, ({ groupId, name }, { uid }) => rename(db, groupId, uid, name)),
-      handle(handOverGroup, ({ groupId, memberId }, { uid }) =>
-        handOver(db, groupId, uid, memberId),
-      ),
+      handle(handOverGroup, async ({ groupId, memberId }, { uid }) => {
+        await handOver(db, groupId, uid, memberId);
+        await Promise.all(features.map(feature => feature.onGroupHandedOver?.(groupId, memberId)));
+      }),
       handle(deleteGroup, ({ groupId }, { uid }) => deleteOwned(db, groupId, uid)),
       handle(renewInviteCode, ({ groupId }, { uid }) => renewCode(db, groupId, uid)),
       handle(removeGroupMember, ({ groupId, memberId }, { uid }) =>

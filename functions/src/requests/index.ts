@@ -6,11 +6,12 @@ import {
   reportRequest,
   saveRequest,
 } from '../../../libs/domain/requests/endpoints';
+import { blockersOf } from '../core/blocks';
 import { handle, type Feature, type ServerContext } from '../core/feature';
 import { fileReport } from './moderation';
 import { readFirstPages, readOlderPage } from './pages';
 import { countPrayer } from './praying';
-import { resetFirstPage } from './records';
+import { groupsOpenTo, resetFirstPage } from './records';
 import { eraseRequests, removeAsOwner, withdrawFromGroup } from './removing';
 import { save } from './saving';
 
@@ -36,14 +37,22 @@ export function requestsFeature(context: ServerContext): Feature {
     readFirstPages: (groups, uid, blocked) => readFirstPages(db, groups, uid, blocked),
 
     async onMemberChange({ uid, before, after }) {
-      for (const groupId of before.groupIds.filter(id => !after.groupIds.includes(id))) {
+      const blocksChanged = !isDeepStrictEqual(before.blockedIds, after.blockedIds);
+      const open = blocksChanged ? await groupsOpenTo(db, after) : after.groupIds;
+      for (const groupId of before.groupIds.filter(id => !open.includes(id))) {
         await withdrawFromGroup(context, uid, groupId);
       }
       // The server obeys a block at once. This clears what the other person's phone already holds.
-      if (!isDeepStrictEqual(before.blockedIds, after.blockedIds)) {
+      if (blocksChanged) {
         const batch = db.batch();
         after.groupIds.forEach(groupId => resetFirstPage(db, batch, groupId));
         await batch.commit();
+      }
+    },
+
+    async onGroupHandedOver(groupId, ownerId) {
+      for (const uid of await blockersOf(db, ownerId)) {
+        await withdrawFromGroup(context, uid, groupId);
       }
     },
 

@@ -8,6 +8,11 @@ import { docOf, readDoc, toUpdate } from '../core/collections';
 import type { Caller, ServerContext } from '../core/feature';
 import { readMatesRequest, requestPages, requestPrayers, requestRef } from './records';
 
+/** Older taps count as this day's, or a phone could count as many past days as it likes. */
+const REMEMBERED_DAYS = 30;
+
+const later = (one: LocalDate, other: LocalDate) => (one > other ? one : other);
+
 /**
  * Counts once for each of the member's own dates. Only their own record is locked, and the
  * counts are increments, so a whole congregation can tap at once.
@@ -21,20 +26,22 @@ export async function countPrayer(
   const { uid, member } = caller;
   const { request } = await readMatesRequest(db, caller, requestId);
   const today = dateFor(member, now());
-  const yesterday = addDays(today, -1);
-  // A tap that waited offline must not use up today's, nor may a phone count as many past days as it likes.
-  const isLate = tappedOn < today && dateFor(member, request.createdAt) < today;
-  const date = isLate ? yesterday : today;
+  const oldest = addDays(today, -REMEMBERED_DAYS);
+  const first = later(oldest, dateFor(member, request.createdAt));
+  const date = tappedOn < today ? later(tappedOn, first) : today;
 
   const { isCounted, entryId } = await db.runTransaction(async transaction => {
     const ref = docOf(db, requestPrayers, uid);
     const { taps = {} } = (await readDoc(ref, transaction)) ?? {};
     const last = taps[requestId];
-    if (last && last.date >= date) {
+    const counted = last ? [...(last.earlier ?? []), last.date] : [];
+    if (last && counted.includes(date)) {
       return { ...last, isCounted: false };
     }
-    const tap = { date, entryId: randomUUID() };
-    const recent = Object.entries(taps).filter(([, earlier]) => earlier.date >= addDays(today, -2));
+    const latest = counted.reduce(later, date);
+    const earlier = [...counted, date].filter(one => one >= oldest && one < latest);
+    const tap = { date: latest, earlier, entryId: randomUUID() };
+    const recent = Object.entries(taps).filter(([, other]) => other.date >= oldest);
     transaction.set(ref, { taps: { ...Object.fromEntries(recent), [requestId]: tap } });
     const one = FieldValue.increment(1);
     transaction.update(

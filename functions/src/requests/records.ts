@@ -1,6 +1,8 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { collection, orNull } from '../../../libs/domain/collection';
+import { groups } from '../../../libs/domain/groups/group';
+import type { Member } from '../../../libs/domain/member';
 import {
   prayerRequests,
   sharedRequestSchema,
@@ -24,12 +26,20 @@ export const requestPages = collection(
   }),
 );
 
-/** By uid: the requests that a member has prayed for lately, each with their own date. */
+/** By uid: the requests that a member has prayed for lately, each with their own dates. */
 export const requestPrayers = collection(
   'requestPrayers',
   v.object({
-    // `entryId` names the entry in the author's Activity. It is random, because a date hints at a zone.
-    taps: v.record(v.string(), v.object({ date: v.string(), entryId: v.string() })),
+    taps: v.record(
+      v.string(),
+      v.object({
+        /** The latest. */
+        date: v.string(),
+        earlier: v.optional(v.array(v.string())),
+        /** Names the last entry in the author's Activity. It is random, because a date hints at a zone. */
+        entryId: v.string(),
+      }),
+    ),
   }),
 );
 
@@ -37,6 +47,15 @@ export const requestRef = (db: Firestore, id: string) => docOf(db, prayerRequest
 
 export const requestsBy = (db: Firestore, uid: string) =>
   collectionOf(db, prayerRequests).where('authorId', '==', uid);
+
+/** An owner must be able to see whatever their group does, so blocking one closes the group to the member's requests. */
+export async function groupsOpenTo(db: Firestore, { groupIds, blockedIds }: Member) {
+  if (blockedIds.length === 0) {
+    return groupIds;
+  }
+  const found = await Promise.all(groupIds.map(id => readDoc(docOf(db, groups, id))));
+  return found.flatMap(group => (group && !blockedIds.includes(group.ownerId) ? group.id : []));
+}
 
 /** Empties a group's copy, and has its members ask again. */
 export function resetFirstPage(db: Firestore, writer: Writer, groupId: string) {

@@ -6,6 +6,7 @@ import { docOf, readDoc } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 import { readMember } from '../core/members';
 import {
+  groupsOpenTo,
   requestPages,
   requestPrayers,
   requestRef,
@@ -47,8 +48,8 @@ async function tidyIfClosed(db: Firestore, groupId: string) {
 }
 
 /**
- * Makes a former member's requests private again. The group stopped seeing them when the roster
- * changed; this keeps them from returning if the member does.
+ * Takes a member's requests out of a group that is no longer open to them. One that they left
+ * stopped seeing them when the roster changed; this keeps them from returning if the member does.
  */
 export async function withdrawFromGroup(context: ServerContext, uid: string, groupId: string) {
   const { db } = context;
@@ -59,7 +60,8 @@ export async function withdrawFromGroup(context: ServerContext, uid: string, gro
         readMember(db, uid, transaction),
         readDoc(ref, transaction),
       ]);
-      if (request && !member?.groupIds.includes(groupId)) {
+      const isOpen = member && (await groupsOpenTo(db, member)).includes(groupId);
+      if (request && !isOpen) {
         const groupIds = request.groupIds.filter(id => id !== groupId);
         writeRequest(context, transaction, request, { groupIds });
       }

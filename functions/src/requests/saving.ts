@@ -5,7 +5,7 @@ import { refused } from '../../../libs/ports/errors';
 import { readDoc } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 import { readMember } from '../core/members';
-import { requestRef, requestsBy, writeRequest } from './records';
+import { groupsOpenTo, requestRef, requestsBy, writeRequest } from './records';
 
 async function hasRoom(db: Firestore, transaction: Transaction, uid: string) {
   const open = requestsBy(db, uid).where('answer', '==', null).where('deleted', '==', false);
@@ -24,7 +24,8 @@ export async function save(context: ServerContext, uid: string, change: RequestC
       throw refused('noAccount');
     }
     const before = saved ?? blankRequest(change.id, uid, Math.min(change.createdAt, now()));
-    const after = withChange(before, change, member.groupIds, now());
+    const groupIds = await groupsOpenTo(db, member);
+    const after = withChange(before, change, groupIds, now());
     if (before.authorId !== uid || (!after.text && !after.deleted)) {
       throw refused('requestNotFound');
     }
@@ -35,7 +36,7 @@ export async function save(context: ServerContext, uid: string, change: RequestC
     if (saved) {
       // It cannot be reopened, but a withdrawal that came with that must stand.
       const edits = { ...change.edits, answer: saved.answer };
-      const rest = withChange(saved, { ...change, edits }, member.groupIds, now());
+      const rest = withChange(saved, { ...change, edits }, groupIds, now());
       writeRequest(context, transaction, saved, rest);
     }
     return null;

@@ -15,6 +15,9 @@ export const selectGroupIds = createSelector([selectMember], member => member.gr
 
 export const selectGroup = (state: RootState, groupId: string) => state.groups.byId[groupId];
 
+export const selectOwnerBlocked = (state: RootState, groupId: string) =>
+  selectMember(state).blockedIds.includes(selectGroup(state, groupId)?.ownerId ?? '');
+
 /** In the order in which the member joined them. */
 export const selectGroups = createSelector(
   [selectGroupIds, (state: RootState) => state.groups.byId],

@@ -20,6 +20,7 @@ import {
 import { blankRequest } from '../../../libs/domain/requests/request';
 import { MAX_REQUEST_CHARACTERS } from '../../../libs/domain/requests/words';
 import { characterCount } from '../../../libs/domain/text';
+import { selectOwnerBlocked } from '../../../libs/redux/groups/selectors';
 import { editRequest, selectListFull, selectPrayerList } from '../../../libs/redux/requests/list';
 import { LockGate } from '../shared/lock/LockGate';
 import { ListFullBanner } from './ListFullBanner';
@@ -68,13 +69,14 @@ export function RequestEditorScreen({ route }: Props) {
     () => list.find(request => request.id === id) ?? blankRequest(id ?? newId(), uid, 0),
   );
   const [hasNoRoom] = useState(useAppSelector(state => selectListFull(state, uid)) && !id);
+  const ownerBlocked = useAppSelector(state => !!groupId && selectOwnerBlocked(state, groupId));
   const answered = answering || before.answer !== null;
   const { control, handleSubmit, formState } = useForm({
     resolver: standardSchemaResolver(requestFormSchema),
     defaultValues: {
       text: before.text,
       note: before.answer ?? '',
-      groupIds: groupId ? [groupId] : before.groupIds,
+      groupIds: groupId && !ownerBlocked ? [groupId] : before.groupIds,
     },
   });
 

@@ -7,6 +7,7 @@ import { useLive } from '../../../libs/core/useLive';
 import { useAppSelector } from '../../../libs/core/store';
 import { selectGroups, selectUnsavedGroupIds } from '../../../libs/redux/groups/selectors';
 import { watchGroups } from '../../../libs/redux/groups/watchGroups';
+import { selectMember } from '../../../libs/redux/member/selectors';
 
 interface Props {
   control: Control<RequestForm>;
@@ -16,6 +17,7 @@ interface Props {
 export function ShareWith({ control, removedFrom }: Props) {
   const { t } = useTranslation();
   const groups = useAppSelector(selectGroups);
+  const { blockedIds } = useAppSelector(selectMember);
   const unsavedIds = useAppSelector(selectUnsavedGroupIds);
   // Only names are needed here, so a group that the phone already holds costs no read.
   useLive(useMemo(() => watchGroups(unsavedIds), [unsavedIds]));
@@ -28,9 +30,11 @@ export function ShareWith({ control, removedFrom }: Props) {
       title={t('requests.editor.share')}
       footnote={t(chosen.length > 0 ? 'requests.editor.seenBy' : 'requests.editor.staysPrivate')}
     >
-      {groups.map(({ id, name }) =>
+      {groups.map(({ id, name, ownerId }) =>
         removedFrom.includes(id) ? (
           <ListRow key={id} title={name} description={t('requests.editor.removedHere')} />
+        ) : blockedIds.includes(ownerId) ? (
+          <ListRow key={id} title={name} description={t('requests.editor.ownerBlocked')} />
         ) : (
           <SwitchRow
             key={id}
