@@ -41,7 +41,7 @@ test('paging gives every post of the last 30 days once and in order, however man
             post => post.createdAt >= plan.since && (!after || newestFirst(post, after) > 0),
           );
           const page = pageOf(
-            plan.batches.flatMap(uids =>
+            plan.batches.map(uids =>
               inRange.filter(post => uids.includes(post.userId)).slice(0, POSTS_PER_PAGE),
             ),
             plan,

@@ -63,10 +63,13 @@ export function planPage(authors: Authors, after: FeedCursor | null, now: number
   return { batches, since: Math.max(wholeSince, expired), isLast: wholeSince <= expired };
 }
 
-/** Joins the batches' answers. `next` is null when there is nothing older. */
-export function pageOf(found: Post[], { since, isLast }: ReturnType<typeof planPage>) {
-  const posts = [...found].sort(newestFirst).slice(0, POSTS_PER_PAGE);
-  const last = posts[POSTS_PER_PAGE - 1];
+/** Joins the batches' answers, as far as none was cut short. `next` is null when there is nothing older. */
+export function pageOf(answers: Post[][], { since, isLast }: ReturnType<typeof planPage>) {
+  const [last] = answers.flatMap(answer => answer[POSTS_PER_PAGE - 1] ?? []).sort(newestFirst);
+  const posts = answers
+    .flat()
+    .filter(post => !last || newestFirst(post, last) <= 0)
+    .sort(newestFirst);
   const afterAll = isLast ? null : { createdAt: since, postId: '' };
   return { posts, next: last ? cursorAt(last) : afterAll };
 }

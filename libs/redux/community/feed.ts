@@ -43,7 +43,7 @@ const readPage =
         }),
       ),
     );
-    return pageOf(visiblePosts(found.flat()), plan);
+    return pageOf(found.map(visiblePosts), plan);
   };
 
 const loadFirstPage: LiveQuery = progress => (dispatch, getState) => {

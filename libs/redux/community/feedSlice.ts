@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { createTransform } from 'redux-persist';
 import * as v from 'valibot';
 import {
@@ -40,9 +40,10 @@ type FeedState = v.InferOutput<typeof schema>;
 
 const initialState: FeedState = { authors: null, posts: null, next: null, syncedTo: null };
 
-function setPosts(state: FeedState, posts: Post[]) {
-  const { authors, next } = state;
-  state.posts = [...new Map(posts.map(post => [post.postId, post])).values()]
+// It works on plain copies, since sorting immer's drafts is many times slower.
+function updatePosts(state: FeedState, update = (known: Post[]) => known) {
+  const { authors, next, posts } = current(state);
+  state.posts = [...new Map(update(posts ?? []).map(post => [post.postId, post])).values()]
     .filter(post => authors && post.userId in authors && (!next || newestFirst(post, next) <= 0))
     .sort(newestFirst);
 }
@@ -55,7 +56,7 @@ const slice = createSlice({
       const { authors: known, syncedTo } = state;
       state.authors = authors;
       if (state.posts) {
-        setPosts(state, state.posts);
+        updatePosts(state);
       }
       if (syncedTo !== null) {
         const all = Object.entries(authors);
@@ -68,16 +69,18 @@ const slice = createSlice({
     },
     firstPageReceived(state, { payload }: PayloadAction<FeedPage & { syncedTo: number }>) {
       Object.assign(state, payload);
-      setPosts(state, payload.posts);
+      updatePosts(state);
     },
     olderPageReceived(state, { payload }: PayloadAction<FeedPage>) {
       state.next = payload.next;
-      setPosts(state, [...payload.posts, ...(state.posts ?? [])]);
+      updatePosts(state, known => [...payload.posts, ...known]);
     },
     changesReceived(state, { payload: changes }: PayloadAction<PostRecord[]>) {
       const changedIds = new Set(changes.map(({ id }) => id));
-      const unchanged = state.posts?.filter(({ postId }) => !changedIds.has(postId)) ?? [];
-      setPosts(state, [...unchanged, ...visiblePosts(changes)]);
+      updatePosts(state, known => [
+        ...known.filter(({ postId }) => !changedIds.has(postId)),
+        ...visiblePosts(changes),
+      ]);
       state.syncedTo = Math.max(state.syncedTo ?? 0, ...changes.map(post => post.changedAt ?? 0));
     },
     feedOpened(state, { payload: now }: PayloadAction<number>) {

@@ -5,12 +5,15 @@ import type { RootState } from '../core/types';
 
 const selectPostsByShareId = createSelector(
   [(state: RootState) => state.feed.posts, (state: RootState) => state.profilePosts],
-  (feed, profiles) =>
-    new Map(
-      [...(feed ?? []), ...Object.values(profiles).flat()]
-        .sort((a, b) => a.revision - b.revision)
-        .map(post => [post.shareId, post]),
-    ),
+  (feed, profiles) => {
+    const latest = new Map(feed?.map(post => [post.shareId, post]));
+    for (const post of Object.values(profiles).flat()) {
+      if (post.revision >= (latest.get(post.shareId)?.revision ?? 0)) {
+        latest.set(post.shareId, post);
+      }
+    }
+    return latest;
+  },
 );
 
 /** The latest copy of a post, from the feed or a profile. */
