@@ -1,5 +1,6 @@
 import { giveReflections, samplePhoto } from '../../dev/sample/reflections';
 import { deleteReflection, getPhotoUrl, saveReflection } from '../../libs/domain/journal/endpoints';
+import { newestFirst } from '../../libs/domain/journal/reflection';
 import { DAY_MS } from '../../libs/domain/localDate';
 import { gatherArchive } from '../../libs/redux/account/gatherArchive';
 import { selectUnsentCount } from '../../libs/redux/core/outbox/outboxSlice';
@@ -26,6 +27,7 @@ import {
 } from '../../libs/redux/journal/writing';
 import { selectToday } from '../../libs/redux/member/selectors';
 import { daily, edited, ownedIn, savedTexts, written } from '../support/journal';
+import { errorAnswer } from '../support/network';
 import { diskOf, eventually, lastNoticeOn, testPhones } from '../support/phone';
 
 const world = testPhones();
@@ -372,6 +374,20 @@ test('the list, a search and an export read each reflection once, through change
   await eventually(() => expect(listed().sort()).toEqual(saved));
   await phone.dispatch(readUpTo(Infinity));
   expect(reads()).toBe(272);
+});
+
+test('a long journal comes whole and in order from a function, or directly while that fails', async () => {
+  const [member, phone] = await memberWithPhone([...daily(400), ...daily(400)], { premium: true });
+  await giveReflections(world, (await world.member()).uid, [{ daysAgo: 300 }]);
+  const reads = countReads(phone);
+  phone.network.functions.intercept('listReflections', () => {
+    phone.network.functions.restore();
+    return errorAnswer(503, 'UNAVAILABLE');
+  });
+  await phone.dispatch(readUpTo(Infinity));
+  const listed = phone.select(selectJournal);
+  expect(listed).toEqual(listed.filter(({ userId }) => userId === member.uid).sort(newestFirst));
+  expect([listed.length, new Set(listed.map(({ id }) => id)).size, reads()]).toEqual([800, 800, 250]);
 });
 
 test('an old day is read once and kept current, and again after more changes than the summary names', async () => {

@@ -3,6 +3,7 @@ import {
   deleteReflection,
   getPhotoUrl,
   getPhotoUrls,
+  listReflections,
   putPhoto,
   saveReflection,
 } from '../../../libs/domain/journal/endpoints';
@@ -14,6 +15,7 @@ import type { JournalContext } from './adapters';
 import { markPhotoStored, remove, save } from './changes';
 import { eraseJournal } from './erase';
 import { deleteUnusedPhotos, linkToPhoto, photoChecks, receivePhoto } from './photos';
+import { readAfter } from './records';
 import { PHOTO_FUNCTION } from './signedLinks';
 
 /** No request lasts this long, so an older check was left by one that failed. */
@@ -25,6 +27,7 @@ export function journalFeature(context: JournalContext, features: Feature[]): Fe
     handlers: [
       handle(saveReflection, (input, { uid }) => save({ ...context, features }, uid, input)),
       handle(deleteReflection, (input, { uid }) => remove({ ...context, features }, uid, input)),
+      handle(listReflections, ({ after, limit }, { uid }) => readAfter(db, uid, after, limit)),
       handle(putPhoto, async ({ jpeg, ...photo }, { uid }) => {
         await receivePhoto(context, { ...photo, userId: uid }, jpeg);
         return markPhotoStored({ ...context, features }, uid, photo);

@@ -1,7 +1,7 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { FieldPath, Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { collection, instant, orNull } from '../../../libs/domain/collection';
-import { reflections } from '../../../libs/domain/journal/reflection';
+import { reflections, type Reflection } from '../../../libs/domain/journal/reflection';
 import { EMPTY_SUMMARY, journals } from '../../../libs/domain/journal/summary';
 import { DAY_MS, type LocalDate } from '../../../libs/domain/localDate';
 import { collectionOf, docOf, readDoc } from '../core/collections';
@@ -20,13 +20,26 @@ export const tombstoneRef = (db: Firestore, uid: string, reflectionId: string) =
 export const reflectionsOf = (db: Firestore, uid: string) =>
   collectionOf(db, reflections).where('userId', '==', uid);
 
+const journalOf = (db: Firestore, uid: string) =>
+  reflectionsOf(db, uid).orderBy('localDate', 'desc').orderBy('createdAt', 'desc');
+
 /** Written as a range of the journal's query, so that it needs no index of its own. */
 export const reflectionsOn = (db: Firestore, uid: string, date: LocalDate) =>
-  reflectionsOf(db, uid)
-    .orderBy('localDate', 'desc')
-    .orderBy('createdAt', 'desc')
-    .startAt(date)
-    .endAt(date);
+  journalOf(db, uid).startAt(date).endAt(date);
+
+export async function readAfter(
+  db: Firestore,
+  uid: string,
+  { localDate, createdAt, id }: Pick<Reflection, 'localDate' | 'createdAt' | 'id'>,
+  limit: number,
+) {
+  const page = await journalOf(db, uid)
+    .orderBy(FieldPath.documentId(), 'desc')
+    .startAfter(localDate, Timestamp.fromMillis(createdAt), id)
+    .limit(limit)
+    .get();
+  return page.docs.map(found => found.data());
+}
 
 export async function readSummary(db: Firestore, uid: string, transaction: Transaction) {
   return (await readDoc(docOf(db, journals, uid), transaction)) ?? EMPTY_SUMMARY;

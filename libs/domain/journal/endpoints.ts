@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { endpoint } from '../endpoint';
-import { isRealDate } from '../localDate';
+import { isRealDate, localDateSchema } from '../localDate';
 import { idSchema } from '../text';
 import { PHOTO_MAX_BASE64 } from './photo';
 import { MAX_CHARACTERS, reflectionTextSchema, type Reflection } from './reflection';
@@ -23,6 +23,7 @@ const MAX_TEXT_BYTES = 6 * MAX_CHARACTERS;
 const OTHER_FIELDS_BYTES = 3_000;
 
 const id = v.pipe(idSchema, v.maxLength(64));
+const createdAt = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const change = { id, revisions: v.pipe(v.array(id), v.minLength(1), v.maxLength(MAX_REVISIONS)) };
 const photoRef = { reflectionId: id, photoKey: id };
 
@@ -39,7 +40,7 @@ export const saveReflection = endpoint<ChangeReceipt>()(
     text: reflectionTextSchema,
     shared: v.boolean(),
     photoKey: v.nullable(id),
-    createdAt: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
+    createdAt,
   }),
   { maxBytes: MAX_TEXT_BYTES + OTHER_FIELDS_BYTES },
 );
@@ -48,6 +49,23 @@ export const saveReflection = endpoint<ChangeReceipt>()(
 export const deleteReflection = endpoint<ChangeReceipt>()('deleteReflection', v.object(change), {
   maxBytes: OTHER_FIELDS_BYTES,
 });
+
+export const MAX_LISTED = 1_000;
+const LAST_TIMESTAMP = Date.UTC(9999, 11, 31);
+
+/** The caller's reflections after one of them, newest first, for reading a long journal whole. */
+export const listReflections = endpoint<Reflection[]>()(
+  'listReflections',
+  v.object({
+    after: v.object({
+      localDate: localDateSchema,
+      createdAt: v.pipe(createdAt, v.maxValue(LAST_TIMESTAMP)),
+      id,
+    }),
+    limit: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_LISTED)),
+  }),
+  { callable: 'upload', perMinute: 20 },
+);
 
 /** Takes base64. Refuses with `noPhoto` unless one of the caller's reflections holds the key. */
 export const putPhoto = endpoint<ChangeReceipt>()(

@@ -1,7 +1,7 @@
 // The journal's one pager. The list, search and export all read through it, into one copy.
 import { weakMapMemoize, type UnknownAction } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
-import type { ChangeReceipt } from '../../domain/journal/endpoints';
+import { listReflections, MAX_LISTED, type ChangeReceipt } from '../../domain/journal/endpoints';
 import {
   NOTHING_LOADED,
   PAGE_SIZE,
@@ -26,6 +26,7 @@ import { selectHasDay, selectJournalKnown, selectLoaded } from './selectors';
 
 // Small enough that a page of long reflections arrives within a request's time limit.
 const LARGEST_PAGE = 250;
+const CHARACTERS_PER_CALL = 500_000;
 
 const queueOf = weakMapMemoize((_backend: Backend) => pLimit(1));
 
@@ -68,6 +69,18 @@ async function readPage(tools: ThunkTools, loaded: LoadedReflections, size: numb
   const limit = size + Number(loaded.reflections.length + size === total);
   const startAfter = last && [last.localDate, last.createdAt, last.id];
   return withPage(loaded, await list(tools, { startAfter, limit }), limit);
+}
+
+/**
+ * Firestore's SDK spends far longer on each document than parsing it takes, so a long journal
+ * comes as plain JSON from a function. The last page read suggests how many will fit in a call.
+ */
+async function readInBulk({ backend }: ThunkTools, loaded: LoadedReflections, last: Reflection) {
+  const sample = loaded.reflections.slice(-PAGE_SIZE);
+  const length = sample.reduce((sum, { text }) => sum + text.length, 0) / sample.length;
+  const limit = Math.min(MAX_LISTED, Math.ceil(CHARACTERS_PER_CALL / length));
+  const after = { localDate: last.localDate, createdAt: last.createdAt, id: last.id };
+  return withPage(loaded, await backend.call(listReflections, { after, limit }), limit);
 }
 
 async function readEach({ backend }: ThunkTools, ids: string[]): Promise<Changed> {
@@ -118,7 +131,13 @@ export const readUpTo = (count: number, signal?: AbortSignal) =>
     if (loaded.complete || size <= 0 || signal?.aborted || !selectJournalKnown(state)) {
       return null;
     }
-    return pagesReceived(await readPage(tools, loaded, size, state.journal.summary?.count ?? 0));
+    const total = state.journal.summary?.count ?? 0;
+    const readDirectly = () => readPage(tools, loaded, size, total);
+    const last = loaded.reflections.at(-1);
+    const isLong = Math.min(count, total) - loaded.reflections.length > LARGEST_PAGE;
+    return pagesReceived(
+      await (last && isLong ? readInBulk(tools, loaded, last).catch(readDirectly) : readDirectly()),
+    );
   });
 
 export const readDay = (date: LocalDate) =>
