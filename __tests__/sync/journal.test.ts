@@ -387,7 +387,9 @@ test('a long journal comes whole and in order from a function, or directly while
   await phone.dispatch(readUpTo(Infinity));
   const listed = phone.select(selectJournal);
   expect(listed).toEqual(listed.filter(({ userId }) => userId === member.uid).sort(newestFirst));
-  expect([listed.length, new Set(listed.map(({ id }) => id)).size, reads()]).toEqual([800, 800, 250]);
+  expect([listed.length, new Set(listed.map(({ id }) => id)).size, reads()]).toEqual([
+    800, 800, 250,
+  ]);
 });
 
 test('an old day is read once and kept current, and again after more changes than the summary names', async () => {

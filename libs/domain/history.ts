@@ -18,8 +18,8 @@ export const EMPTY_HISTORY: History = { start: null, days: '' };
 
 export const MARKS = { prayed: 'p', grace: 'g', none: '.' } as const;
 
-export function logOn(history: History, date: LocalDate): LogKind | null {
-  const mark = history.start && history.days[daysBetween(history.start, date)];
+export function logOn(history: History, date: LocalDate, daysLater = 0): LogKind | null {
+  const mark = history.start && history.days[daysBetween(history.start, date) + daysLater];
   if (mark === MARKS.prayed) {
     return 'prayed';
   }
@@ -36,8 +36,19 @@ export function withLog(history: History, date: LocalDate, kind: LogKind): Histo
   return { ...history, start, days: before + MARKS[kind] + history.days.slice(index + 1) };
 }
 
-export const withHolds = (history: History, holds: Pick<Hold, 'localDate'>[]) =>
-  holds.reduce((built, { localDate }) => withLog(built, localDate, 'prayed'), history);
+export function withHolds(history: History, holds: Pick<Hold, 'localDate'>[]): History {
+  let { start, days } = history;
+  for (const { localDate } of holds) {
+    const gap = start ? daysBetween(start, localDate) - days.length : -1;
+    // Most go on the end, which needs no copy of the days before them.
+    if (gap >= 0) {
+      days += MARKS.prayed.padStart(gap + 1, MARKS.none);
+    } else {
+      ({ start, days } = withLog({ start, days }, localDate, 'prayed'));
+    }
+  }
+  return holds.length > 0 ? { ...history, start, days } : history;
+}
 
 export function lastDateOf({ start, days }: History): LocalDate | null {
   return start && addDays(start, days.length - 1);

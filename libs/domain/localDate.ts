@@ -91,8 +91,24 @@ export function isRealDate(date: LocalDate) {
   return addDays(date, 0) === date;
 }
 
+const DATES_REMEMBERED = 10_000;
+const dayNumbers = new Map<LocalDate, number>();
+
+// Histories, calendars and unsent holds ask about the same dates again and again.
+function dayNumberOf(date: LocalDate) {
+  let day = dayNumbers.get(date);
+  if (day === undefined) {
+    if (dayNumbers.size >= DATES_REMEMBERED) {
+      dayNumbers.clear();
+    }
+    day = Date.parse(date) / DAY_MS;
+    dayNumbers.set(date, day);
+  }
+  return day;
+}
+
 export function daysBetween(from: LocalDate, to: LocalDate) {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  return dayNumberOf(to) - dayNumberOf(from);
 }
 
 export function monthOf(date: LocalDate): Month {
@@ -103,10 +119,11 @@ export function addMonths(month: Month, months: number): Month {
   return dayjs.utc(month).add(months, 'month').format('YYYY-MM');
 }
 
+export const daysIn = (month: Month) =>
+  new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)), 0)).getUTCDate();
+
 export function datesOfMonth(month: Month): LocalDate[] {
-  return Array.from({ length: dayjs.utc(month).daysInMonth() }, (_, index) =>
-    addDays(`${month}-01`, index),
-  );
+  return Array.from({ length: daysIn(month) }, (_, index) => addDays(`${month}-01`, index));
 }
 
 /** 0 is Sunday. */

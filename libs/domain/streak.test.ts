@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { dayStatus, EMPTY_HISTORY, withLog } from './history';
+import { dayStatus, EMPTY_HISTORY, withHolds, withLog } from './history';
 import { addDays } from './localDate';
 import { streakOf } from './streak';
 
@@ -33,6 +33,15 @@ test('it agrees with counting back day by day, in whatever order logs came', () 
         total: new Set(offsets).size,
         lastDate: offsets.length ? addDays(TODAY, Math.max(...offsets)) : null,
       });
+    }),
+  );
+});
+
+test('holds that are laid over a history count as their logs will', () => {
+  fc.assert(
+    fc.property(pastDays, pastDays, (logged, held) => {
+      const holds = held.map(days => ({ localDate: addDays(TODAY, days) }));
+      expect(withHolds(historyOf(logged), holds)).toEqual(historyOf([...logged, ...held]));
     }),
   );
 });

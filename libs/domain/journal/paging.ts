@@ -45,9 +45,10 @@ export function withReflection(
   id: string,
   saved: Reflection | null,
 ): LoadedReflections {
-  const others = loaded.reflections.filter(reflection => reflection.id !== id);
-  return {
-    complete: loaded.complete,
-    reflections: saved && reaches(loaded, saved) ? [...others, saved].sort(newestFirst) : others,
-  };
+  const reflections = loaded.reflections.filter(reflection => reflection.id !== id);
+  if (saved && reaches(loaded, saved)) {
+    const place = reflections.findIndex(other => newestFirst(saved, other) < 0);
+    reflections.splice(place < 0 ? reflections.length : place, 0, saved);
+  }
+  return { complete: loaded.complete, reflections };
 }

@@ -1,5 +1,5 @@
 import { logOn, MARKS, withLog, type History } from '../history';
-import { addDays, datesOfMonth, monthOf, type LocalDate, type Month } from '../localDate';
+import { addDays, daysBetween, daysIn, monthOf, type LocalDate, type Month } from '../localDate';
 import { isPremiumAt, type Member } from '../member';
 
 /** A moment at which the member showed up: a hold, or the app opening. */
@@ -17,10 +17,10 @@ export function isGraceKept({ keptGraces = [] }: History, month: Month) {
 }
 
 export function isGraceSpent(history: History, month: Month) {
-  return (
-    isGraceKept(history, month) ||
-    datesOfMonth(month).some(date => logOn(history, addDays(date, -1)) === 'grace')
-  );
+  const first = `${month}-01`;
+  const offset = daysBetween(history.start ?? first, first) - 1;
+  const charged = history.days.substring(offset, offset + daysIn(month));
+  return isGraceKept(history, month) || charged.includes(MARKS.grace);
 }
 
 export function lastGraceMonth({ start, days, keptGraces = [] }: History): Month | null {
@@ -30,7 +30,7 @@ export function lastGraceMonth({ start, days, keptGraces = [] }: History): Month
 }
 
 export function followsOneMiss(history: History, date: LocalDate) {
-  return !logOn(history, addDays(date, -1)) && logOn(history, addDays(date, -2)) === 'prayed';
+  return !logOn(history, date, -1) && logOn(history, date, -2) === 'prayed';
 }
 
 /** The one grace rule: once a month, a premium member's visit covers a single missed day before it. */
@@ -39,11 +39,12 @@ export function withGraces(
   member: Pick<Member, 'premiumUntil'>,
   visits: Visit[],
 ) {
+  let spentIn: Month | undefined;
   return visits.reduce((graced, { date, at }) => {
-    const isDue =
-      isPremiumAt(member, at) &&
-      followsOneMiss(graced, date) &&
-      !isGraceSpent(graced, monthOf(date));
-    return isDue ? withLog(graced, addDays(date, -1), 'grace') : graced;
+    if (!isPremiumAt(member, at) || !followsOneMiss(graced, date) || monthOf(date) === spentIn) {
+      return graced;
+    }
+    spentIn = monthOf(date);
+    return isGraceSpent(graced, spentIn) ? graced : withLog(graced, addDays(date, -1), 'grace');
   }, history);
 }

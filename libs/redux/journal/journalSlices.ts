@@ -1,9 +1,10 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import {
   firstPageOf,
   NOTHING_LOADED,
   PAGE_SIZE,
+  reaches,
   type LoadedReflections,
 } from '../../domain/journal/paging';
 import { reflections, type Reflection } from '../../domain/journal/reflection';
@@ -66,7 +67,7 @@ export const journalSlice = cached(slice, { schema });
 interface BrowsingState {
   /** The newest summary heard of, which `journal` may not have caught up with. */
   latest: JournalSummary | null;
-  /** The journal as far as it has been paged. */
+  /** The journal as far as it has been paged. It is frozen first, or immer would visit every reflection. */
   paged: LoadedReflections | null;
   /** Reflections met on days beyond that. */
   visited: Reflection[];
@@ -96,14 +97,16 @@ export const browsingSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(pagesReceived, (state, { payload }) => {
-        state.paged = payload;
+        state.paged = freeze(payload);
       })
       .addCase(journalUpdated, (state, { payload: { summary, loaded, changed } }) => {
         state.latest = newer(state.latest, summary);
-        state.paged = loaded;
+        state.paged = freeze(loaded);
         if (changed) {
           state.visited = [
-            ...Object.values(changed).flatMap(reflection => reflection ?? []),
+            ...Object.values(changed).flatMap(saved =>
+              saved && !reaches(loaded, saved) ? saved : [],
+            ),
             ...state.visited.filter(({ id }) => !(id in changed)),
           ];
         } else {

@@ -1,10 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { withUnsent } from '../../domain/journal/change';
+import { withUnsent, type Change } from '../../domain/journal/change';
 import { isWorthKeeping } from '../../domain/journal/draft';
 import { coversDate, reaches } from '../../domain/journal/paging';
 import type { PhotoRef } from '../../domain/journal/photo';
-import { FREE_REFLECTIONS, newestFirst, storedPhotoOf } from '../../domain/journal/reflection';
+import {
+  FREE_REFLECTIONS,
+  newestFirst,
+  storedPhotoOf,
+  type Reflection,
+} from '../../domain/journal/reflection';
 import { EMPTY_SUMMARY, summaryAfter } from '../../domain/journal/summary';
 import type { LocalDate } from '../../domain/localDate';
 import { selectIsPremium } from '../member/selectors';
@@ -33,8 +38,15 @@ export const selectConfirmedReflection = (state: RootState, id: string) =>
 
 const selectReflections = createSelector([selectConfirmed, changesLane.selectWaiting], withUnsent);
 
+function findReflection(confirmed: Reflection[], changes: Change[], id: string) {
+  const change = changes.find(({ reflection }) => reflection.id === id);
+  return change?.kind === 'delete'
+    ? undefined
+    : (change?.reflection ?? confirmed.find(reflection => reflection.id === id));
+}
+
 export const selectReflection = (state: RootState, id: string) =>
-  selectReflections(state).find(reflection => reflection.id === id);
+  findReflection(selectConfirmed(state), changesLane.selectWaiting(state), id);
 
 export const selectReflectionsOn = createSelector(
   [selectReflections, (_state: RootState, date: LocalDate) => date],
@@ -55,18 +67,23 @@ export const selectSummary = createSelector(
     selectReflections,
     changesLane.selectWaiting,
   ],
-  (summary, loaded, confirmed, reflections, changes) =>
-    changes.reduce((shown, { kind, wasSaved, reflection }) => {
+  (summary, loaded, confirmed, reflections, changes) => {
+    if (changes.length === 0) {
+      return summary;
+    }
+    const confirmedIds = new Set(confirmed.map(({ id }) => id));
+    const writtenDates = new Set(reflections.map(({ localDate }) => localDate));
+    return changes.reduce((shown, { kind, wasSaved, reflection }) => {
       const isCounted =
-        confirmed.some(({ id }) => id === reflection.id) ||
-        (wasSaved && !reaches(loaded, reflection));
+        confirmedIds.has(reflection.id) || (wasSaved && !reaches(loaded, reflection));
       return summaryAfter(shown, {
         id: reflection.id,
         date: reflection.localDate,
         gained: Number(kind !== 'delete') - Number(isCounted),
-        written: reflections.some(({ localDate }) => localDate === reflection.localDate),
+        written: writtenDates.has(reflection.localDate),
       });
-    }, summary),
+    }, summary);
+  },
 );
 
 /** How many more the member may save. */
@@ -91,14 +108,11 @@ export const selectEveryDraft = createSelector(
 
 /** The drafts that hold something, latest date first. */
 export const selectDrafts = createSelector(
-  [selectEveryDraft, selectReflections],
-  (drafts, reflections) =>
+  [selectEveryDraft, selectConfirmed, changesLane.selectWaiting],
+  (drafts, confirmed, changes) =>
     drafts
       .filter(draft =>
-        isWorthKeeping(
-          draft,
-          reflections.find(({ id }) => id === draft.reflectionId),
-        ),
+        isWorthKeeping(draft, findReflection(confirmed, changes, draft.reflectionId)),
       )
       .sort((a, b) => b.localDate.localeCompare(a.localDate)),
 );

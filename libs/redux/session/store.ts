@@ -15,17 +15,12 @@ import { clockSlice } from '../core/clock';
 import type { Feature, StateOf } from '../core/feature';
 import { noticeRemoved, noticesSlice, notify, type Notice } from '../core/notices';
 import { observerOf } from '../core/observe';
+import { BY_LANE } from '../core/outbox/byLane';
 import { entryFormat } from '../core/outbox/entryFormat';
 import { outboxSlice, type WithOutbox } from '../core/outbox/outboxSlice';
 import { statusSlice } from '../core/statusSlice';
 import { cachePrefix, keptPrefix } from '../core/storage/keys';
-import {
-  kept,
-  persistEntries,
-  persistWhole,
-  restore,
-  type StoredSlice,
-} from '../core/storage/persist';
+import { persistEntries, persistWhole, restore, type StoredSlice } from '../core/storage/persist';
 import type { AppDispatch, RootState, ThunkTools } from '../core/types';
 import { monitorConnection } from './connection';
 
@@ -65,7 +60,7 @@ export async function openStore(features: Feature[], services: Services, account
     },
   });
 
-  function reducerOf({ name, reducer, cacheFormat, entryFormat: format }: StoredSlice) {
+  function reducerOf({ name, reducer, cacheFormat, entryFormat: format, layout }: StoredSlice) {
     const slice = { name, reducer: reducer as Reducer<unknown> };
     if (format) {
       const stored = persistEntries(
@@ -74,6 +69,7 @@ export async function openStore(features: Feature[], services: Services, account
         slice,
         format,
         eventsFor(name),
+        layout,
       );
       flushes.push(stored.flush);
       return stored.reducer;
@@ -85,7 +81,11 @@ export async function openStore(features: Feature[], services: Services, account
 
   const slices: StoredSlice[] = [
     ...coreSlices,
-    kept(outboxSlice, entryFormat(features.flatMap(feature => feature.senders ?? []))),
+    {
+      ...outboxSlice,
+      entryFormat: entryFormat(features.flatMap(feature => feature.senders ?? [])),
+      layout: BY_LANE,
+    },
     ...features.flatMap(feature => feature.slices ?? []),
   ];
   const events = createListenerMiddleware();

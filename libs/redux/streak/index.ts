@@ -12,13 +12,7 @@ import { selectHasRecord, selectIsPremium, selectToday } from '../member/selecto
 import { historyReceived, historySlice } from './historySlice';
 import { sendHolds } from './holds';
 import { rewardSlice } from './rewardSlice';
-import {
-  holdsLane,
-  selectHistory,
-  selectPrayedToday,
-  selectSavedHistory,
-  selectUnsentHolds,
-} from './selectors';
+import { holdsLane, selectHistory, selectPrayedToday, selectSavedHistory } from './selectors';
 
 const slices = [historySlice, rewardSlice];
 
@@ -55,7 +49,7 @@ const openEachDay: Task = context => {
     if (
       selectHasRecord(state) &&
       selectForeground(state) &&
-      !selectUnsentHolds(state) &&
+      !holdsLane.selectHasUnsent(state) &&
       !selectDayIsSettled(state) &&
       day !== opened
     ) {
@@ -75,7 +69,7 @@ const openEachDay: Task = context => {
   return stopAll(
     on([dayChanged, reconnected], open),
     on([appResumed], reopenIfUncounted),
-    ...[selectHasRecord, selectUnsentHolds, selectIsPremium].map(select =>
+    ...[selectHasRecord, holdsLane.selectHasUnsent, selectIsPremium].map(select =>
       context.observe<unknown>(select, open),
     ),
   );

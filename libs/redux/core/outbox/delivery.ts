@@ -5,7 +5,7 @@ import { checkClock, readTime, selectClockTrusted } from '../clock';
 import { notify, type Notice } from '../notices';
 import type { RootState, SessionContext } from '../types';
 import type { Lane } from './lane';
-import { entriesRedated, entryFinished, type OutboxEntry } from './outboxSlice';
+import { entriesRedated, entryFinished, laneOf, type OutboxEntry } from './outboxSlice';
 
 type Refusal = Omit<Notice, 'tone'> | void;
 
@@ -69,7 +69,7 @@ export async function redateLane<Payload>(
         : entry.payload;
     return { ...entry, payload, madeAt, uncheckedClock: null };
   });
-  dispatch(entriesRedated(corrected));
+  dispatch(entriesRedated({ kind: lane.kind, entries: corrected }));
 }
 
 export async function finish(entry: OutboxEntry, { dispatch, saveNow }: SessionContext) {
@@ -91,7 +91,8 @@ export async function rollBack<Payload>(
   const refusal = await onRefused(entry.payload, error.reason, context);
   await finish(entry, context);
   if (refusal) {
-    const isNotRetried = (state: RootState) => !(entry.id in state.outbox.entries);
+    const isNotRetried = (state: RootState) =>
+      laneOf(state.outbox, entry.kind).every(({ id }) => id !== entry.id);
     context.dispatch(notify({ tone: 'error', whileTrue: isNotRetried, ...refusal }));
   }
 }

@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import { readTime, selectClockTrusted } from '../clock';
 import { selectCutOff } from '../statusSlice';
 import { versionOf, type Format } from '../storage/format';
@@ -8,28 +7,22 @@ import {
   entriesSlow,
   entryQueued,
   entryWithdrawn,
+  laneOf,
+  selectLastOrder,
   type OutboxEntry,
   type WithOutbox,
 } from './outboxSlice';
 
 const SLOW_AFTER_MS = 4_000;
-const SAME_ITEMS = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
+
+const isUnsent = ({ outbox }: WithOutbox, { id }: OutboxEntry) => outbox.progress[id] !== 'sent';
+
+const isSlow = ({ outbox }: WithOutbox, { id, order }: OutboxEntry) =>
+  order <= outbox.slowUpTo || id in outbox.progress;
 
 /** One kind of work. A lane is sent in order, and never holds up another. */
 export function outboxLane<Payload>(kind: string, format: Format<Payload>) {
-  const selectEntries = createSelector(
-    [(state: WithOutbox) => state.outbox.entries],
-    entries =>
-      Object.values(entries)
-        .filter((entry): entry is OutboxEntry<Payload> => entry.kind === kind)
-        .sort((a, b) => a.order - b.order),
-    SAME_ITEMS,
-  );
-  const selectUnsent = createSelector(
-    [selectEntries, (state: WithOutbox) => state.outbox.progress],
-    (entries, progress) => entries.filter(({ id }) => progress[id] !== 'sent'),
-    SAME_ITEMS,
-  );
+  const selectEntries = (state: WithOutbox) => laneOf(state.outbox, kind) as OutboxEntry<Payload>[];
   return {
     kind,
     format,
@@ -51,18 +44,23 @@ export function outboxLane<Payload>(kind: string, format: Format<Payload>) {
           }),
         );
       },
-    withdraw: (key: string) => entryWithdrawn(`${kind}:${key}`),
+    withdraw: (key: string) => entryWithdrawn({ id: `${kind}:${key}`, kind }),
     selectEntries,
     /** What the server does not have yet. */
-    selectUnsent,
+    selectUnsent: (state: WithOutbox) =>
+      selectEntries(state).filter(entry => isUnsent(state, entry)),
+    selectHasUnsent: (state: WithOutbox) =>
+      selectEntries(state).some(entry => isUnsent(state, entry)),
     /** What a screen lays over the server's data. */
     selectWaiting: createSelector([selectEntries], entries => entries.map(entry => entry.payload)),
     selectProgress: (state: WithOutbox, key: string) => state.outbox.progress[`${kind}:${key}`],
     /** Whether matching work has been unsent for long enough that the screen should say so. */
     selectIsPending: (state: RootState, matches: (payload: Payload) => boolean = () => true) =>
-      selectUnsent(state).some(
-        ({ id, payload }) =>
-          (selectCutOff(state) || id in state.outbox.progress) && matches(payload),
+      selectEntries(state).some(
+        entry =>
+          (selectCutOff(state) || isSlow(state, entry)) &&
+          matches(entry.payload) &&
+          isUnsent(state, entry),
       ),
   };
 }
@@ -71,21 +69,15 @@ export type Lane<Payload> = ReturnType<typeof outboxLane<Payload>>;
 
 export const markSlowEntries: Task = ({ observe, dispatch }) => {
   const timers = new Set<ReturnType<typeof setTimeout>>();
-  const seen = new WeakSet<OutboxEntry>();
-  const stop = observe(
-    state => state.outbox.entries,
-    entries => {
-      const fresh = Object.values(entries).filter(entry => !seen.has(entry));
-      fresh.forEach(entry => seen.add(entry));
-      if (fresh.length > 0) {
-        const timer = setTimeout(() => {
-          timers.delete(timer);
-          dispatch(entriesSlow(fresh));
-        }, SLOW_AFTER_MS);
-        timers.add(timer);
-      }
-    },
-  );
+  const stop = observe(selectLastOrder, order => {
+    if (order > 0) {
+      const timer = setTimeout(() => {
+        timers.delete(timer);
+        dispatch(entriesSlow(order));
+      }, SLOW_AFTER_MS);
+      timers.add(timer);
+    }
+  });
   return () => {
     stop();
     timers.forEach(clearTimeout);

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { ClockCheck } from '../../../domain/clock';
 import { retryRequested } from '../events';
 
@@ -15,93 +15,133 @@ export interface OutboxEntry<Payload = unknown> {
 }
 
 /**
- * An entry has none of these for its first few seconds.
- * - `slow`: it is still unsent after that.
- * - `stalled`: an attempt got no answer.
- * - `failed`: an attempt met a server error or a bug.
+ * How the last attempt at an entry ended.
+ * - `stalled`: it got no answer.
+ * - `retried`: the same, and the member has asked for another.
+ * - `failed`: it met a server error or a bug.
  * - `sent`: the server has it, but the phone's copy of the server's data does not show it yet.
  */
-type Progress = 'slow' | 'stalled' | 'failed' | 'sent';
+type Progress = 'stalled' | 'retried' | 'failed' | 'sent';
 
+/** By kind, oldest first. An empty lane is left out. */
+export type Lanes = Record<string, OutboxEntry[]>;
+
+/** Only `entries` is stored, so each launch sends whatever is left. */
 interface OutboxState {
-  entries: Record<string, OutboxEntry>;
-  /** In memory only, so each launch sends whatever is left. */
+  entries: Lanes;
   progress: Record<string, Progress>;
+  /** Keeps the `order` of an entry that has gone from being given out again. */
+  lastOrder: number;
+  /** Entries up to this `order` have waited for more than a few seconds. */
+  slowUpTo: number;
 }
 
 export interface WithOutbox {
   outbox: OutboxState;
 }
 
-const initialState: OutboxState = { entries: {}, progress: {} };
+const initialState: OutboxState = { entries: {}, progress: {}, lastOrder: 0, slowUpTo: 0 };
+
+type EntryName = Pick<OutboxEntry, 'id' | 'kind'>;
+
+export const entryQueued = createAction<Omit<OutboxEntry, 'order'>>('outbox/entryQueued');
+export const entriesRedated = createAction<{ kind: string; entries: OutboxEntry[] }>(
+  'outbox/entriesRedated',
+);
+export const entriesSlow = createAction<number>('outbox/entriesSlow');
+export const entryAttempted = createAction<{ entry: OutboxEntry; progress: Progress }>(
+  'outbox/entryAttempted',
+);
+export const entryFinished = createAction<OutboxEntry>('outbox/entryFinished');
+export const entryWithdrawn = createAction<EntryName>('outbox/entryWithdrawn');
+export const sentEntriesDropped = createAction('outbox/sentEntriesDropped');
+
+const NONE: OutboxEntry[] = [];
+
+export const laneOf = ({ entries }: OutboxState, kind: string) => entries[kind] ?? NONE;
 
 // An entry that was replaced while on its way still has to be sent, so identity is compared.
 const isCurrent = (state: OutboxState, entry: OutboxEntry) =>
-  original(state)?.entries[entry.id] === entry;
+  laneOf(state, entry.kind).includes(entry);
 
-function remove({ entries, progress }: OutboxState, id: string) {
-  delete entries[id];
+function withLane(state: OutboxState, kind: string, lane: OutboxEntry[]): OutboxState {
+  const entries = { ...state.entries, [kind]: lane };
+  if (lane.length === 0) {
+    delete entries[kind];
+  }
+  return { ...state, entries };
+}
+
+function without(state: OutboxState, { id, kind }: EntryName) {
+  const index = laneOf(state, kind).findIndex(entry => entry.id === id);
+  if (index < 0) {
+    return state;
+  }
+  const lane = laneOf(state, kind).slice();
+  lane.splice(index, 1);
+  const progress = { ...state.progress };
   delete progress[id];
+  return withLane(
+    { ...state, progress, lastOrder: selectLastOrder({ outbox: state }) },
+    kind,
+    lane,
+  );
+}
+
+export const selectLastOrder = ({ outbox }: WithOutbox) =>
+  Math.max(outbox.lastOrder, ...Object.values(outbox.entries).map(lane => lane.at(-1)?.order ?? 0));
+
+// Not `createSlice`: immer would visit every waiting entry at each change of one.
+function reducer(state = initialState, action: UnknownAction): OutboxState {
+  if (entryQueued.match(action)) {
+    const entry = { order: selectLastOrder({ outbox: state }) + 1, ...action.payload };
+    const rest = without(state, entry);
+    return withLane(rest, entry.kind, laneOf(rest, entry.kind).concat([entry]));
+  }
+  if (entriesRedated.match(action)) {
+    const { kind, entries } = action.payload;
+    const redated = new Map(entries.map(entry => [entry.id, entry]));
+    return withLane(
+      state,
+      kind,
+      laneOf(state, kind).map(entry => redated.get(entry.id) ?? entry),
+    );
+  }
+  if (entriesSlow.match(action) && Object.keys(state.entries).length > 0) {
+    return { ...state, slowUpTo: action.payload };
+  }
+  if (entryAttempted.match(action) && isCurrent(state, action.payload.entry)) {
+    const { entry, progress } = action.payload;
+    return { ...state, progress: { ...state.progress, [entry.id]: progress } };
+  }
+  if (
+    entryWithdrawn.match(action) ||
+    (entryFinished.match(action) && isCurrent(state, action.payload))
+  ) {
+    return without(state, action.payload);
+  }
+  if (sentEntriesDropped.match(action)) {
+    return Object.values(state.entries)
+      .flat()
+      .filter(({ id }) => state.progress[id] === 'sent')
+      .reduce(without, state);
+  }
+  if (retryRequested.match(action)) {
+    const retried = Object.entries(state.progress).map(([id, last]) => [
+      id,
+      last === 'stalled' ? 'retried' : last,
+    ]);
+    return { ...state, progress: Object.fromEntries(retried) };
+  }
+  return state;
 }
 
 /** Work that the phone's copy of the server's data does not reflect yet. */
-export const outboxSlice = createSlice({
-  name: 'outbox',
-  initialState,
-  reducers: {
-    entryQueued(state, { payload }: PayloadAction<Omit<OutboxEntry, 'order'>>) {
-      const waiting = Object.values(original(state)?.entries ?? {});
-      const last = waiting.reduce((order, entry) => Math.max(order, entry.order), 0);
-      state.entries[payload.id] = { ...payload, order: last + 1 };
-      delete state.progress[payload.id];
-    },
-    entriesRedated({ entries }, { payload }: PayloadAction<OutboxEntry[]>) {
-      payload.forEach(entry => (entries[entry.id] = entry));
-    },
-    entriesSlow(state, { payload }: PayloadAction<OutboxEntry[]>) {
-      for (const entry of payload.filter(one => isCurrent(state, one))) {
-        state.progress[entry.id] ??= 'slow';
-      }
-    },
-    entryAttempted(state, { payload }: PayloadAction<{ entry: OutboxEntry; progress: Progress }>) {
-      if (isCurrent(state, payload.entry)) {
-        state.progress[payload.entry.id] = payload.progress;
-      }
-    },
-    entryFinished(state, { payload }: PayloadAction<OutboxEntry>) {
-      if (isCurrent(state, payload)) {
-        remove(state, payload.id);
-      }
-    },
-    entryWithdrawn: (state, { payload: id }: PayloadAction<string>) => remove(state, id),
-    sentEntriesDropped(state) {
-      for (const [id, progress] of Object.entries(state.progress)) {
-        if (progress === 'sent') {
-          remove(state, id);
-        }
-      }
-    },
-  },
-  extraReducers: builder =>
-    builder.addCase(retryRequested, ({ progress }) => {
-      for (const id of Object.keys(progress).filter(key => progress[key] === 'stalled')) {
-        progress[id] = 'slow';
-      }
-    }),
-});
-
-export const {
-  entryQueued,
-  entriesRedated,
-  entriesSlow,
-  entryAttempted,
-  entryFinished,
-  entryWithdrawn,
-  sentEntriesDropped,
-} = outboxSlice.actions;
+export const outboxSlice = { name: 'outbox', reducer };
 
 export const selectUnsentCount = ({ outbox }: WithOutbox) =>
-  Object.keys(outbox.entries).filter(id => outbox.progress[id] !== 'sent').length;
+  Object.values(outbox.entries).reduce((count, lane) => count + lane.length, 0) -
+  Object.values(outbox.progress).filter(progress => progress === 'sent').length;
 
 export const selectAnyFailed = ({ outbox }: WithOutbox) =>
   Object.values(outbox.progress).includes('failed');

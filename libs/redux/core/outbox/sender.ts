@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { reportOnce } from '../../../common/reportOnce';
 import { isUnreachable } from '../../../ports/errors';
 import { appResumed, reconnected, retryRequested } from '../events';
@@ -31,26 +32,34 @@ function sendLane<Payload, Answer>(
   type Entry = OutboxEntry<Payload>;
   const { dispatch, getState, observe, on, services } = context;
   const { send, isReflected, isUrgent, isHeldBack } = delivery;
-  const answers = new WeakMap<Entry, { answer: Answer }>();
+  /** For each entry that is sent and not yet reflected. */
+  const answers = new Map<Entry, Answer>();
   const delays = new Map<Entry, Delay>();
   let failures = new WeakMap<Entry, number>();
   let sending = false;
   let stopped = false;
 
+  const selectUrgent = createSelector([lane.selectEntries], entries =>
+    isUrgent ? entries.filter(entry => isUrgent(entry.payload)) : [],
+  );
+
+  // This runs at every action, so it looks no further down the lane than it must.
   function selectNext(state: RootState) {
-    const ready = lane.selectUnsent(state).filter(entry => !isHeldBack?.(entry.payload, state));
-    const due = ready.filter(entry => !delays.has(entry));
-    const isBlocked = ready.some(entry => delays.get(entry)?.blocksLane);
-    return selectCutOff(state) || stopped
-      ? undefined
-      : (due.find(entry => isUrgent?.(entry.payload)) ?? (isBlocked ? undefined : due[0]));
+    if (selectCutOff(state) || stopped) {
+      return undefined;
+    }
+    const entries = lane.selectEntries(state);
+    const isReady = ({ id, payload }: Entry) =>
+      state.outbox.progress[id] !== 'sent' && !isHeldBack?.(payload, state);
+    const isDue = (entry: Entry) => !delays.has(entry) && isReady(entry);
+    const isBlocked = [...delays].some(
+      ([entry, { blocksLane }]) => blocksLane && entries.includes(entry) && isReady(entry),
+    );
+    return selectUrgent(state).find(isDue) ?? (isBlocked ? undefined : entries.find(isDue));
   }
 
   const selectReflected = (state: RootState) =>
-    lane.selectEntries(state).find(entry => {
-      const sent = answers.get(entry);
-      return sent && isReflected?.(entry, state, sent.answer);
-    });
+    [...answers].find(([entry, answer]) => isReflected?.(entry, state, answer))?.[0];
 
   async function deliver(entry: Entry) {
     let answer;
@@ -59,10 +68,11 @@ function sendLane<Payload, Answer>(
     } catch (error) {
       return stopped || rollBack(entry, error, delivery, context);
     }
-    answers.set(entry, { answer });
-    return isReflected
-      ? dispatch(entryAttempted({ entry, progress: 'sent' }))
-      : finish(entry, context);
+    if (!isReflected) {
+      return finish(entry, context);
+    }
+    answers.set(entry, answer);
+    return dispatch(entryAttempted({ entry, progress: 'sent' }));
   }
 
   function delay(entry: Entry, error: unknown) {
@@ -111,7 +121,7 @@ function sendLane<Payload, Answer>(
 
   return stopAll(
     observe(selectNext, drain),
-    observe(selectReflected, entry => entry && finish(entry, context)),
+    observe(selectReflected, entry => entry && answers.delete(entry) && finish(entry, context)),
     on([appResumed, reconnected, retryRequested], () => {
       clearDelays();
       drain();

@@ -32,7 +32,16 @@ export interface StorageEvents {
   onWrite(succeeded: boolean): void;
 }
 
-type Entries = Record<string, unknown>;
+type ById<Entry = unknown> = Record<string, Entry>;
+
+/** How a slice holds its entries in memory. */
+export interface Layout<Entries = ById, Entry = unknown> {
+  arrange(stored: ById<Entry>): Entries;
+  /** The entries of each state. It may leave out those that are the same in both. */
+  narrow(before: Entries, after: Entries): [ById<Entry>, ById<Entry>];
+}
+
+const BY_ID: Layout = { arrange: stored => stored, narrow: (before, after) => [before, after] };
 
 /**
  * Stores one slice's `entries` under a key each. An entry that could not be read is never
@@ -43,10 +52,13 @@ export function entriesEngine(
   prefix: string,
   format: Format<unknown>,
   { onUnreadable, onWrite }: StorageEvents,
+  layout = BY_ID,
 ) {
   const onDisk = new Map<string, unknown>();
   const oneAtATime = pLimit(1);
-  let wanted: Entries | undefined;
+  /** What has changed since it was last written. A removed entry is undefined. */
+  const changes = new Map<string, unknown>();
+  let latest: ById = {};
 
   async function read(key: string) {
     const text = await storage.getItem(key);
@@ -58,17 +70,21 @@ export function entriesEngine(
     }
   }
 
-  async function write(entries: Entries) {
-    for (const [id, entry] of Object.entries(entries)) {
-      if (onDisk.get(id) !== entry) {
+  async function write() {
+    const due = [...changes];
+    for (const [id, entry] of due) {
+      if (entry !== undefined && onDisk.get(id) !== entry) {
         await storage.setItem(prefix + id, JSON.stringify({ version: versionOf(format), entry }));
         onDisk.set(id, entry);
       }
     }
-    for (const id of onDisk.keys()) {
-      if (!(id in entries)) {
+    for (const [id, entry] of due) {
+      if (entry === undefined && onDisk.has(id)) {
         await storage.removeItem(prefix + id);
         onDisk.delete(id);
+      }
+      if (changes.get(id) === entry) {
+        changes.delete(id);
       }
     }
   }
@@ -76,25 +92,29 @@ export function entriesEngine(
   /** Writes whatever the disk lacks, and says whether it now has everything. */
   const flush = () =>
     oneAtATime(async () => {
-      const [{ status }] = await Promise.allSettled([wanted && write(wanted)]);
+      const [{ status }] = await Promise.allSettled([write()]);
       onWrite(status === 'fulfilled');
       return status === 'fulfilled';
     });
+
+  function save(entries: ById) {
+    const [before, after] = layout.narrow(latest, entries);
+    latest = entries;
+    for (const id of Object.keys({ ...after, ...before })) {
+      changes.set(id, after[id]);
+    }
+    return flush();
+  }
 
   return {
     flush,
     async getItem() {
       const keys = await storage.getAllKeys().catch((): string[] => []);
       await Promise.allSettled(keys.filter(key => key.startsWith(prefix)).map(read));
-      return { entries: Object.fromEntries(onDisk) };
+      latest = layout.arrange(Object.fromEntries(onDisk));
+      return { entries: latest };
     },
-    setItem(_key: string, state: { entries: Entries }) {
-      wanted = state.entries;
-      return flush();
-    },
-    removeItem() {
-      wanted = {};
-      return flush();
-    },
+    setItem: (_key: string, state: { entries: ById }) => save(state.entries),
+    removeItem: () => save({}),
   };
 }

@@ -8,7 +8,7 @@ import {
 } from 'redux-persist';
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../../ports/device';
-import { entriesEngine, guardedEngine, type StorageEvents } from './engines';
+import { entriesEngine, guardedEngine, type Layout, type StorageEvents } from './engines';
 import { migrate, versionOf, type Format } from './format';
 
 interface CacheFormat<State> extends Format<State> {
@@ -29,6 +29,7 @@ export interface StoredSlice {
   reducer(state: never, action: UnknownAction): unknown;
   cacheFormat?: CacheFormat<unknown>;
   entryFormat?: Format<unknown>;
+  layout?: Layout;
 }
 
 /** A copy of what the server holds. It is removed at sign-out, and dropped if it does not fit its schema. */
@@ -84,8 +85,9 @@ export function persistEntries<State>(
   { name, reducer }: Slice<string, State>,
   format: Format<unknown>,
   events: StorageEvents,
+  layout?: Layout,
 ) {
-  const engine = entriesEngine(storage, `${keyPrefix}${name}:`, format, events);
+  const engine = entriesEngine(storage, `${keyPrefix}${name}:`, format, events, layout);
   // The engine compares entries by identity, so it takes them as objects.
   const unserialized = { serialize: false, deserialize: false, whitelist: ['entries'] };
   const config = { ...NO_TIMEOUT, ...unserialized, key: name, storage: engine };
