@@ -19,10 +19,7 @@ const slice = createSlice({
   initialState,
   reducers: {
     clockChecked: (_state, { payload }: PayloadAction<ClockState>) => payload,
-    clockJumped: ({ checkedAt }, { payload: offset }: PayloadAction<number>) => ({
-      offset,
-      checkedAt,
-    }),
+    clockJumped: (_state, { payload }: PayloadAction<ClockCheck>) => payload,
   },
 });
 
@@ -44,10 +41,15 @@ export const readTime =
   (dispatch, getState, { services }) => {
     const { clock, status } = getState();
     const phoneTime = services.clock.now();
-    const offset = likelyOffset(phoneTime, clock);
-    const uptimeGap = phoneTime - performance.now();
-    if (offset !== clock.offset || Math.abs(uptimeGap - (clock.uptimeGap ?? uptimeGap)) > JUMP_MS) {
-      dispatch(slice.actions.clockJumped(offset));
+    const { uptimeGap, checkedAt } = clock;
+    const expected = uptimeGap === undefined ? phoneTime : performance.now() + uptimeGap;
+    const hasJumped = Math.abs(phoneTime - expected) > JUMP_MS;
+    // Uptime may stop while the phone sleeps, but never runs ahead: at least that much has passed.
+    const earliest = hasJumped ? Math.round(expected) + clock.offset : checkedAt;
+    const offset = likelyOffset(phoneTime, { offset: clock.offset, checkedAt: earliest });
+    if (hasJumped || offset !== clock.offset) {
+      const surelyPassed = Math.max(checkedAt, earliest - JUMP_MS);
+      dispatch(slice.actions.clockJumped({ offset, checkedAt: surelyPassed }));
     }
     const now = phoneTime + offset;
     if (Math.floor(now / MINUTE_MS) !== Math.floor(status.now / MINUTE_MS)) {

@@ -141,6 +141,16 @@ test('the server’s time is asked for again when its reply is heard after a nig
   expect(phone.select(selectToday)).toBe('2027-03-11');
 });
 
+test('a clock that is reset a day after its last check does not bring yesterday back', async () => {
+  const phone = await phoneWith([]);
+  phone.setForeground(false);
+  await after(DAY_MS);
+  phone.setOnline(false);
+  phone.setClock(0);
+  phone.setForeground(true);
+  expect(phone.select(selectToday)).toBe('2027-03-11');
+});
+
 describe('the launch after a kill', () => {
   async function phoneWithDraftedPhoto() {
     const files = new Set();
