@@ -1,3 +1,4 @@
+import { setBlocked } from '../../libs/domain/community/people';
 import { groupOf } from '../support/groups';
 import { expect, test } from '../support/journey';
 import { askPrayer, changeRequest, fillRequests } from '../support/requests';
@@ -143,4 +144,17 @@ test('an owner reports and removes a request, and older ones are withdrawn too',
   await expect(app.text('Long ago')).toBeVisible();
   await changeRequest(server, oldest, { sharing: { [group.id]: false } });
   await expect(app.text('Long ago')).toBeHidden();
+});
+
+test('a request cannot be shared with a group whose owner is blocked', async ({ app, server }) => {
+  const [owner, member] = [await server.member(), await server.member()];
+  await groupOf(server, [owner, member]);
+  await server.call(member.uid, setBlocked, { uid: owner.uid, blocked: true });
+  await app.signIn(member);
+  await app.tab('Community');
+  await app.tap(/^Evening circle/);
+  await app.tap('Ask for prayer');
+  await expect(app.text('Unblock its owner to share here')).toBeVisible();
+  await expect(app.text('Only you will see this.')).toBeVisible();
+  await app.inspect('requests-owner-blocked');
 });
