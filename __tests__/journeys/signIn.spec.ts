@@ -17,6 +17,10 @@ test('a newcomer signs up, is introduced and starts a streak', async ({ app, ser
   await expect(app.text('Enter an email like')).toBeVisible();
   await expect(app.text('Use at least 8 characters')).toBeVisible();
   await app.inspect('sign-up-errors');
+  await app.field('Email').fill('noor.alhuda.mansour@hotmial.com');
+  await app.inspect('sign-up-slip');
+  await app.tap(/^Did you mean/);
+  await expect(app.field('Email')).toHaveValue('noor.alhuda.mansour@hotmail.com');
   await app.enterCredentials(
     { email: ` ${email.toUpperCase()} `, password: 'long enough' },
     'Create account',

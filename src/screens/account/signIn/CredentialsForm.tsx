@@ -8,6 +8,7 @@ import { useAttempt } from '../../../../libs/core/useAttempt';
 import { signInSchema, signUpSchema } from '../../../../libs/domain/credentials';
 import { PasswordField } from '../../shared/PasswordField';
 import { EMAIL_INPUT } from './emailInput';
+import { EmailSuggestion } from './EmailSuggestion';
 
 interface Props {
   purpose: 'signIn' | 'signUp';
@@ -38,6 +39,7 @@ export function CredentialsForm({ purpose, email = '', renderFooter }: Props) {
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('password')}
         />
+        {isNew && <EmailSuggestion control={control} />}
         <PasswordField
           isNew={isNew}
           control={control}
