@@ -99,4 +99,14 @@ export function colorsFor(scheme: Scheme, accentName: AccentName) {
 export type Colors = ReturnType<typeof colorsFor>;
 
 /** The colours that text and meaningful icons may take. */
-export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'success' | 'error' | 'warning';
+export const TONES = [
+  'text',
+  'muted',
+  'accent',
+  'onAccent',
+  'success',
+  'error',
+  'warning',
+] as const;
+
+export type Tone = (typeof TONES)[number];

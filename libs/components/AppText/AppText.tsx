@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
-import type { TextVariant } from '../../common/metrics';
-import type { Tone } from '../../common/palette';
-import { useTheme } from '../../common/theme';
+import { typeScale, type TextVariant } from '../../common/metrics';
+import { TONES, type Tone } from '../../common/palette';
+import { themedStyles } from '../../common/theme';
 import { directionOf, type Direction } from '../../domain/direction';
 import { useDirection } from '../Layout/Directed';
 
@@ -30,7 +30,8 @@ export function AppText({
   style,
   ...text
 }: Props) {
-  const { colors, font } = useTheme();
+  const fonts = useFonts();
+  const tones = useTones();
   const layout = useDirection();
   const { children } = text;
   const isParagraph = typeof children === 'string' && PARAGRAPHS.includes(variant);
@@ -40,8 +41,8 @@ export function AppText({
       maxFontSizeMultiplier={2}
       style={[
         styles.text,
-        font(variant),
-        { color: colors[tone] },
+        fonts[variant],
+        tones[tone],
         centered ? styles.centered : startOf(own, layout),
         style,
       ]}
@@ -49,6 +50,16 @@ export function AppText({
     />
   );
 }
+
+const useFonts = themedStyles(({ font }) =>
+  Object.fromEntries(
+    Object.keys(typeScale).map(variant => [variant, font(variant as TextVariant)]),
+  ),
+);
+
+const useTones = themedStyles(({ colors }) =>
+  Object.fromEntries(TONES.map(tone => [tone, { color: colors[tone] }])),
+);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },
