@@ -76,7 +76,7 @@ export function membersAt(roster: Roster, now: number, blockedIds: string[]): Gr
     .map(([uid, entry]) => ({
       uid,
       displayName: entry.displayName,
-      sortName: foldText(entry.displayName) + uid,
+      sortName: `${foldText(entry.displayName)}\n${uid}`,
       ...(blockedIds.includes(uid) ? BLOCKED : progressAt(entry, now)),
     }))
     .sort(
