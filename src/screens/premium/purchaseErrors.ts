@@ -10,6 +10,8 @@ const REASONS = [
   'nothingToRestore',
 ] as const;
 
-export const PURCHASE_ERRORS: Record<string, TextKey> = Object.fromEntries(
-  REASONS.map(reason => [reason, `premium.errors.${reason}` as const]),
-);
+export const PURCHASE_ERRORS: Record<string, TextKey> = {
+  ...Object.fromEntries(REASONS.map(reason => [reason, `premium.errors.${reason}` as const])),
+  // `subscribe` times out only before the store has charged.
+  timeout: 'errors.network',
+};

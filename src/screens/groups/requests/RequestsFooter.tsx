@@ -8,7 +8,13 @@ export function RequestsFooter({ empty, older }: { empty: boolean; older: OlderP
   if (older.hasMore) {
     return (
       <>
-        <InlineError message={older.error && !older.busy ? t(errorText(older.error)) : null} />
+        <InlineError
+          message={
+            older.error && !older.busy
+              ? t(errorText(older.error, { timeout: 'errors.network' }))
+              : null
+          }
+        />
         <Button kind="quiet" label={t('requests.older')} onPress={older.load} busy={older.busy} />
       </>
     );
