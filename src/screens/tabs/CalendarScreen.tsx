@@ -16,9 +16,17 @@ export function CalendarScreen() {
     <Screen>
       <PageTitle title={t('common.tabs.Calendar')} subtitle={t('calendar.subtitle')} />
       <OfflineHoldBanner />
-      {known ? <CalendarCard {...holyDays} /> : <SkeletonCard lines={10} />}
-      <JournalRow />
-      {known && <Totals />}
+      {known ? (
+        <CalendarCard {...holyDays}>
+          <JournalRow />
+          <Totals />
+        </CalendarCard>
+      ) : (
+        <>
+          <SkeletonCard lines={10} />
+          <JournalRow />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { space } from '../../../libs/common/metrics';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { NARROW_PHONE, space, typeScale } from '../../../libs/common/metrics';
 import { AppText, Card, IconBadge, Touchable } from '../../../libs/components';
 
 const ACTIONS = [
@@ -13,6 +13,7 @@ const ACTIONS = [
 export function CommunityShortcuts() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
   return (
     <Card style={styles.strip}>
       {ACTIONS.map(({ route, icon, hue }) => {
@@ -20,7 +21,12 @@ export function CommunityShortcuts() {
         return (
           <Touchable key={route} label={label} onPress={() => navigate(route)} style={styles.cell}>
             <IconBadge icon={icon} hue={hue} />
-            <AppText variant="label" maxFontSizeMultiplier={1.2} centered>
+            <AppText
+              variant="label"
+              maxFontSizeMultiplier={1.2}
+              centered
+              style={isNarrow && styles.narrowLabel}
+            >
               {label}
             </AppText>
           </Touchable>
@@ -32,6 +38,7 @@ export function CommunityShortcuts() {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs, gap: 0 },
+  narrowLabel: { fontSize: typeScale.label.fontSize },
   cell: {
     flexGrow: 1,
     minWidth: 76,

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '../../../../libs/common/metrics';
@@ -15,15 +15,15 @@ import { YearGrid } from './YearGrid';
 
 const VIEWS = ['month', 'year'] as const;
 
-interface Props {
+interface Props extends PropsWithChildren {
   /** The dates of a month to star, with the name to speak for each. */
   marksOf?(month: Month): Record<LocalDate, string>;
-  /** What goes under a month's card. */
+  /** What ends a month's page, after `children`. */
   footer?(month: Month): ReactNode;
 }
 
 /** The member's history, a month or a year at a time. */
-export function CalendarCard({ marksOf, footer }: Props) {
+export function CalendarCard({ marksOf, footer, children }: Props) {
   const { t } = useTranslation();
   const history = useDeferredSelector(selectHistory);
   const today = useAppSelector(selectToday);
@@ -74,6 +74,7 @@ export function CalendarCard({ marksOf, footer }: Props) {
           </Row>
         )}
       </Card>
+      {children}
       {view === 'month' && footer?.(month)}
     </>
   );

@@ -1,5 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../../libs/common/metrics';
 import { AppText, DayMark, Row, WrittenDot } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { selectRestChanges } from '../../../../libs/redux/rest/selectors';
@@ -22,7 +24,7 @@ export function Legend({ withReflections }: { withReflections: boolean }) {
   const { t } = useTranslation();
   const hasRested = useAppSelector(selectRestChanges).length > 0;
   return (
-    <Row gap="md" centered wrap aria-hidden>
+    <Row gap="md" centered wrap aria-hidden style={styles.legend}>
       {STATUSES.filter(status => status !== 'rest' || hasRested).map(status => (
         <Entry key={status} label={t(`calendar.status.${status}`)}>
           <DayMark status={status} />
@@ -36,3 +38,5 @@ export function Legend({ withReflections }: { withReflections: boolean }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ legend: { paddingHorizontal: space.sm } });
