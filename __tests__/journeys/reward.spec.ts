@@ -19,6 +19,8 @@ test('the flame breathes only while it is lit and in view, and the quote follows
   await expect.poll(async () => (await quote.boundingBox()).y).toBeLessThan(400);
   await expect(app.button('Add reflection')).toBeInViewport({ ratio: 1 });
   await expect.poll(() => flameStates(app)).toEqual(['running']);
+  await app.resume();
+  await expect(app.button('Today’s prayer is marked')).toBeInViewport({ ratio: 1 });
   await app.tab('Calendar');
   await expect.poll(() => flameStates(app)).not.toContain('running');
 });

@@ -31,6 +31,7 @@ test('a Christian gets the hours and Lent, and can pick another calendar or sche
 
   await app.tab('Calendar');
   await expect(app.button(/1 March.*Ash Wednesday, Lent$/)).toBeVisible();
+  await expect(app.button(/^(Journal,|The year ahead)/)).toHaveText([/Journal/, /The year ahead/]);
   await inspectAt(app, app.text('Holy days and seasons'), 'calendar-holy-days');
   await app.tap('The year ahead');
   await app.tap('Calendar, Automatic: Western');
@@ -105,4 +106,8 @@ test('a Jew is offered rest, and gets candle lighting, the zmanim and the way to
   await expect(app.text('114°')).toBeVisible();
   await expect(app.text('You’re facing Jerusalem')).toBeVisible();
   await app.inspect('compass-jerusalem');
+
+  await app.tab('Today');
+  await app.setClock('2027-05-07T19:00+01:00');
+  await expect(app.button(/ at 8:1\d PM/)).toHaveText([/Candle lighting/]);
 });

@@ -25,7 +25,7 @@ export function ZoneQuestion({ offer, onSwitch, onKeep }: Props) {
       <Row wrap>
         <Button
           compact
-          kind={offer.skips ? 'secondary' : 'primary'}
+          kind="secondary"
           label={offer.skips ? t('today.zone.switchAnyway') : t('today.zone.switch', cities)}
           onPress={onSwitch}
         />

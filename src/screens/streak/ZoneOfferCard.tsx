@@ -15,10 +15,10 @@ export function ZoneOfferCard() {
     return null;
   }
   return (
-    <Card>
+    <Card tile>
       <Row gap="md">
         <TintedIcon icon="airplane" />
-        <AppText variant="heading" role="heading">
+        <AppText variant="row" role="heading">
           {t('today.zone.title', { to: zoneName(offer.to) })}
         </AppText>
       </Row>

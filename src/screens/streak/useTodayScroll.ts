@@ -1,18 +1,20 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { space } from '../../../libs/common/metrics';
 import { useSession } from '../../../libs/core/store';
 import { useWhileOnScreen } from '../../../libs/core/useOnScreen';
 import { observerOf } from '../../../libs/redux/core/observe';
+import { selectForeground } from '../../../libs/redux/core/statusSlice';
 import { selectHeldOn } from '../../../libs/redux/streak/rewardSlice';
 import { selectPrayedToday } from '../../../libs/redux/streak/selectors';
 
 /** Long enough to watch the flame catch. */
 const PAUSE_MS = 1100;
+const TOP = { y: 0, animated: false };
 
-/** Brings the ring into view while the day is open, and what lies below it once, after the hold. */
+/** Shows the ring whenever the app opens or the day is unmarked, and what lies below it after the hold. */
 export function useTodayScroll() {
   const { store } = useSession();
   const animated = !useReducedMotion();
@@ -21,6 +23,11 @@ export function useTodayScroll() {
   const revealedOn = useRef(selectHeldOn(store.getState()));
   useScrollToTop(scrollRef);
 
+  useEffect(
+    () => observerOf(store)(selectForeground, () => scrollRef.current?.scrollTo(TOP)),
+    [store],
+  );
+
   useWhileOnScreen(
     useCallback(() => {
       let timer: ReturnType<typeof setTimeout> | undefined;
@@ -28,7 +35,7 @@ export function useTodayScroll() {
         clearTimeout(timer);
         const heldOn = selectHeldOn(store.getState());
         if (!done) {
-          scrollRef.current?.scrollTo({ y: 0, animated: false });
+          scrollRef.current?.scrollTo(TOP);
         } else if (heldOn && heldOn !== revealedOn.current) {
           revealedOn.current = heldOn;
           // The quote is last, so on a tall phone the page ends, and the scroll stops, sooner.

@@ -20,7 +20,7 @@ export function NextPrayerTile() {
     <RowGroup>
       {next && <NextPrayerRow moment={next} schedule={schedule} />}
       {meal && !next?.meal && <RamadanRow moment={meal} />}
-      {sabbath && <SabbathRow span={sabbath} />}
+      {sabbath && <SabbathRow span={sabbath} next={next} />}
       {tradition &&
         highlights
           ?.filter(({ day }) => !meal || day.id !== 'ramadan')

@@ -4,6 +4,7 @@ import { ListRow } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useFormatTime } from '../../../../libs/core/useFormatTime';
 import { addDays, localDateAt } from '../../../../libs/domain/localDate';
+import type { Moment } from '../../../../libs/domain/schedule/moment';
 import { isShabbat, type SabbathSpan } from '../../../../libs/domain/schedule/sabbath';
 import { formatDate, formatList } from '../../../../libs/localization/formats';
 import { selectNow } from '../../../../libs/redux/core/statusSlice';
@@ -16,7 +17,8 @@ function kindOf({ firstDate, lastDate }: SabbathSpan) {
   return firstDate === lastDate ? 'shabbat' : 'both';
 }
 
-export function SabbathRow({ span }: { span: SabbathSpan }) {
+/** It leaves out candle lighting if that is `next`, which has the row above. */
+export function SabbathRow({ span, next }: { span: SabbathSpan; next?: Moment }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const formatTime = useFormatTime();
@@ -24,7 +26,9 @@ export function SabbathRow({ span }: { span: SabbathSpan }) {
   const begun = useAppSelector(state => selectNow(state) >= span.from);
   const details = timeZone
     ? [
-        !begun && t('traditions.sabbath.candles', { time: formatTime(span.from, timeZone) }),
+        !begun &&
+          next?.id !== 'candles' &&
+          t('traditions.sabbath.candles', { time: formatTime(span.from, timeZone) }),
         t('traditions.sabbath.ends', {
           weekday: formatDate(localDateAt(span.until, timeZone), 'weekday'),
           time: formatTime(span.until, timeZone),
