@@ -27,6 +27,14 @@ test('the measure matches WCAG’s known figures', () => {
   expect(contrast('#767676', ['#FFFFFF'])).toBeCloseTo(4.54);
 });
 
+test.each(Object.keys(ACCENTS))(
+  'a tinted %s button shows on the dark page as a card does',
+  accent => {
+    const { page, card, accentTint } = colorsFor('dark', accent);
+    expect(luminance([page, accentTint])).toBeGreaterThan(luminance([card]));
+  },
+);
+
 describe.each(['light', 'dark'])('%s', scheme => {
   test.each(Object.keys(ACCENTS))('every text pair reaches 4.5:1 with %s', accent => {
     const colors = colorsFor(scheme, accent);

@@ -34,27 +34,27 @@ const NEUTRALS = {
   },
 };
 
-/** `solid` carries text and meaning; `bright` only decorates. */
+/** `solid` carries text and meaning; `bright` only decorates. A see-through tint would vanish on black. */
 export const ACCENTS = {
   teal: {
     light: { solid: '#117161', bright: '#1BB89D', wash: ['#9EE7D6', '#BFD7FF'] },
-    dark: { solid: '#22B59B', bright: '#22B59B', wash: ['#0B2A27', '#101722'] },
+    dark: { solid: '#22B59B', bright: '#22B59B', tint: '#1D2E2D', wash: ['#0B2A27', '#101722'] },
   },
   purple: {
     light: { solid: '#5B3AFF', bright: '#7B61FF', wash: ['#DDD8FF', '#D9F5FF'] },
-    dark: { solid: '#9B8CFF', bright: '#9B8CFF', wash: ['#1F1B42', '#111324'] },
+    dark: { solid: '#9B8CFF', bright: '#9B8CFF', tint: '#2B2939', wash: ['#1F1B42', '#111324'] },
   },
   emerald: {
     light: { solid: '#0A7250', bright: '#10B981', wash: ['#C9F7E2', '#EAF4FF'] },
-    dark: { solid: '#34D399', bright: '#34D399', wash: ['#0D2A1E', '#0C1512'] },
+    dark: { solid: '#34D399', bright: '#34D399', tint: '#1F322D', wash: ['#0D2A1E', '#0C1512'] },
   },
   blue: {
     light: { solid: '#0061C4', bright: '#0A84FF', wash: ['#CFE3FF', '#EAF7FF'] },
-    dark: { solid: '#5EA2FF', bright: '#5EA2FF', wash: ['#10223D', '#0B0F1A'] },
+    dark: { solid: '#5EA2FF', bright: '#5EA2FF', tint: '#242C39', wash: ['#10223D', '#0B0F1A'] },
   },
   orange: {
     light: { solid: '#A84600', bright: '#FF7A1A', wash: ['#FFDFC8', '#FFF6EA'] },
-    dark: { solid: '#FFA45C', bright: '#FFA45C', wash: ['#33200F', '#15100C'] },
+    dark: { solid: '#FFA45C', bright: '#FFA45C', tint: '#372C25', wash: ['#33200F', '#15100C'] },
   },
 } as const;
 
@@ -84,12 +84,13 @@ export function withOpacity(hex: string, opacity: number) {
 }
 
 export function colorsFor(scheme: Scheme, accentName: AccentName) {
-  const { solid, bright, wash } = ACCENTS[accentName][scheme];
+  const shades = ACCENTS[accentName][scheme];
+  const { solid, bright, wash } = shades;
   return {
     ...NEUTRALS[scheme],
     accent: solid,
     accentBright: bright,
-    accentTint: withOpacity(solid, 0.12),
+    accentTint: 'tint' in shades ? shades.tint : withOpacity(solid, 0.12),
     heroDisc: withOpacity(WHITE, 0.1),
     scrim: withOpacity(BLACK, scheme === 'light' ? 0.4 : 0.7),
     wash,
