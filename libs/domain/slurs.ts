@@ -72,11 +72,9 @@ const closedUp = (letters: string) => ` ${letters.replace(/ /g, '')}`;
 /** For names and for words that others will read. Private words must never meet it. */
 export function hasSlur(text: string) {
   const words = spacedWords(text);
+  const spelt = words.match(SPELT_OUT)?.map(closedUp).join('');
   // Spelt-out letters do not show where one word ends and the next begins.
-  return (
-    hasAsWord(words.replace(SPELT_OUT, closedUp)) ||
-    (words.match(SPELT_OUT) ?? []).map(closedUp).some(hasInside)
-  );
+  return hasAsWord(words.replace(SPELT_OUT, closedUp)) || (!!spelt && hasInside(spelt));
 }
 
 /** For a member's or a group's name, which others always see. */
