@@ -1,10 +1,9 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withLazyModules } = require('./scripts/support/lazyModules');
+const { metroConfigFor } = require('./scripts/support/metroConfig');
 
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 
 module.exports = {
-  ...withLazyModules(getDefaultConfig(__dirname)),
+  ...metroConfigFor(__dirname),
   // Settings are written into the cached code, so one build must not reuse another's.
   cacheVersion: JSON.stringify(settings.sort()),
 };

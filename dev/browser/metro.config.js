@@ -1,8 +1,7 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withLazyModules } = require('../../scripts/support/lazyModules');
+const { metroConfigFor } = require('../../scripts/support/metroConfig');
 
 module.exports = {
-  ...withLazyModules(getDefaultConfig(__dirname)),
+  ...metroConfigFor(__dirname),
   watchFolders: [path.resolve(__dirname, '../..')],
 };

@@ -1,9 +1,15 @@
-import { captureException, init, setUser, type ErrorEvent } from '@sentry/react-native';
+import {
+  browserGlobalHandlersIntegration,
+  captureException,
+  createReactNativeRewriteFrames,
+  dedupeIntegration,
+  init,
+  reactNativeErrorHandlersIntegration,
+  setUser,
+  type ErrorEvent,
+} from '@sentry/react-native';
 import app from '../../app.json';
 import type { CrashReports } from '../../libs/ports/account';
-
-// What catches errors and names their frames. Every other default gathers something about the member.
-const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'RewriteFrames', 'Dedupe'];
 
 /** Builds the report from a list of what may go, so that nothing a newer SDK adds goes with it. */
 function errorAndUserIdOnly(event: ErrorEvent): ErrorEvent {
@@ -33,20 +39,28 @@ function errorAndUserIdOnly(event: ErrorEvent): ErrorEvent {
 
 /** Starts Sentry. Without a DSN, or without a connection, nothing is sent and nothing is said. */
 export function startCrashReports(dsn: string | undefined): CrashReports {
-  if (dsn) {
-    init({
-      dsn,
-      release: `daywick@${app.expo.version}`,
-      // The native SDKs send device details and breadcrumbs that never pass through beforeSend.
-      enableNative: false,
-      enableNativeNagger: false,
-      enableAutoSessionTracking: false,
-      sendClientReports: false,
-      maxBreadcrumbs: 0,
-      integrations: defaults => defaults.filter(({ name }) => INTEGRATIONS.includes(name)),
-      beforeSend: errorAndUserIdOnly,
-    });
+  if (!dsn) {
+    return { identify() {}, report() {} };
   }
+  init({
+    dsn,
+    release: `daywick@${app.expo.version}`,
+    // The native SDKs send device details and breadcrumbs that never pass through beforeSend.
+    enableNative: false,
+    enableNativeNagger: false,
+    enableAutoSessionTracking: false,
+    sendClientReports: false,
+    maxBreadcrumbs: 0,
+    defaultIntegrations: false,
+    // What catches errors and names their frames. Every other default gathers something about the member.
+    integrations: [
+      reactNativeErrorHandlersIntegration(),
+      browserGlobalHandlersIntegration(),
+      dedupeIntegration(),
+      createReactNativeRewriteFrames(),
+    ],
+    beforeSend: errorAndUserIdOnly,
+  });
   return {
     identify: uid => setUser(uid ? { id: uid } : null),
     report: error => captureException(error),

@@ -1,13 +1,17 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../../common/palette';
 import { useTheme } from '../../common/theme';
 import { useDirection } from '../Layout/Directed';
+import glyphs from './glyphs.generated.json';
 
-export type IconName = MaterialDesignIconsIconName;
+/** To use another Material Design icon, write its name and run `npm run generate:glyphs`. */
+export type IconName = keyof typeof glyphs;
+
+const MaterialDesignIcons = createIconSet(glyphs, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
 
 /** These point the way that one reads. */
 const MIRRORED: IconName[] = [
