@@ -17,6 +17,7 @@ import { devOperator } from '../operator';
 import { standIns } from '../standIns';
 import { offerWakeUp } from '../standIns/wakeUp';
 import { bothSignals } from '../standIns/world';
+import { cities } from './cities';
 import { CssGradient } from './CssGradient';
 import { languages } from './languages';
 import { installControls } from './panel';
@@ -50,6 +51,7 @@ const device = {
   ...standIns,
   online: bothSignals(browserOnline, standIns.online),
   foreground: bothSignals(basics.foreground, standIns.foreground),
+  cities,
   languages,
   Gradient: CssGradient,
 };

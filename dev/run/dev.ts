@@ -41,7 +41,13 @@ main(async () => {
       String(ports.app),
     ],
     {
-      env: { ...process.env, EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' },
+      env: {
+        ...process.env,
+        EXPO_UNSTABLE_HEADLESS: '1',
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
+        // A part that is bundled on demand has no address outside dev/browser.
+        EXPO_NO_METRO_LAZY: '1',
+      },
       stdio: ['ignore', 'inherit', 'inherit'],
     },
   );

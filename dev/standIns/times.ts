@@ -1,5 +1,4 @@
 import type { Compass, TimesDevice } from '../../libs/ports/times';
-import { cities } from '../../src/services/cities';
 import { control, record } from '../controls';
 
 const heading = control<string>(
@@ -25,4 +24,4 @@ const compass: Compass = {
   },
 };
 
-export const timesStandIns: TimesDevice = { cities, compass };
+export const timesStandIns: Omit<TimesDevice, 'cities'> = { compass };

@@ -1,0 +1,12 @@
+import type { CityList } from '../../libs/ports/times';
+
+let list: CityList | undefined;
+
+// A phone leaves the list on its disk until a search. A browser would parse it before the app's first
+// line, so here it is a file of its own. It loads beside the launch, before the page's `load` event.
+import('../../src/services/cities').then(loaded => (list = loaded.cities));
+
+export const cities: CityList = {
+  search: (query, phoneZone) => list?.search(query, phoneZone) ?? [],
+  near: position => list?.near(position) ?? [],
+};
