@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ComponentType } from 'react';
 import type { TextKey } from '../localization';
 
@@ -11,17 +12,17 @@ interface RouteOptions {
 }
 
 export interface Route<Params> extends RouteOptions {
-  component: ComponentType;
+  getComponent(): ComponentType;
   /** Carries the parameters' type; never set. */
   params?: [Params];
 }
 
-/** A screen's parameters are read from its own `StaticScreenProps`. */
+/** A screen is loaded when it first opens. Its parameters are read from its own `StaticScreenProps`. */
 export function route<Params = undefined>(
-  component: ComponentType<{ route: { params: Params } }>,
+  load: () => ComponentType<{ route: { params: Params } }>,
   options: RouteOptions = {},
 ): Route<Params> {
-  return { component: component as ComponentType, ...options };
+  return { getComponent: weakMapMemoize(load as () => ComponentType), ...options };
 }
 
 export type Routes = Record<string, Route<unknown>>;

@@ -15,9 +15,9 @@ import { modalRoutes } from './routes';
 import { useAccount } from './useAccount';
 
 const ROUTES_BY_MEMBERSHIP = {
-  unknown: { AccountLoading: route(AccountLoadingScreen) },
-  newcomer: { Onboarding: route(OnboardingScreen) },
-  member: { Tabs: route(MemberTabs), ...modalRoutes },
+  unknown: { AccountLoading: route(() => AccountLoadingScreen) },
+  newcomer: { Onboarding: route(() => OnboardingScreen) },
+  member: { Tabs: route(() => MemberTabs), ...modalRoutes },
 };
 
 const NOTICES = <Notices />;

@@ -43,18 +43,18 @@ export function RouteStack({ routes }: { routes: Routes }) {
         headerTitleStyle: { fontFamily: 'System', fontSize, fontWeight },
       }}
     >
-      {Object.entries(routes).map(([name, { component, title, modal, swipeable }]) => (
+      {Object.entries(routes).map(([name, { getComponent, title, modal, swipeable }]) => (
         <Stack.Screen
           key={name}
           name={name}
-          component={component}
-          options={{
+          getComponent={getComponent}
+          options={() => ({
             headerShown: !!title,
             title: title && t(title),
             ...(modal ? RISING : PUSHED),
             // From iOS 26, a swipe anywhere on a screen goes back.
             ...(swipeable && { fullScreenGestureEnabled: false }),
-          }}
+          })}
         />
       ))}
     </Stack.Navigator>

@@ -10,13 +10,13 @@ import { TodayScreen } from '../screens/tabs/TodayScreen';
 interface Tab {
   name: keyof typeof en.common.tabs;
   icon: IconName;
-  home: FunctionComponent;
+  home(): FunctionComponent;
 }
 
 export const TABS: Tab[] = [
-  { name: 'Today', icon: 'candle', home: TodayScreen },
-  { name: 'Calendar', icon: 'calendar-month', home: CalendarScreen },
-  { name: 'Community', icon: 'account-heart', home: CommunityScreen },
-  { name: 'Explore', icon: 'compass', home: ExploreScreen },
-  { name: 'Settings', icon: 'cog', home: SettingsScreen },
+  { name: 'Today', icon: 'candle', home: () => TodayScreen },
+  { name: 'Calendar', icon: 'calendar-month', home: () => CalendarScreen },
+  { name: 'Community', icon: 'account-heart', home: () => CommunityScreen },
+  { name: 'Explore', icon: 'compass', home: () => ExploreScreen },
+  { name: 'Settings', icon: 'cog', home: () => SettingsScreen },
 ];

@@ -5,11 +5,11 @@ import { BlockedPeopleScreen, PeopleScreen } from './people/PeopleScreen';
 import { ProfileScreen } from './profile/ProfileScreen';
 
 export const routes = {
-  FindPeople: route(FindPeopleScreen, { title: 'community.actions.FindPeople' }),
-  Profile: route(ProfileScreen, { title: 'community.profile.title' }),
-  People: route(PeopleScreen, { title: 'community.people.title' }),
-  BlockedPeople: route(BlockedPeopleScreen, { title: 'community.people.blocked.title' }),
-  Activity: route(ActivityScreen, { title: 'community.activity.title' }),
+  FindPeople: route(() => FindPeopleScreen, { title: 'community.actions.FindPeople' }),
+  Profile: route(() => ProfileScreen, { title: 'community.profile.title' }),
+  People: route(() => PeopleScreen, { title: 'community.people.title' }),
+  BlockedPeople: route(() => BlockedPeopleScreen, { title: 'community.people.blocked.title' }),
+  Activity: route(() => ActivityScreen, { title: 'community.activity.title' }),
 };
 
 declare module '../../../libs/core/route' {

@@ -7,12 +7,12 @@ import { TraditionScreen } from './guides/TraditionScreen';
 import { FavouritesScreen } from './quotes/FavouritesScreen';
 
 export const routes = {
-  Guides: route(GuidesScreen, { title: 'content.guides.title' }),
-  TraditionGuides: route(TraditionScreen, { title: 'content.guides.title' }),
-  Guide: route(GuideScreen, { title: 'content.guide.title' }),
-Course: route(CourseScreen, { title: 'content.course.title' }),
-CourseDay: route(CourseDayScreen, { title: 'content.course.title' }),
-FavouriteQuotes: route(FavouritesScreen, { title: 'content.favourites.title' }),
+  Guides: route(() => GuidesScreen, { title: 'content.guides.title' }),
+  TraditionGuides: route(() => TraditionScreen, { title: 'content.guides.title' }),
+  Guide: route(() => GuideScreen, { title: 'content.guide.title' }),
+Course: route(() => CourseScreen, { title: 'content.course.title' }),
+CourseDay: route(() => CourseDayScreen, { title: 'content.course.title' }),
+FavouriteQuotes: route(() => FavouritesScreen, { title: 'content.favourites.title' }),
 };
 
 declare module '../../../libs/core/route' {

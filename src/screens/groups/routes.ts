@@ -8,13 +8,13 @@ import { JoinGroupScreen } from './JoinGroupScreen';
 import { GroupSettingsScreen } from './settings/GroupSettingsScreen';
 
 export const routes = {
-  Groups: route(GroupsScreen, { title: 'groups.title' }),
-  CreateGroup: route(CreateGroupScreen, { title: 'groups.create.title' }),
-  JoinGroup: route(JoinGroupScreen, { title: 'groups.join.title' }),
-  GroupDetail: route(GroupDetailScreen, { title: 'groups.detail.title' }),
-  GroupSettings: route(GroupSettingsScreen, { title: 'groups.settings.title' }),
-  GroupInvite: route(InviteScreen, { title: 'groups.invite.title' }),
-  Invitation: route(InvitationScreen, { title: 'groups.invitation.title', modal: true }),
+  Groups: route(() => GroupsScreen, { title: 'groups.title' }),
+  CreateGroup: route(() => CreateGroupScreen, { title: 'groups.create.title' }),
+  JoinGroup: route(() => JoinGroupScreen, { title: 'groups.join.title' }),
+  GroupDetail: route(() => GroupDetailScreen, { title: 'groups.detail.title' }),
+  GroupSettings: route(() => GroupSettingsScreen, { title: 'groups.settings.title' }),
+  GroupInvite: route(() => InviteScreen, { title: 'groups.invite.title' }),
+  Invitation: route(() => InvitationScreen, { title: 'groups.invitation.title', modal: true }),
 };
 
 declare module '../../../libs/core/route' {

@@ -7,14 +7,14 @@ import { JournalScreen } from './list/JournalScreen';
 import { PhotoScreen } from './photo/PhotoScreen';
 
 export const routes = {
-  DayDetail: route(behindLock(DayDetailScreen), { title: 'journal.day.title' }),
-  Journal: route<undefined>(behindLock(JournalScreen), { title: 'journal.title' }),
-  ReflectionEditor: route(ReflectionEditorScreen, {
+  DayDetail: route(() => behindLock(DayDetailScreen), { title: 'journal.day.title' }),
+  Journal: route<undefined>(() => behindLock(JournalScreen), { title: 'journal.title' }),
+  ReflectionEditor: route(() => ReflectionEditorScreen, {
     title: 'journal.editor.title',
     modal: true,
   }),
-  Camera: route(behindLock(CameraScreen), { title: 'journal.camera.title', modal: true }),
-  Photo: route(behindLock(PhotoScreen), {
+  Camera: route(() => behindLock(CameraScreen), { title: 'journal.camera.title', modal: true }),
+  Photo: route(() => behindLock(PhotoScreen), {
     title: 'journal.photo.label',
     modal: true,
     swipeable: true,

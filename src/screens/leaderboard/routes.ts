@@ -2,7 +2,7 @@ import { route, type ParamsOf } from '../../../libs/core/route';
 import { LeaderboardScreen } from './LeaderboardScreen';
 
 export const routes = {
-  Leaderboard: route(LeaderboardScreen, { title: 'leaderboard.title' }),
+  Leaderboard: route(() => LeaderboardScreen, { title: 'leaderboard.title' }),
 };
 
 declare module '../../../libs/core/route' {

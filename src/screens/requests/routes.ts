@@ -4,8 +4,8 @@ import { PrayerListScreen } from './PrayerListScreen';
 import { RequestEditorScreen } from './RequestEditorScreen';
 
 export const routes = {
-  PrayerList: route<undefined>(behindLock(PrayerListScreen), { title: 'requests.title' }),
-  RequestEditor: route(RequestEditorScreen, { title: 'requests.editor.title', modal: true }),
+  PrayerList: route<undefined>(() => behindLock(PrayerListScreen), { title: 'requests.title' }),
+  RequestEditor: route(() => RequestEditorScreen, { title: 'requests.editor.title', modal: true }),
 };
 
 declare module '../../../libs/core/route' {

@@ -1,3 +1,4 @@
+import { useDeferredValue, type PropsWithChildren } from 'react';
 import { Column, Screen } from '../../../libs/components';
 import { QuoteCard } from '../content/QuoteCard';
 import { PrayNowButton } from '../pray/entries';
@@ -14,6 +15,11 @@ import { Greeting } from './Greeting';
 import { TodayActions } from './TodayActions';
 import { TodayOffer } from './TodayOffer';
 
+/** At launch, the streak and the ring do not wait for what lies below them. */
+function DrawnNext({ children }: PropsWithChildren) {
+  return useDeferredValue(children, null);
+}
+
 /** Whatever comes and goes lies below the ring, so that it never moves under a finger. */
 export function TodayScreen() {
   const { scrollRef, onHeroLayout } = useTodayScroll();
@@ -24,17 +30,19 @@ export function TodayScreen() {
         <WeekStrip />
         <HoldPanel />
       </Column>
-      <TodayActions>
-        <PrayNowButton />
-        <PrayerListButton />
-      </TodayActions>
-      <MilestoneCard />
-      <NextPrayerTile />
-      <PauseBanner />
-      <GraceBanner />
-      <OfflineHoldBanner />
-      <TodayOffer />
-      <QuoteCard />
+      <DrawnNext>
+        <TodayActions>
+          <PrayNowButton />
+          <PrayerListButton />
+        </TodayActions>
+        <MilestoneCard />
+        <NextPrayerTile />
+        <PauseBanner />
+        <GraceBanner />
+        <OfflineHoldBanner />
+        <TodayOffer />
+        <QuoteCard />
+      </DrawnNext>
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export function LockGate({ children }: PropsWithChildren) {
   );
 }
 
-/** For a route: `route(behindLock(PhotoScreen))`. */
+/** For a route: `route(() => behindLock(PhotoScreen))`. */
 export const behindLock =
   <Props extends object>(PrivateScreen: ComponentType<Props>) =>
   (props: Props) => (
