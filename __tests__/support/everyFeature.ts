@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { fakeReceipt } from '../../dev/fakeReceipt';
 import { giveReflections } from '../../dev/sample/reflections';
 import { makeFollower } from '../../dev/sample/social';
+import { AUTHORS_PER_QUERY } from '../../libs/domain/community/feed';
 import { setBlocked, setFollowing } from '../../libs/domain/community/people';
 import { sendReport } from '../../libs/domain/community/report';
 import { setListing } from '../../libs/domain/leaderboard/endpoints';
 import { getBillingId, verifySubscription } from '../../libs/domain/premium/subscription';
-import { encourage, shareReflection } from './community';
+import { encourage, fillFeed, shareReflection } from './community';
 import { deliverRosterSignal, groupOf, viewOf } from './groups';
 import { askPrayer, tapPrayed } from './requests';
 
@@ -36,6 +37,7 @@ export async function memberOfEverything(server) {
   await server.db.doc(`prayerSettings/${uid}`).set({ userId: uid, remindAt: '07:00' });
   await server.db.doc(`bookmarks/${uid}`).set({ quotesFrom: 'mine', changedAt: 1 });
 
+  await fillFeed(server, follower, AUTHORS_PER_QUERY);
   await makeFollower(server, follower.uid, uid);
   await makeFollower(server, uid, follower.uid);
   await server.call(pending.uid, setFollowing, { uid, following: true });
