@@ -72,8 +72,11 @@ export const watchFollowing: LiveQuery =
 
 export const sendFollows = sender(followLane, {
   async send({ payload: tap }, { backend, dispatch, getState }) {
+    const { authors } = getState().feed;
     const status = await backend.call(setFollowing, tap);
-    dispatch(followReceived({ uid: tap.uid, status }));
+    // News that overtook the reply may be the newer, so then the feed alone says who is followed.
+    const isOvertaken = status === 'accepted' && getState().feed.authors !== authors;
+    dispatch(followReceived({ uid: tap.uid, status: isOvertaken ? 'none' : status }));
     // The reply can come before the listener's news.
     if (status === 'none' && selectIsInFeed(getState(), tap.uid)) {
       const others = { ...getState().feed.authors };

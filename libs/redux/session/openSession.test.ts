@@ -4,6 +4,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/localDate';
 import { MEMBER_DEFAULTS } from '../../domain/member';
 import { unreachable } from '../../ports/errors';
 import { completeOnboarding } from '../account/onboarding';
+import { communityFeature } from '../community';
+import { authorsReceived } from '../community/feedSlice';
+import { selectFollowStatus, toggleFollow } from '../community/follows';
 import { checkClock } from '../core/clock';
 import { retryRequested } from '../core/events';
 import { languageChanged } from '../core/statusSlice';
@@ -150,6 +153,24 @@ test('a clock that is reset a day after its last check does not bring yesterday 
   phone.setForeground(true);
   expect(phone.select(selectToday)).toBe('2027-03-11');
 });
+
+test.each(['before', 'after'])(
+  'a follow that was accepted and ended unseen does not show, with its reply heard %s the news',
+  async order => {
+    let reply;
+    const call = async ({ name }) =>
+      name === 'setFollowing' ? new Promise(resolve => (reply = resolve)) : Date.now();
+    const phone = await phoneWith([communityFeature], { backend: { call } });
+    const steps = [() => reply('accepted'), () => phone.dispatch(authorsReceived({}))];
+    phone.dispatch(toggleFollow('ana'));
+    for (const step of order === 'before' ? steps : steps.reverse()) {
+      await after(10);
+      step();
+    }
+    await after(10);
+    expect(phone.select(state => selectFollowStatus(state, 'ana'))).toBe('none');
+  },
+);
 
 describe('the launch after a kill', () => {
   async function phoneWithDraftedPhoto() {
