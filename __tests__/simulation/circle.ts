@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import { setBlocked } from '../../libs/domain/community/people';
 import { createGroup, joinGroup, leaveGroup } from '../../libs/domain/groups/endpoints';
+import { MINUTE_MS } from '../../libs/domain/localDate';
 import { hideProgress } from '../../libs/redux/groups/hiding';
 import { selectGroupIds, selectGroups } from '../../libs/redux/groups/selectors';
 import { watchGroups } from '../../libs/redux/groups/watchGroups';
@@ -14,6 +15,7 @@ import { watchPrayerList } from '../../libs/redux/requests/listSlice';
 import { prayFor } from '../../libs/redux/requests/praying';
 import { markToday } from '../../libs/redux/streak/holds';
 import { circleModel } from './circleModel';
+import { none } from './memberModel';
 import { andSave } from './phone';
 
 /** So few that all of a group's fit its first page. */
@@ -133,6 +135,16 @@ export async function circle(world) {
     }
   }
 
+  /** A choice that kept a fast clock's time would beat those made after it. */
+  function checkDates() {
+    const isAhead = ({ chosenAt }) =>
+      Math.max(...Object.values(chosenAt)) > server.now() + MINUTE_MS;
+    none(
+      server.mirror.list('prayerRequests').filter(isAhead),
+      'Requests were dated by a wrong clock',
+    );
+  }
+
   function checkSight(uid, phone) {
     const state = phone.state();
     const [shown, held] = [JSON.stringify(state), phone.contents()];
@@ -160,6 +172,7 @@ export async function circle(world) {
       await changeBlock(luck.pick(joiners));
       await changeMembership(luck.pick(joiners));
       await visit(luck.pick(phones));
+      checkDates();
     },
 
     async audit() {

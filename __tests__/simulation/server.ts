@@ -157,6 +157,7 @@ export function simulatedServer({ luck, count, trace }) {
         });
     },
 
+    hasRunEveryTrigger: () => triggers.length === 0,
     landLater: request => lateRequests.push(request),
 
     /** Lands this share of the requests that hung and of the waiting triggers, out of order. Some triggers come again. */
