@@ -1,13 +1,11 @@
 // Lives through the seeds that it is given, and tells `longRun.ts` of each. A single seed is traced.
 import pLimit from 'p-limit';
 import '../support/english';
+import { daysOf } from './figures';
 import { liveThrough } from './stories';
 
 /** Enough to keep this process busy while others wait for the emulator. */
 const SIDE_BY_SIDE = 6;
-
-/** Some stories go on until the free limit is reached and old posts expire. */
-const daysOf = seed => (seed % 8 === 0 ? 200 : 60);
 
 const seeds = process.argv.slice(2).map(Number);
 const trace = seeds.length === 1 ? console.log : undefined;

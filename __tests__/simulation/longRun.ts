@@ -3,11 +3,12 @@ import { once } from 'node:events';
 import { build } from 'esbuild';
 import { functionsBuild } from '../../scripts/functionsBuild';
 import { launch, main } from '../../scripts/support/processes';
-import { sumOf } from './figures';
+import { daysOf, sumOf } from './figures';
 
 const MEMBER_DAYS = Number(process.env.MEMBER_DAYS ?? 100_000);
 const WORKERS = Number(process.env.WORKERS ?? 2);
 const SEEDS_A_BATCH = 36;
+const MEAN_MEMBERS = 8 / 3;
 const MOST_FAILURES = 50;
 // Most of a story's garbage dies young, and with this much room is never copied.
 const NODE_FLAGS = [
@@ -43,9 +44,15 @@ main(async () => {
   }
 
   let nextSeed = Number(process.env.SEED ?? 0);
+  let daysUnderWay = 0;
+  const isEnough = () => totals().memberDays + daysUnderWay * MEAN_MEMBERS >= MEMBER_DAYS;
   async function work() {
-    while (totals().memberDays < MEMBER_DAYS && failed.length < MOST_FAILURES) {
-      await runBatch(Array.from({ length: SEEDS_A_BATCH }, () => nextSeed++));
+    while (!isEnough() && failed.length < MOST_FAILURES) {
+      const seeds = Array.from({ length: SEEDS_A_BATCH }, () => nextSeed++);
+      const days = seeds.reduce((sum, seed) => sum + daysOf(seed), 0);
+      daysUnderWay += days;
+      await runBatch(seeds);
+      daysUnderWay -= days;
     }
   }
 
