@@ -128,8 +128,9 @@ test('the button is live again after midnight', async ({ app, server }) => {
 });
 
 test('a hold that the rules refuse is shown as failed and rolled back', async ({ app, server }) => {
-  // The rules refuse a hold from before its member joined.
-  await app.signIn(await server.member({ createdAt: Date.now() + 3 * DAY_MS }));
+  await app.signIn(await server.member());
+  // The rules keep real time, and refuse a date that has begun nowhere.
+  await app.setClock(Date.now() + 3 * DAY_MS);
   await app.button('Mark today’s prayer').press('Enter');
 
   await expect(app.text('We couldn’t record your prayer')).toBeVisible();

@@ -27,11 +27,12 @@ export function Pin({ camera, radius, vector, goneAt, testID, children }: Props)
   const placed = useAnimatedStyle(() => {
     const { right, down, depth } = locate(point, camera.get());
     if (depth <= goneAt) {
-      // The same answer on every frame, so a hidden pin costs no update.
-      return { opacity: 0 };
+      // The same answer on every frame, so a hidden pin costs no update and no layer.
+      return { display: 'none' };
     }
     const opacity = Math.min(1, (depth - goneAt) / FADING_DEPTH);
     return {
+      display: 'flex',
       opacity,
       transform: [{ translateX: right * radius }, { translateY: down * radius }],
     };

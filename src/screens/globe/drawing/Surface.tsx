@@ -24,8 +24,8 @@ function LivePath({ outline, ...paint }: PathProps & { outline: DerivedValue<str
   return <AnimatedPath {...paint} animatedProps={animated} />;
 }
 
-function Lights({ camera, points, discs }: Tier & Pick<GlobeView, 'camera'>) {
-  const dots = useDerivedValue(() => dotsPath(points, camera.get()));
+function Lights({ camera, points, discs, goneAt }: Tier & Pick<GlobeView, 'camera'>) {
+  const dots = useDerivedValue(() => dotsPath(points, camera.get(), goneAt));
   return discs.map(([width, color, opacity], index) => (
     <LivePath
       key={width}

@@ -40,6 +40,9 @@ const DENSITIES = [
   },
 ];
 
+/** A third of the near side is squeezed into this rim, a few points wide. Only the brightest lights are drawn there. */
+const RIM_DEPTH = 0.33;
+
 /** The lights in a few tiers of brightness, dimmest first. Each tier is drawn as one path. */
 export function tiersOf(lights: Light[]) {
   const { tiers } = DENSITIES.find(density => lights.length <= density.mostLights)!;
@@ -49,6 +52,7 @@ export function tiersOf(lights: Light[]) {
       const from = Math.ceil((tiers[index - 1]?.share ?? 0) * lights.length);
       return {
         discs,
+        goneAt: index === 0 ? 0 : RIM_DEPTH,
         points: toPoints(largestFirst.slice(from, Math.ceil(share * lights.length))),
       };
     })

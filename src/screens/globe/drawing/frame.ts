@@ -66,17 +66,18 @@ export function locate(points: Points, camera: Camera) {
   };
 }
 
-/** A speck for each point on the near side. A stroke's caps make each a dot. */
-export function dotsPath(points: Points, camera: Camera) {
+/** A speck for each point whose depth is over `goneAt`. A stroke's caps make each a dot. */
+export function dotsPath(points: Points, camera: Camera, goneAt = 0) {
   'worklet';
   const { rightX, rightZ, downX, downY, downZ, outX, outY, outZ, center, shift } = camera;
   const numerals = NUMERALS;
+  const horizon = (goneAt * (RADIUS << shift)) | 0;
   let path = '';
   for (let at = 0, end = points.length; at < end; at += 3) {
     const x = points[at]!;
     const y = points[at + 1]!;
     const z = points[at + 2]!;
-    if (x * outX + y * outY + z * outZ > 0) {
+    if (x * outX + y * outY + z * outZ > horizon) {
       path +=
         'M' +
         numerals[(center + x * rightX + z * rightZ) >> shift] +
