@@ -79,7 +79,6 @@ export function PostList({ rows, live, saved, header, intro, footer, children }:
             </Column>
           )
         }
-        firstRows={2}
         maintainVisibleContentPosition={{ disabled: false }}
       />
       {children}

@@ -11,7 +11,6 @@ import {
   type IconName,
 } from '../../../../libs/components';
 import { useAttempt } from '../../../../libs/core/useAttempt';
-import { useFirstRowsFirst } from '../../../../libs/core/useFirstRowsFirst';
 import { useLiveResult } from '../../../../libs/core/useLive';
 import type { PeopleList, Person } from '../../../../libs/domain/community/people';
 import { peopleApi } from '../../../../libs/redux/community/peopleApi';
@@ -46,7 +45,7 @@ export function PeopleListPage({ list, children }: PropsWithChildren<{ list: Peo
   const result = peopleApi.usePeopleInfiniteQuery(list);
   const live = useLiveResult(result, list);
   const { currentData, hasNextPage, fetchNextPage } = result;
-  const people = useFirstRowsFirst(currentData?.pages.flatMap(page => page.people) ?? []);
+  const people = currentData?.pages.flatMap(page => page.people) ?? [];
   const more = useAttempt(() => fetchNextPage().unwrap());
   const { icon, actionFor } = LISTS[list];
   return (
