@@ -1,3 +1,4 @@
+import { users, type Member } from '../../domain/member';
 import { readTime } from '../core/clock';
 import type { Feature, StateOf } from '../core/feature';
 import { selectLanguage } from '../core/statusSlice';
@@ -34,19 +35,20 @@ const restoreFeed: Task = ({ dispatch }) => {
 
 const attachPushToken: LiveQuery =
   progress =>
-  (dispatch, getState, { services: { push } }) => {
+  (dispatch, getState, { services: { push }, backend, account }) => {
     const stop = push.onToken(pushToken => {
       dispatch(tokenReceived(pushToken));
       const pushLanguage = selectLanguage(getState());
-      dispatch(
-        amendMember(
-          saved =>
-            (saved.pushToken !== pushToken || saved.pushLanguage !== pushLanguage) && {
-              pushToken,
-              pushLanguage,
-            },
-        ),
-      ).catch(progress.error);
+      const changesTo = (saved: Member) =>
+        (saved.pushToken !== pushToken || saved.pushLanguage !== pushLanguage) && {
+          pushToken,
+          pushLanguage,
+        };
+      // The listener on the record answers this `get`, where a transaction would cost a read at each open.
+      backend
+        .get(users, account.uid)
+        .then(saved => (saved && changesTo(saved) ? dispatch(amendMember(changesTo)) : undefined))
+        .catch(progress.error);
     });
     push.register().catch(progress.error);
     return stop;
