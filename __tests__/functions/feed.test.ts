@@ -13,6 +13,7 @@ import {
 } from '../../libs/domain/community/people';
 import { encouragementId, hourOf } from '../../libs/domain/community/post';
 import { sendReport } from '../../libs/domain/community/report';
+import { HOUR_MS } from '../../libs/domain/localDate';
 import { ar } from '../../libs/localization/ar';
 import { listReports, takeDown } from '../../scripts/moderation/actions';
 import { suspend } from '../../scripts/moderation/members';
@@ -130,6 +131,23 @@ test('a feed is built from version 1 follows, and loses the words of its takedow
     'changedAt',
     'expiresAt',
     'userId',
+  ]);
+});
+
+test('a feed that is built finds each author’s latest hour, however much another has posted', async () => {
+  const [reader, busy, quiet, silent] = await Promise.all(range(1, 4).map(() => server.member()));
+  await fillFeed(server, reader, AUTHORS_PER_QUERY);
+  for (const [author, ...hours] of [[quiet, 1], [busy, 2, 3, 4], [silent]]) {
+    await makeFollower(server, reader.uid, author.uid);
+    for (const hour of hours) {
+      await givePrayedPost({ ...server, now: () => hour * HOUR_MS }, author);
+    }
+  }
+  await server.db.doc(`feeds/${reader.uid}`).delete();
+  await server.call(reader.uid, completeFeed);
+  const { authors } = await server.read(`feeds/${reader.uid}`);
+  expect([busy, quiet, silent].map(({ uid }) => authors[uid].toMillis() / HOUR_MS)).toEqual([
+    4, 1, 0,
   ]);
 });
 

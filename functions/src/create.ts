@@ -8,6 +8,9 @@ import { callable } from './core/callable';
 import { parseSnapshot, triggerPath } from './core/collections';
 import { createFeatures, type ServerDeps } from './features';
 
+/** The largest photo is copied some eight times, or 20 MB, on its way in. The usual 80 would not fit in memory. */
+const UPLOADS_AT_ONCE = 25;
+
 /** Every Cloud Function, by its deployed name. */
 export function createFunctions(deps: ServerDeps) {
   // Bounds the bill if a trigger loops or a caller floods. Waiting events are retried.
@@ -35,8 +38,10 @@ export function createFunctions(deps: ServerDeps) {
   };
   // Each can serve any endpoint, since phones on version 1.0 send their photos to `api`.
   for (const name of CALLABLES) {
-    functions[name] = callable({ memory: '1GiB', secrets: secretsOf(name) }, ({ data, auth }) =>
-      api(data, auth),
+    const limit = name === 'upload' && { concurrency: UPLOADS_AT_ONCE };
+    functions[name] = callable(
+      { memory: '1GiB', ...limit, secrets: secretsOf(name) },
+      ({ data, auth }) => api(data, auth),
     );
   }
   for (const feature of features) {

@@ -1,15 +1,19 @@
 import { FieldPath, FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { collection } from '../../../libs/domain/collection';
-import { ALWAYS_ASKED, AUTHORS_PER_QUERY, feeds } from '../../../libs/domain/community/feed';
+import {
+  ALWAYS_ASKED,
+  AUTHORS_PER_QUERY,
+  feeds,
+  type Authors,
+} from '../../../libs/domain/community/feed';
 import { follows } from '../../../libs/domain/community/people';
-import { encouragements, hourOf, type Post } from '../../../libs/domain/community/post';
+import { encouragements, feedPosts, hourOf, type Post } from '../../../libs/domain/community/post';
 import { refused } from '../../../libs/ports/errors';
 import { deleteAll } from '../core/bulkWrites';
 import { collectionOf, docOf, readDoc } from '../core/collections';
 import type { ServerContext } from '../core/feature';
 import { readMember } from '../core/members';
-import { latestPostBy } from './posts';
 import { upgradeTakedowns } from './takedowns';
 
 /** The followers whose feeds need fan-out, several hundred to a document, so that it takes few reads. */
@@ -39,9 +43,27 @@ export async function hasRoomToAlwaysAsk(db: Firestore, ownerId: string) {
   return Object.values(authors).filter(hour => hour === ALWAYS_ASKED).length < AUTHORS_PER_QUERY;
 }
 
-export async function readLatestHour(db: Firestore, transaction: Transaction, authorId: string) {
-  const [latest] = (await transaction.get(latestPostBy(db, authorId))).docs;
-  return hourOf(latest?.data().createdAt ?? 0);
+/** For up to 30 authors, the hour of each one's latest post, or 0. It asks again for those whom the others crowded out. */
+export async function readLatestHours(
+  db: Firestore,
+  transaction: Transaction,
+  authorIds: string[],
+): Promise<Authors> {
+  const { docs } = await transaction.get(
+    collectionOf(db, feedPosts)
+      .where('userId', 'in', authorIds)
+      .orderBy('createdAt', 'desc')
+      .orderBy('postId', 'desc')
+      .limit(authorIds.length),
+  );
+  const posts = docs.map(found => found.data());
+  const hours = Object.fromEntries(
+    authorIds.map(id => [id, hourOf(posts.find(post => post.userId === id)?.createdAt ?? 0)]),
+  );
+  const missing = authorIds.filter(id => !posts.some(post => post.userId === id));
+  return missing.length > 0 && posts.length === authorIds.length
+    ? { ...hours, ...(await readLatestHours(db, transaction, missing)) }
+    : hours;
 }
 
 /** Tells of a post in each feed that needs it. Each chunk is a transaction, so it cannot undo an unfollow. */
@@ -94,15 +116,18 @@ export async function buildFeed(context: ServerContext, uid: string) {
       throw refused('noAccount');
     }
     const own = await transaction.get(collectionOf(db, follows).where('followerId', '==', uid));
-    const authors = await Promise.all(
-      own.docs
-        .map(snapshot => snapshot.data())
-        .filter(follow => follow.status === 'accepted')
-        .map(
-          async ({ followeeId: id, chunkId }) =>
-            [id, chunkId ? await readLatestHour(db, transaction, id) : ALWAYS_ASKED] as const,
-        ),
+    const accepted = own.docs
+      .map(found => found.data())
+      .filter(({ status }) => status === 'accepted');
+    const fannedOut = accepted.filter(({ chunkId }) => chunkId).map(({ followeeId }) => followeeId);
+    const reading = [];
+    while (fannedOut.length > 0) {
+      reading.push(readLatestHours(db, transaction, fannedOut.splice(0, AUTHORS_PER_QUERY)));
+    }
+    const authors = Object.fromEntries(
+      accepted.map(({ followeeId }) => [followeeId, ALWAYS_ASKED]),
     );
-    transaction.set(ref, { authors: Object.fromEntries(authors), complete: true });
+    Object.assign(authors, ...(await Promise.all(reading)));
+    transaction.set(ref, { authors, complete: true });
   });
 }

@@ -9,7 +9,7 @@ import {
   followerChunks,
   followerChunksOf,
   hasRoomToAlwaysAsk,
-  readLatestHour,
+  readLatestHours,
   setFeedAuthor,
 } from './feeds';
 
@@ -55,8 +55,8 @@ export async function loadFollow(
   }
 
   async function acceptWithFanOut() {
-    const [latestHour, chunksWithRoom] = await Promise.all([
-      readLatestHour(db, transaction, followeeId),
+    const [{ [followeeId]: latestHour = 0 }, chunksWithRoom] = await Promise.all([
+      readLatestHours(db, transaction, [followeeId]),
       transaction.get(followerChunksOf(db, followeeId).where('size', '<', CHUNK_SIZE).limit(1)),
     ]);
     const chunk = chunksWithRoom.docs[0]?.ref ?? collectionOf(db, followerChunks).doc();

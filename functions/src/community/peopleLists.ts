@@ -7,7 +7,7 @@ import {
   type PeopleList,
   type PeoplePage,
 } from '../../../libs/domain/community/people';
-import { collectionOf, docOf, readDoc } from '../core/collections';
+import { collectionOf, docOf, parseSnapshot } from '../core/collections';
 import type { Caller } from '../core/feature';
 import { followRequests } from './followRecords';
 
@@ -54,11 +54,11 @@ export async function readPeople(
   from: string | null,
 ): Promise<PeoplePage> {
   const page = await readPageOfIds(db, caller, list, from ?? '');
-  const named = await Promise.all(
-    page.slice(0, PEOPLE_PAGE_SIZE).map(async person => {
-      const profile = await readDoc(docOf(db, profiles, person.uid));
-      return profile ? [{ ...person, displayName: profile.displayName }] : [];
-    }),
-  );
-  return { people: named.flat(), next: page[PEOPLE_PAGE_SIZE]?.uid ?? null };
+  const refs = page.slice(0, PEOPLE_PAGE_SIZE).map(({ uid }) => docOf(db, profiles, uid));
+  const found = refs.length > 0 ? await db.getAll(...refs) : [];
+  const people = page.flatMap((person, index) => {
+    const profile = parseSnapshot(profiles, found[index]);
+    return profile ? [{ ...person, displayName: profile.displayName }] : [];
+  });
+  return { people, next: page[PEOPLE_PAGE_SIZE]?.uid ?? null };
 }
