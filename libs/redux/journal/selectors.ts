@@ -117,15 +117,17 @@ export const selectDrafts = createSelector(
       .sort((a, b) => b.localDate.localeCompare(a.localDate)),
 );
 
+const selectWithNewPhoto = createSelector([changesLane.selectWaiting], changes =>
+  changes.filter(change => change.newPhoto).map(change => change.reflection),
+);
+
 /** The photos that exist only on this phone. */
 export const selectUnsentPhotoKeys = createSelector(
-  [selectEveryDraft, changesLane.selectWaiting, photosLane.selectWaiting],
-  (drafts, changes, uploads) =>
-    [
-      ...drafts.filter(draft => draft.newPhoto),
-      ...changes.filter(change => change.newPhoto).map(change => change.reflection),
-      ...uploads,
-    ].flatMap(({ photoKey }) => photoKey ?? []),
+  [selectEveryDraft, selectWithNewPhoto, photosLane.selectWaiting],
+  (drafts, reflections, uploads) =>
+    [...drafts.filter(draft => draft.newPhoto), ...reflections, ...uploads].flatMap(
+      ({ photoKey }) => photoKey ?? [],
+    ),
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
