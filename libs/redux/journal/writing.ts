@@ -72,13 +72,13 @@ export const discardDrafts = (): Thunk<Promise<unknown>> => (dispatch, getState)
 const queue =
   (kind: Change['kind'], reflection: Omit<Reflection, 'userId' | 'updatedAt'>): Thunk<Reflection> =>
   (dispatch, getState, { services, account }) => {
-    const next = {
-      ...reflection,
+    // In V8, a spread that adds fields gives each copy its own shape, which slows every search of the outbox.
+    const next = Object.assign({}, reflection, {
       userId: account.uid,
       text: toWellFormed(reflection.text),
       updatedAt: dispatch(readTime()),
       revisions: revised(reflection.revisions, services.newId()),
-    };
+    });
     const state = getState();
     const replaced = selectUnsentChange(state, next.id);
     dispatch(
