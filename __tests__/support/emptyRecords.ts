@@ -8,6 +8,7 @@ export function createEmptyRecords({ db }, { uid, today }) {
   const records = {
     streaks: { userId: uid, ...EMPTY_HISTORY, ...streakOf(EMPTY_HISTORY, today) },
     journals: EMPTY_SUMMARY,
+    feeds: {},
   };
   return Promise.all(
     Object.entries(records).map(([name, record]) =>

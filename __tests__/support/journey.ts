@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { bestLanguage } from '../../libs/localization/languages';
 import { appOn } from './app';
+import { createEmptyRecords } from './emptyRecords';
 import { EMULATOR_FAULT, watchFailedCommits } from './emulatorFault';
 import './english';
 import { expectIndexesDeclared } from './indexes';
@@ -16,7 +17,14 @@ export const test = base.extend({
 
   server: [
     async ({ playwright: _playwright }, provide) => {
-      await provide(liveProject());
+      await provide({
+        ...liveProject(),
+        async member(fields) {
+          const member = await liveProject().member(fields);
+          await createEmptyRecords(liveProject(), member);
+          return member;
+        },
+      });
       await expectIndexesDeclared(liveProject().projectId);
     },
     { scope: 'worker' },
