@@ -31,6 +31,12 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
     expect(sources().filter(source => source.includes('.ttf'))).toEqual([]);
   });
 
+  test('leaves out the large parts of libraries that the app does not use, and second copies', () => {
+    const unused =
+      /@sentry\/(conventions|replay|feedback)|mcp-server|glyphmaps|rxjs.*cjs|hook-form.*cjs/;
+    expect(sources().filter(source => unused.test(source))).toEqual([]);
+  });
+
   testWithHermes('compiles for Hermes', async () => {
     await promisify(execFile)(HERMESC, [
       '-O',
