@@ -17,7 +17,7 @@ import { devOperator } from '../operator';
 import { standIns } from '../standIns';
 import { offerWakeUp } from '../standIns/wakeUp';
 import { bothSignals } from '../standIns/world';
-import { cities } from './cities';
+import { cities, location } from './cities';
 import { CssGradient } from './CssGradient';
 import { languages } from './languages';
 import { installControls } from './panel';
@@ -52,6 +52,7 @@ const device = {
   online: bothSignals(browserOnline, standIns.online),
   foreground: bothSignals(basics.foreground, standIns.foreground),
   cities,
+  location,
   languages,
   Gradient: CssGradient,
 };
