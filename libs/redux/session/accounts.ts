@@ -38,10 +38,15 @@ export const accountsOf = weakMapMemoize((features: Feature[], services: Service
   };
 });
 
+/** A session needs the app's language, which the phone's store holds. */
+export async function openAccounts(features: Feature[], services: Services) {
+  await openDevice(services);
+  return accountsOf(features, services);
+}
+
 /** Answers a background wake-up, with or without screens. */
 export async function wakeUp(features: Feature[], services: Services) {
-  await openDevice(services);
-  const { read, subscribe } = accountsOf(features, services);
+  const { read, subscribe } = await openAccounts(features, services);
   while (read() === 'opening') {
     await new Promise(resolve => {
       const unsubscribe = subscribe(() => resolve(unsubscribe()));
