@@ -227,9 +227,8 @@ service cloud.firestore {
           'followsPhone', 'manualCity', 'lat', 'lon', 'country', 'timeZone', 'showOnToday',
           'schedule', 'hijriShift', 'branches', 'showHolyDays', 'confirmedOffsets',
           'remindAt', 'dailyTimes', 'alerts', 'silentOnSabbath', 'reminderDeclined', 'rest',
-          'laterMarginsSeen', 'chosenAt'])
+          'chosenAt'])
         && incoming().userId == uid
-        && incoming().get('laterMarginsSeen', true) is bool
         && incoming().get('followsPhone', true) is bool
         && incoming().get('showOnToday', true) is bool
         && incoming().get('rest', []) is list && incoming().get('rest', []).size() <= 5000

@@ -18,7 +18,7 @@ export function writeTakedown(
   updateMember(db, transaction, authorId, { takenDownPostIds: FieldValue.arrayUnion(postId) });
 }
 
-/** Earlier releases left the mark on the post, and version 1 its words too. A query cannot leave them out. */
+/** Version 1 left the mark and the words on the post, and a query cannot leave them out. */
 export function upgradeTakedowns(context: ServerContext) {
   const { db } = context;
   const upgrade = (postId: string, authorId?: string) =>

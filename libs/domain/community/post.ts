@@ -41,7 +41,7 @@ export const feedPosts = collection(
     id: v.string(),
     /** The hour of the latest change. */
     changedAt: v.optional(instant),
-    /** From earlier releases, until it is moved to the author's own record. */
+    /** From version 1, until it is moved to the author's own record. */
     takenDown: v.optional(v.boolean()),
     expiresAt: v.optional(instant),
   }),

@@ -92,29 +92,36 @@ const METHOD_COUNTRIES: Partial<Record<Method, string[]>> = {
 };
 
 /** Where a published table breaks the fast later than the country's method does. */
-export const FIRST_MARGINS: Record<string, number> = {
+const MAGHRIB_MARGINS: Record<string, number> = {
   AF: 3,
+  AO: 3,
   AR: 5,
   AU: 2,
   BB: 3,
   BD: 3,
+  BE: 3,
   BG: 2,
   BW: 4,
   BY: 2,
   CH: 2,
+  CL: 7,
+  CN: 2,
   CY: 2,
   CZ: 2,
   DE: 8,
   DK: 4,
+  EE: 3,
   FJ: 3,
   FR: 3,
   GG: 5,
   GR: 6,
   GY: 3,
+  HK: 9,
   HN: 3,
   HR: 2,
+  HU: 5,
   IL: 5,
-  IQ: 5,
+  IQ: 6,
   KH: 2,
   LB: 4,
   LY: 3,
@@ -125,18 +132,6 @@ export const FIRST_MARGINS: Record<string, number> = {
   SY: 2,
   YE: 10,
   ZA: 2,
-};
-
-/** These and the towns' came a release later, which matters to offsets from before. */
-const LATER_MARGINS: Record<string, number> = {
-  AO: 3,
-  BE: 3,
-  CL: 7,
-  CN: 2,
-  EE: 3,
-  HK: 9,
-  HU: 5,
-  IQ: 6,
 };
 
 const TOWN_KM = 30;
@@ -155,7 +150,7 @@ const TOWN_MARGINS = [
 
 function maghribMarginIn(country: string, position?: Position) {
   const town = position && TOWN_MARGINS.find(one => kilometresBetween(one, position) <= TOWN_KM);
-  return town?.minutes ?? LATER_MARGINS[country] ?? FIRST_MARGINS[country] ?? 0;
+  return town?.minutes ?? MAGHRIB_MARGINS[country] ?? 0;
 }
 
 // Turkey is largely Hanafi, but its official timetable gives the earlier Asr. Azerbaijan is the reverse.

@@ -9,15 +9,13 @@ const LONDON = { country: 'GB', lat: 51.5, lon: -0.13, timeZone: 'Europe/London'
 const BEIRUT = { country: 'LB', lat: 33.89, lon: 35.5, timeZone: 'Asia/Beirut' };
 const DHAKA = { country: 'BD', lat: 23.71, lon: 90.41, timeZone: 'Asia/Dhaka' };
 const GLASGOW = { country: 'GB', lat: 55.87, lon: -4.26, timeZone: 'Europe/London' };
-const SANTIAGO = { country: 'CL', lat: -33.46, lon: -70.65, timeZone: 'America/Santiago' };
 const SARAJEVO = { country: 'BA', lat: 43.85, lon: 18.36, timeZone: 'Europe/Sarajevo' };
 const SOFIA = { country: 'BG', lat: 42.7, lon: 23.32, timeZone: 'Europe/Sofia' };
-
-const confirmed = maghrib => ({ offsets: { maghrib }, confirmedOffsets: { maghrib } });
 
 // Amman's Maghrib was corrected by 7 minutes, and Beirut's by 4.
 test.each([
   ['matched the national timetable', AMMAN, { offsets: { maghrib: 6 } }, {}],
+  ['went beyond a town’s margin', GLASGOW, { offsets: { maghrib: 10 } }, { maghrib: 6 }],
   ['went part of the way', AMMAN, { offsets: { maghrib: 2 } }, {}],
   ['went further', AMMAN, { offsets: { maghrib: 17 } }, { maghrib: 10 }],
   ['made up for another angle', KUALA_LUMPUR, { offsets: { fajr: 9 } }, {}],
@@ -63,21 +61,6 @@ test.each([
     AMMAN,
     { offsets: { maghrib: 6 }, confirmedOffsets: { maghrib: 1 } },
     {},
-  ],
-  ['was made since, over the country’s margin', BEIRUT, confirmed(4), { maghrib: 4 }],
-  ['made up for a margin that came later', SANTIAGO, confirmed(7), {}],
-  ['went beyond a town’s margin', GLASGOW, confirmed(10), { maghrib: 6 }],
-  [
-    'stands in for a later margin under a chosen method',
-    SANTIAGO,
-    { ...confirmed(7), method: 'MWL' },
-    { maghrib: 7 },
-  ],
-  [
-    'was made over a later margin',
-    SANTIAGO,
-    { ...confirmed(2), laterMarginsSeen: true },
-    { maghrib: 2 },
   ],
 ])('an offset that %s', (_what, place, chosen, left) => {
   expect(offsetsInUse(settingsFrom(chosen), place)).toEqual({ ...NO_OFFSETS, ...left });

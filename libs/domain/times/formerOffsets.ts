@@ -2,7 +2,6 @@ import { MINUTE_MS } from '../localDate';
 import { prayerTimesOn } from '../prayerTimes';
 import {
   customaryIn,
-  FIRST_MARGINS,
   LARGEST_OFFSET_MINUTES,
   PRAYERS,
   withChoices,
@@ -47,18 +46,8 @@ function remainderOf(offset: number, correction: number) {
   return Math.max(-LARGEST_OFFSET_MINUTES, Math.min(LARGEST_OFFSET_MINUTES, rest));
 }
 
-/** The second release had only the first margins. */
-function pastLaterMargin({ offsets, method, laterMarginsSeen }: PrayerSettings, place: Place) {
-  if (!offsets.maghrib || method || laterMarginsSeen) {
-    return offsets;
-  }
-  const former = FIRST_MARGINS[place.country ?? ''] ?? 0;
-  const added = customaryIn(place.country, place).maghribMargin - former;
-  return { ...offsets, maghrib: remainderOf(offsets.maghrib, added) };
-}
-
 /**
- * The offsets to apply. One from an earlier release may have made up for a wrong default, so only
+ * The offsets to apply. One from the first release may have made up for a wrong default, so only
  * what goes beyond the correction still counts. Nothing is rewritten, so a saved document, a cache
  * and an unsent change all come out alike.
  */
@@ -67,9 +56,8 @@ export function offsetsInUse(settings: PrayerSettings, place: Place | null): Off
   const unconfirmed = PRAYERS.filter(
     prayer => offsets[prayer] && offsets[prayer] !== confirmedOffsets[prayer],
   );
-  const confirmed = place ? pastLaterMargin(settings, place) : offsets;
   if (!place || unconfirmed.length === 0) {
-    return confirmed;
+    return offsets;
   }
   const corrected = customaryIn(place.country, place);
   const former = FORMER_DEFAULTS[place.country ?? ''] ?? { ...corrected, maghribMargin: 0 };
@@ -83,5 +71,5 @@ export function offsetsInUse(settings: PrayerSettings, place: Place | null): Off
     prayer,
     remainderOf(offsets[prayer], (after[prayer] - before[prayer]) / MINUTE_MS),
   ]);
-  return { ...confirmed, ...Object.fromEntries(remainders) };
+  return { ...offsets, ...Object.fromEntries(remainders) };
 }

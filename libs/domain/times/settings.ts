@@ -41,8 +41,6 @@ const settingsSchema = v.object({
   offsets: v.record(v.picklist(PRAYERS), v.number()),
   /** A copy of each offset, which the first release did not write. See `offsetsInUse`. */
   confirmedOffsets: v.record(v.picklist(PRAYERS), v.fallback(v.number(), 0)),
-  /** Whether Maghrib's offset was set with the later margins in the default. */
-  laterMarginsSeen: v.boolean(),
 });
 
 export const chosenSettingsSchema = v.partial(settingsSchema);
@@ -75,7 +73,6 @@ const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
   highLatitudeRule: 'TwilightAngle',
   offsets: NO_OFFSETS,
   confirmedOffsets: {},
-  laterMarginsSeen: false,
   followsPhone: true,
   showOnToday: true,
   schedule: null,

@@ -18,8 +18,7 @@ export const keepOffsets = () => movedSinceAdjusting(false);
 export const setOffsets =
   (offsets: Partial<Offsets>): Thunk =>
   dispatch => {
-    const seen = 'maghrib' in offsets && { laterMarginsSeen: true };
-    dispatch(changePrayerSettings({ offsets, confirmedOffsets: offsets, ...seen }));
+    dispatch(changePrayerSettings({ offsets, confirmedOffsets: offsets }));
     dispatch(keepOffsets());
   };
 
