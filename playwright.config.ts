@@ -16,6 +16,7 @@ export default defineConfig({
   testDir: '__tests__/journeys',
   outputDir: 'build/journeys',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   retries: [{ count: RETRIES, condition: new RegExp(EMULATOR_FAULT) }],
   reporter: 'list',
