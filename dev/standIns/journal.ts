@@ -45,8 +45,11 @@ export const journalStandIns: JournalDevice = {
   unsentPhotos: {
     read,
     write: async (uid, key, base64) => (await folderOf(uid)).put(key, new Response(base64)),
-    list: async uid =>
-      (await (await folderOf(uid)).keys()).map(({ url }) => url.slice(url.lastIndexOf('/') + 1)),
+    async list(uid) {
+      // Opening a folder would create it.
+      const files = (await caches.has(`unsent-photos:${uid}`)) ? (await folderOf(uid)).keys() : [];
+      return (await files).map(({ url }) => url.slice(url.lastIndexOf('/') + 1));
+    },
     uriOf: async (uid, key) => `data:image/jpeg;base64,${await read(uid, key)}`,
     async remove(uid, key) {
       await (await folderOf(uid)).delete(key);
