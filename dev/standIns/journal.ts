@@ -47,7 +47,7 @@ export const journalStandIns: JournalDevice = {
     write: async (uid, key, base64) => (await folderOf(uid)).put(key, new Response(base64)),
     async list(uid) {
       // Opening a folder would create it.
-      const files = (await caches.has(`unsent-photos:${uid}`)) ? (await folderOf(uid)).keys() : [];
+      const files = (await caches.has(folderName(uid))) ? (await folderOf(uid)).keys() : [];
       return (await files).map(({ url }) => url.slice(url.lastIndexOf('/') + 1));
     },
     uriOf: async (uid, key) => `data:image/jpeg;base64,${await read(uid, key)}`,
