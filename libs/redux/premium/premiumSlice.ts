@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { subscriptionSchema } from '../../domain/premium/subscription';
+import { appResumed } from '../core/events';
 import { cached } from '../core/storage/persist';
 
 const schema = v.object({
@@ -11,6 +12,8 @@ const schema = v.object({
   confirming: v.optional(v.boolean(), false),
   /** The id of this phone's last checkout, which the member's record may not show yet. */
   billingId: v.optional(v.string()),
+  /** The member has left to manage their plan, so no answer counts until they are back. */
+  inStore: v.optional(v.boolean()),
 });
 
 type PremiumState = v.InferOutput<typeof schema>;
@@ -35,8 +38,13 @@ const slice = createSlice({
     },
     checkOutdated(state) {
       state.checkedFor = null;
+      state.inStore = true;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(appResumed, state =>
+      state.inStore ? { ...state, checkedFor: null, inStore: false } : state,
+    ),
   selectors: {
     selectSubscription: state => state.subscription,
     selectIsConfirming: state => state.confirming,
