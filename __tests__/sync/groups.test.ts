@@ -1,10 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { setBlocked } from '../../libs/domain/community/people';
 import { removeGroupMember } from '../../libs/domain/groups/endpoints';
+import { groupReceived } from '../../libs/redux/groups/groupsSlice';
 import { selectGroupMembers, selectGroups } from '../../libs/redux/groups/selectors';
 import { watchGroups } from '../../libs/redux/groups/watchGroups';
 import { markToday } from '../../libs/redux/streak/holds';
-import { groupOf } from '../support/groups';
+import { groupOf, viewOf } from '../support/groups';
 import { eventually, testPhones } from '../support/phone';
 
 const world = testPhones();
@@ -17,11 +17,9 @@ beforeEach(async () => {
   [owner, ben] = [await world.member({ displayName: 'Olive Owner' }), await world.member()];
   group = await groupOf(world, [owner, ben]);
   phone = await world.phoneOf(ben);
-  const stop = watch();
+  // Not through a listener: the emulator would still notify it once closed, and garble the stream.
+  phone.dispatch(groupReceived(await viewOf(world, ben, group)));
   await eventually(() => expect(onDisk()).toContain('Olive Owner'));
-  stop();
-  // A commit that meets the closing listener would garble the emulator's stream.
-  await sleep(500);
 });
 
 test('a saved group outlasts an offline restart, and shows the member’s unsent hold', async () => {
