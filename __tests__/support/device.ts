@@ -93,7 +93,7 @@ export function testDevice(baseTime = Date.now) {
           removeItem: after('write', key => disk.delete(key)),
         },
       };
-      return { device, die: () => (alive = false) };
+      return { device, die: () => (alive = false), isAlive: () => alive };
     },
 
     /** Fills in every service that a test did not give with one whose methods do nothing. */

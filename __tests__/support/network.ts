@@ -21,27 +21,50 @@ async function listen(server) {
 async function httpLine(port, isOnline) {
   const pass = (_request, forward) => forward();
   let intercept = pass;
-  const server = createHttpServer(async (request, response) => {
+  const servers = [];
+  const serving = [];
+
+  function served(answer) {
+    serving.push(answer);
+    return answer;
+  }
+
+  async function relay(request, response) {
     try {
-      const { url, method, headers } = request;
+      const { url, method, headers, socket } = request;
       const body = await text(request);
       const forward = () =>
-        realFetch(`http://${LOOPBACK}:${port}${url}`, { method, headers, body });
-      const answer = isOnline() && (await intercept(url + body, forward, body));
+        served(realFetch(`http://${LOOPBACK}:${port}${url}`, { method, headers, body }));
+      const isConnected = isOnline() && socket.localPort === line.port;
+      const answer = isConnected && (await intercept(url + body, forward, body));
       const json = await answer.text();
       response.writeHead(answer.status, { 'content-type': 'application/json' }).end(json);
     } catch {
       response.destroy();
     }
-  });
+  }
+
+  function newPort() {
+    servers.push(createHttpServer(relay));
+    return listen(servers.at(-1));
+  }
+
   const line = {
-    port: await listen(server),
-    close: () => server.close().closeAllConnections(),
+    port: await newPort(),
+    /** Waits for what the server is working on. A killed run's code may yet send more, so the next run gets a new port. */
+    async hangUp() {
+      line.port = null;
+      await Promise.allSettled(serving.splice(0));
+      line.port = await newPort();
+    },
+    close: () => servers.forEach(server => server.close().closeAllConnections()),
     /** `answer(forward, body)` decides what becomes of each request whose address or body holds `words`. */
     intercept(words, answer) {
       intercept = (request, forward, body) =>
         request.includes(words) ? answer(forward, body) : forward();
     },
+    /** `handle(body)` takes the emulator's place for such requests. */
+    serve: (words, handle) => line.intercept(words, (_forward, body) => served(handle(body))),
     hang: () => line.intercept('', () => never),
     restore: () => (intercept = pass),
     /** Lets the next such request land, and gives the function that delivers its answer. */

@@ -54,10 +54,10 @@ export function offlineSince(phone, time) {
 async function createPhone(deviceParts) {
   const hardware = testDevice();
   const network = await testNetwork(hardware.online);
-  const ports = Object.fromEntries(Object.entries(network).map(([name, { port }]) => [name, port]));
   const appName = randomUUID();
   let session;
   let stopRun;
+  let reconnect;
 
   const phone = {
     ...hardware.controls,
@@ -70,15 +70,24 @@ async function createPhone(deviceParts) {
     dispatch: action => session.store.dispatch(action),
 
     async launch(watch = watchAccounts) {
-      const { device, die } = hardware.boot();
+      const { device, die, isAlive } = hardware.boot();
+      const ports = Object.fromEntries(
+        Object.entries(network).map(([name, { port }]) => [name, port]),
+      );
       const clients = emulatedClients(ports, getReactNativePersistence(device.storage), appName);
       const cloud = firebaseCloud(clients, { ...device, ...deviceParts });
+      let isEnabled = true;
+      reconnect = () => [false, isEnabled].forEach(enabled => cloud.setNetworkEnabled(enabled));
       phone.services = hardware.withQuietRest({
         ...device,
-        crashReports: { identify() {}, report: error => phone.reported.push(error.message) },
+        crashReports: {
+          identify() {},
+          report: error => isAlive() && phone.reported.push(error.message),
+        },
         ...deviceParts,
         ...cloud,
-        setNetworkEnabled: enabled => cloud.setNetworkEnabled(enabled && phone.isOnline()),
+        setNetworkEnabled: enabled =>
+          cloud.setNetworkEnabled((isEnabled = enabled && phone.isOnline())),
       });
       session = 'opening';
       const stop = watch(features, phone.services, {
@@ -87,19 +96,24 @@ async function createPhone(deviceParts) {
       });
       stopRun = async () => {
         die();
+        reconnect = null;
+        const hungUp = Promise.all([network.auth.hangUp(), network.functions.hangUp()]);
         stop();
         await session.close?.();
         await terminate(clients.db);
         await deleteApp(clients.db.app);
+        await hungUp;
       };
       await eventually(() => expect(session).not.toBe('opening'));
     },
 
-    /** Nothing reaches storage from here on, as when the system ends the process. */
+    /** Nothing reaches storage, the server or Sentry from here on, as when the system ends the process. */
     async kill() {
       await stopRun?.();
       stopRun = null;
     },
+
+    reconnectFirestore: () => reconnect?.(),
 
     async restart() {
       await phone.kill();
@@ -135,7 +149,11 @@ async function createPhone(deviceParts) {
 export function testPhones() {
   const server = liveProject();
   const phones = [];
-  retryOnEmulatorFault(() => phones.flatMap(phone => phone.reported));
+  retryOnEmulatorFault({
+    crashReports: () => phones.flatMap(phone => phone.reported),
+    // The SDK takes it for an overloaded server, and would wait a minute.
+    onGarbled: () => phones.forEach(phone => phone.reconnectFirestore()),
+  });
   beforeEach(() => {
     phones.length = 0;
   });

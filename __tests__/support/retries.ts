@@ -10,12 +10,15 @@ const LOCKED_READ = ' aborted';
  * Gives a failed test another run if the emulator's own fault occurred during it, and silences
  * Firestore's log. Call it once, at the top of a file. `environment.ts` refuses every other retry.
  */
-export function retryOnEmulatorFault(crashReports = () => []) {
+export function retryOnEmulatorFault({ crashReports = () => [], onGarbled = () => {} } = {}) {
   const printError = console.error;
   let isGarbled = false;
   console.error = (...parts) => {
     if (typeof parts[0] === 'string' && parts[0].includes('@firebase/firestore')) {
-      isGarbled ||= parts.join().includes(GARBLED_STREAM);
+      if (parts.join().includes(GARBLED_STREAM)) {
+        isGarbled = true;
+        onGarbled();
+      }
     } else {
       printError(...parts);
     }

@@ -30,7 +30,7 @@ const answerOf = outcome =>
 
 /** The emulator's functions know only the stand-in store, so this one endpoint is served from here. */
 function serveVerification(phone) {
-  phone.network.functions.intercept('verifySubscription', (_forward, body) => {
+  phone.network.functions.serve('verifySubscription', body => {
     const { data } = JSON.parse(body);
     return answerOf(api(data, { uid: data.uid, token: {} }));
   });
