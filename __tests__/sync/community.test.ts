@@ -301,3 +301,31 @@ test('a feed of many authors pages to its end, saves 60 posts and carries on aft
   expect(streaks()).toEqual(range(1, 60));
   await readToEnd();
 });
+
+test('after a crowded hour a launch reads only the saved posts again, and misses no change', async () => {
+  const { author, phone, post } = await followedPost();
+  await Promise.all(range(1, 90).map(streak => givePrayedPost(world, author, streak)));
+  const run = query => new Promise((next, error) => phone.dispatch(query({ next, error })));
+  async function readToEnd() {
+    while (phone.select(selectFeedCursor)) {
+      await run(loadOlderPosts(phone.select(selectFeedCursor)));
+    }
+    return phone.select(selectFeed);
+  }
+  await run(watchFeed);
+  const all = await readToEnd();
+  await eventually(() => expect(diskOf(phone)).toContain(all[59].postId));
+  await phone.restart();
+  await post.edit({ shared: false });
+
+  const backend = phone.dispatch((_dispatch, _getState, tools) => tools.backend);
+  const watches = jest.spyOn(backend, 'watchList');
+  await run(watchFeed);
+  const [from, query] = watches.mock.calls.find(([{ name }]) => name === 'feedPosts');
+  expect(await backend.list(from, query)).toHaveLength(59);
+  expect(phone.select(selectFeed)).toEqual(all.slice(1, 60));
+
+  expect(await readToEnd()).toEqual(all.slice(1));
+  await world.db.doc(`feedPosts/${all.at(-1).postId}`).update({ encourageCount: 1, revision: 1 });
+  await eventually(() => expect(postOn(phone, all.at(-1)).encourageCount).toBe(1));
+});

@@ -410,6 +410,27 @@ test('an old day is read once and kept current, and again after more changes tha
   expect(day()).toHaveLength(2);
 });
 
+test('this day in earlier years is saved ahead, kept current, and reads offline', async () => {
+  const [member, phone] = await memberWithPhone(daily(31), { premium: true });
+  // Four years, so that 29 February has one too.
+  const [kept, gone] = await giveReflections(world, member.uid, [
+    { daysAgo: 1461 },
+    { daysAgo: 1461, text: 'Regretted.' },
+  ]);
+  await eventually(() => expect(diskOf(phone)).toContain('Regretted.'));
+  await phone.restart();
+  await world.call(member.uid, saveReflection, edited(kept, { text: 'Edited.' }));
+  await world.call(member.uid, deleteReflection, { id: gone.id, revisions: gone.revisions });
+  await eventually(() => expect(diskOf(phone)).toMatch(/^(?!.*Regretted\.).*Edited\./));
+
+  phone.setOnline(false);
+  await phone.restart();
+  await phone.dispatch(readDay(kept.localDate));
+  expect(phone.select(state => selectReflectionsOn(state, kept.localDate))).toMatchObject([
+    { text: 'Edited.' },
+  ]);
+});
+
 test('when a replacing photo vanishes, the earlier one stays', async () => {
   const [member, phone] = await memberWithPhone([{ photo: true }]);
   const { photoKey } = phone.newest();

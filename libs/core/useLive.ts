@@ -12,14 +12,15 @@ import { useWhileOnScreen } from './useOnScreen';
 /**
  * Runs a query while the screen is in view. It starts afresh on resume and on a pull to refresh,
  * and on reconnect if it had failed. `query` must keep its identity between renders.
+ * One that is dear to restart can pass `useOnceOnScreen`.
  */
-export function useLive(query: LiveQuery): LoadState {
+export function useLive(query: LiveQuery, useWhile = useWhileOnScreen): LoadState {
   const { store, on } = useSession();
   const online = useAppSelector(selectOnline);
   const [pulled, setPulled] = useState(false);
   const [outcome, setOutcome] = useState<{ query: LiveQuery; status: LoadStatus }>();
 
-  useWhileOnScreen(
+  useWhile(
     useCallback(() => {
       function start() {
         let stopped = false;

@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { Stop } from '../ports/listening';
 import { selectForeground } from '../redux/core/statusSlice';
 import { useAppSelector } from './store';
@@ -17,4 +17,23 @@ export function useOnScreen() {
 export function useWhileOnScreen(listen: () => Stop | undefined) {
   const foreground = useAppSelector(selectForeground);
   useFocusEffect(useCallback(() => (foreground ? listen() : undefined), [foreground, listen]));
+}
+
+/** The same, but it carries on behind other screens, until the app leaves the foreground. */
+export function useOnceOnScreen(listen: () => Stop | undefined) {
+  const foreground = useAppSelector(selectForeground);
+  const stop = useRef<Stop>(undefined);
+  useEffect(
+    () => () => {
+      stop.current?.();
+      stop.current = undefined;
+    },
+    [foreground, listen],
+  );
+  useWhileOnScreen(
+    useCallback(() => {
+      stop.current ??= listen();
+      return undefined;
+    }, [listen]),
+  );
 }

@@ -21,6 +21,7 @@ export type JournalSummary = RecordOf<typeof journals>;
 export const EMPTY_SUMMARY: JournalSummary = { count: 0, months: {}, version: 0, changed: [] };
 
 const CHANGES_REMEMBERED = 50;
+const MOST_ANNIVERSARIES = 3;
 
 const bitOf = (date: LocalDate) => 2 ** (Number(date.slice(-2)) - 1);
 
@@ -28,13 +29,14 @@ export function isWrittenOn({ months }: JournalSummary, date: LocalDate) {
   return Math.floor((months[monthOf(date)] ?? 0) / bitOf(date)) % 2 === 1;
 }
 
-/** The same day in earlier years, where something was written, latest first. */
+/** The same day in the latest few years where something was written, latest first. */
 export function anniversariesOf(summary: JournalSummary, today: LocalDate) {
   return Object.keys(summary.months)
     .map(month => `${month}-${today.slice(-2)}`)
     .filter(date => date < today && date.slice(4) === today.slice(4) && isWrittenOn(summary, date))
     .sort()
-    .reverse();
+    .reverse()
+    .slice(0, MOST_ANNIVERSARIES);
 }
 
 /** The reflections changed after `version`, or null if the summary does not reach back to it. */

@@ -9,6 +9,7 @@ import {
   type FeedPage,
 } from '../../domain/community/feed';
 import { feedPosts, visiblePosts, type PostRecord } from '../../domain/community/post';
+import type { Query } from '../../ports/backend';
 import { isRefusal } from '../../ports/errors';
 import type { Stop } from '../../ports/listening';
 import { readTime } from '../core/clock';
@@ -18,7 +19,7 @@ import type { LiveQuery, RootState, Thunk } from '../core/types';
 import { catchUpOnEncouragements, recheckEncouragements } from './encourage';
 import { changesReceived, feedOpened, firstPageReceived, olderPageReceived } from './feedSlice';
 import { followLane } from './follows';
-import { pageOfPosts } from './posts';
+import { newestPosts, pageOfPosts } from './posts';
 
 export const selectFeedKnown = (state: RootState) => state.feed.posts !== null;
 
@@ -71,8 +72,24 @@ const selectWatchedBatches = createSelector(
   (authors, oldest) => authorsSince(authors ?? {}, oldest ?? Infinity).batches,
 );
 
-/** Hears of new posts, edits, counts and withdrawals, and reads nothing that is unchanged. */
-const watchChanges: LiveQuery =
+/**
+ * Changes are dated only to the hour. If the feed ends inside that hour, asking for its own posts
+ * again costs less than asking for the whole hour's.
+ */
+const selectEndInLastHour = ({ feed: { next, syncedTo } }: RootState) =>
+  next && next.createdAt >= (syncedTo ?? Infinity) ? next : null;
+
+/** A withdrawn post has no date, so it is missing from an answer by date. */
+function selectWithdrawn(state: RootState, uids: string[], answer: PostRecord[]) {
+  const found = new Set(answer.map(({ id }) => id));
+  return (state.feed.posts ?? [])
+    .filter(({ userId, postId }) => uids.includes(userId) && !found.has(postId))
+    .map(({ userId, postId }): PostRecord => ({ id: postId, userId }));
+}
+
+/** Hears of new posts, edits, counts and withdrawals: those since `syncedTo`, or else as far as `end`. */
+const watchChanges =
+  (end: FeedCursor | null): LiveQuery =>
   progress =>
   (dispatch, getState, { backend }) => {
     const batches = selectWatchedBatches(getState());
@@ -81,29 +98,30 @@ const watchChanges: LiveQuery =
       if (answers.size === batches.length) {
         const changes = [...answers.values()].flat();
         dispatch(recheckEncouragements(visiblePosts(changes)));
-        dispatch(changesReceived(changes));
+        const withdrawn = end ? selectWithdrawn(getState(), batches.flat(), changes) : [];
+        dispatch(changesReceived([...changes, ...withdrawn]));
         progress.next();
       }
     }
     receiveOnceAllAnswered();
+    const queryFor = (uids: string[]): Query<PostRecord> =>
+      end
+        ? { ...newestPosts(['userId', 'in', uids]), endAt: [end.createdAt, end.postId] }
+        : {
+            where: [
+              ['userId', 'in', uids],
+              ['changedAt', '>=', getState().feed.syncedTo],
+            ],
+          };
     const watchBatch = (uids: string[]) =>
-      backend.watchList(
-        feedPosts,
-        {
-          where: [
-            ['userId', 'in', uids],
-            ['changedAt', '>=', getState().feed.syncedTo],
-          ],
+      backend.watchList(feedPosts, queryFor(uids), {
+        next(changes) {
+          answers.set(uids, changes);
+          receiveOnceAllAnswered();
         },
-        {
-          next(changes) {
-            answers.set(uids, changes);
-            receiveOnceAllAnswered();
-          },
-          // A refusal means that a follow has ended, and the new list of authors is on its way.
-          error: error => isRefusal(error) || progress.error?.(error),
-        },
-      );
+        // A refusal means that a follow has ended, and the new list of authors is on its way.
+        error: error => isRefusal(error) || progress.error?.(error),
+      });
     return stopAll(...batches.map(watchBatch));
   };
 
@@ -117,7 +135,7 @@ const selectQueryKey = createSelector(
       : `changes ${batches.flat().sort()}`),
 );
 
-function selectQuery({ feed }: RootState): LiveQuery {
+function selectQuery({ feed }: RootState, end: FeedCursor | null): LiveQuery {
   if (!feed.authors) {
     return ({ error }) =>
       loadOnce((_dispatch, _getState, { backend }) => backend.call(completeFeed, {}))({
@@ -125,7 +143,7 @@ function selectQuery({ feed }: RootState): LiveQuery {
         error,
       });
   }
-  return feed.syncedTo === null ? loadFirstPage : watchChanges;
+  return feed.syncedTo === null ? loadFirstPage : watchChanges(end);
 }
 
 export const watchFeed: LiveQuery =
@@ -133,10 +151,14 @@ export const watchFeed: LiveQuery =
   (dispatch, getState, { observe }) => {
     dispatch(catchUpOnEncouragements());
     dispatch(feedOpened(dispatch(readTime())));
+    // Only until the reader pages on, or each page would have every earlier one read again.
+    const end = selectEndInLastHour(getState());
+    const selectEnd = (state: RootState) => (selectFeedCursor(state) === end ? end : null);
+    const selectKey = createSelector([selectQueryKey, selectEnd], (key, to) => `${key} ${!to}`);
     let stopQuery: Stop | undefined;
-    const stopObserving = observe(selectQueryKey, () => {
+    const stopObserving = observe(selectKey, () => {
       stopQuery?.();
-      stopQuery = dispatch(selectQuery(getState())(progress));
+      stopQuery = dispatch(selectQuery(getState(), selectEnd(getState()))(progress));
     });
     return stopAll(stopObserving, () => stopQuery?.());
   };

@@ -20,13 +20,17 @@ const selectPostsByShareId = createSelector(
 export const selectPost = (state: RootState, shareId: string) =>
   selectPostsByShareId(state).get(shareId);
 
-export const pageOfPosts = (
-  ...where: NonNullable<Query<PostRecord>['where']>
-): Query<PostRecord> => ({
+type Filters = NonNullable<Query<PostRecord>['where']>;
+
+export const newestPosts = (...where: Filters): Query<PostRecord> => ({
   where,
   orderBy: [
     ['createdAt', 'desc'],
     ['postId', 'desc'],
   ],
+});
+
+export const pageOfPosts = (...where: Filters) => ({
+  ...newestPosts(...where),
   limit: POSTS_PER_PAGE,
 });

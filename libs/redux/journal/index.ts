@@ -4,7 +4,7 @@ import type { Task } from '../core/types';
 import { draftsSlice } from './draftsSlice';
 import { browsingSlice, journalSlice } from './journalSlices';
 import { releasePhotoFiles, sendStrandedPhotos, sweepPhotoFiles } from './photos';
-import { fillFirstPage, followChanges, liveSummary } from './queries';
+import { fillFirstPage, followChanges, liveSummary, saveAnniversaries } from './queries';
 import { resendWithPremium } from './resending';
 import { selectEveryDraft } from './selectors';
 import { sendChanges, sendPhotos } from './sending';
@@ -27,7 +27,13 @@ export const journalFeature: Feature = {
   slices,
   senders: [sendChanges, sendPhotos],
   tasks: [releasePhotoFiles, sweepPhotoFiles, sendStrandedPhotos, dropSpentDrafts],
-  foregroundTasks: [retryOnReconnect(liveSummary), followChanges, fillFirstPage, resendWithPremium],
+  foregroundTasks: [
+    retryOnReconnect(liveSummary),
+    followChanges,
+    fillFirstPage,
+    saveAnniversaries,
+    resendWithPremium,
+  ],
   // An editor that was killed while open leaves an unchanged copy of its reflection.
   beforeSignOut: ({ dispatch }) => dispatch(tidyDrafts()),
   afterSignOut: ({ services }) => services.pictures.clearCache(),

@@ -1,4 +1,4 @@
-import { createAction, createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, current, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import {
   firstPageOf,
@@ -32,26 +32,47 @@ const schema = v.object({
   /** Null until the server has answered once. */
   summary: v.nullable(journals.schema),
   recent: v.object({ reflections: v.array(reflections.schema), complete: v.boolean() }),
-  /** The version of the journal that `recent` was taken from. */
+  /** The days that "On this day" shows, each in full. */
+  anniversaries: v.record(v.string(), v.array(reflections.schema)),
+  /** The version of the journal that both were taken from. */
   recentVersion: v.nullable(v.number()),
 });
 
 const unknownJournal: v.InferOutput<typeof schema> = {
   summary: null,
   recent: NOTHING_LOADED,
+  anniversaries: {},
   recentVersion: null,
 };
+
+type Days = Record<LocalDate, Reflection[]>;
+
+const daysWith = (days: Days, changed: Changed): Days =>
+  Object.fromEntries(
+    Object.entries(days).map(([date, day]) => [
+      date,
+      [
+        ...Object.values(changed).flatMap(saved => (saved?.localDate === date ? saved : [])),
+        ...day.filter(({ id }) => !(id in changed)),
+      ],
+    ]),
+  );
 
 /** What reads offline. */
 const slice = createSlice({
   name: 'journal',
   initialState: unknownJournal,
-  reducers: {},
+  reducers: {
+    anniversariesReceived(state, { payload }: PayloadAction<Days>) {
+      state.anniversaries = payload;
+    },
+  },
   extraReducers: builder =>
     builder
-      .addCase(journalUpdated, (_state, { payload: { loaded, summary, version } }) => ({
+      .addCase(journalUpdated, (state, { payload: { loaded, summary, version, changed } }) => ({
         summary,
         recent: firstPageOf(loaded),
+        anniversaries: changed ? daysWith(current(state.anniversaries), changed) : {},
         recentVersion: version,
       }))
       .addCase(pagesReceived, (state, { payload }) => {
@@ -63,6 +84,8 @@ const slice = createSlice({
 });
 
 export const journalSlice = cached(slice, { schema });
+
+export const { anniversariesReceived } = slice.actions;
 
 interface BrowsingState {
   /** The newest summary heard of, which `journal` may not have caught up with. */

@@ -5,8 +5,8 @@ import { during, retryOnReconnect, stopAll } from '../core/tasks';
 import type { LiveQuery, RootState } from '../core/types';
 import { summaryReceived } from './journalSlices';
 import { changesLane } from './lanes';
-import { catchUp, readUpTo, refreshJournal } from './reading';
-import { selectJournalKnown } from './selectors';
+import { catchUp, readAnniversaries, readUpTo, refreshJournal } from './reading';
+import { selectJournalKnown, selectLacksAnniversary } from './selectors';
 
 export const liveSummary: LiveQuery =
   progress =>
@@ -46,4 +46,10 @@ export const fillFirstPage = during(
     !state.journal.recent.complete &&
     state.journal.recent.reflections.length < PAGE_SIZE,
   retryOnReconnect(loadOnce(readUpTo(PAGE_SIZE))),
+);
+
+/** Ahead of the Journal opening, so that it never waits for them. */
+export const saveAnniversaries = during(
+  selectLacksAnniversary,
+  retryOnReconnect(loadOnce(readAnniversaries())),
 );

@@ -16,13 +16,20 @@ import type { Backend, Query } from '../../ports/backend';
 import { isRefusal } from '../../ports/errors';
 import type { RootState, Thunk, ThunkTools } from '../core/types';
 import {
+  anniversariesReceived,
   dayReceived,
   journalUpdated,
   pagesReceived,
   summaryReceived,
   type Changed,
 } from './journalSlices';
-import { selectHasDay, selectJournalKnown, selectLoaded } from './selectors';
+import {
+  selectHasDay,
+  selectJournalKnown,
+  selectLacksAnniversary,
+  selectLoaded,
+  selectOldAnniversaries,
+} from './selectors';
 
 // Small enough that a page of long reflections arrives within a request's time limit.
 const LARGEST_PAGE = 250;
@@ -140,12 +147,27 @@ export const readUpTo = (count: number, signal?: AbortSignal) =>
     );
   });
 
+const listDay = (tools: ThunkTools, date: LocalDate) =>
+  list(tools, { startAt: [date], endAt: [date] });
+
 export const readDay = (date: LocalDate) =>
   readUntilDone(async (state, tools) =>
     selectHasDay(state, date)
       ? null
-      : dayReceived({ date, reflections: await list(tools, { startAt: [date], endAt: [date] }) }),
+      : dayReceived({ date, reflections: await listDay(tools, date) }),
   );
+
+export const readAnniversaries = () =>
+  readUntilDone(async (state, tools) => {
+    if (!selectLacksAnniversary(state)) {
+      return null;
+    }
+    const days = selectOldAnniversaries(state).map(async date => [
+      date,
+      await listDay(tools, date),
+    ]);
+    return anniversariesReceived(Object.fromEntries(await Promise.all(days)));
+  });
 
 /** Takes in the server's answer to this phone's own change, which saves reading it back. */
 export const confirmChange =

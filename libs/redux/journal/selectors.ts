@@ -10,9 +10,9 @@ import {
   storedPhotoOf,
   type Reflection,
 } from '../../domain/journal/reflection';
-import { EMPTY_SUMMARY, summaryAfter } from '../../domain/journal/summary';
+import { anniversariesOf, EMPTY_SUMMARY, summaryAfter } from '../../domain/journal/summary';
 import type { LocalDate } from '../../domain/localDate';
-import { selectIsPremium } from '../member/selectors';
+import { selectIsPremium, selectToday } from '../member/selectors';
 import type { RootState } from '../core/types';
 import { changesLane, photosLane } from './lanes';
 
@@ -22,15 +22,39 @@ export const selectLoaded = (state: RootState) =>
   state.journalBrowsing.paged ?? state.journal.recent;
 
 export const selectHasDay = (state: RootState, date: LocalDate) =>
-  coversDate(selectLoaded(state), date) || state.journalBrowsing.days.includes(date);
+  coversDate(selectLoaded(state), date) ||
+  state.journalBrowsing.days.includes(date) ||
+  date in state.journal.anniversaries;
 
-const selectConfirmed = createSelector(
-  [selectLoaded, (state: RootState) => state.journalBrowsing.visited],
-  (loaded, visited) => [
-    ...loaded.reflections,
-    ...visited.filter(reflection => !reaches(loaded, reflection)).sort(newestFirst),
+/** Today's anniversaries that lie beyond the page which reads offline. */
+export const selectOldAnniversaries = createSelector(
+  [
+    (state: RootState) => state.journal.summary ?? EMPTY_SUMMARY,
+    (state: RootState) => state.journal.recent,
+    selectToday,
+  ],
+  (summary, recent, today) =>
+    anniversariesOf(summary, today).filter(date => !coversDate(recent, date)),
+);
+
+export const selectLacksAnniversary = (state: RootState) =>
+  selectOldAnniversaries(state).some(date => !(date in state.journal.anniversaries));
+
+const selectOnSingleDays = createSelector(
+  [
+    (state: RootState) => state.journalBrowsing.visited,
+    (state: RootState) => state.journal.anniversaries,
+  ],
+  (visited, anniversaries) => [
+    ...visited.filter(({ localDate }) => !(localDate in anniversaries)),
+    ...Object.values(anniversaries).flat(),
   ],
 );
+
+const selectConfirmed = createSelector([selectLoaded, selectOnSingleDays], (loaded, visited) => [
+  ...loaded.reflections,
+  ...visited.filter(reflection => !reaches(loaded, reflection)).sort(newestFirst),
+]);
 
 /** As the server has it, without any unsent change. */
 export const selectConfirmedReflection = (state: RootState, id: string) =>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, PromptCard } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useLive } from '../../../../libs/core/useLive';
+import { useOnceOnScreen } from '../../../../libs/core/useOnScreen';
 import { feedRows } from '../../../../libs/domain/community/feedRows';
 import {
   selectFeed,
@@ -19,7 +20,7 @@ import { PostList } from './PostList';
 export function Feed({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const live = useLive(watchFeed);
+  const live = useLive(watchFeed, useOnceOnScreen);
   const reachable = live.status === 'ready' || live.status === 'loading';
   const posts = useAppSelector(selectFeed);
   const known = useAppSelector(selectFeedKnown);

@@ -7,16 +7,12 @@ import { anniversariesOf } from '../../../../libs/domain/journal/summary';
 import type { LocalDate } from '../../../../libs/domain/localDate';
 import { selectReflectionsOn, selectSummary } from '../../../../libs/redux/journal/selectors';
 import { selectToday } from '../../../../libs/redux/member/selectors';
-import { useLiveDay } from '../day/useLiveDay';
 import { JournalEntry } from './JournalEntry';
-
-const MOST_YEARS = 3;
 
 const yearOf = (date: LocalDate) => Number(date.slice(0, 4));
 
 function Memory({ date, yearsAgo }: { date: LocalDate; yearsAgo: number }) {
   const { t } = useTranslation();
-  useLiveDay(date);
   const [reflection] = useAppSelector(state => selectReflectionsOn(state, date));
   return (
     reflection && (
@@ -40,20 +36,20 @@ function Heading({ children }: { children: string }) {
 export function OnThisDay() {
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
-  const dates = anniversariesOf(useAppSelector(selectSummary), today).slice(0, MOST_YEARS);
+  const dates = anniversariesOf(useAppSelector(selectSummary), today);
   const isLoaded = useAppSelector(state =>
     dates.some(date => selectReflectionsOn(state, date).length > 0),
   );
-  if (dates.length === 0) {
+  if (!isLoaded) {
     return null;
   }
   return (
     <Column>
-      {isLoaded && <Heading>{t('journal.list.onThisDay')}</Heading>}
+      <Heading>{t('journal.list.onThisDay')}</Heading>
       {dates.map(date => (
         <Memory key={date} date={date} yearsAgo={yearOf(today) - yearOf(date)} />
       ))}
-      {isLoaded && <Heading>{t('journal.list.all')}</Heading>}
+      <Heading>{t('journal.list.all')}</Heading>
     </Column>
   );
 }
