@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { addDays, daysBetween, localDateSchema, type LocalDate } from './localDate';
+import { addDays, dayNumberOf, daysBetween, localDateSchema, type LocalDate } from './localDate';
 import type { Hold, LogKind } from './prayerLog';
 
 /** A member's whole history at one character a day, from `start` to the latest log. */
@@ -18,8 +18,8 @@ export const EMPTY_HISTORY: History = { start: null, days: '' };
 
 export const MARKS = { prayed: 'p', grace: 'g', none: '.' } as const;
 
-export function logOn(history: History, date: LocalDate, daysLater = 0): LogKind | null {
-  const mark = history.start && history.days[daysBetween(history.start, date) + daysLater];
+export function logOn(history: History, date: LocalDate): LogKind | null {
+  const mark = history.start && history.days[daysBetween(history.start, date)];
   if (mark === MARKS.prayed) {
     return 'prayed';
   }
@@ -38,8 +38,11 @@ export function withLog(history: History, date: LocalDate, kind: LogKind): Histo
 
 export function withHolds(history: History, holds: Pick<Hold, 'localDate'>[]): History {
   let { start, days } = history;
+  let firstDay = start ? dayNumberOf(start) : Infinity;
   for (const { localDate } of holds) {
-    const gap = start ? daysBetween(start, localDate) - days.length : -1;
+    const day = dayNumberOf(localDate);
+    const gap = day - firstDay - days.length;
+    firstDay = Math.min(firstDay, day);
     // Most go on the end, which needs no copy of the days before them.
     if (gap >= 0) {
       days += MARKS.prayed.padStart(gap + 1, MARKS.none);

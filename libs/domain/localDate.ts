@@ -94,8 +94,8 @@ export function isRealDate(date: LocalDate) {
 const DATES_REMEMBERED = 10_000;
 const dayNumbers = new Map<LocalDate, number>();
 
-// Histories, calendars and unsent holds ask about the same dates again and again.
-function dayNumberOf(date: LocalDate) {
+/** Days since 1970. Histories, calendars and unsent holds ask about the same dates again and again. */
+export function dayNumberOf(date: LocalDate) {
   let day = dayNumbers.get(date);
   if (day === undefined) {
     if (dayNumbers.size >= DATES_REMEMBERED) {

@@ -1,5 +1,13 @@
-import { logOn, MARKS, withLog, type History } from '../history';
-import { addDays, daysBetween, daysIn, monthOf, type LocalDate, type Month } from '../localDate';
+import { MARKS, withLog, type History } from '../history';
+import {
+  addDays,
+  dayNumberOf,
+  daysBetween,
+  daysIn,
+  monthOf,
+  type LocalDate,
+  type Month,
+} from '../localDate';
 import { isPremiumAt, type Member } from '../member';
 
 /** A moment at which the member showed up: a hold, or the app opening. */
@@ -29,8 +37,11 @@ export function lastGraceMonth({ start, days, keptGraces = [] }: History): Month
   return [...graced, ...keptGraces].map(monthCharged).sort().pop() ?? null;
 }
 
-export function followsOneMiss(history: History, date: LocalDate) {
-  return !logOn(history, date, -1) && logOn(history, date, -2) === 'prayed';
+const isAfterOneMiss = (days: string, index: number) =>
+  (days[index - 1] ?? MARKS.none) === MARKS.none && days[index - 2] === MARKS.prayed;
+
+export function followsOneMiss({ start, days }: History, date: LocalDate) {
+  return isAfterOneMiss(days, daysBetween(start ?? date, date));
 }
 
 /** The one grace rule: once a month, a premium member's visit covers a single missed day before it. */
@@ -39,9 +50,11 @@ export function withGraces(
   member: Pick<Member, 'premiumUntil'>,
   visits: Visit[],
 ) {
+  const firstDay = history.start ? dayNumberOf(history.start) : 0;
   let spentIn: Month | undefined;
   return visits.reduce((graced, { date, at }) => {
-    if (!isPremiumAt(member, at) || !followsOneMiss(graced, date) || monthOf(date) === spentIn) {
+    const mayEarnGrace = isAfterOneMiss(graced.days, dayNumberOf(date) - firstDay);
+    if (!mayEarnGrace || !isPremiumAt(member, at) || monthOf(date) === spentIn) {
       return graced;
     }
     spentIn = monthOf(date);

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import {
   authorsSince,
   completeFeed,
@@ -14,6 +13,7 @@ import { isRefusal } from '../../ports/errors';
 import type { Stop } from '../../ports/listening';
 import { readTime } from '../core/clock';
 import { loadOnce } from '../core/liveQuery';
+import { createSelector } from '../core/memoize';
 import { stopAll } from '../core/tasks';
 import type { LiveQuery, RootState, Thunk } from '../core/types';
 import { catchUpOnEncouragements, recheckEncouragements } from './encourage';

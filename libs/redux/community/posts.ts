@@ -1,6 +1,6 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { POSTS_PER_PAGE, type PostRecord } from '../../domain/community/post';
 import type { Query } from '../../ports/backend';
+import { createSelector } from '../core/memoize';
 import type { RootState } from '../core/types';
 
 const selectPostsByShareId = createSelector(

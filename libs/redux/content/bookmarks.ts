@@ -1,9 +1,10 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { withChanges } from '../../domain/choices';
 import { bookmarkChangesSchema, bookmarks, type Bookmarks } from '../../domain/content/bookmarks';
 import { prayerSettings } from '../../domain/times/settings';
 import { reporting } from '../core/liveQuery';
+import { createSelector } from '../core/memoize';
 import { settingsLane } from '../core/outbox/settingsLane';
 import { cached } from '../core/storage/persist';
 import { during, retryOnReconnect } from '../core/tasks';

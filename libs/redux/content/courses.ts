@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { Course } from '../../domain/content/course';
+import { createSelector } from '../core/memoize';
 import type { RootState, Thunk } from '../core/types';
 import { changeBookmarks, selectBookmarks } from './bookmarks';
 import { selectCatalogue } from './catalogue';

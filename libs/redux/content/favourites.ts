@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { Quote, Rotation } from '../../domain/content/quote';
+import { createSelector } from '../core/memoize';
 import type { RootState, Thunk } from '../core/types';
 import { selectIsPremium } from '../member/selectors';
 import { changeBookmarks, flaggedIn, selectBookmarks } from './bookmarks';

@@ -1,9 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { summaryIn } from '../../domain/content/catalogue';
 import { guides } from '../../domain/content/guide';
 import { idIn } from '../../domain/content/language';
 import type { Tradition } from '../../domain/member';
 import { refused } from '../../ports/errors';
+import { createSelector } from '../core/memoize';
 import type { RootState, Thunk } from '../core/types';
 import { loadCatalogue, nullIfDenied, selectCatalogue } from './catalogue';
 import { guideReceived } from './contentSlice';

@@ -1,6 +1,6 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { dayIndexOn, turnOn, type Rotation } from '../../domain/content/quote';
 import { addDays, type LocalDate } from '../../domain/localDate';
+import { createSelector } from '../core/memoize';
 import type { RootState, Thunk } from '../core/types';
 import { selectIsPremium, selectMember, selectToday } from '../member/selectors';
 import { selectBookmarks } from './bookmarks';

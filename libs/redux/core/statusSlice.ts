@@ -1,9 +1,4 @@
-import {
-  createSelectorCreator,
-  createSlice,
-  lruMemoize,
-  type PayloadAction,
-} from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { appBackgrounded, appResumed } from './events';
 
 export type ServerPart = 'firestore' | 'functions';
@@ -54,6 +49,3 @@ export const {
   selectNow,
   selectPhoneTimeZone,
 } = statusSlice.selectors;
-
-/** For a selector that reads `selectNow`. The default kind would remember its answer for every minute. */
-export const createClockSelector = createSelectorCreator(lruMemoize);

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import {
   GLOBE_ID,
   globeDots,
@@ -8,6 +7,7 @@ import {
   withPersonMoved,
 } from '../../domain/globe/lights';
 import { reporting } from '../core/liveQuery';
+import { createSelector } from '../core/memoize';
 import { selectNow } from '../core/statusSlice';
 import type { LiveQuery, RootState } from '../core/types';
 import { selectMember } from '../member/selectors';

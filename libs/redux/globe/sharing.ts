@@ -1,7 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { choiceToShare, sharedPositionOf } from '../../domain/globe/sharing';
 import type { Position } from '../../domain/times/place';
+import { createSelector } from '../core/memoize';
 import { selectMember } from '../member/selectors';
 import { updateMember } from '../member/updateMember';
 

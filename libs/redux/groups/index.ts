@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { Feature, StateOf } from '../core/feature';
+import { createSelector } from '../core/memoize';
 import type { RootState, Task } from '../core/types';
 import { selectMember } from '../member/selectors';
 import { exportGroups } from './exportGroups';

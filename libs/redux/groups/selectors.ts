@@ -1,11 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { Group, GroupView } from '../../domain/groups/group';
 import { membersAt, rosterEntryOf } from '../../domain/groups/roster';
 import { isNewTo } from '../../domain/requests/page';
+import { createClockSelector, createSelector } from '../core/memoize';
 import { selectHistory } from '../streak/selectors';
 import { selectMember } from '../member/selectors';
-import { createClockSelector, selectNow } from '../core/statusSlice';
+import { selectNow } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { selectProgressHidden } from './hiding';
 

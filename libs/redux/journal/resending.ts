@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector } from '../core/memoize';
 import { notify } from '../core/notices';
 import { during } from '../core/tasks';
 import type { Task } from '../core/types';

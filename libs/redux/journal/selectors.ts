@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { withUnsent, type Change } from '../../domain/journal/change';
 import { isWorthKeeping } from '../../domain/journal/draft';
@@ -12,6 +11,7 @@ import {
 } from '../../domain/journal/reflection';
 import { anniversariesOf, EMPTY_SUMMARY, summaryAfter } from '../../domain/journal/summary';
 import type { LocalDate } from '../../domain/localDate';
+import { createSelector } from '../core/memoize';
 import { selectIsPremium, selectToday } from '../member/selectors';
 import type { RootState } from '../core/types';
 import { changesLane, photosLane } from './lanes';

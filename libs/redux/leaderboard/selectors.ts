@@ -1,8 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { withArrival } from '../../domain/lateHolds';
 import { earnsRank, ranked, rankWithin, type OwnRank } from '../../domain/leaderboard/ranking';
 import { scoresOf, type Board } from '../../domain/leaderboard/scores';
-import { createClockSelector, selectNow } from '../core/statusSlice';
+import { createClockSelector, createSelector } from '../core/memoize';
+import { selectNow } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { selectMember, selectToday } from '../member/selectors';
 import { holdsLane, selectHistory, selectSavedHistory } from '../streak/selectors';

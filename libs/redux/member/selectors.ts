@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { localDateAt } from '../../domain/localDate';
 import {
@@ -9,8 +8,9 @@ import {
   type MemberChoices,
 } from '../../domain/member';
 import { memberDateAt } from '../../domain/travel';
+import { createClockSelector, createSelector } from '../core/memoize';
 import type { OutboxEntry } from '../core/outbox/outboxSlice';
-import { createClockSelector, selectNow, selectPhoneTimeZone } from '../core/statusSlice';
+import { selectNow, selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { choicesLane } from './choicesLane';
 

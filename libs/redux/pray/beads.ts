@@ -1,7 +1,8 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { LocalDate } from '../../domain/localDate';
 import { completedBy, placeAfter } from '../../domain/pray/beads';
 import { roundOf } from '../../domain/pray/strands';
+import { createSelector } from '../core/memoize';
 import type { RootState, Thunk } from '../core/types';
 import { selectToday } from '../member/selectors';
 import { selectStrand } from './choices';

@@ -1,10 +1,10 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { wallClockAt } from '../../domain/localDate';
 import type { AlertWishes } from '../../domain/reminders/alerts';
 import { countAlerts, upcomingReminders, type ReminderWishes } from '../../domain/reminders/plan';
 import { dailyTimesOf } from '../../domain/reminders/settings';
 import type { SilenceWishes } from '../../domain/reminders/silence';
-import { createClockSelector, selectNow, selectPhoneTimeZone } from '../core/statusSlice';
+import { createClockSelector, createSelector } from '../core/memoize';
+import { selectNow, selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { selectTimeZone, selectToday } from '../member/selectors';
 import { selectKeepsSabbath, selectRestCalendar, selectRestChoices } from '../rest/selectors';

@@ -1,10 +1,10 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { lastChosenAt, pathsOf, withChanges } from '../../domain/choices';
 import { requestChangeSchema, withChange, type RequestEdits } from '../../domain/requests/change';
 import { saveRequest } from '../../domain/requests/endpoints';
 import { blankRequest, isOpen, MAX_OPEN_REQUESTS } from '../../domain/requests/request';
 import { unreachable } from '../../ports/errors';
 import { readTime } from '../core/clock';
+import { createSelector } from '../core/memoize';
 import { notify } from '../core/notices';
 import { outboxLane } from '../core/outbox/lane';
 import { sender } from '../core/outbox/sender';

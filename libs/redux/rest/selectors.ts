@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { LocalDate } from '../../domain/localDate';
 import { restChangeSchema, withRestChange } from '../../domain/rest/changes';
 import {
@@ -7,6 +6,7 @@ import {
   restChoicesOn,
   runAcrossRest,
 } from '../../domain/rest/restDays';
+import { createSelector } from '../core/memoize';
 import { outboxLane } from '../core/outbox/lane';
 import type { RootState } from '../core/types';
 import { selectMember, selectToday } from '../member/selectors';

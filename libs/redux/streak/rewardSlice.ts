@@ -1,9 +1,10 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { logOn } from '../../domain/history';
 import { addDays, type LocalDate } from '../../domain/localDate';
 import { milestonesOn } from '../../domain/milestones';
 import type { Hold } from '../../domain/prayerLog';
 import { dayChanged } from '../core/events';
+import { createSelector } from '../core/memoize';
 import { entryQueued } from '../core/outbox/outboxSlice';
 import type { RootState } from '../core/types';
 import { holdsLane, selectHistory } from './selectors';

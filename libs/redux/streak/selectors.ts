@@ -1,12 +1,12 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { EMPTY_HISTORY, logOn, withHolds } from '../../domain/history';
 import { addDays } from '../../domain/localDate';
 import { holdSchema } from '../../domain/prayerLog';
 import { withGraces } from '../../domain/premium/grace';
 import { streakOf } from '../../domain/streak';
 import { zoneOffer } from '../../domain/travel';
+import { createClockSelector, createSelector } from '../core/memoize';
 import { outboxLane } from '../core/outbox/lane';
-import { createClockSelector, selectNow, selectPhoneTimeZone } from '../core/statusSlice';
+import { selectNow, selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { selectMember, selectTimeZone, selectToday } from '../member/selectors';
 

@@ -1,9 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { addDays } from '../../domain/localDate';
 import type { Tradition } from '../../domain/member';
 import { momentsAround, nextMoment, turnedDateAt } from '../../domain/schedule';
 import { sabbathsBetween } from '../../domain/schedule/sabbath';
 import { isInRamadan } from '../../domain/times/hijri';
+import { createSelector } from '../core/memoize';
 import { selectNow } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { selectToday } from '../member/selectors';

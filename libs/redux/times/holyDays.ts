@@ -1,8 +1,9 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { highlightsOn } from '../../domain/calendars/highlights';
 import { holyDaysBetween, type Reckoning } from '../../domain/holyDays';
 import { addDays, type Month } from '../../domain/localDate';
 import type { Tradition } from '../../domain/member';
+import { createSelector } from '../core/memoize';
 import type { RootState } from '../core/types';
 import { selectMember } from '../member/selectors';
 import { selectCivilDate, selectTurnedDate } from './day';

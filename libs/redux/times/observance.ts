@@ -1,10 +1,10 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { Tradition } from '../../domain/member';
 import type { SabbathCircumstances } from '../../domain/schedule/sabbath';
 import { branchFor } from '../../domain/times/branches';
 import { PRAYERS } from '../../domain/times/calculation';
 import { usualHijriShiftIn } from '../../domain/times/hijri';
+import { createSelector } from '../core/memoize';
 import { selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { selectMember, selectTimeZone } from '../member/selectors';

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { isTimeZone } from '../../domain/localDate';
 import {
@@ -9,6 +8,7 @@ import {
   type Position,
 } from '../../domain/times/place';
 import { NO_CITY, type ChosenSettings } from '../../domain/times/settings';
+import { createSelector } from '../core/memoize';
 import { selectPhoneTimeZone } from '../core/statusSlice';
 import { selectTimeZone } from '../member/selectors';
 import type { RootState, Thunk } from '../core/types';

@@ -1,10 +1,10 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { localDateAt } from '../../domain/localDate';
 import { prayerTimesOn } from '../../domain/prayerTimes';
 import type { Circumstances } from '../../domain/schedule/moment';
 import { customaryIn, withChoices, type Calculation } from '../../domain/times/calculation';
 import { offsetsInUse } from '../../domain/times/formerOffsets';
-import { createClockSelector, selectNow } from '../core/statusSlice';
+import { createClockSelector, createSelector } from '../core/memoize';
+import { selectNow } from '../core/statusSlice';
 import { selectHijriShift, selectInIsrael } from './observance';
 import { selectPlace } from './place';
 import { selectPrayerSettings } from './settings';

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { withChanges } from '../../domain/choices';
 import {
   chosenSettingsSchema,
@@ -6,6 +5,7 @@ import {
   settingsFrom,
   type ChosenSettings,
 } from '../../domain/times/settings';
+import { createSelector } from '../core/memoize';
 import { settingsLane } from '../core/outbox/settingsLane';
 import type { RootState } from '../core/types';
 

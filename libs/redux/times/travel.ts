@@ -1,5 +1,6 @@
 import { utcOffsetMinutesAt } from '../../domain/localDate';
-import { createClockSelector, selectNow, selectPhoneTimeZone } from '../core/statusSlice';
+import { createClockSelector } from '../core/memoize';
+import { selectNow, selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState, Task } from '../core/types';
 import { confirmPlace, selectPlace, selectPlaceSource } from './place';
 

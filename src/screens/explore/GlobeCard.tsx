@@ -10,7 +10,8 @@ import { AppText, Column, Icon, Row, Touchable } from '../../../libs/components'
 import { useAppSelector } from '../../../libs/core/store';
 import { utcOffsetMinutesAt } from '../../../libs/domain/localDate';
 import { formatList } from '../../../libs/localization/formats';
-import { createClockSelector, selectNow } from '../../../libs/redux/core/statusSlice';
+import { createClockSelector } from '../../../libs/redux/core/memoize';
+import { selectNow } from '../../../libs/redux/core/statusSlice';
 import { selectTimeZone } from '../../../libs/redux/member/selectors';
 
 type Side = 'west' | 'middle' | 'east';

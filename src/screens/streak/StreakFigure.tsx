@@ -1,10 +1,10 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../../libs/common/theme';
 import { AppText, Column, Icon, Row } from '../../../libs/components';
 import { useDeferredSelector } from '../../../libs/core/useDeferredSelector';
 import { formatLabeled } from '../../../libs/localization/formats';
+import { createSelector } from '../../../libs/redux/core/memoize';
 import { selectRunAcrossRest } from '../../../libs/redux/rest/selectors';
 import { selectHistoryKnown, selectStreak } from '../../../libs/redux/streak/selectors';
 

@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { readTime, selectClockTrusted } from '../clock';
+import { createSelector } from '../memoize';
 import { selectCutOff } from '../statusSlice';
 import { versionOf, type Format } from '../storage/format';
 import type { RootState, Task, Thunk } from '../types';

@@ -1,7 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { reportOnce } from '../../../common/reportOnce';
 import { isUnreachable } from '../../../ports/errors';
 import { appResumed, reconnected, retryRequested } from '../events';
+import { createSelector } from '../memoize';
 import { notify } from '../notices';
 import { selectCutOff, selectOnline } from '../statusSlice';
 import type { Format } from '../storage/format';

@@ -1,5 +1,6 @@
 import type { Reducer, Store, UnknownAction } from '@reduxjs/toolkit';
 import {
+  FLUSH,
   persistReducer,
   persistStore,
   type PersistConfig,
@@ -47,6 +48,15 @@ export const kept = <Name extends string, State extends { entries: object }>(
 // With a timeout, redux-persist would count a slow read as an empty one.
 const NO_TIMEOUT = { timeout: 0 };
 
+/** redux-persist copies a slice at each flush, which would have its selectors and screens run again. */
+function persisted<State>(config: PersistConfig<State>, reducer: Reducer<State>): Reducer<State> {
+  const stored = persistReducer(config, reducer) as Reducer<State>;
+  return (state, action) => {
+    const next = stored(state, action);
+    return action.type === FLUSH ? (state ?? next) : next;
+  };
+}
+
 /** Stores a whole slice under one key. */
 export function persistWhole<State>(
   storage: KeyValueStorage,
@@ -64,7 +74,7 @@ export function persistWhole<State>(
     }
   }
   const engine = guardedEngine(storage, format.formerName && keyPrefix + format.formerName);
-  return persistReducer(
+  return persisted(
     {
       ...NO_TIMEOUT,
       key: name,
@@ -75,7 +85,7 @@ export function persistWhole<State>(
       transforms: format.transforms as PersistConfig<State>['transforms'],
     },
     reducer,
-  ) as Reducer<State>;
+  );
 }
 
 /** Stores a slice's entries under a key each. */
@@ -91,7 +101,7 @@ export function persistEntries<State>(
   // The engine compares entries by identity, so it takes them as objects.
   const unserialized = { serialize: false, deserialize: false, whitelist: ['entries'] };
   const config = { ...NO_TIMEOUT, ...unserialized, key: name, storage: engine };
-  return { reducer: persistReducer(config, reducer) as Reducer<State>, flush: engine.flush };
+  return { reducer: persisted(config, reducer), flush: engine.flush };
 }
 
 /** Resolves once the store holds what was saved. */

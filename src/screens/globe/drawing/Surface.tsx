@@ -5,7 +5,7 @@ import Animated, {
   useDerivedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
-import Svg, { Path, type PathProps } from 'react-native-svg';
+import Svg, { G, Path, type GProps } from 'react-native-svg';
 import { GLOBE_COLORS } from '../../../../libs/common/globeColors';
 import { MOVING_LAYER } from '../../../../libs/common/metrics';
 import type { Light } from '../../../../libs/domain/globe/lights';
@@ -19,9 +19,14 @@ const NARROWEST_ROUND = 16;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-function LivePath({ outline, ...paint }: PathProps & { outline: DerivedValue<string> }) {
+/** The paint is on a group, since a browser sets all of an animated shape's attributes again at each frame. */
+function LivePath({ outline, testID, ...paint }: GProps & { outline: DerivedValue<string> }) {
   const animated = useAnimatedProps(() => ({ d: outline.get() }));
-  return <AnimatedPath {...paint} animatedProps={animated} />;
+  return (
+    <G {...paint}>
+      <AnimatedPath testID={testID} animatedProps={animated} />
+    </G>
+  );
 }
 
 function Lights({ camera, points, discs, goneAt }: Tier & Pick<GlobeView, 'camera'>) {

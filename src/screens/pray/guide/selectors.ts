@@ -1,6 +1,6 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { GUIDE_KINDS } from '../../../../libs/domain/content/guide';
 import { selectCatalogue } from '../../../../libs/redux/content/catalogue';
+import { createSelector } from '../../../../libs/redux/core/memoize';
 import type { RootState } from '../../../../libs/redux/core/types';
 import { selectIsPremium } from '../../../../libs/redux/member/selectors';
 import { selectOwnTradition } from '../../../../libs/redux/pray/choices';
