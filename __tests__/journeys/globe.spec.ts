@@ -190,6 +190,18 @@ test('the counts add up to the total, which is still there offline', async ({ ap
   await untilStill(app);
   await app.inspect('globe');
 
+  const countsShown = app.page.getByTestId('globe-count').filter({ visible: true });
+  const { x, y, width } = await globe(app).boundingBox();
+  await globe(app).hover();
+  await app.page.mouse.down();
+  for (let move = 1; move <= 6; move++) {
+    await app.page.mouse.move(x + width / 2 + 10 * move, y + width / 2);
+    await afterFrames(app);
+  }
+  await expect(countsShown, 'a drag whose frames come late sheds them').toHaveCount(0);
+  await app.page.mouse.up();
+  await expect(countsShown).not.toHaveCount(0);
+
   await app.goOffline();
   await app.restart();
   await openGlobe(app);

@@ -3,6 +3,9 @@ import { isRefusal } from '../../ports/errors';
 import type { Observer } from '../../ports/listening';
 import type { LiveQuery, Thunk } from './types';
 
+/** For a screen that has nothing to ask just now. */
+export const watchNothing: LiveQuery = () => () => () => {};
+
 /**
  * A one-off read in the shape of a live query, so that a screen treats both alike.
  * `receive` is not called once the query has stopped, since a later read may have overtaken it.

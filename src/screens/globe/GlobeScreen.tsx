@@ -7,7 +7,8 @@ import { useLive } from '../../../libs/core/useLive';
 import { lightsNear, peopleIn } from '../../../libs/domain/globe/lights';
 import { formatList, formatNumber } from '../../../libs/localization/formats';
 import { selectNow } from '../../../libs/redux/core/statusSlice';
-import type { LiveQuery, RootState } from '../../../libs/redux/core/types';
+import { watchNothing } from '../../../libs/redux/core/liveQuery';
+import type { RootState } from '../../../libs/redux/core/types';
 import {
   selectLights,
   selectLightsKnown,
@@ -27,8 +28,6 @@ const selectOwnPosition = (state: RootState) => selectPlace(state) ?? selectShar
 
 const selectHome = (state: RootState) =>
   selectOwnPosition(state) ?? positionOfZone(selectTimeZone(state), selectNow(state));
-
-const watchNothing: LiveQuery = () => () => () => {};
 
 export function GlobeScreen() {
   const { t } = useTranslation();

@@ -29,7 +29,7 @@ export function Globe({ lights, home, ownLight, summary }: Props) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const radius = Math.floor(Math.min(width - 2 * SIDE_MARGIN, height * MOST_OF_HEIGHT, WIDEST) / 2);
-  const { camera, drag, turnBy, turnHome } = useRotation(home, radius);
+  const { camera, isRough, drag, turnBy, turnHome } = useRotation(home, radius);
   const view = { camera, radius };
   return (
     <Directed direction="ltr" style={styles.stage}>
@@ -42,9 +42,9 @@ export function Globe({ lights, home, ownLight, summary }: Props) {
         >
           <View aria-hidden style={styles.layers}>
             <Backdrop radius={radius} />
-            <Surface lights={lights} {...view} />
+            <Surface lights={lights} isRough={isRough} {...view} />
             {ownLight && <OwnFlame position={ownLight} {...view} />}
-            <Counts lights={lights} ownLight={ownLight} {...view} />
+            <Counts lights={lights} isRough={isRough} ownLight={ownLight} {...view} />
           </View>
         </View>
       </GestureDetector>

@@ -1,5 +1,6 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { GLOBE_COLORS } from '../../../../libs/common/globeColors';
 import { radius as corner, space } from '../../../../libs/common/metrics';
 import { withOpacity } from '../../../../libs/common/palette';
@@ -30,16 +31,18 @@ const OWN_GLOW = [
 interface CountsProps extends GlobeView {
   lights: Light[];
   ownLight: Position | null;
+  isRough: DerivedValue<boolean>;
 }
 
-export const Counts = memo(({ lights, ownLight, ...view }: CountsProps) => {
+export const Counts = memo(({ lights, ownLight, isRough, camera, radius }: CountsProps) => {
   const { fontSize } = useTheme().font('tiny');
   const widest = String(peopleIn(lights)).length * fontSize * DIGIT_WIDTH_EM + space.md;
-  const degreesApart = widest / FORESHORTENING / view.radius / DEGREE;
+  const degreesApart = widest / FORESHORTENING / radius / DEGREE;
   const clusters = useMemo(
     () => clustersOf(lights, degreesApart, ownLight),
     [lights, degreesApart, ownLight],
   );
+  const view = { radius, camera: useDerivedValue(() => (isRough.get() ? null : camera.get())) };
   return clusters.map(({ vector, count }, index) => (
     <Pin key={index} testID="globe-count" vector={vector} goneAt={COUNTS_GONE_AT} {...view}>
       <View style={styles.count}>

@@ -14,7 +14,10 @@ export interface GlobeView {
   radius: number;
 }
 
-interface Props extends GlobeView, PropsWithChildren {
+interface Props extends PropsWithChildren {
+  /** With none, the pin is hidden. */
+  camera: { get(): Camera | null };
+  radius: number;
   vector: Vector;
   /** The depth at which it has faded away: 0 is the horizon, 1 the middle of the disc. */
   goneAt: number;
@@ -25,11 +28,13 @@ interface Props extends GlobeView, PropsWithChildren {
 export function Pin({ camera, radius, vector, goneAt, testID, children }: Props) {
   const point = useMemo(() => toPoints([vector]), [vector]);
   const placed = useAnimatedStyle(() => {
-    const { right, down, depth } = locate(point, camera.get());
-    if (depth <= goneAt) {
+    const from = camera.get();
+    const place = from && locate(point, from);
+    if (!place || place.depth <= goneAt) {
       // The same answer on every frame, so a hidden pin costs no update and no layer.
       return { display: 'none' };
     }
+    const { right, down, depth } = place;
     const opacity = Math.min(1, (depth - goneAt) / FADING_DEPTH);
     return {
       display: 'flex',

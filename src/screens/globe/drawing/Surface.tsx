@@ -5,12 +5,12 @@ import Animated, {
   useDerivedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
-import Svg, { G, Path, type GProps } from 'react-native-svg';
+import Svg, { Path, type PathProps } from 'react-native-svg';
 import { GLOBE_COLORS } from '../../../../libs/common/globeColors';
 import { MOVING_LAYER } from '../../../../libs/common/metrics';
 import type { Light } from '../../../../libs/domain/globe/lights';
 import { tiersOf, type Tier } from './brightness';
-import { loadCoasts } from './earth';
+import { loadCoasts, loadRoughCoasts } from './earth';
 import { CENTER, dotsPath, landPath, RADIUS } from './frame';
 import type { GlobeView } from './Pin';
 
@@ -19,18 +19,21 @@ const NARROWEST_ROUND = 16;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** The paint is on a group, since a browser sets all of an animated shape's attributes again at each frame. */
-function LivePath({ outline, testID, ...paint }: GProps & { outline: DerivedValue<string> }) {
+function LivePath({ outline, ...paint }: PathProps & { outline: DerivedValue<string> }) {
   const animated = useAnimatedProps(() => ({ d: outline.get() }));
-  return (
-    <G {...paint}>
-      <AnimatedPath testID={testID} animatedProps={animated} />
-    </G>
-  );
+  return <AnimatedPath {...paint} animatedProps={animated} />;
 }
 
-function Lights({ camera, points, discs, goneAt }: Tier & Pick<GlobeView, 'camera'>) {
-  const dots = useDerivedValue(() => dotsPath(points, camera.get(), goneAt));
+interface Props extends GlobeView {
+  lights: Light[];
+  isRough: DerivedValue<boolean>;
+}
+
+function Lights({ camera, isRough, ...tier }: Tier & Pick<Props, 'camera' | 'isRough'>) {
+  const { points, discs, goneAt, isFaint } = tier;
+  const dots = useDerivedValue(() =>
+    isFaint && isRough.get() ? '' : dotsPath(points, camera.get(), goneAt),
+  );
   return discs.map(([width, color, opacity], index) => (
     <LivePath
       key={width}
@@ -46,9 +49,10 @@ function Lights({ camera, points, discs, goneAt }: Tier & Pick<GlobeView, 'camer
 }
 
 /** The land and the lights, which rotate. */
-export const Surface = memo(({ camera, radius, lights }: GlobeView & { lights: Light[] }) => {
+export const Surface = memo(({ camera, radius, lights, isRough }: Props) => {
   const [coasts] = useState(loadCoasts);
-  const land = useDerivedValue(() => landPath(coasts, camera.get()));
+  const [roughCoasts] = useState(loadRoughCoasts);
+  const land = useDerivedValue(() => landPath(isRough.get() ? roughCoasts : coasts, camera.get()));
   const tiers = useMemo(() => tiersOf(lights), [lights]);
   const size = (2 * CENTER * radius) / RADIUS;
   return (
@@ -56,7 +60,7 @@ export const Surface = memo(({ camera, radius, lights }: GlobeView & { lights: L
       <Svg width={size} height={size} viewBox={`0 0 ${2 * CENTER} ${2 * CENTER}`}>
         <LivePath testID="globe-land" outline={land} fill={GLOBE_COLORS.land} />
         {tiers.map((tier, index) => (
-          <Lights key={index} camera={camera} {...tier} />
+          <Lights key={index} camera={camera} isRough={isRough} {...tier} />
         ))}
       </Svg>
     </View>

@@ -52,6 +52,7 @@ export function tiersOf(lights: Light[]) {
       const from = Math.ceil((tiers[index - 1]?.share ?? 0) * lights.length);
       return {
         discs,
+        isFaint: discs.length === 1,
         goneAt: index === 0 ? 0 : RIM_DEPTH,
         points: toPoints(largestFirst.slice(from, Math.ceil(share * lights.length))),
       };

@@ -24,6 +24,13 @@ function coastOf(pairs: Pair[]): Coast {
 
 export const loadCoasts = () => generated().coasts.map(coastOf);
 
+/** Every other point, without the islands that this leaves no shape. */
+export const loadRoughCoasts = () =>
+  generated()
+    .coasts.map(pairs => pairs.filter((_, index) => index % 2 === 0))
+    .filter(pairs => pairs.length > 2)
+    .map(coastOf);
+
 /** A zone's largest town, or for a zone without one, such as UTC, the meridian of its clock. */
 export function positionOfZone(timeZone: string, now: number): Position {
   const [lat, lon] = generated().zones[timeZone] ?? [

@@ -22,10 +22,14 @@ const INTRO_SPIN_DEGREES = 40;
 const TIMING = { duration: 1200, easing: Easing.out(Easing.cubic) };
 const DECELERATION = 0.9996;
 const RESTED_MS = 250;
+/** A finger that went this far in one move, this long after its last, has outrun the screen. */
+const LATE_MOVE = { points: 3, milliseconds: 20 };
+const LATE_MOVES_BORNE = 2;
 
 /**
  * The globe's rotation, with the gesture and functions that change it. None causes a re-render.
- * Under reduced motion Reanimated ends each animation at once.
+ * Under reduced motion Reanimated ends each animation at once. `isRough` asks for less detail for
+ * the rest of a drag that the phone is not keeping up with.
  */
 export function useRotation(home: Position, radius: number) {
   const homeLat = home.lat * HOME_TILT;
@@ -33,6 +37,8 @@ export function useRotation(home: Position, radius: number) {
   const lat = useSharedValue(homeLat);
   const lon = useSharedValue(homeLon + (useReducedMotion() ? 0 : INTRO_SPIN_DEGREES));
   const movedAt = useSharedValue(0);
+  const lateMoves = useSharedValue(0);
+  const isRough = useDerivedValue(() => lateMoves.get() > LATE_MOVES_BORNE);
   const camera = useDerivedValue(() => cameraOver(lat.get(), lon.get()));
 
   const stop = useCallback(() => {
@@ -61,6 +67,10 @@ export function useRotation(home: Position, radius: number) {
         .minDistance(0)
         .onBegin(stop)
         .onChange(({ changeX, changeY }) => {
+          const isFar = Math.hypot(changeX, changeY) > LATE_MOVE.points;
+          if (isFar && Date.now() - movedAt.get() > LATE_MOVE.milliseconds) {
+            lateMoves.set(lateMoves.get() + 1);
+          }
           movedAt.set(Date.now());
           lon.set(lon.get() - changeX * degreesPerPoint);
           lat.set(clamp(lat.get() + changeY * degreesPerPoint, -MAX_TILT, MAX_TILT));
@@ -73,8 +83,9 @@ export function useRotation(home: Position, radius: number) {
           lon.set(withDecay({ ...decay, velocity: -velocityX }));
           lat.set(withDecay({ ...decay, velocity: velocityY, clamp: [-MAX_TILT, MAX_TILT] }));
         })
+        .onFinalize(() => lateMoves.set(0))
     );
-  }, [lat, lon, movedAt, radius, stop]);
+  }, [lat, lon, movedAt, lateMoves, radius, stop]);
 
-  return { camera, drag, turnBy, turnHome };
+  return { camera, isRough, drag, turnBy, turnHome };
 }
