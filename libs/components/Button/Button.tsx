@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, space } from '../../common/metrics';
 import type { Colors, Tone } from '../../common/palette';
-import { useTheme } from '../../common/theme';
+import { themedStyles, useTheme } from '../../common/theme';
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
@@ -41,7 +41,8 @@ export function Button({
   repeats,
 }: Props) {
   const { colors } = useTheme();
-  const { fill, tone } = KINDS[kind];
+  const fills = useFills();
+  const { tone } = KINDS[kind];
   return (
     <Touchable
       label={accessibilityLabel ?? label}
@@ -49,24 +50,30 @@ export function Button({
       disabled={disabled || busy}
       repeats={repeats}
       aria-busy={busy}
-      style={[
-        styles.button,
-        !compact && styles.full,
-        fill && { backgroundColor: colors[fill] },
-        disabled && styles.disabled,
-      ]}
+      style={[styles.button, !compact && styles.full, fills[kind], disabled && styles.disabled]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
-      <AppText variant={compact ? 'label' : 'button'} tone={tone} centered>
-        {label}
-      </AppText>
+      {label ? (
+        <AppText variant={compact ? 'label' : 'button'} tone={tone} centered>
+          {label}
+        </AppText>
+      ) : null}
     </Touchable>
   );
 }
+
+const useFills = themedStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(KINDS).map(([kind, { fill }]) => [
+      kind,
+      fill ? { backgroundColor: colors[fill] } : {},
+    ]),
+  ),
+);
 
 const styles = StyleSheet.create({
   button: {

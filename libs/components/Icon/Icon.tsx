@@ -1,4 +1,5 @@
 import { createIconSet } from '@react-native-vector-icons/common';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../../common/palette';
 import { useTheme } from '../../common/theme';
@@ -32,7 +33,7 @@ interface Props {
 }
 
 /** Always decoration: the text or label beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = 'text', color }: Props) {
+export const Icon = memo(({ name, size = 20, tone = 'text', color }: Props) => {
   const { colors } = useTheme();
   const isMirrored = useDirection() === 'rtl' && MIRRORED.includes(name);
   return (
@@ -44,6 +45,6 @@ export function Icon({ name, size = 20, tone = 'text', color }: Props) {
       style={isMirrored && styles.mirrored}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -11,7 +11,7 @@ interface Props extends ViewProps {
 export function Column({ gap, fill, centered, style, ...view }: Props) {
   return (
     <View
-      style={[gap && { gap: space[gap] }, fill && styles.fill, centered && styles.across, style]}
+      style={[gap && gaps[gap], fill && styles.fill, centered && styles.across, style]}
       {...view}
     />
   );
@@ -27,6 +27,10 @@ export function Row({ gap = 'sm', centered, wrap, style, ...column }: Props & { 
     />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },

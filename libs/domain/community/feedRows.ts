@@ -1,10 +1,12 @@
-import { localDateAt, type LocalDate } from '../localDate';
+import { HOUR_MS, localDateAt, type LocalDate } from '../localDate';
 import type { Post } from './post';
 
 /** One person in a day's card. Each is a row of the list, so that a card of hundreds is not drawn at once. */
 export interface PrayedLine {
   post: Post;
   date: LocalDate;
+  /** In a zone such as India's, one hour lies on two dates. */
+  spansMidnight: boolean;
   isFirst: boolean;
   isLast: boolean;
 }
@@ -19,11 +21,16 @@ export type FeedRow = { key: string } & (
  */
 export function feedRows(posts: Post[], timeZone: string, hasMore: boolean) {
   const cards = new Map<string, Post[]>();
+  // A prayer is dated by its hour, so most neighbours share one.
+  const dates: Record<number, LocalDate> = {};
+  const dateAt = (instant: number) => (dates[instant] ??= localDateAt(instant, timeZone));
   let lastDate: LocalDate | undefined;
   for (const post of posts) {
-    lastDate = localDateAt(post.createdAt, timeZone);
+    lastDate = dateAt(post.createdAt);
     const key = post.type === 'prayed' ? lastDate : post.shareId;
-    cards.set(key, [...(cards.get(key) ?? []), post]);
+    const card = cards.get(key) ?? [];
+    card.push(post);
+    cards.set(key, card);
   }
   const rows: FeedRow[] = [];
   for (const [date, card] of cards) {
@@ -35,6 +42,7 @@ export function feedRows(posts: Post[], timeZone: string, hasMore: boolean) {
               ...line,
               kind: 'prayed',
               date,
+              spansMidnight: dateAt(post.createdAt + HOUR_MS - 1) !== date,
               isFirst: post === card[0],
               isLast: post === card.at(-1),
             }

@@ -28,12 +28,13 @@ export function EncourageButton({ post, brief }: { post: Post; brief?: boolean }
   }
   const label = t(given ? 'community.post.encouraged' : 'community.post.encourage');
   const worded = count > 0 ? t('community.post.withCount', { label, count }) : label;
+  const figure = count > 0 ? formatNumber(count) : '';
   return (
     <Button
       compact
       kind={given ? 'primary' : 'secondary'}
       icon={given ? 'heart' : 'heart-outline'}
-      label={brief ? formatNumber(count) : worded}
+      label={brief ? figure : worded}
       accessibilityLabel={t('community.post.spoken', { label, name: post.authorName, total })}
       onPress={() => dispatch(toggleEncouragement(post))}
     />

@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, PromptCard } from '../../../../libs/components';
+import { Button, Loadable, PromptCard } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import { useLive } from '../../../../libs/core/useLive';
 import { useOnceOnScreen } from '../../../../libs/core/useOnScreen';
+import type { FeedCursor } from '../../../../libs/domain/community/feed';
 import { feedRows } from '../../../../libs/domain/community/feedRows';
 import {
+  loadOlderPosts,
   selectFeed,
   selectFeedCursor,
   selectFeedKnown,
   watchFeed,
 } from '../../../../libs/redux/community/feed';
+import { watchNothing } from '../../../../libs/redux/core/liveQuery';
 import { selectMember } from '../../../../libs/redux/member/selectors';
-import { CaughtUp, OlderPosts } from './FeedFooter';
+import { CaughtUp } from './CaughtUp';
 import { PostList } from './PostList';
 
 /** Posts by the people whom the member follows. `children` is the list header. */
@@ -28,6 +31,9 @@ export function Feed({ children }: PropsWithChildren) {
   const { timeZone, groupIds } = useAppSelector(selectMember);
   const hasMore = reachable && !!cursor;
   const rows = useMemo(() => feedRows(posts, timeZone, hasMore), [posts, timeZone, hasMore]);
+  const [neared, setNeared] = useState<FeedCursor | null>(null);
+  const due = hasMore && neared === cursor && cursor;
+  const older = useLive(useMemo(() => (due ? loadOlderPosts(due) : watchNothing), [due]));
   const empty = posts.length === 0 && !cursor;
   return (
     <PostList
@@ -35,6 +41,7 @@ export function Feed({ children }: PropsWithChildren) {
       live={live}
       saved={known}
       header={children}
+      onNearEnd={() => setNeared(cursor)}
       intro={
         empty && (
           <PromptCard
@@ -51,7 +58,10 @@ export function Feed({ children }: PropsWithChildren) {
         )
       }
       footer={
-        reachable && known && !empty && (cursor ? <OlderPosts after={cursor} /> : <CaughtUp />)
+        reachable &&
+        known &&
+        !empty &&
+        (cursor ? <Loadable state={older} saved={false} /> : <CaughtUp />)
       }
     />
   );

@@ -18,6 +18,10 @@ import { ReportSheet } from '../../shared/ReportSheet';
 import { PostCard } from './PostCard';
 import { PrayedRow } from './PrayedRow';
 
+// A long feed has large pages, which take longer to come. A short one should not read what nobody will see.
+const ROWS_PER_SCREEN_AHEAD = 30;
+const MOST_SCREENS_AHEAD = 5;
+
 interface Props extends PropsWithChildren {
   rows: FeedRow[];
   live: LoadState;
@@ -26,12 +30,12 @@ interface Props extends PropsWithChildren {
   header: ReactNode;
   /** Under the header, once the rows are known. */
   intro: ReactNode;
-  /** Mounted only once the reader nears it. */
   footer?: ReactNode;
+  onNearEnd?(): void;
 }
 
 /** A full-screen list of posts. `children` stay mounted however far it scrolls. */
-export function PostList({ rows, live, saved, header, intro, footer, children }: Props) {
+export function PostList({ rows, live, saved, header, intro, footer, onNearEnd, children }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [reported, setReported] = useState<Post | null>(null);
@@ -68,7 +72,13 @@ export function PostList({ rows, live, saved, header, intro, footer, children }:
         getItemType={row => row.kind}
         renderItem={({ item: row }) =>
           row.kind === 'prayed' ? (
-            <PrayedRow post={row.post} date={row.date} isFirst={row.isFirst} isLast={row.isLast} />
+            <PrayedRow
+              post={row.post}
+              date={row.date}
+              spansMidnight={row.spansMidnight}
+              isFirst={row.isFirst}
+              isLast={row.isLast}
+            />
           ) : (
             <Column gap="lg" style={styles.row}>
               {row.kind === 'post' ? (
@@ -79,6 +89,8 @@ export function PostList({ rows, live, saved, header, intro, footer, children }:
             </Column>
           )
         }
+        onEndReached={onNearEnd}
+        onEndReachedThreshold={Math.min(rows.length / ROWS_PER_SCREEN_AHEAD, MOST_SCREENS_AHEAD)}
         maintainVisibleContentPosition={{ disabled: false }}
       />
       {children}

@@ -14,10 +14,10 @@ import {
 } from '../../../../libs/components';
 import { useAppSelector } from '../../../../libs/core/store';
 import type { PrayedLine } from '../../../../libs/domain/community/feedRows';
-import { addDays, HOUR_MS, localDateAt, type LocalDate } from '../../../../libs/domain/localDate';
+import { addDays, type LocalDate } from '../../../../libs/domain/localDate';
 import { formatDate, formatList } from '../../../../libs/localization/formats';
 import { selectEncouragementPending } from '../../../../libs/redux/community/encourage';
-import { selectTimeZone, selectToday } from '../../../../libs/redux/member/selectors';
+import { selectToday } from '../../../../libs/redux/member/selectors';
 import { useTimeAgo } from '../../shared/useTimeAgo';
 import { EncourageButton } from './EncourageButton';
 
@@ -40,49 +40,42 @@ function DayTitle({ date, today }: { date: LocalDate; today: LocalDate }) {
 }
 
 /** One person's part of a day's card. The first and the last draw its title and corners. */
-export const PrayedRow = memo(({ post, date, isFirst, isLast }: PrayedLine) => {
+export const PrayedRow = memo(({ post, date, spansMidnight, isFirst, isLast }: PrayedLine) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const styles = useStyles();
   const today = useAppSelector(selectToday);
-  const timeZone = useAppSelector(selectTimeZone);
   const pending = useAppSelector(state => selectEncouragementPending(state, post.shareId));
   const timeAgo = useTimeAgo();
   const { userId: uid, authorName: name, createdAt } = post;
-  // In a zone such as India's, one hour lies on two dates.
-  const spansMidnight = localDateAt(createdAt + HOUR_MS - 1, timeZone) !== date;
   const when = spansMidnight
     ? t('community.feed.aroundMidnight')
     : date === today && timeAgo(createdAt, true);
   const streak = t('community.post.streak', { count: post.streak ?? 1 });
   return (
-    <Column style={isLast && styles.gap}>
-      <Column style={[styles.card, isFirst && styles.top, isLast && styles.bottom]}>
-        {isFirst && <DayTitle date={date} today={today} />}
-        <Row
-          role="article"
-          aria-label={t('community.post.label.prayed', { name })}
-          style={styles.line}
+    <Column style={[styles.card, isFirst && styles.top, isLast && styles.bottom]}>
+      {isFirst && <DayTitle date={date} today={today} />}
+      <Row
+        role="article"
+        aria-label={t('community.post.label.prayed', { name })}
+        style={styles.line}
+      >
+        <Touchable
+          label={formatList([name, streak, when], 'comma')}
+          onPress={() => navigate('Profile', { uid, displayName: name })}
+          style={styles.person}
         >
-          <Touchable
-            label={formatList([name, streak, when], 'comma')}
-            onPress={() => navigate('Profile', { uid, displayName: name })}
-            style={styles.person}
-          >
-            <Row gap="md">
-              <Avatar name={name} />
-              <Column fill>
-                <AppText variant="row">{name}</AppText>
-                <AppText variant="caption" tone="muted">
-                  {formatList([streak, when], 'dot')}
-                </AppText>
-                {pending && <PendingNote />}
-              </Column>
-            </Row>
-          </Touchable>
-          <EncourageButton brief post={post} />
-        </Row>
-      </Column>
+          <Avatar name={name} />
+          <Column fill>
+            <AppText variant="row">{name}</AppText>
+            <AppText variant="caption" tone="muted">
+              {formatList([streak, when], 'dot')}
+            </AppText>
+            {pending && <PendingNote />}
+          </Column>
+        </Touchable>
+        <EncourageButton brief post={post} />
+      </Row>
     </Column>
   );
 });
@@ -94,9 +87,9 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomStartRadius: radius.card,
     borderBottomEndRadius: radius.card,
     paddingBottom: space.sm,
+    marginBottom: space.lg,
   },
-  gap: { paddingBottom: space.lg },
   title: { paddingTop: space.lg, paddingBottom: space.md },
   line: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.divider },
-  person: { flex: 1 },
+  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
 }));

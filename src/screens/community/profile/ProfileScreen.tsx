@@ -13,7 +13,8 @@ import {
   selectProfilePosts,
   watchProfilePosts,
 } from '../../../../libs/redux/community/profile';
-import type { LiveQuery, RootState } from '../../../../libs/redux/core/types';
+import { watchNothing } from '../../../../libs/redux/core/liveQuery';
+import type { RootState } from '../../../../libs/redux/core/types';
 import { PostList } from '../feed/PostList';
 import { OtherProfileHeader } from './OtherProfileHeader';
 import { OwnProfileHeader } from './OwnProfileHeader';
@@ -40,8 +41,6 @@ function selectWhyNoPosts(state: RootState, uid: string): keyof typeof PROMPT_IC
   }
   return selectFollowStatus(state, uid) === 'none' ? 'private' : 'requested';
 }
-
-const watchNothing: LiveQuery = () => () => () => {};
 
 export function ProfileScreen({
   route: { params },

@@ -4,15 +4,13 @@ import { useLive } from '../../../../libs/core/useLive';
 import { useWhileOnScreen } from '../../../../libs/core/useOnScreen';
 import type { GroupView } from '../../../../libs/domain/groups/group';
 import { listRequests } from '../../../../libs/domain/requests/page';
-import type { LiveQuery } from '../../../../libs/redux/core/types';
+import { watchNothing } from '../../../../libs/redux/core/liveQuery';
 import { groupsApi } from '../../../../libs/redux/groups/groupsApi';
 import { groupSeen } from '../../../../libs/redux/groups/groupsSlice';
 import { selectSeenUpTo } from '../../../../libs/redux/groups/selectors';
 import { selectMember } from '../../../../libs/redux/member/selectors';
 import { selectOwnRequests } from '../../../../libs/redux/requests/list';
 import { watchPrayerList } from '../../../../libs/redux/requests/listSlice';
-
-const watchNothing: LiveQuery = () => () => () => {};
 
 function useOlderPages({ id, firstPage }: GroupView) {
   const [wanted, setWanted] = useState(false);
