@@ -109,7 +109,9 @@ test('the timer says when a locked phone would stay silent, and rings at its end
   const alarm = await lastOf(app, 'alarm');
 
   await app.restart();
-  await app.tap('Pray now');
+  await app.button('Timer running').waitFor();
+  await app.inspect('today-timer-running');
+  await app.tap('Timer running');
   await expect(app.page.getByRole('timer')).toHaveAccessibleName('Under 7 minutes left');
   await app.setClock(alarm.at - 1500);
   await expect(app.text('Your time is complete')).toBeVisible();
