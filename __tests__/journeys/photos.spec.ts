@@ -101,7 +101,7 @@ test('a photo from another device appears on a day that is kept open', async ({ 
   await openToday(app, member);
   const reflection = written(member, { photoKey: 'from-the-tablet' });
   await server.call(member.uid, saveReflection, reflection);
-  await expect(app.text(/on its way|isn’t available/)).toBeVisible();
+  await expect(app.text(/hasn’t arrived|isn’t available/)).toBeVisible();
   await app.inspect('day-photo-coming');
   await server.call(member.uid, putPhoto, {
     reflectionId: reflection.id,
