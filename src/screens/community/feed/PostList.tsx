@@ -19,8 +19,8 @@ import { PostCard } from './PostCard';
 import { PrayedRow } from './PrayedRow';
 
 // A long feed has large pages, which take longer to come. A short one should not read what nobody will see.
-const ROWS_PER_SCREEN_AHEAD = 30;
-const MOST_SCREENS_AHEAD = 5;
+const LONG_FEED = 100;
+const SCREENS_AHEAD = { short: 0.3, long: 5 };
 
 interface Props extends PropsWithChildren {
   rows: FeedRow[];
@@ -90,7 +90,7 @@ export function PostList({ rows, live, saved, header, intro, footer, onNearEnd, 
           )
         }
         onEndReached={onNearEnd}
-        onEndReachedThreshold={Math.min(rows.length / ROWS_PER_SCREEN_AHEAD, MOST_SCREENS_AHEAD)}
+        onEndReachedThreshold={rows.length < LONG_FEED ? SCREENS_AHEAD.short : SCREENS_AHEAD.long}
         maintainVisibleContentPosition={{ disabled: false }}
       />
       {children}
