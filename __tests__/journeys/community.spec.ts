@@ -143,6 +143,29 @@ test('the feed is kept offline, and an encouragement that comes too late is roll
   await expect.poll(saved).not.toContain('دعوت');
 });
 
+test('the feed listens behind other tabs, until the app leaves the foreground', async ({
+  app,
+  server,
+}) => {
+  const [ana, noor] = [await server.member(), await server.member()];
+  await makeFollower(server, ana.uid, noor.uid);
+  const post = await shareReflection(server, noor, 'First words.');
+  const saved = () => app.page.evaluate(() => JSON.stringify(localStorage));
+  await openCommunity(app, ana);
+  await expect(app.text('First words.')).toBeVisible();
+  await app.tab('Today');
+  await post.edit({ text: 'Second words.' });
+  await expect.poll(saved).toContain('Second words.');
+
+  await app.resume();
+  await post.edit({ text: 'Third words.' });
+  await server.db.doc(`users/${ana.uid}`).update({ displayName: 'Heard Afterwards' });
+  await expect.poll(saved).toContain('Heard Afterwards');
+  expect(await saved()).not.toContain('Third words.');
+  await app.tab('Community');
+  await expect(app.text('Third words.')).toBeVisible();
+});
+
 test('a long feed is read a page at a time, to its end', async ({ app, server }) => {
   const reader = await server.member();
   for (const [displayName, days] of [
