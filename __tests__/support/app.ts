@@ -37,7 +37,11 @@ export function appOn(page, language = 'en') {
     text: words => inView(page.getByText(words)),
     field: label => page.getByLabel(label, { exact: true }).filter({ visible: true }),
     tap: name => app.button(name).click(),
-    tab: name => page.getByRole('tab', { name: t(`common.tabs.${name}`, name) }).click(),
+    async tab(name) {
+      await page.getByRole('tab', { name: t(`common.tabs.${name}`, name) }).click();
+      // A tab that was already open goes back to its top in the next frame, closing anything opened meanwhile.
+      await page.evaluate('new Promise(requestAnimationFrame)');
+    },
     /** Opens a page of Settings. The second tap on the tab closes any page that was left open. */
     async openSettings(title) {
       await app.tab('Settings');
