@@ -5,5 +5,5 @@ const argsMemoize = lruMemoize;
 
 export const createSelector = createSelectorCreator({ memoize: weakMapMemoize, argsMemoize });
 
-/** For a selector that reads `selectNow`. The other kind would remember its answer for every minute. */
-export const createClockSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize });
+/** Remembers one answer. For a selector that reads a time or a count, of which the other kind would remember every one. */
+export const createLatestSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize });

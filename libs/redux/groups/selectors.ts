@@ -2,7 +2,7 @@ import { shallowEqual } from 'react-redux';
 import type { Group, GroupView } from '../../domain/groups/group';
 import { membersAt, rosterEntryOf } from '../../domain/groups/roster';
 import { isNewTo } from '../../domain/requests/page';
-import { createClockSelector, createSelector } from '../core/memoize';
+import { createLatestSelector, createSelector } from '../core/memoize';
 import { selectHistory } from '../streak/selectors';
 import { selectMember } from '../member/selectors';
 import { selectNow } from '../core/statusSlice';
@@ -27,7 +27,7 @@ export const selectGroups = createSelector(
 const selectOwnEntry = createSelector([selectMember, selectHistory], rosterEntryOf);
 
 /** The member's own line comes from the phone, so an unsent hold already shows in it. */
-export const selectGroupMembers = createClockSelector(
+export const selectGroupMembers = createLatestSelector(
   [
     (_state: RootState, group: Group) => group.roster,
     (_state: RootState, _group: Group, ownUid: string) => ownUid,

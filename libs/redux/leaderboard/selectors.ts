@@ -1,7 +1,7 @@
 import { withArrival } from '../../domain/lateHolds';
 import { earnsRank, ranked, rankWithin, type OwnRank } from '../../domain/leaderboard/ranking';
 import { scoresOf, type Board } from '../../domain/leaderboard/scores';
-import { createClockSelector, createSelector } from '../core/memoize';
+import { createLatestSelector, createSelector } from '../core/memoize';
 import { selectNow } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { selectMember, selectToday } from '../member/selectors';
@@ -17,7 +17,7 @@ export const selectRows = createSelector(
 );
 
 /** The history as the server would note it, if the unsent holds arrived now. */
-const selectArrivedHistory = createClockSelector(
+const selectArrivedHistory = createLatestSelector(
   [selectHistory, holdsLane.selectWaiting, selectNow],
   (history, holds, createdAt) =>
     holds.reduce((noted, hold) => withArrival(noted, { ...hold, createdAt }), history),

@@ -8,7 +8,7 @@ import {
   type MemberChoices,
 } from '../../domain/member';
 import { memberDateAt } from '../../domain/travel';
-import { createClockSelector, createSelector } from '../core/memoize';
+import { createLatestSelector, createSelector } from '../core/memoize';
 import type { OutboxEntry } from '../core/outbox/outboxSlice';
 import { selectNow, selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState } from '../core/types';
@@ -45,7 +45,7 @@ export const selectChoicePending = (state: RootState, name: keyof MemberChoices)
 
 export const selectTimeZone = (state: RootState) => selectMember(state).timeZone;
 
-export const selectToday = createClockSelector(
+export const selectToday = createLatestSelector(
   [selectNow, selectMember, selectPhoneTimeZone],
   memberDateAt,
 );

@@ -1,8 +1,7 @@
-import { lruMemoize } from '@reduxjs/toolkit';
 import type { LocalDate } from '../../domain/localDate';
 import { completedBy, placeAfter } from '../../domain/pray/beads';
 import { roundOf } from '../../domain/pray/strands';
-import { createSelector } from '../core/memoize';
+import { createLatestSelector, createSelector } from '../core/memoize';
 import type { RootState, Thunk } from '../core/types';
 import { selectToday } from '../member/selectors';
 import { selectStrand } from './choices';
@@ -16,9 +15,7 @@ const selectTally = (state: RootState) => selectSitting(state).counts[selectStra
 
 export const selectCount = (state: RootState) => selectTally(state)?.count ?? 0;
 
-export const selectBeadPlace = createSelector([selectRound, selectCount], placeAfter, {
-  memoize: lruMemoize,
-});
+export const selectBeadPlace = createLatestSelector([selectRound, selectCount], placeAfter);
 
 /** A round keeps the date of its first bead, so a rosary's mysteries do not change at midnight. */
 export function selectRoundDate(state: RootState) {

@@ -3,7 +3,7 @@ import type { AlertWishes } from '../../domain/reminders/alerts';
 import { countAlerts, upcomingReminders, type ReminderWishes } from '../../domain/reminders/plan';
 import { dailyTimesOf } from '../../domain/reminders/settings';
 import type { SilenceWishes } from '../../domain/reminders/silence';
-import { createClockSelector, createSelector } from '../core/memoize';
+import { createLatestSelector, createSelector } from '../core/memoize';
 import { selectNow, selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState } from '../core/types';
 import { selectTimeZone, selectToday } from '../member/selectors';
@@ -66,12 +66,12 @@ export const selectWishes = createSelector(
   }),
 );
 
-export const selectUpcoming = createClockSelector([selectWishes, selectNow], (wishes, now) =>
+export const selectUpcoming = createLatestSelector([selectWishes, selectNow], (wishes, now) =>
   upcomingReminders(wishes, now, UPCOMING_SHOWN),
 );
 
 /** The phone's time of day as `HH:mm`, rounded down to a quarter of an hour. */
-export const selectQuarterHour = createClockSelector(
+export const selectQuarterHour = createLatestSelector(
   [selectNow, selectPhoneTimeZone],
   (now, zone) => {
     const wallClock = wallClockAt(now, zone);

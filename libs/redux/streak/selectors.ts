@@ -4,7 +4,7 @@ import { holdSchema } from '../../domain/prayerLog';
 import { withGraces } from '../../domain/premium/grace';
 import { streakOf } from '../../domain/streak';
 import { zoneOffer } from '../../domain/travel';
-import { createClockSelector, createSelector } from '../core/memoize';
+import { createLatestSelector, createSelector } from '../core/memoize';
 import { outboxLane } from '../core/outbox/lane';
 import { selectNow, selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState } from '../core/types';
@@ -33,7 +33,7 @@ const selectHeldHistory = createSelector(
 );
 
 /** The server's record as it will be once it has heard of every hold, and of today's visit. */
-export const selectHistory = createClockSelector(
+export const selectHistory = createLatestSelector(
   [selectHeldHistory, selectMember, selectToday, selectNow],
   (history, member, date, at) => withGraces(history, member, [{ date, at }]),
 );
@@ -52,7 +52,7 @@ export const selectPrayedToday = createSelector(
 
 export const selectUnsentHolds = (state: RootState) => holdsLane.selectUnsent(state).length;
 
-export const selectZoneOffer = createClockSelector(
+export const selectZoneOffer = createLatestSelector(
   [
     selectHistory,
     selectNow,

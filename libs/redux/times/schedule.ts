@@ -3,7 +3,7 @@ import { prayerTimesOn } from '../../domain/prayerTimes';
 import type { Circumstances } from '../../domain/schedule/moment';
 import { customaryIn, withChoices, type Calculation } from '../../domain/times/calculation';
 import { offsetsInUse } from '../../domain/times/formerOffsets';
-import { createClockSelector, createSelector } from '../core/memoize';
+import { createLatestSelector, createSelector } from '../core/memoize';
 import { selectNow } from '../core/statusSlice';
 import { selectHijriShift, selectInIsrael } from './observance';
 import { selectPlace } from './place';
@@ -29,7 +29,7 @@ export const selectCircumstances = createSelector(
 );
 
 /** The date at the place, which need not be the member's own. */
-export const selectDateAtPlace = createClockSelector([selectNow, selectPlace], (now, place) =>
+export const selectDateAtPlace = createLatestSelector([selectNow, selectPlace], (now, place) =>
   localDateAt(now, place?.timeZone ?? 'UTC'),
 );
 

@@ -1,10 +1,10 @@
 import { utcOffsetMinutesAt } from '../../domain/localDate';
-import { createClockSelector } from '../core/memoize';
+import { createLatestSelector } from '../core/memoize';
 import { selectNow, selectPhoneTimeZone } from '../core/statusSlice';
 import type { RootState, Task } from '../core/types';
 import { confirmPlace, selectPlace, selectPlaceSource } from './place';
 
-const selectClocksAgree = createClockSelector(
+const selectClocksAgree = createLatestSelector(
   [selectNow, selectPlace, selectPhoneTimeZone],
   (now, place, phoneZone) =>
     place !== null &&

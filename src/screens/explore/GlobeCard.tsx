@@ -10,7 +10,7 @@ import { AppText, Column, Icon, Row, Touchable } from '../../../libs/components'
 import { useAppSelector } from '../../../libs/core/store';
 import { utcOffsetMinutesAt } from '../../../libs/domain/localDate';
 import { formatList } from '../../../libs/localization/formats';
-import { createClockSelector } from '../../../libs/redux/core/memoize';
+import { createLatestSelector } from '../../../libs/redux/core/memoize';
 import { selectNow } from '../../../libs/redux/core/statusSlice';
 import { selectTimeZone } from '../../../libs/redux/member/selectors';
 
@@ -20,7 +20,7 @@ type Side = 'west' | 'middle' | 'east';
 const pictures = (): Record<Side, { land: string; lights: string }> =>
   require('./globePictures.generated.json');
 
-const selectSide = createClockSelector([selectNow, selectTimeZone], (now, timeZone): Side => {
+const selectSide = createLatestSelector([selectNow, selectTimeZone], (now, timeZone): Side => {
   const hours = utcOffsetMinutesAt(now, timeZone) / 60;
   if (hours <= -2) {
     return 'west';
