@@ -102,6 +102,7 @@ async function tcpLine(port, online) {
     port: await listen(server),
     close: () => server.close(),
     hang: () => (hanging = true),
+    isHanging: () => hanging,
     restore() {
       hanging = false;
       wake();

@@ -15,9 +15,15 @@ import { testNetwork } from './network';
 import { liveProject } from './project';
 import { retryOnEmulatorFault } from './retries';
 
-/** Repeats a check until it passes. */
-export async function eventually(check, timeout = 30_000) {
-  const deadline = Date.now() + timeout;
+/** Longer than the app takes to notice a hang, or to retry twice. */
+const STALLED_AFTER_MS = 8_000;
+
+/** The phones of the test that is running. */
+const phones = [];
+
+const reconnectPhones = () => phones.forEach(phone => phone.reconnectFirestore());
+
+async function untilPassing(check, deadline) {
   for (;;) {
     try {
       return await check();
@@ -28,6 +34,13 @@ export async function eventually(check, timeout = 30_000) {
       await sleep(25);
     }
   }
+}
+
+/** Repeats a check until it passes. */
+export function eventually(check, timeout = 30_000) {
+  // The emulator never tells a listener of a commit that was landing as it started. A new stream does.
+  const reconnecting = setInterval(reconnectPhones, STALLED_AFTER_MS);
+  return untilPassing(check, Date.now() + timeout).finally(() => clearInterval(reconnecting));
 }
 
 export const newLogin = () => ({ email: `${randomUUID()}@example.test`, password: 'long enough' });
@@ -113,7 +126,8 @@ async function createPhone(deviceParts) {
       stopRun = null;
     },
 
-    reconnectFirestore: () => reconnect?.(),
+    /** Not during a hang, which the app must notice by itself. */
+    reconnectFirestore: () => network.firestore.isHanging() || reconnect?.(),
 
     async restart() {
       await phone.kill();
@@ -148,11 +162,10 @@ async function createPhone(deviceParts) {
 /** Phones, and the emulated project with live triggers that they talk to. Call it once, at the top of a file. */
 export function testPhones() {
   const server = liveProject();
-  const phones = [];
   retryOnEmulatorFault({
     crashReports: () => phones.flatMap(phone => phone.reported),
     // The SDK takes it for an overloaded server, and would wait a minute.
-    onGarbled: () => phones.forEach(phone => phone.reconnectFirestore()),
+    onGarbled: reconnectPhones,
   });
   beforeEach(() => {
     phones.length = 0;
