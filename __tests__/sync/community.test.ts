@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FieldValue } from 'firebase-admin/firestore';
 import { range } from '../../dev/sample/members';
 import { givePrayedPost, makeFollower } from '../../dev/sample/social';
 import { AUTHORS_PER_QUERY } from '../../libs/domain/community/feed';
@@ -30,6 +31,9 @@ const postOn = (phone, { shareId }) => phone.select(state => selectPost(state, s
 
 const { endpoints } = peopleApi;
 const openProfile = (phone, { uid }) => phone.dispatch(watchProfilePosts(uid)({ next() {} }));
+const runOn = (phone, query) =>
+  new Promise((next, error) => phone.dispatch(query({ next, error })));
+const turnPage = phone => runOn(phone, loadOlderPosts(phone.select(selectFeedCursor)));
 const arrives = (phone, post) => eventually(() => expect(postOn(phone, post)).toBeDefined());
 const everythingOn = phone => diskOf(phone) + phone.select(JSON.stringify);
 
@@ -286,11 +290,10 @@ test('a feed of many authors pages to its end, saves 60 posts and carries on aft
   await world.db.doc(`feeds/${reader.uid}`).set({ authors, complete: true });
   const phone = await world.phoneOf(reader);
   const streaks = () => phone.select(selectFeed).map(post => post.streak);
-  const run = query => new Promise((next, error) => phone.dispatch(query({ next, error })));
   async function readToEnd() {
-    await run(watchFeed);
+    await runOn(phone, watchFeed);
     while (phone.select(selectFeedCursor)) {
-      await run(loadOlderPosts(phone.select(selectFeedCursor)));
+      await turnPage(phone);
     }
     expect(streaks()).toEqual(range(1, 70));
   }
@@ -305,14 +308,13 @@ test('a feed of many authors pages to its end, saves 60 posts and carries on aft
 test('after a crowded hour a launch reads only the saved posts again, and misses no change', async () => {
   const { author, phone, post } = await followedPost();
   await Promise.all(range(1, 90).map(streak => givePrayedPost(world, author, streak)));
-  const run = query => new Promise((next, error) => phone.dispatch(query({ next, error })));
   async function readToEnd() {
     while (phone.select(selectFeedCursor)) {
-      await run(loadOlderPosts(phone.select(selectFeedCursor)));
+      await turnPage(phone);
     }
     return phone.select(selectFeed);
   }
-  await run(watchFeed);
+  await runOn(phone, watchFeed);
   const all = await readToEnd();
   await eventually(() => expect(diskOf(phone)).toContain(all[59].postId));
   await phone.restart();
@@ -320,7 +322,7 @@ test('after a crowded hour a launch reads only the saved posts again, and misses
 
   const backend = phone.dispatch((_dispatch, _getState, tools) => tools.backend);
   const watches = jest.spyOn(backend, 'watchList');
-  await run(watchFeed);
+  await runOn(phone, watchFeed);
   const [from, query] = watches.mock.calls.find(([{ name }]) => name === 'feedPosts');
   expect(await backend.list(from, query)).toHaveLength(59);
   expect(phone.select(selectFeed)).toEqual(all.slice(1, 60));
@@ -328,4 +330,39 @@ test('after a crowded hour a launch reads only the saved posts again, and misses
   expect(await readToEnd()).toEqual(all.slice(1));
   await world.db.doc(`feedPosts/${all.at(-1).postId}`).update({ encourageCount: 1, revision: 1 });
   await eventually(() => expect(postOn(phone, all.at(-1)).encourageCount).toBe(1));
+});
+
+/** A phone that has a first page and the changes since. One hour has 50 posts, and the hour before has one. */
+async function inCrowdedHour(change = async _post => {}) {
+  const [author, reader] = await Promise.all([world.member(), world.member()]);
+  await makeFollower(world, reader.uid, author.uid);
+  const start = Date.now();
+  await Promise.all(
+    range(0, 50).map(async streak => {
+      const now = () => (streak ? start : start - HOUR_MS);
+      const { postId } = await givePrayedPost({ ...world, now }, author, streak);
+      await change(world.db.doc(`feedPosts/${postId}`));
+    }),
+  );
+  const phone = await world.phoneOf(reader);
+  const next = jest.fn();
+  phone.dispatch(watchFeed({ next }));
+  await eventually(() => expect(next.mock.calls.length).toBeGreaterThan(1));
+  return phone;
+}
+
+test('the rest of a crowded hour comes with its changes, and is not paged as well', async () => {
+  const phone = await inCrowdedHour();
+  expect(phone.select(selectFeed)).toHaveLength(50);
+  await turnPage(phone);
+  expect(phone.select(selectFeed)).toHaveLength(51);
+  expect(phone.select(selectFeedCursor)).toBeNull();
+});
+
+test('a crowded hour of posts from version 1, which no change brings, is paged in full', async () => {
+  const phone = await inCrowdedHour(post => post.update({ changedAt: FieldValue.delete() }));
+  while (phone.select(selectFeedCursor)) {
+    await turnPage(phone);
+  }
+  expect(phone.select(selectFeed)).toHaveLength(51);
 });

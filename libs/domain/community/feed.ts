@@ -33,6 +33,9 @@ export type FeedCursor = v.InferOutput<typeof cursorSchema>;
 
 export const cursorAt = ({ createdAt, postId }: Post): FeedCursor => ({ createdAt, postId });
 
+/** Just past every post from this instant. */
+export const cursorAfterAll = (createdAt: number): FeedCursor => ({ createdAt, postId: '' });
+
 export const newestFirst = (a: FeedCursor, b: FeedCursor) =>
   b.createdAt - a.createdAt || Number(a.postId < b.postId) - Number(a.postId > b.postId);
 
@@ -70,7 +73,7 @@ export function pageOf(answers: Post[][], { since, isLast }: ReturnType<typeof p
     .flat()
     .filter(post => !last || newestFirst(post, last) <= 0)
     .sort(newestFirst);
-  const afterAll = isLast ? null : { createdAt: since, postId: '' };
+  const afterAll = isLast ? null : cursorAfterAll(since);
   return { posts, next: last ? cursorAt(last) : afterAll };
 }
 

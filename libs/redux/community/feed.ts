@@ -1,6 +1,7 @@
 import {
   authorsSince,
   completeFeed,
+  cursorAfterAll,
   hourOfPage,
   pageOf,
   planPage,
@@ -64,12 +65,12 @@ export const loadOlderPosts = (after: FeedCursor) =>
     }
   });
 
-const selectWatchedBatches = createSelector(
+const selectWatched = createSelector(
   [
     (state: RootState) => state.feed.authors,
     (state: RootState) => state.feed.posts?.at(-1)?.createdAt ?? state.feed.syncedTo,
   ],
-  (authors, oldest) => authorsSince(authors ?? {}, oldest ?? Infinity).batches,
+  (authors, oldest) => authorsSince(authors ?? {}, oldest ?? Infinity),
 );
 
 /**
@@ -92,14 +93,17 @@ const watchChanges =
   (end: FeedCursor | null): LiveQuery =>
   progress =>
   (dispatch, getState, { backend }) => {
-    const batches = selectWatchedBatches(getState());
+    const { batches, wholeSince } = selectWatched(getState());
+    const { syncedTo } = getState().feed;
     const answers = new Map<string[], PostRecord[]>();
     function receiveOnceAllAnswered() {
       if (answers.size === batches.length) {
         const changes = [...answers.values()].flat();
         dispatch(recheckEncouragements(visiblePosts(changes)));
         const withdrawn = end ? selectWithdrawn(getState(), batches.flat(), changes) : [];
-        dispatch(changesReceived([...changes, ...withdrawn]));
+        // A new post is a change too, so the answer has all that were made since.
+        const reach = end ?? cursorAfterAll(Math.max(syncedTo ?? Infinity, wholeSince));
+        dispatch(changesReceived({ changes: [...changes, ...withdrawn], reach }));
         progress.next();
       }
     }
@@ -110,7 +114,7 @@ const watchChanges =
         : {
             where: [
               ['userId', 'in', uids],
-              ['changedAt', '>=', getState().feed.syncedTo],
+              ['changedAt', '>=', syncedTo],
             ],
           };
     const watchBatch = (uids: string[]) =>
@@ -127,8 +131,8 @@ const watchChanges =
 
 /** Changes whenever the feed has to ask the server something else. */
 const selectQueryKey = createSelector(
-  [(state: RootState) => state.feed, selectWatchedBatches],
-  ({ authors, syncedTo }, batches) =>
+  [(state: RootState) => state.feed, selectWatched],
+  ({ authors, syncedTo }, { batches }) =>
     authors &&
     (syncedTo === null
       ? `page ${Object.keys(authors).sort()}`

@@ -8,6 +8,7 @@ import {
   cursorSchema,
   newestFirst,
   type Authors,
+  type FeedCursor,
   type FeedPage,
 } from '../../domain/community/feed';
 import {
@@ -75,8 +76,14 @@ const slice = createSlice({
       state.next = payload.next;
       updatePosts(state, known => [...payload.posts, ...known]);
     },
-    changesReceived(state, { payload: changes }: PayloadAction<PostRecord[]>) {
+    /** `changes` hold every post as far as `reach`, which saves paging to there. */
+    changesReceived(state, action: PayloadAction<{ changes: PostRecord[]; reach: FeedCursor }>) {
+      const { changes, reach } = action.payload;
       const changedIds = new Set(changes.map(({ id }) => id));
+      // Version 1's posts have no date of change, so where the feed ends in those, it is paged.
+      if (state.next && changedIds.has(state.next.postId) && newestFirst(state.next, reach) < 0) {
+        state.next = reach;
+      }
       updatePosts(state, known => [
         ...known.filter(({ postId }) => !changedIds.has(postId)),
         ...visiblePosts(changes),

@@ -15,7 +15,7 @@ export const profilePostsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(changesReceived, (state, { payload: changes }) => {
+    builder.addCase(changesReceived, (state, { payload: { changes } }) => {
       for (const { id, userId = '', shareId } of changes) {
         if (!shareId && state[userId]) {
           state[userId] = state[userId].filter(post => post.postId !== id);
