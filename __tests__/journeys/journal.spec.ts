@@ -257,6 +257,20 @@ test('the journal pages through everything, and one search finds drafts, months 
   await expect(cards(app)).toContainText([oldest]);
 });
 
+test('a list on a tab that has been left draws no more rows', async ({ app, server }) => {
+  const member = await server.member({ premium: true });
+  await giveReflections(server, member.uid, daily(60));
+  await app.signIn(member);
+  await app.tab('Calendar');
+  await app.tap(/^Journal/);
+  await expect(app.text('Quiet thought 1.')).toBeVisible();
+  await app.tab('Settings');
+  await app.tap(/^Appearance,/);
+  await app.tab('Calendar');
+  await expect(app.text('Quiet thought 1.')).toBeVisible();
+  expect(await app.page.getByText(/^Quiet thought/).count()).toBeLessThan(20);
+});
+
 test('the calendar opens no future date, and reaches a reflection from before joining', async ({
   app,
   server,

@@ -24,8 +24,9 @@
         display: flex;
         height: 100%;
       }
-      /* A covered screen keeps its layout, as on a phone. With none, a list takes every row to be in view. */
-      [aria-hidden='true'][style*='display: none'] {
+      /* A covered screen or tab keeps its layout, as on a phone. With none, a list takes every row to be in view. */
+      [aria-hidden='true'][style*='display: none'],
+      [style*='z-index: -1'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
         content-visibility: hidden;
